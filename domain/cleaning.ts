@@ -1,0 +1,92 @@
+import { addDays, datesFrom, isDate, mondayOf, mondayOfWeek, weekdayOf, weekKeyOf } from './calendar';
+import { asAt, storeDateAt, storeMidnight, type CleaningTask, type Frequency, type StoreTimeline } from './setup';
+
+/** A store's day or ISO week. */
+export interface Period {
+  periodKey: string;
+  frequency: Frequency;
+  firstDate: string;
+  lastDate: string;
+  startsAt: number;
+  endsAt: number;
+}
+
+/** One task in one period, with the task as it stands at the period's end. */
+export interface Duty extends Period {
+  id: string;
+  storeId: string;
+  taskId: string;
+  taskName: string;
+  weekday: number | null;
+}
+
+export function periodOf(store: StoreTimeline, frequency: Frequency, date: string): Period {
+  const weekly = frequency === 'weekly';
+  const firstDate = weekly ? mondayOf(date) : date;
+  const lastDate = weekly ? addDays(firstDate, 6) : date;
+  return {
+    periodKey: weekly ? weekKeyOf(date) : date,
+    frequency,
+    firstDate,
+    lastDate,
+    startsAt: storeMidnight(store, firstDate),
+    endsAt: storeMidnight(store, addDays(lastDate, 1)),
+  };
+}
+
+export function isPeriodKey(key: string): boolean {
+  return isDate(key) || mondayOfWeek(key) !== null;
+}
+
+export function periodByKey(store: StoreTimeline, periodKey: string): Period {
+  const monday = mondayOfWeek(periodKey);
+  return monday ? periodOf(store, 'weekly', monday) : periodOf(store, 'daily', periodKey);
+}
+
+/** The periods that a day's page shows. A Monday adds the week just ended, as that is when its misses are known. */
+export function periodKeysShownOn(date: string): string[] {
+  const keys = [date, weekKeyOf(date)];
+  return weekdayOf(date) === 1 ? [...keys, weekKeyOf(addDays(date, -1))] : keys;
+}
+
+/** The day that cleaning counts towards. It never runs backwards, even when a change of zone turns the date back. */
+export function cleaningDateAt(store: StoreTimeline, instant: number): string {
+  let date = storeDateAt(store, instant);
+  while (storeMidnight(store, addDays(date, 1)) <= instant) date = addDays(date, 1);
+  return date;
+}
+
+export function parseDutyId(id: string): Pick<Duty, 'taskId' | 'periodKey'> | null {
+  const [, taskId, periodKey] = /^([\w-]+)_([\dW-]+)$/.exec(id) ?? [];
+  return taskId && isPeriodKey(periodKey) ? { taskId, periodKey } : null;
+}
+
+export function dutyOf(task: CleaningTask, period: Period): Duty {
+  const { name, weekday } = asAt(task.history, period.endsAt);
+  return {
+    ...period,
+    id: `${task.id}_${period.periodKey}`,
+    storeId: task.storeId,
+    taskId: task.id,
+    taskName: name,
+    weekday: period.frequency === 'weekly' ? weekday : null,
+  };
+}
+
+/** A period is owed if, at its end, the task was in use with that frequency and the store was open. */
+export function isOwed(store: StoreTimeline, task: CleaningTask, period: Period): boolean {
+  const taskThen = asAt(task.history, period.endsAt);
+  return (
+    task.history[0].from < period.endsAt &&
+    !taskThen.archived &&
+    taskThen.frequency === period.frequency &&
+    asAt(store.history, period.endsAt).active
+  );
+}
+
+/** The owed duties whose periods end after `after` and no later than `until`: what a sweep has to look at. */
+export function dutiesEndingBetween(store: StoreTimeline, tasks: CleaningTask[], after: number, until: number): Duty[] {
+  return datesFrom(cleaningDateAt(store, after), addDays(cleaningDateAt(store, until), -1))
+    .flatMap((date) => [periodOf(store, 'daily', date), ...(weekdayOf(date) === 7 ? [periodOf(store, 'weekly', date)] : [])])
+    .flatMap((period) => tasks.filter((task) => isOwed(store, task, period)).map((task) => dutyOf(task, period)));
+}

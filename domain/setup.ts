@@ -1,0 +1,110 @@
+import { instantOf, localDateAt, localTimeAt } from './time';
+
+export const UNIT_TYPES = ['fridge', 'freezer', 'coolroom', 'bain_marie', 'hot_cabinet'] as const;
+export type UnitType = (typeof UNIT_TYPES)[number];
+
+export const FREQUENCIES = ['daily', 'weekly'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+/** Settings as head office saved them at `from`. */
+export type Revision<Settings> = Settings & { from: number };
+
+/** Oldest first, and never empty. */
+export type SetupHistory<Settings> = Revision<Settings>[];
+
+export interface StoreSettings {
+  timeZone: string;
+  active: boolean;
+}
+
+export interface Store extends StoreSettings {
+  id: string;
+  name: string;
+  notifyEmail: string;
+  createdAt: number;
+  history: SetupHistory<StoreSettings>;
+}
+
+/** All that a schedule needs of a store. */
+export type StoreTimeline = Pick<Store, 'id' | 'history'>;
+
+export interface SafeRange {
+  minC: number;
+  maxC: number;
+}
+
+export interface UnitSettings extends SafeRange {
+  name: string;
+  type: UnitType;
+  /** `HH:MM`, in order. */
+  checkTimes: string[];
+  archived: boolean;
+}
+
+export interface Unit extends UnitSettings {
+  id: string;
+  storeId: string;
+  history: SetupHistory<UnitSettings>;
+}
+
+export interface TaskSettings {
+  name: string;
+  frequency: Frequency;
+  /** The day that a weekly task is planned for, 1 being Monday. */
+  weekday: number | null;
+  archived: boolean;
+}
+
+export interface CleaningTask extends TaskSettings {
+  id: string;
+  storeId: string;
+  method: string;
+  history: SetupHistory<TaskSettings>;
+}
+
+/** Units and tasks are in the order of their creation, which is the order of the staff's round. */
+export interface StoreSetup {
+  store: Store;
+  units: Unit[];
+  tasks: CleaningTask[];
+}
+
+/**
+ * The revision in force at an instant. An edit counts only after the instant at which it was made, so it cannot touch
+ * a window that has opened. The first revision also speaks for all earlier time.
+ */
+export function asAt<Settings>(history: SetupHistory<Settings>, instant: number): Revision<Settings> {
+  let index = history.length - 1;
+  while (index > 0 && history[index].from >= instant) index--;
+  return history[index];
+}
+
+/** The history after an edit. It keeps its order even if the server's clock has stepped back. */
+export function revised<Settings extends object>(
+  history: SetupHistory<Settings>,
+  settings: Settings,
+  now: number,
+): SetupHistory<Settings> {
+  const last = history.at(-1);
+  const keys = Object.keys(settings) as (keyof Settings)[];
+  if (last && keys.every((key) => String(last[key]) === String(settings[key]))) return history;
+  return [...history, { ...settings, from: Math.max(now, last?.from ?? now) }];
+}
+
+export function storeDateAt(store: StoreTimeline, instant: number): string {
+  return localDateAt(asAt(store.history, instant).timeZone, instant);
+}
+
+export function storeTimeAt(store: StoreTimeline, instant: number): string {
+  return localTimeAt(asAt(store.history, instant).timeZone, instant);
+}
+
+/** When the store's clock first reached a date. A change of zone that jumps over midnight starts the day there. */
+export function storeMidnight({ history }: StoreTimeline, date: string): number {
+  for (let index = 0; ; index++) {
+    const midnight = instantOf(history[index].timeZone, date, '00:00');
+    if (midnight <= (history[index + 1]?.from ?? Infinity)) {
+      return index === 0 ? midnight : Math.max(midnight, history[index].from);
+    }
+  }
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod/v3';
+import { daysBetween } from '../calendar';
+import { FREQUENCIES, UNIT_TYPES, type SafeRange, type TaskSettings } from '../setup';
+import { knownTimeZone } from '../time';
+import { readCheckTime } from '../typed';
+import { loginKey } from './auth';
+import { asText, calendarDate, celsius, choice, emailAddress, LIMITS, line, paragraph, passwordRule } from './fields';
+
+/** No `@`, so a store ID can never be mistaken for an admin's email. */
+export const storeIdRule = asText('Store ID')
+  .transform(loginKey)
+  .refine((id) => /^[a-z\d][\w-]{0,39}$/.test(id), 'Store ID can have up to 40 letters, digits, hyphens and underscores');
+
+const timeZoneRule = line('Time zone', LIMITS.name).transform((name, context) => {
+  const zone = knownTimeZone(name);
+  if (!zone) context.addIssue({ code: 'custom', message: `${name} is not a time zone. Use a name like Australia/Perth` });
+  return zone ?? z.NEVER;
+});
+
+export const storeFields = z.object({
+  name: line('Name', LIMITS.name),
+  timeZone: timeZoneRule,
+  notifyEmail: emailAddress('Notification email'),
+  password: passwordRule,
+  active: z.boolean(),
+});
+
+export const storeCreateBody = storeFields.extend({
+  id: storeIdRule.optional(),
+  active: z.boolean().default(true),
+  copyFrom: storeIdRule.optional(),
+});
+export type StoreCreateBody = z.output<typeof storeCreateBody>;
+
+/** A blank password means unchanged. */
+export const storeEditBody = storeFields
+  .extend({ password: z.preprocess((password) => (password === '' ? undefined : password), passwordRule.optional()) })
+  .partial();
+export type StoreEditBody = z.output<typeof storeEditBody>;
+
+/** Times as people type them, given back as sorted `HH:MM`. */
+export const checkTimesRule = z
+  .array(asText('A check time').max(20, 'A check time is written like 09:00 or 9am'))
+  .min(1, 'Give at least one check time')
+  .max(LIMITS.checkTimes, `A unit can have at most ${LIMITS.checkTimes} check times`)
+  .transform((texts, context) => {
+    const times = new Set<string>();
+    for (const text of texts) {
+      const time = readCheckTime(text);
+      if (!time) context.addIssue({ code: 'custom', message: `“${text}” is not a time. Write it like 09:00 or 9am` });
+      else if (times.has(time)) context.addIssue({ code: 'custom', message: `${time} is given twice` });
+      else times.add(time);
+    }
+    return [...times].sort();
+  });
+
+export const unitFields = z.object({
+  name: line('Name', LIMITS.name),
+  type: choice('Type', UNIT_TYPES),
+  minC: celsius('Minimum'),
+  maxC: celsius('Maximum'),
+  checkTimes: checkTimesRule,
+});
+
+export function requireOrderedRange(range: SafeRange, context: z.RefinementCtx): void {
+  if (range.minC < range.maxC) return;
+  context.addIssue({ code: 'custom', path: ['maxC'], message: 'Maximum must be higher than the minimum' });
+}
+
+/** A whole unit. An edit is merged with the stored unit and then has to pass this. */
+export const wholeUnit = unitFields.extend({ archived: z.boolean() }).superRefine(requireOrderedRange);
+export const unitCreateBody = unitFields.extend({ storeId: storeIdRule }).superRefine(requireOrderedRange);
+export const unitEditBody = unitFields.extend({ archived: z.boolean() }).partial();
+export type UnitCreateBody = z.output<typeof unitCreateBody>;
+export type UnitEditBody = z.output<typeof unitEditBody>;
+
+const WEEKDAY_RANGE = 'Weekday must be 1 (Monday) to 7 (Sunday)';
+
+export const taskFields = z.object({
+  name: line('Name', LIMITS.name),
+  method: paragraph('Method', LIMITS.method),
+  frequency: choice('Frequency', FREQUENCIES),
+  weekday: z.number().int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE).nullable().default(null),
+});
+
+/** A weekly task needs its planned day, and a daily one has none. */
+export function settleWeekday<Task extends Pick<TaskSettings, 'frequency' | 'weekday'>>(
+  task: Task,
+  context: z.RefinementCtx,
+): Task {
+  if (task.frequency === 'daily') return { ...task, weekday: null };
+  if (task.weekday === null) context.addIssue({ code: 'custom', path: ['weekday'], message: 'A weekly task needs a weekday' });
+  return task;
+}
+
+/** A whole task. An edit is merged with the stored task and then has to pass this. */
+export const wholeTask = taskFields.extend({ archived: z.boolean() }).transform(settleWeekday);
+export const taskCreateBody = taskFields.extend({ storeId: storeIdRule }).transform(settleWeekday);
+export const taskEditBody = taskFields.extend({ archived: z.boolean() }).partial();
+export type TaskCreateBody = z.output<typeof taskCreateBody>;
+export type TaskEditBody = z.output<typeof taskEditBody>;
+
+export const exportQuery = z
+  .object({ storeId: storeIdRule, from: calendarDate('From'), to: calendarDate('To') })
+  .superRefine(({ from, to }, context) => {
+    const refuse = (message: string): void => context.addIssue({ code: 'custom', path: ['to'], message });
+    if (to < from) refuse('The last day cannot be before the first');
+    else if (daysBetween(from, to) >= LIMITS.exportDays) refuse(`An export can cover at most ${LIMITS.exportDays} days`);
+  });
+export type ExportQuery = z.output<typeof exportQuery>;
