@@ -87,6 +87,9 @@ export function isOwed(store: StoreTimeline, task: CleaningTask, period: Period)
 /** The owed duties whose periods end after `after` and no later than `until`: what a sweep has to look at. */
 export function dutiesEndingBetween(store: StoreTimeline, tasks: CleaningTask[], after: number, until: number): Duty[] {
   return datesFrom(cleaningDateAt(store, after), addDays(cleaningDateAt(store, until), -1))
-    .flatMap((date) => [periodOf(store, 'daily', date), ...(weekdayOf(date) === 7 ? [periodOf(store, 'weekly', date)] : [])])
+    .flatMap((date) => [
+      periodOf(store, 'daily', date),
+      ...(weekdayOf(date) === 7 ? [periodOf(store, 'weekly', date)] : []),
+    ])
     .flatMap((period) => tasks.filter((task) => isOwed(store, task, period)).map((task) => dutyOf(task, period)));
 }

@@ -35,5 +35,7 @@ export function signaturePath(strokes: readonly Stroke[]): string {
   const path = strokes.map(strokePath).join('');
   if (path.length <= PAD_SIGNATURE_BYTES) return path;
   if (strokes.every((stroke) => stroke.length <= 2)) return path.slice(0, path.lastIndexOf('M', PAD_SIGNATURE_BYTES));
-  return signaturePath(strokes.map((stroke) => stroke.filter((_, index) => index % 2 === 0 || index === stroke.length - 1)));
+  return signaturePath(
+    strokes.map((stroke) => stroke.filter((_, index) => index % 2 === 0 || index === stroke.length - 1)),
+  );
 }

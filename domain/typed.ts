@@ -15,7 +15,9 @@ export function readNumber(text: string): number | null {
 
 /** `9:00`, `09:00`, `0900`, `9.00`, `9am` and `9` as `09:00`. */
 export function readCheckTime(text: string): string | null {
-  const match = /^(\d{1,2})(?:[:.h]?([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/.exec(text.normalize('NFKC').trim().toLowerCase());
+  const match = /^(\d{1,2})(?:[:.h]?([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/.exec(
+    text.normalize('NFKC').trim().toLowerCase(),
+  );
   if (!match) return null;
   const [, hourText, minutes = '00', half] = match;
   const typedHour = Number(hourText);

@@ -58,7 +58,12 @@ export function cardStatus(
   return card.cardNumber || card.cardExpiry ? 'Valid' : 'None';
 }
 
-export function newVisit(store: StoreTimeline, visitor: Visitor, cardExpiry: string | null, arrival: Arrival): VisitPublic {
+export function newVisit(
+  store: StoreTimeline,
+  visitor: Visitor,
+  cardExpiry: string | null,
+  arrival: Arrival,
+): VisitPublic {
   const localDate = storeDateAt(store, visitor.inAt);
   return {
     ...visitor,

@@ -34,7 +34,10 @@ function freeText(label: string, longest: number): z.ZodEffects<z.ZodEffects<z.Z
     .trim()
     .describe(`At most ${longest} characters`)
     .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be saved`)
-    .refine((text) => [...text].length <= longest, `${label} can be at most ${longest.toLocaleString('en')} characters`);
+    .refine(
+      (text) => [...text].length <= longest,
+      `${label} can be at most ${longest.toLocaleString('en')} characters`,
+    );
 }
 
 export function paragraph(label: string, longest: number): Rule<string> {
@@ -48,7 +51,10 @@ export function line(label: string, longest: number): Rule<string> {
 
 /** Absent, null and blank all mean none. */
 export function optional<Value>(rule: Rule<Value>): Rule<Value | null> {
-  return z.preprocess((value) => (typeof value === 'string' && value.trim() === '' ? null : (value ?? null)), rule.nullable());
+  return z.preprocess(
+    (value) => (typeof value === 'string' && value.trim() === '' ? null : (value ?? null)),
+    rule.nullable(),
+  );
 }
 
 export function emailAddress(label: string): Rule<string> {
@@ -64,7 +70,9 @@ export function choice<const Options extends readonly [string, ...string[]]>(
   options: Options,
 ): Rule<Options[number]> {
   return z.enum<string, Options>(options, {
-    errorMap: (_, { data }) => ({ message: data ? `${label} must be one of ${options.join(', ')}` : `${label} is required` }),
+    errorMap: (_, { data }) => ({
+      message: data ? `${label} must be one of ${options.join(', ')}` : `${label} is required`,
+    }),
   });
 }
 

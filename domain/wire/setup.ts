@@ -9,11 +9,15 @@ import { asText, calendarDate, celsius, choice, emailAddress, LIMITS, line, para
 /** No `@`, so a store ID can never be mistaken for an admin's email. */
 export const storeIdRule = asText('Store ID')
   .transform(loginKey)
-  .refine((id) => /^[a-z\d][\w-]{0,39}$/.test(id), 'Store ID can have up to 40 letters, digits, hyphens and underscores');
+  .refine(
+    (id) => /^[a-z\d][\w-]{0,39}$/.test(id),
+    'Store ID can have up to 40 letters, digits, hyphens and underscores',
+  );
 
 const timeZoneRule = line('Time zone', LIMITS.name).transform((name, context) => {
   const zone = knownTimeZone(name);
-  if (!zone) context.addIssue({ code: 'custom', message: `${name} is not a time zone. Use a name like Australia/Perth` });
+  if (!zone)
+    context.addIssue({ code: 'custom', message: `${name} is not a time zone. Use a name like Australia/Perth` });
   return zone ?? z.NEVER;
 });
 
@@ -89,7 +93,8 @@ export function settleWeekday<Task extends Pick<TaskSettings, 'frequency' | 'wee
   context: z.RefinementCtx,
 ): Task {
   if (task.frequency === 'daily') return { ...task, weekday: null };
-  if (task.weekday === null) context.addIssue({ code: 'custom', path: ['weekday'], message: 'A weekly task needs a weekday' });
+  if (task.weekday === null)
+    context.addIssue({ code: 'custom', path: ['weekday'], message: 'A weekly task needs a weekday' });
   return task;
 }
 
@@ -105,6 +110,7 @@ export const exportQuery = z
   .superRefine(({ from, to }, context) => {
     const refuse = (message: string): void => context.addIssue({ code: 'custom', path: ['to'], message });
     if (to < from) refuse('The last day cannot be before the first');
-    else if (daysBetween(from, to) >= LIMITS.exportDays) refuse(`An export can cover at most ${LIMITS.exportDays} days`);
+    else if (daysBetween(from, to) >= LIMITS.exportDays)
+      refuse(`An export can cover at most ${LIMITS.exportDays} days`);
   });
 export type ExportQuery = z.output<typeof exportQuery>;

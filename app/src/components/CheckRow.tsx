@@ -1,0 +1,82 @@
+import type { CheckLine } from '@storelog/domain/boards';
+import { excursionOf } from '@storelog/domain/readings';
+import { storeDateAt, storeTimeAt, type StoreTimeline, type UnitType } from '@storelog/domain/setup';
+import { celsiusText, rangeText } from '@storelog/domain/wording';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../hooks/useApp';
+import { useWindowSize } from '../hooks/useWindowSize';
+import { selectLink } from '../state/selectors';
+import { dayText } from '../theme/format';
+import type { Glyph } from './Icon';
+import { ListRow } from './ListRow';
+import { Pill } from './Pill';
+import { Txt } from './Txt';
+
+export const UNIT_GLYPHS: Record<UnitType, Glyph> = {
+  fridge: 'kitchen',
+  freezer: 'ac-unit',
+  coolroom: 'warehouse',
+  bain_marie: 'soup-kitchen',
+  hot_cabinet: 'local-fire-department',
+};
+
+export const EXCURSION_WORDS = { too_warm: 'Too warm', too_cold: 'Too cold' } as const;
+
+interface CheckRowProps {
+  line: CheckLine;
+  store: StoreTimeline;
+  onPress?: () => void;
+  showArrival?: boolean;
+}
+
+export function CheckRow({ line: { slot, status, record }, store, onPress, showArrival }: CheckRowProps): ReactElement {
+  const { isTablet } = useWindowSize();
+  const unsent = useAppSelector(
+    (state) => record?.receivedAt === null && (selectLink(state).slow || selectLink(state).offline),
+  );
+  const when = (instant: number): string => {
+    const date = storeDateAt(store, instant);
+    return `${date === slot.localDate ? '' : `${dayText(date)} `}${storeTimeAt(store, instant)}`;
+  };
+  const detail = `${slot.checkTime} · ${rangeText(slot)}`;
+  const row = {
+    icon: isTablet || onPress ? UNIT_GLYPHS[slot.unitType] : undefined,
+    title: slot.unitName,
+    detail,
+    onPress,
+  };
+
+  if (!record || record.valueC === null || record.loggedAt === null) {
+    const missed = status === 'missed' && <Pill tone="fault" icon="close" label="Missed" />;
+    const due = status === 'due' && !onPress && <Pill tone="due" icon="schedule" label="Due now" />;
+    return <ListRow {...row} trailing={missed || due} />;
+  }
+  const excursion = excursionOf(record.valueC, slot);
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Txt variant="heading" tone={excursion ? 'range' : 'ink'}>
+          {celsiusText(record.valueC)}
+        </Txt>
+      }
+    >
+      <Txt tone="muted">
+        {`Logged by ${record.staffName} at ${when(record.loggedAt)}`}
+        {showArrival && record.receivedAt !== null ? ` · received ${when(record.receivedAt)}` : ''}
+      </Txt>
+      {record.correctiveAction ? <Txt>{`Action: ${record.correctiveAction}`}</Txt> : null}
+      <View className="flex-row flex-wrap gap-2">
+        {excursion ? (
+          <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />
+        ) : (
+          <Pill tone="done" icon="check" label="In range" />
+        )}
+        {unsent && <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" />}
+        {showArrival && record.wasMissed && <Pill tone="muted" label="Replaced a missed record" />}
+        {showArrival && record.clockCorrectionMs !== 0 && <Pill tone="muted" label="Tablet clock corrected" />}
+      </View>
+    </ListRow>
+  );
+}

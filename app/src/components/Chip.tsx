@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Txt } from './Txt';
+
+interface ChipProps {
+  label: string;
+  selected?: boolean;
+  icon?: Glyph;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  selected = false,
+  icon = selected ? 'check' : undefined,
+  onPress,
+}: ChipProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityState={{ selected }}
+      onPress={() => onPress()}
+      className={`min-h-14 max-w-full flex-row items-center gap-2 rounded-full border px-5 py-1 active:opacity-70 ${selected ? 'border-action bg-selected' : 'border-edge'}`}
+    >
+      {icon && <Icon name={icon} size={20} tone="ink" />}
+      <Txt variant="label" className="shrink">
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}

@@ -1,0 +1,15 @@
+import { MINUTE } from '@storelog/domain/time';
+import { useState } from 'react';
+import { selectNames } from '../state/names';
+import { useAppSelector } from './useApp';
+
+const NAME_STAYS_FOR = 5 * MINUTE;
+
+/** Starts as the last name used, but only while that person is likely still to be holding the tablet. */
+export function useStaffName(): [string, (name: string) => void] {
+  const { recent, lastUsedAt } = useAppSelector(selectNames);
+  return useState(() => {
+    const age = Date.now() - (lastUsedAt ?? -Infinity);
+    return age >= 0 && age < NAME_STAYS_FOR ? (recent[0] ?? '') : '';
+  });
+}
