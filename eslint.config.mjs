@@ -8,12 +8,13 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'simulation/**'];
 
-// A layer of the app may import only from those after it.
+// A layer of the app may import only from those after it, the route types aside.
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'state', 'services'];
+const ROUTE_TYPES = ['./routes.ts', './adminRoutes.ts'];
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `app/src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((above) => `app/src/${above}`),
-  except: ['./routes.ts'],
+  except: ROUTE_TYPES,
 }));
 
 export default defineConfig(

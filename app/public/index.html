@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#111318" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+        overscroll-behavior: none;
+        touch-action: manipulation;
+        background: #111318;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+      }
+    </style>
+    <script src="/register-sw.js" defer></script>
+  </head>
+  <body>
+    <noscript>Storelog needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

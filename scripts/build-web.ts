@@ -1,0 +1,31 @@
+import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+import { exportApp, ROOT } from './expo';
+
+async function buildWeb(): Promise<void> {
+  const exported = exportApp('web', ['--platform', 'web']);
+
+  const { warnings } = await generateSW({
+    swDest: path.join(exported, 'sw.js'),
+    globDirectory: exported,
+    globPatterns: ['**/*'],
+    // This replaces a default that would leave out the fonts, which are exported under node_modules.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+  });
+  // A warning means that a file was left out, and the app would then not start offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  const target = path.join(ROOT, 'dist', 'web');
+  rmSync(target, { recursive: true, force: true });
+  mkdirSync(path.dirname(target), { recursive: true });
+  renameSync(exported, target);
+}
+
+void buildWeb();
