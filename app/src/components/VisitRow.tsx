@@ -1,0 +1,46 @@
+import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
+import { MINUTE } from '@storelog/domain/time';
+import type { VisitPublic } from '@storelog/domain/visits';
+import { visitorName } from '@storelog/domain/wording';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../hooks/useNow';
+import { dayText } from '../theme/format';
+import { ListRow } from './ListRow';
+import { Pill } from './Pill';
+import { Txt } from './Txt';
+
+interface VisitRowProps {
+  visit: VisitPublic;
+  store: StoreTimeline;
+  onPress?: () => void;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A time alone, or with its date if that is not the day that the reader has in mind. */
+function momentText(store: StoreTimeline, instant: number, assumedDate: string): string {
+  const date = storeDateAt(store, instant);
+  const time = storeTimeAt(store, instant);
+  return date === assumedDate ? time : `${dayText(date)}, ${time}`;
+}
+
+function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline, now: number): string {
+  if (outAt === null) return `In ${momentText(store, inAt, storeDateAt(store, now))} · Still on site`;
+  return `In ${storeTimeAt(store, inAt)} · Out ${momentText(store, outAt, localDate)}`;
+}
+
+export function VisitRow({ visit, store, onPress, trailing, children }: VisitRowProps): ReactElement {
+  const now = useNow(MINUTE);
+  return (
+    <ListRow icon="person" title={visitorName(visit)} detail={visit.company} onPress={onPress} trailing={trailing}>
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+        <Txt variant="small" tone="muted" className="shrink">
+          {stayText(visit, store, now)}
+        </Txt>
+        {visit.cardExpired && <Pill tone="fault" icon="warning" label="Card expired" />}
+      </View>
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,69 @@
+import { VISITOR_TYPES } from '@storelog/domain/visits';
+import { VISITOR_TYPE_NAMES } from '@storelog/domain/wording';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Keyboard, View, type TextInputProps } from 'react-native';
+import { FormField } from '../../components/FormField';
+import { SelectField } from '../../components/SelectField';
+import { Txt } from '../../components/Txt';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { FORGETFUL_INPUT } from './forgetfulInput';
+import type { DraftForm, VisitorDraft } from './useSignInSteps';
+
+interface DetailsStepProps {
+  form: DraftForm;
+  onNext: () => void;
+}
+
+const TYPE_OPTIONS = VISITOR_TYPES.map((value) => ({ value, label: VISITOR_TYPE_NAMES[value] }));
+
+export function DetailsStep({ form, onNext }: DetailsStepProps): ReactElement {
+  const { isTablet } = useWindowSize();
+  const pair = isTablet ? 'flex-row gap-4' : 'gap-4';
+
+  function field(name: keyof VisitorDraft, label: string, input: TextInputProps): ReactElement {
+    return (
+      <View className={isTablet ? 'flex-1' : ''}>
+        <FormField control={form.control} name={name} label={label} {...FORGETFUL_INPUT} {...input} />
+      </View>
+    );
+  }
+
+  function leadingTo(name: keyof VisitorDraft): TextInputProps {
+    return { submitBehavior: 'submit', blurOnSubmit: false, onSubmitEditing: () => form.setFocus(name) };
+  }
+
+  return (
+    <View className="gap-4">
+      <Txt tone="muted">
+        This store keeps a record of its visitors for food safety. Your name and company show on this tablet. Only head
+        office sees your contact details, card and signature.
+      </Txt>
+      <View className={pair}>
+        {field('name', 'Name', { autoCapitalize: 'words', ...leadingTo('company') })}
+        {field('company', 'Company', { autoCapitalize: 'words', ...leadingTo('phone') })}
+      </View>
+      <View className={pair}>
+        {field('phone', 'Phone', { inputMode: 'tel', ...leadingTo('email') })}
+        {field('email', 'Email', {
+          inputMode: 'email',
+          autoCapitalize: 'none',
+          onSubmitEditing: () => (form.getValues('visitorType') ? onNext() : Keyboard.dismiss()),
+        })}
+      </View>
+      <Controller
+        control={form.control}
+        name="visitorType"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <SelectField
+            label="Visitor type"
+            options={TYPE_OPTIONS}
+            value={value}
+            onChange={onChange}
+            error={error?.message}
+          />
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { SECOND } from '@storelog/domain/time';
+import type { VisitPublic } from '@storelog/domain/visits';
+import { counted } from '@storelog/domain/wording';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Txt } from '../../components/Txt';
+import { useIdle } from '../../hooks/useIdle';
+
+interface SignInConfirmationProps {
+  visit: VisitPublic;
+  onDone: () => void;
+}
+
+const SHOWN_MS = 10 * SECOND;
+
+/** Done sits mid-screen, away from Submit, so that a double tap cannot dismiss the warning about a card. */
+export function SignInConfirmation({ visit, onDone }: SignInConfirmationProps): ReactElement {
+  const remainingMs = SHOWN_MS - useIdle(SHOWN_MS).idleMs;
+
+  useEffect(() => {
+    if (remainingMs <= 0) onDone();
+  }, [remainingMs, onDone]);
+
+  return (
+    <ScrollView
+      className="flex-1 bg-page"
+      contentContainerClassName="grow items-center justify-center px-6 pb-32 pt-16"
+    >
+      <View className="w-full max-w-form items-center gap-6">
+        <View className="h-24 w-24 items-center justify-center rounded-full bg-done/10">
+          <Icon name="check" size={56} tone="done" />
+        </View>
+        <View className="w-full gap-2" role="alert">
+          <Txt variant="title" role="heading" className="text-center">
+            You are signed in
+          </Txt>
+          <Txt variant="row" className="text-center">
+            {visit.name}
+          </Txt>
+          <Txt tone="muted" className="text-center">
+            Please check out on this tablet when you leave.
+          </Txt>
+        </View>
+        {visit.cardExpired && (
+          <View className="max-w-full flex-row items-center gap-4 rounded-card bg-fault/10 p-6" role="alert">
+            <Icon name="warning" size={32} tone="fault" />
+            <View className="shrink gap-1">
+              <Txt variant="row" tone="fault">
+                Card expired
+              </Txt>
+              <Txt>See the manager before you start work.</Txt>
+            </View>
+          </View>
+        )}
+        <Button kind="main" label="Done" className="w-60" onPress={onDone} />
+        <Txt variant="small" tone="muted">
+          Closing in {counted(Math.ceil(remainingMs / SECOND), 'second')}
+        </Txt>
+      </View>
+    </ScrollView>
+  );
+}
