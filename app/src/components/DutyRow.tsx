@@ -1,0 +1,67 @@
+import type { DutyLine } from '@storelog/domain/boards';
+import { WEEKDAYS } from '@storelog/domain/calendar';
+import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/useApp';
+import { useWindowSize } from '../hooks/useWindowSize';
+import { selectLink } from '../state/selectors';
+import { dayText } from '../theme/format';
+import { ListRow } from './ListRow';
+import { Pill } from './Pill';
+import { Txt } from './Txt';
+
+interface DutyRowProps {
+  line: DutyLine;
+  store: StoreTimeline;
+  onPress?: () => void;
+  /** For head office: when the record arrived. */
+  showArrival?: boolean;
+}
+
+const STATUS_LOOKS = {
+  todo: { label: 'To do', tone: 'due', icon: 'radio-button-unchecked' },
+  done: { label: 'Done', tone: 'done', icon: 'check' },
+  missed: { label: 'Missed', tone: 'fault', icon: 'close' },
+} as const;
+
+/** The day is left out where it is the task's own. */
+function momentText({ duty }: DutyLine, store: StoreTimeline, instant: number): string {
+  const date = storeDateAt(store, instant);
+  return `${date === duty.periodKey ? '' : `on ${dayText(date)} `}at ${storeTimeAt(store, instant)}`;
+}
+
+/** Who did a task and when, or else the day that it is planned for. */
+export function dutyDetail(line: DutyLine, store: StoreTimeline): string | undefined {
+  const { duty, record } = line;
+  if (record?.doneAt) return `${record.doneBy} ${momentText(line, store, record.doneAt)}`;
+  return duty.weekday ? `Planned for ${WEEKDAYS[duty.weekday - 1]}` : undefined;
+}
+
+export function DutyRow({ line, store, onPress, showArrival }: DutyRowProps): ReactElement {
+  const { duty, record, status } = line;
+  const { isTablet } = useWindowSize();
+  const { slow, offline } = useAppSelector(selectLink);
+  const unsent = status === 'done' && record?.receivedAt === null && (slow || offline);
+  const icon = duty.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
+  const look = STATUS_LOOKS[status];
+  const detail = dutyDetail(line, store);
+  return (
+    <ListRow
+      icon={isTablet ? icon : undefined}
+      title={duty.taskName}
+      detail={detail}
+      onPress={onPress}
+      accessibilityLabel={onPress && [duty.taskName, look.label, detail].filter(Boolean).join(', ')}
+      trailing={<Pill {...look} />}
+    >
+      {unsent ? <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" /> : null}
+      {showArrival && status === 'done' && record?.receivedAt ? (
+        <Txt variant="small" tone="muted">
+          Received {momentText(line, store, record.receivedAt)}
+          {record.wasMissed ? ', after it was marked missed' : ''}
+          {record.clockCorrectionMs ? '. The tablet’s clock was wrong, so its time was corrected' : ''}
+        </Txt>
+      ) : null}
+    </ListRow>
+  );
+}

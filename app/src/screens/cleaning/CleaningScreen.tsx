@@ -1,0 +1,47 @@
+import type { DutyLine } from '@storelog/domain/boards';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Empty } from '../../components/Empty';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { DutyGroup } from './DutyGroup';
+import { TaskSheet } from './TaskSheet';
+import { useCleaningToday } from './useCleaningToday';
+
+export function CleaningScreen(): ReactElement {
+  const today = useCleaningToday();
+  const { hasTwoPanes, isTablet } = useWindowSize();
+  // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
+  const [opened, setOpened] = useState<DutyLine | null>(null);
+
+  if (!today)
+    return <Empty icon="cloud-download" title="Getting the store’s tasks" detail="This needs a connection." />;
+
+  const { setup, daily, weekly } = today;
+  const group = { store: setup.store, onOpen: setOpened, className: hasTwoPanes ? 'flex-1' : '' };
+  const whyNone = setup.store.active
+    ? 'Head office sets up the cleaning tasks.'
+    : 'Head office has marked this store as closed.';
+  return (
+    <View className="flex-1 bg-page">
+      {daily.length + weekly.length === 0 ? (
+        <Empty icon="cleaning-services" title="No tasks" detail={whyNone} />
+      ) : (
+        <ScrollView contentContainerClassName={isTablet ? 'px-6 pb-8' : 'px-4 pb-8'}>
+          <View className={`w-full max-w-today gap-6 self-center ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
+            <DutyGroup title="Daily" lines={daily} {...group} />
+            <DutyGroup title="This week" lines={weekly} {...group} />
+          </View>
+        </ScrollView>
+      )}
+      {opened ? (
+        <TaskSheet
+          key={opened.duty.id}
+          line={opened}
+          method={setup.tasks.find((task) => task.id === opened.duty.taskId)?.method ?? ''}
+          store={setup.store}
+          onClosed={() => setOpened(null)}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Duty } from '@storelog/domain/cleaning';
+import { staffNameRule } from '@storelog/domain/wire/records';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { NamePicker } from '../../components/NamePicker';
+import { Problem } from '../../components/Problem';
+import { useAppDispatch } from '../../hooks/useApp';
+import { useStaffName } from '../../hooks/useStaffName';
+import { markDone } from '../../state/entries';
+import { SheetInput } from './SheetInput';
+
+interface MarkDoneFormProps {
+  duty: Duty;
+  onSaved: () => void;
+}
+
+export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [name, setName] = useStaffName();
+  const [tried, setTried] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  // A ref, because a second tap can land before the next render. It stays set while the sheet slides away.
+  const saving = useRef(false);
+  const doneBy = staffNameRule.safeParse(name);
+
+  async function save(): Promise<void> {
+    setTried(true);
+    if (!doneBy.success || saving.current) return;
+    saving.current = true;
+    try {
+      await dispatch(markDone({ duty, doneBy: doneBy.data }));
+      onSaved();
+    } catch (error) {
+      saving.current = false;
+      setProblem((error as Error).message);
+    }
+  }
+
+  return (
+    <View className="gap-4">
+      <NamePicker
+        value={name}
+        onChange={setName}
+        error={tried ? doneBy.error?.issues[0].message : undefined}
+        Input={SheetInput}
+      />
+      <Problem message={problem} />
+      <Button label="Mark done" kind="main" icon="check" onPress={save} />
+    </View>
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { DutyLine } from '@storelog/domain/boards';
+import type { StoreTimeline } from '@storelog/domain/setup';
+import { FREQUENCY_NAMES } from '@storelog/domain/wording';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToast } from 'react-native-toast-notifications';
+import { dutyDetail } from '../../components/DutyRow';
+import { IconButton } from '../../components/IconButton';
+import { Txt } from '../../components/Txt';
+import { COLOURS } from '../../theme/colours';
+import { MAX_WIDTHS, RADII } from '../../theme/sizes';
+import { MarkDoneForm } from './MarkDoneForm';
+
+interface TaskSheetProps {
+  line: DutyLine;
+  method: string;
+  store: StoreTimeline;
+  onClosed: () => void;
+}
+
+/** Taps on it do nothing, so that a double tap on a row does not close the sheet that it opened. */
+function Scrim(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+    />
+  );
+}
+
+/** Opens when mounted. A long method scrolls by itself, so Mark done stays in reach. */
+export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  const toast = useToast();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { duty, status } = line;
+  const detail = dutyDetail(line, store);
+
+  useEffect(() => {
+    sheet.current?.present();
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current?.dismiss();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  function finish(): void {
+    sheet.current?.dismiss();
+    toast.show(`${duty.taskName} marked done`);
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onClosed}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Scrim}
+      backgroundComponent={null}
+      handleComponent={null}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      animationConfigs={{ duration: 250 }}
+      style={{
+        marginHorizontal: Math.max(0, (window.width - MAX_WIDTHS.form) / 2),
+        overflow: 'hidden',
+        borderTopLeftRadius: RADII.sheet,
+        borderTopRightRadius: RADII.sheet,
+        backgroundColor: COLOURS.card,
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={duty.taskName}
+          className="gap-4 p-6"
+          style={{ paddingBottom: insets.bottom + 24 }}
+        >
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1 gap-1">
+              <Txt variant="heading" role="heading">
+                {duty.taskName}
+              </Txt>
+              <Txt tone={status === 'done' ? 'done' : 'muted'}>
+                {status === 'done' ? `Done by ${detail}` : (detail ?? FREQUENCY_NAMES[duty.frequency])}
+              </Txt>
+            </View>
+            <IconButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            nestedScrollEnabled
+            persistentScrollbar
+            className="grow-0 rounded-row bg-page"
+            contentContainerClassName="gap-2 p-4"
+            style={{ maxHeight: window.height * (status === 'todo' ? 0.38 : 0.65) }}
+          >
+            <Txt variant="label" tone="muted">
+              Method
+            </Txt>
+            <Txt>{method}</Txt>
+          </ScrollView>
+          {status === 'todo' ? <MarkDoneForm duty={duty} onSaved={finish} /> : null}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,69 @@
+import { checkLinesOn, dutyLines, progressOf, type CheckLine, type DutyLine } from '@storelog/domain/boards';
+import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
+import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
+import { slotsOn } from '@storelog/domain/schedule';
+import { storeTimeAt, type StoreSetup } from '@storelog/domain/setup';
+import type { VisitPublic } from '@storelog/domain/visits';
+import { counted } from '@storelog/domain/wording';
+import { dayText } from '../../theme/format';
+
+/** One row of a day's list. */
+export type DayItem = { key: string } & (
+  | { kind: 'title'; title: string; aside: string }
+  | { kind: 'check'; line: CheckLine }
+  | { kind: 'duty'; line: DutyLine }
+  | { kind: 'visit'; visit: VisitPublic }
+);
+
+function progressTitle(title: string, lines: { status: string }[]): DayItem {
+  const { done, total } = progressOf(lines);
+  return { kind: 'title', key: title, title, aside: `${done} of ${total} done` };
+}
+
+/** A day's checks, a round at a time. */
+export function checkItems(
+  { store, units }: StoreSetup,
+  date: string,
+  records: Map<string, TempCheck>,
+  now: number,
+): DayItem[] {
+  const lines = checkLinesOn(date, slotsOn(store, units, date), records, now);
+  return [...new Set(lines.map((line) => line.slot.dueAt))].flatMap((dueAt): DayItem[] => {
+    const round = lines.filter((line) => line.slot.dueAt === dueAt);
+    return [
+      { ...progressTitle(`${storeTimeAt(store, dueAt)} checks`, round), key: String(dueAt) },
+      ...round.map((line): DayItem => ({ kind: 'check', key: line.slot.id, line })),
+    ];
+  });
+}
+
+function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): string {
+  if (frequency === 'daily') return 'Daily';
+  return lastDate < date ? `Week ended ${dayText(lastDate)}` : `Week of ${dayText(firstDate)}`;
+}
+
+export function dutyItems(
+  { store, tasks }: StoreSetup,
+  date: string,
+  records: Map<string, CleaningRecord>,
+  now: number,
+): DayItem[] {
+  return periodKeysShownOn(date).flatMap((periodKey): DayItem[] => {
+    const period = periodByKey(store, periodKey);
+    const lines = dutyLines(store, tasks, period, records, now);
+    if (lines.length === 0) return [];
+    return [
+      progressTitle(periodTitle(period, date), lines),
+      ...lines.map((line): DayItem => ({ kind: 'duty', key: line.duty.id, line })),
+    ];
+  });
+}
+
+export function visitItems(date: string, visits: VisitPublic[]): DayItem[] {
+  const rows = visits
+    .filter((visit) => visit.localDate === date)
+    .map((visit): DayItem => ({ kind: 'visit', key: visit.id, visit }));
+  return rows.length === 0
+    ? []
+    : [{ kind: 'title', key: 'visits', title: 'Signed in', aside: counted(rows.length, 'visitor') }, ...rows];
+}

@@ -1,0 +1,45 @@
+import type { StoreSetup } from '@storelog/domain/setup';
+import { useEffect, useMemo, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import type { TabletRoutes } from '../../navigation/routes';
+import { refreshDay } from '../../state/refresh';
+import { selectChecks, selectCleaning, selectDayKnown, selectLink, selectVisits } from '../../state/selectors';
+import { checkItems, dutyItems, visitItems, type DayItem } from './dayItems';
+
+export type LogName = TabletRoutes['History']['log'];
+
+interface HistoryDay {
+  /** Null while the tablet does not hold the day: its schedule alone would show every check as missed. */
+  items: DayItem[] | null;
+  loading: boolean;
+  retry: () => void;
+}
+
+/** What the tablet holds of a day, fetched afresh on arriving at it and whenever the connection returns. */
+export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now: number): HistoryDay {
+  const dispatch = useAppDispatch();
+  const known = useAppSelector((state) => selectDayKnown(state, date));
+  const { offline } = useAppSelector(selectLink);
+  const checks = useAppSelector(selectChecks);
+  const cleaning = useAppSelector(selectCleaning);
+  const visits = useAppSelector(selectVisits);
+  const [attempt, setAttempt] = useState(0);
+  const [loading, setLoading] = useState(true);
+
+  useEffect(() => {
+    let wanted = true;
+    setLoading(true);
+    void dispatch(refreshDay(date)).then(() => wanted && setLoading(false));
+    return () => {
+      wanted = false;
+    };
+  }, [dispatch, date, offline, attempt]);
+
+  const items = useMemo(() => {
+    if (!known) return null;
+    if (log === 'temperatures') return checkItems(setup, date, checks, now);
+    return log === 'cleaning' ? dutyItems(setup, date, cleaning, now) : visitItems(date, visits);
+  }, [known, log, setup, date, now, checks, cleaning, visits]);
+
+  return { items, loading: loading && !offline, retry: () => setAttempt(attempt + 1) };
+}
