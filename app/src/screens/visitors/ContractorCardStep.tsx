@@ -2,7 +2,6 @@ import { needsCard, type VisitorType } from '@storelog/domain/visits';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
 import { FormField } from '../../components/FormField';
 import { Txt } from '../../components/Txt';
@@ -35,12 +34,7 @@ export function ContractorCardStep({ form, onNext }: ContractorCardStepProps): R
         control={form.control}
         name="cardExpiry"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <>
-            <DateField label="Card expiry" value={value} onChange={onChange} error={error?.message} />
-            {!required && value !== '' && (
-              <Button kind="plain" label="Remove date" className="self-start" onPress={() => onChange('')} />
-            )}
-          </>
+          <DateField label="Card expiry" value={value} onChange={onChange} error={error?.message} />
         )}
       />
     </View>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Empty } from '../../components/Empty';
+import { GroupTitle } from '../../components/GroupTitle';
 import { Problem } from '../../components/Problem';
 import { Txt } from '../../components/Txt';
 import { VisitRow } from '../../components/VisitRow';
@@ -18,7 +19,7 @@ export function OnSiteScreen(): ReactElement {
   const { store, visits, settling, problem, checkOut } = useOnSite();
 
   return (
-    <View className="w-full max-w-list flex-1 gap-4 self-center px-4 pt-4">
+    <View className="w-full max-w-list flex-1 gap-2 self-center px-4 pt-4">
       <View className="flex-row flex-wrap items-center justify-between gap-4 rounded-card bg-card p-6">
         <View className="shrink gap-1">
           <Txt variant="heading" role="heading">
@@ -35,7 +36,7 @@ export function OnSiteScreen(): ReactElement {
           onPress={() => navigation.navigate('VisitorSignIn')}
         />
       </View>
-      {problem && <Problem message={problem} />}
+      <Problem message={problem} />
       {!store && (
         <Empty
           icon="cloud-download"
@@ -45,13 +46,8 @@ export function OnSiteScreen(): ReactElement {
       )}
       {store && visits.length === 0 && <Empty icon="badge" title="No visitors on site" />}
       {store && visits.length > 0 && (
-        <>
-          <View className="flex-row items-baseline justify-between pt-2">
-            <Txt variant="row" role="heading">
-              On site
-            </Txt>
-            <Txt tone="muted">{counted(visits.length, 'visitor')}</Txt>
-          </View>
+        <View className="flex-1">
+          <GroupTitle title="On site" aside={counted(visits.length, 'visitor')} />
           <View className="flex-1">
             <FlashList
               data={visits}
@@ -79,7 +75,7 @@ export function OnSiteScreen(): ReactElement {
               }}
             />
           </View>
-        </>
+        </View>
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { useIdle } from '../../hooks/useIdle';
+import { tint } from '../../theme/colours';
 
 interface SignInConfirmationProps {
   visit: VisitPublic;
@@ -29,7 +30,7 @@ export function SignInConfirmation({ visit, onDone }: SignInConfirmationProps): 
       contentContainerClassName="grow items-center justify-center px-6 pb-32 pt-16"
     >
       <View className="w-full max-w-form items-center gap-6">
-        <View className="h-24 w-24 items-center justify-center rounded-full bg-done/10">
+        <View className="h-24 w-24 items-center justify-center rounded-full" style={{ backgroundColor: tint('done') }}>
           <Icon name="check" size={56} tone="done" />
         </View>
         <View className="w-full gap-2" role="alert">
@@ -44,7 +45,11 @@ export function SignInConfirmation({ visit, onDone }: SignInConfirmationProps): 
           </Txt>
         </View>
         {visit.cardExpired && (
-          <View className="max-w-full flex-row items-center gap-4 rounded-card bg-fault/10 p-6" role="alert">
+          <View
+            className="max-w-full flex-row items-center gap-4 rounded-card p-6"
+            style={{ backgroundColor: tint('fault') }}
+            role="alert"
+          >
             <Icon name="warning" size={32} tone="fault" />
             <View className="shrink gap-1">
               <Txt variant="row" tone="fault">
