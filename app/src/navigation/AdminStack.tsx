@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ExportScreen } from '../screens/admin/records/ExportScreen';
+import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
+import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
+import { TaskFormScreen } from '../screens/admin/setup/TaskFormScreen';
+import { TasksScreen } from '../screens/admin/setup/TasksScreen';
+import { UnitFormScreen } from '../screens/admin/setup/UnitFormScreen';
+import { UnitsScreen } from '../screens/admin/setup/UnitsScreen';
+import { StoreFormScreen } from '../screens/admin/stores/StoreFormScreen';
+import { StoreScreen } from '../screens/admin/stores/StoreScreen';
+import { StoresScreen } from '../screens/admin/stores/StoresScreen';
+import type { AdminRoutes } from './adminRoutes';
+
+const Stack = createNativeStackNavigator<AdminRoutes>();
+
+export default function AdminStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Stores" component={StoresScreen} />
+      <Stack.Screen name="StoreForm" component={StoreFormScreen} />
+      <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="Units" component={UnitsScreen} />
+      <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+      <Stack.Screen name="Records" component={RecordsScreen} />
+      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+    </Stack.Navigator>
+  );
+}

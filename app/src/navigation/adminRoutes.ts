@@ -1,0 +1,18 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+
+/** A form is handed what it edits, and creates one when handed nothing. */
+export type AdminRoutes = {
+  Stores: undefined;
+  StoreForm: { store?: Store };
+  Store: { storeId: string };
+  Units: { storeId: string };
+  UnitForm: { storeId: string; unit?: Unit };
+  Tasks: { storeId: string };
+  TaskForm: { storeId: string; task?: CleaningTask };
+  Records: { store: Store };
+  VisitDetail: { store: Store; visitId: string };
+  Export: { store: Store };
+};
+
+export type AdminScreenProps<Name extends keyof AdminRoutes> = NativeStackScreenProps<AdminRoutes, Name>;

@@ -1,0 +1,49 @@
+import { z } from 'zod/v3';
+import { readNumber, splitCheckTimes } from '@storelog/domain/typed';
+import { celsius, line, LIMITS, optional } from '@storelog/domain/wire/fields';
+import {
+  checkTimesRule,
+  requireOrderedRange,
+  settleWeekday,
+  storeEditBody,
+  storeFields,
+  storeIdRule,
+  taskFields,
+  unitFields,
+} from '@storelog/domain/wire/setup';
+
+// The API's own rules, behind readers for the text that a form holds.
+
+function typedCelsius(label: string): z.ZodType<number, z.ZodTypeDef, string> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? undefined : (readNumber(text) ?? text)))
+    .pipe(celsius(label));
+}
+
+export const unitFormRule = unitFields
+  .extend({
+    minC: typedCelsius('Minimum'),
+    maxC: typedCelsius('Maximum'),
+    checkTimes: z.string().transform(splitCheckTimes).pipe(checkTimesRule),
+  })
+  .superRefine(requireOrderedRange);
+
+export const taskFormRule = taskFields
+  .extend({ weekday: z.string().transform((day) => (day === '' ? null : Number(day))) })
+  .transform(settleWeekday);
+
+/** Blank is left out of the request, where the API has a default. */
+const storeIdIfGiven = optional(storeIdRule).transform((id) => id ?? undefined);
+
+export const newStoreFormRule = storeFields.extend({
+  // The server judges the zone: the list may hold one that is newer than this device's own data.
+  timeZone: line('Time zone', LIMITS.name),
+  id: storeIdIfGiven,
+  copyFrom: storeIdIfGiven,
+  active: z.string().transform((status) => status === 'open'),
+});
+
+export const editedStoreFormRule = newStoreFormRule
+  .pick({ name: true, timeZone: true, notifyEmail: true })
+  .extend({ password: storeEditBody.shape.password });

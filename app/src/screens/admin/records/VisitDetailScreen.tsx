@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Store } from '@storelog/domain/setup';
+import { cardStatus } from '@storelog/domain/visits';
+import type { VisitDetail } from '@storelog/domain/wire/answers';
+import { VISITOR_TYPE_NAMES, visitorName } from '@storelog/domain/wording';
+import { Button } from '../../../components/Button';
+import { GroupTitle } from '../../../components/GroupTitle';
+import { Pill } from '../../../components/Pill';
+import { SignatureImage } from '../../../components/SignatureImage';
+import { Txt } from '../../../components/Txt';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { AdminPage } from '../AdminPage';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { useAdminCall } from '../useAdminCall';
+import { useAdminRead } from '../useAdminRead';
+import { EmailPill } from './EmailPill';
+import { momentText } from './momentText';
+
+/** Labels and values, without those that the visit does not have. */
+function factsOf({ public: visit, private: details }: VisitDetail, store: Store): [string, string][] {
+  const moment = (instant: number | null, correctionMs = 0): string | null =>
+    instant === null ? null : momentText(store, instant) + (correctionMs ? ' (tablet clock corrected)' : '');
+  return Object.entries({
+    Company: visit.company,
+    'Visitor type': VISITOR_TYPE_NAMES[visit.visitorType],
+    'Time in': moment(visit.inAt, visit.clockCorrectionMs),
+    'Time out': moment(visit.outAt, visit.outCorrectionMs) ?? 'Still on site',
+    Phone: details?.phone,
+    Email: details?.email,
+    Card: details && cardStatus(details, visit.cardExpired),
+    'Card number': details?.cardNumber,
+    'Card expiry': details?.cardExpiry,
+    'Record arrived': moment(visit.receivedAt),
+    'Email problem': visit.emailError,
+  }).filter((fact): fact is [string, string] => Boolean(fact[1]));
+}
+
+export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): ReactElement {
+  const { store, visitId } = route.params;
+  const call = useAdminCall();
+  const { data: visit, problem, reload } = useAdminRead<VisitDetail>(`/admin/visits/${visitId}`);
+  const [asking, setAsking] = useState(false);
+
+  async function erase(): Promise<void> {
+    await call({ method: 'DELETE', url: `/admin/visits/${visitId}/personal-data` });
+    reload();
+  }
+
+  return (
+    <AdminPage title={visit ? visitorName(visit.public) : 'Visit'} subtitle={store.name} problem={problem}>
+      {visit && (
+        <ScrollView contentContainerClassName="gap-4 pb-8">
+          <View className="flex-row flex-wrap gap-2">
+            {visit.public.cardExpired && <Pill tone="fault" label="Card expired" />}
+            <EmailPill visit={visit.public} />
+          </View>
+          <View className="gap-4 rounded-card bg-card p-4">
+            {factsOf(visit, store).map(([label, value]) => (
+              <View key={label} className="flex-row gap-4">
+                <Txt tone="muted" className="w-1/3">
+                  {label}
+                </Txt>
+                <Txt selectable className="flex-1">
+                  {value}
+                </Txt>
+              </View>
+            ))}
+          </View>
+          {visit.private ? (
+            <>
+              <GroupTitle title="Signature" />
+              <SignatureImage path={visit.private.signatureSvg} />
+              <Button kind="danger" label="Erase personal data" onPress={() => setAsking(true)} />
+            </>
+          ) : (
+            <Txt tone="muted">This visitor’s personal data has been erased.</Txt>
+          )}
+          {asking && (
+            <ConfirmDialog
+              title="Erase this visitor’s data?"
+              consequence="The name, company, contact details, card and signature are removed for good. The times are kept."
+              action="Erase for good"
+              onConfirm={erase}
+              onClose={() => setAsking(false)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </AdminPage>
+  );
+}

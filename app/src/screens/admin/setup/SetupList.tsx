@@ -1,0 +1,85 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Store } from '@storelog/domain/setup';
+import { Button } from '../../../components/Button';
+import { Empty } from '../../../components/Empty';
+import { GroupTitle } from '../../../components/GroupTitle';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { AdminPage } from '../AdminPage';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { useAdminCall } from '../useAdminCall';
+import { useAdminRead } from '../useAdminRead';
+
+interface SetupListProps<Item> {
+  storeId: string;
+  noun: 'unit' | 'task';
+  title: string;
+  icon: ComponentProps<typeof Empty>['icon'];
+  describe: (item: Item) => string;
+  /** Opens the form, with nothing for a new one. */
+  onEdit: (item?: Item) => void;
+}
+
+/** A store's units or tasks: those in use, and then the archived. */
+export function SetupList<Item extends { id: string; name: string; archived: boolean }>(
+  props: SetupListProps<Item>,
+): ReactElement {
+  const { storeId, noun, title, icon, describe, onEdit } = props;
+  const call = useAdminCall();
+  const store = useAdminRead<Store>(`/store?storeId=${storeId}`);
+  const { data: items, problem, reload } = useAdminRead<Item[]>(`/${noun}s?storeId=${storeId}`);
+  const [moving, setMoving] = useState<Item>();
+  const inUse = items?.filter((item) => !item.archived) ?? [];
+  const archived = items?.filter((item) => item.archived) ?? [];
+  const verbFor = (item: Item): string => (item.archived ? 'Restore' : 'Archive');
+
+  async function move(item: Item): Promise<void> {
+    await call({ method: 'PATCH', url: `/admin/${noun}s/${item.id}`, data: { archived: !item.archived } });
+    reload();
+  }
+
+  const rowOf = (item: Item): ReactElement => (
+    <View key={item.id} className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <ListRow title={item.name} detail={describe(item)} onPress={() => onEdit(item)} />
+      </View>
+      <IconButton
+        icon={item.archived ? 'unarchive' : 'archive'}
+        label={`${verbFor(item)} ${item.name}`}
+        onPress={() => setMoving(item)}
+      />
+    </View>
+  );
+
+  return (
+    <AdminPage
+      title={title}
+      subtitle={store.data?.name}
+      problem={problem}
+      action={<Button kind="main" label={`New ${noun}`} onPress={() => onEdit()} />}
+    >
+      {items && (
+        <ScrollView contentContainerClassName="gap-2 pb-8">
+          {inUse.length === 0 && <Empty icon={icon} title={`No ${noun}s`} detail={`Add one with New ${noun}.`} />}
+          {inUse.map(rowOf)}
+          {archived.length > 0 && <GroupTitle title="Archived" />}
+          {archived.map(rowOf)}
+          {moving && (
+            <ConfirmDialog
+              title={`${verbFor(moving)} ${moving.name}?`}
+              consequence={
+                moving.archived
+                  ? 'It falls due again from now on.'
+                  : 'It stops falling due. Its records are kept, and you can restore it.'
+              }
+              action={verbFor(moving)}
+              onConfirm={() => move(moving)}
+              onClose={() => setMoving(undefined)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </AdminPage>
+  );
+}

@@ -1,0 +1,84 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { USUAL_RANGES } from '@storelog/domain/readings';
+import { UNIT_TYPES, type UnitType } from '@storelog/domain/setup';
+import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
+import { FormField } from '../../../components/FormField';
+import { Txt } from '../../../components/Txt';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { AdminForm } from '../AdminForm';
+import { unitFormRule } from '../formRules';
+import { FormSelect } from '../FormSelect';
+import { useAdminCall } from '../useAdminCall';
+
+const TYPES = UNIT_TYPES.map((type) => ({ value: type, label: UNIT_TYPE_NAMES[type] }));
+
+/** The decimal keypads have no minus sign. */
+const SIGNED_KEYPAD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  default: 'default',
+} as const);
+
+export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactElement {
+  const { storeId, unit } = route.params;
+  const call = useAdminCall();
+  const range = unit ?? USUAL_RANGES.fridge;
+  const form = useForm({
+    resolver: standardSchemaResolver(unitFormRule),
+    defaultValues: {
+      name: unit?.name ?? '',
+      type: unit?.type ?? 'fridge',
+      minC: String(range.minC),
+      maxC: String(range.maxC),
+      checkTimes: unit?.checkTimes.join(', ') ?? '',
+    },
+  });
+  const { control } = form;
+  const usual = USUAL_RANGES[useWatch({ control, name: 'type' }) as UnitType];
+
+  /** The range follows the type until someone has typed a range of their own. */
+  function offerUsualRange(type: string): void {
+    const limits = ['minC', 'maxC'] as const;
+    if (limits.some((limit) => form.getValues(limit) !== String(usual[limit]))) return;
+    for (const limit of limits) form.setValue(limit, String(USUAL_RANGES[type as UnitType][limit]));
+  }
+
+  return (
+    <AdminForm
+      title={unit ? 'Edit unit' : 'New unit'}
+      form={form}
+      save={(data) =>
+        call(
+          unit
+            ? { method: 'PATCH', url: `/admin/units/${unit.id}`, data }
+            : { method: 'POST', url: '/admin/units', data: { ...data, storeId } },
+        )
+      }
+    >
+      <FormField control={control} name="name" label="Name" />
+      <FormSelect control={control} name="type" label="Type" options={TYPES} onPicked={offerUsualRange} />
+      <FormField control={control} name="minC" label="Minimum °C" keyboardType={SIGNED_KEYPAD} />
+      <FormField
+        control={control}
+        name="maxC"
+        label="Maximum °C"
+        keyboardType={SIGNED_KEYPAD}
+        hint={`The usual range for this type is ${rangeText(usual)}.`}
+      />
+      <FormField
+        control={control}
+        name="checkTimes"
+        label="Check times"
+        hint="In the store’s time, like 9am, 13:00, 17:30."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {unit && (
+        <Txt tone="muted">Changes apply from the next check. Earlier checks keep their own times and range.</Txt>
+      )}
+    </AdminForm>
+  );
+}

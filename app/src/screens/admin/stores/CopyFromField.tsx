@@ -1,0 +1,28 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { Problem } from '../../../components/Problem';
+import { FormSelect } from '../FormSelect';
+import { useAdminRead } from '../useAdminRead';
+
+interface CopyFromFieldProps<Typed extends FieldValues, Body> {
+  control: Control<Typed, unknown, Body>;
+  name: Path<Typed>;
+}
+
+export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFieldProps<Typed, Body>): ReactElement {
+  const { data: stores, problem } = useAdminRead<StoreSummary[]>('/admin/stores');
+  const options = useMemo(
+    () => [
+      { value: '', label: 'Do not copy' },
+      ...(stores ?? []).map(({ id, name }) => ({ value: id, label: `${name} (${id})` })),
+    ],
+    [stores],
+  );
+  return (
+    <>
+      <FormSelect {...props} label="Copy units and tasks from" options={options} search />
+      {problem !== undefined && <Problem message={problem} />}
+    </>
+  );
+}

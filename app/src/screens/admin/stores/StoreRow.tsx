@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { isSilent, lastHeardText } from './attention';
+
+interface StoreRowProps {
+  store: StoreSummary;
+  now: number;
+  onPress: () => void;
+}
+
+export function StoreRow({ store, now, onPress }: StoreRowProps): ReactElement {
+  const { done, missed, outOfRange, setAside } = store.today;
+  return (
+    <View className="pb-2">
+      <ListRow
+        icon="storefront"
+        title={store.name}
+        detail={`${store.id} · ${lastHeardText(store, now)}`}
+        onPress={onPress}
+      >
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          {!store.active && <Pill tone="muted" label="Closed" />}
+          <Pill tone={done ? 'done' : 'muted'} label={`${done} done`} />
+          {missed > 0 && <Pill tone="fault" label={`${missed} missed`} />}
+          {outOfRange > 0 && <Pill tone="range" label={`${outOfRange} out of range`} />}
+          {setAside > 0 && <Pill tone="fault" label={`${setAside} set aside`} />}
+          {isSilent(store, now) && <Pill tone="fault" icon="cloud-off" label="No contact" />}
+        </View>
+      </ListRow>
+    </View>
+  );
+}

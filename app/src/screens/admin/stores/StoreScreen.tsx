@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+import { counted } from '@storelog/domain/wording';
+import { GroupTitle } from '../../../components/GroupTitle';
+import { ListRow } from '../../../components/ListRow';
+import { Txt } from '../../../components/Txt';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { AdminPage } from '../AdminPage';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { useAdminCall } from '../useAdminCall';
+import { useAdminRead } from '../useAdminRead';
+
+const CLOSING = {
+  title: 'Close this store?',
+  consequence: 'No checks or cleaning fall due while it is closed. Its records are kept, and you can reopen it.',
+  action: 'Close store',
+};
+
+const REOPENING = {
+  title: 'Reopen this store?',
+  consequence: 'Checks fall due again from the next check time, and cleaning from today.',
+  action: 'Reopen store',
+};
+
+function inUseText(items: { archived: boolean }[] | undefined, noun: string): string {
+  return items ? counted(items.filter((item) => !item.archived).length, noun) : ' ';
+}
+
+export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): ReactElement {
+  const { storeId } = route.params;
+  const call = useAdminCall();
+  const { data: store, problem, reload } = useAdminRead<Store>(`/store?storeId=${storeId}`);
+  const units = useAdminRead<Unit[]>(`/units?storeId=${storeId}`);
+  const tasks = useAdminRead<CleaningTask[]>(`/tasks?storeId=${storeId}`);
+  const [asking, setAsking] = useState<typeof CLOSING>();
+
+  async function setActive(active: boolean): Promise<void> {
+    await call({ method: 'PATCH', url: `/admin/stores/${storeId}`, data: { active } });
+    reload();
+  }
+
+  return (
+    <AdminPage title={store?.name ?? 'Store'} problem={problem}>
+      {store && (
+        <ScrollView contentContainerClassName="gap-2 pb-8">
+          <ListRow icon="badge" title="Store ID" detail="Staff sign in with this and the store password.">
+            <Txt variant="heading" selectable testID="store-id">
+              {store.id}
+            </Txt>
+          </ListRow>
+          <GroupTitle title="Logs" />
+          <ListRow
+            icon="fact-check"
+            title="Records"
+            detail="Checks, cleaning and visits by day"
+            onPress={() => navigation.navigate('Records', { store })}
+          />
+          <ListRow
+            icon="file-download"
+            title="Export"
+            detail="CSV files for a range of dates"
+            onPress={() => navigation.navigate('Export', { store })}
+          />
+          <GroupTitle title="Set-up" />
+          <ListRow
+            icon="kitchen"
+            title="Units"
+            detail={inUseText(units.data, 'unit')}
+            onPress={() => navigation.navigate('Units', { storeId })}
+          />
+          <ListRow
+            icon="cleaning-services"
+            title="Cleaning tasks"
+            detail={inUseText(tasks.data, 'task')}
+            onPress={() => navigation.navigate('Tasks', { storeId })}
+          />
+          <ListRow
+            icon="edit"
+            title="Edit store"
+            detail={`${store.timeZone} · ${store.notifyEmail}`}
+            onPress={() => navigation.navigate('StoreForm', { store })}
+          />
+          {store.active ? (
+            <ListRow
+              icon="pause-circle-outline"
+              title="Close store"
+              detail="Open now"
+              onPress={() => setAsking(CLOSING)}
+            />
+          ) : (
+            <ListRow
+              icon="play-circle-outline"
+              title="Reopen store"
+              detail="Closed: nothing falls due"
+              onPress={() => setAsking(REOPENING)}
+            />
+          )}
+          {asking && (
+            <ConfirmDialog
+              {...asking}
+              onConfirm={() => setActive(asking === REOPENING)}
+              onClose={() => setAsking(undefined)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </AdminPage>
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { MINUTE, SECOND } from '@storelog/domain/time';
+import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { counted } from '@storelog/domain/wording';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Empty } from '../../../components/Empty';
+import { Field } from '../../../components/Field';
+import { SignOutButton } from '../../../components/SignOutButton';
+import { useNow } from '../../../hooks/useNow';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { AdminPage } from '../AdminPage';
+import { useAdminRead } from '../useAdminRead';
+import { matchesSearch, needsAttention } from './attention';
+import { StoreRow } from './StoreRow';
+
+export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactElement {
+  const { data: stores, problem } = useAdminRead<StoreSummary[]>('/admin/stores', 15 * SECOND);
+  const now = useNow(MINUTE);
+  const [search, setSearch] = useState('');
+  const [narrowed, setNarrowed] = useState(false);
+  const found = useMemo(() => (stores ?? []).filter((store) => matchesSearch(store, search)), [stores, search]);
+  const wanting = useMemo(() => found.filter((store) => needsAttention(store, now)), [found, now]);
+
+  const empty = stores?.length ? (
+    <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
+  ) : (
+    <Empty
+      icon="storefront"
+      title="No stores yet"
+      detail="Create a store, then give its ID and password to its staff."
+    />
+  );
+
+  return (
+    <AdminPage
+      first
+      title="Head office"
+      subtitle={stores && counted(stores.length, 'store')}
+      action={<SignOutButton />}
+      problem={problem}
+    >
+      {stores && (
+        <>
+          <Field
+            label="Search stores"
+            placeholder="Name or ID"
+            value={search}
+            onChangeText={setSearch}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
+            <Chip
+              label={`Needs attention (${wanting.length})`}
+              selected={narrowed}
+              onPress={() => setNarrowed(!narrowed)}
+            />
+            <Button kind="main" label="New store" onPress={() => navigation.navigate('StoreForm', {})} />
+          </View>
+          <FlashList
+            data={narrowed ? wanting : found}
+            keyExtractor={(store) => store.id}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={empty}
+            renderItem={({ item }) => (
+              <StoreRow store={item} now={now} onPress={() => navigation.navigate('Store', { storeId: item.id })} />
+            )}
+          />
+        </>
+      )}
+    </AdminPage>
+  );
+}

@@ -1,0 +1,36 @@
+import { HOUR, MINUTE, DAY } from '@storelog/domain/time';
+import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { counted } from '@storelog/domain/wording';
+
+/** An open store's tablet calls every minute, so an hour of silence is a check window that may have been lost. */
+export function isSilent({ active, lastSeenAt }: StoreSummary, now: number): boolean {
+  return active && (lastSeenAt === null || now - lastSeenAt >= HOUR);
+}
+
+export function needsAttention(store: StoreSummary, now: number): boolean {
+  const { missed, outOfRange, setAside } = store.today;
+  return missed + outOfRange + setAside > 0 || isSilent(store, now);
+}
+
+export function lastHeardText({ lastSeenAt }: StoreSummary, now: number): string {
+  if (lastSeenAt === null) return 'No tablet yet';
+  const ago = now - lastSeenAt;
+  if (ago < 2 * MINUTE) return 'Tablet heard just now';
+  const [size, unit] = ago < HOUR ? [MINUTE, 'minute'] : ago < DAY ? [HOUR, 'hour'] : [DAY, 'day'];
+  return `Tablet heard ${counted(Math.floor(ago / size), unit)} ago`;
+}
+
+function folded(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Every typed word is somewhere in the name or ID, whatever its case or accents. */
+export function matchesSearch({ name, id }: StoreSummary, search: string): boolean {
+  const known = folded(`${name} ${id}`);
+  return folded(search)
+    .split(/\s+/)
+    .every((word) => known.includes(word));
+}
