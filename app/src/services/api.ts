@@ -1,0 +1,76 @@
+import { SECOND } from '@storelog/domain/time';
+import { SERVER_TIME_HEADER, type Failure, type FailureCode } from '@storelog/domain/wire/answers';
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+
+const TIMEOUT = 15 * SECOND;
+
+/** Why a call failed, in words fit to show. It holds nothing of the request, which may be private. */
+export class ApiFault extends Error {
+  /** `unreachable`: nothing answered, or something that is not the API did. */
+  readonly code: FailureCode | 'unreachable';
+  readonly field: string | undefined;
+  /** 0 if unreachable. */
+  readonly status: number;
+  readonly record: Failure['record'];
+  readonly setAside: boolean;
+
+  constructor(status: number, failure: Failure | string) {
+    const answer = typeof failure === 'string' ? undefined : failure;
+    super(typeof failure === 'string' ? failure : failure.error.message);
+    this.status = status;
+    this.code = answer?.error.code ?? 'unreachable';
+    this.field = answer?.error.field;
+    this.record = answer?.record;
+    this.setAside = answer?.setAside === true;
+  }
+}
+
+export function unreachable(): ApiFault {
+  return new ApiFault(0, 'This needs a connection. Check the Wi-Fi and try again.');
+}
+
+export interface ApiOptions {
+  baseUrl: string;
+  /** Stands in for the network. */
+  adapter?: AxiosAdapter;
+  /** Told the server's clock at each answer, and null when the API has stopped answering. */
+  onContact(serverTime: number | null): void;
+}
+
+/** Resolves with the body of a 2xx answer from the API, and rejects with an `ApiFault` otherwise. */
+export type Api = <Body>(request: AxiosRequestConfig, token?: string) => Promise<Body>;
+
+/** A call that asks for text gets its failure as text too. */
+function failureIn(body: unknown): Failure | null {
+  try {
+    const failure = (typeof body === 'string' ? JSON.parse(body) : body) as Failure;
+    return typeof failure.error.message === 'string' ? failure : null;
+  } catch {
+    return null;
+  }
+}
+
+export function createApi({ baseUrl, adapter, onContact }: ApiOptions): Api {
+  const client = axios.create({ baseURL: baseUrl, timeout: TIMEOUT, adapter, validateStatus: null });
+  let answers = 0;
+
+  return async <Body>(request: AxiosRequestConfig, token?: string): Promise<Body> => {
+    const answersBefore = answers;
+    const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    let timedOut = false;
+    const response = await client.request<Body>({ ...request, headers }).catch((error: { code?: string }) => {
+      timedOut = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+    });
+    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
+    if (!response || !serverTime) {
+      // One lost call says nothing about the link if others were answered meanwhile.
+      if (answers === answersBefore) onContact(null);
+      throw timedOut ? new ApiFault(0, 'Head office took too long to answer. Try again.') : unreachable();
+    }
+    answers++;
+    onContact(serverTime);
+    if (response.status < 300) return response.data;
+    const failure = failureIn(response.data);
+    throw failure ? new ApiFault(response.status, failure) : unreachable();
+  };
+}

@@ -1,0 +1,83 @@
+import { deliverEntry } from './delivery';
+import type { QueueEntry } from './queueEntry';
+import { selectEntries } from './selectors';
+import { selectCanSync } from './session';
+import type { AppStore } from './store';
+
+const AT_ONCE = 5;
+
+// Waits are counted in ticks of a second, so that a change to the tablet's clock cannot stall them.
+const LONGEST_WAIT = 8;
+const PROBE_WAIT = 5;
+
+export interface Courier {
+  /** Sends whatever is due. */
+  send(): void;
+  tick(): void;
+  /** Ends every wait. */
+  hurry(): void;
+}
+
+/** Decides which entries go when. `run` starts a piece of work, unless the tablet has stopped. */
+export function createCourier(store: AppStore, run: (work: () => Promise<unknown>) => void): Courier {
+  const sending = new Set<string>();
+  const setbacks = new Map<string, { failures: number; retryAt: number }>();
+  let ticks = 0;
+  let probeAt = 0;
+  let failuresInARow = 0;
+
+  const failuresOf = ({ key }: QueueEntry): number => setbacks.get(key)?.failures ?? 0;
+
+  function dueEntries(): QueueEntry[] {
+    const state = store.getState();
+    const { entries, refusals } = state.queue;
+    return selectEntries(state).filter(({ key, kind, record }) => {
+      // A sign-in's key is its visit's id.
+      const awaitsSignIn = kind === 'checkOut' && record.id in entries;
+      return !awaitsSignIn && !sending.has(key) && !(key in refusals) && (setbacks.get(key)?.retryAt ?? 0) <= ticks;
+    });
+  }
+
+  async function carry(entry: QueueEntry): Promise<void> {
+    if (await store.dispatch(deliverEntry(entry))) {
+      setbacks.delete(entry.key);
+      failuresInARow = 0;
+    } else {
+      const failures = failuresOf(entry);
+      setbacks.set(entry.key, { failures: failures + 1, retryAt: ticks + Math.min(2 ** failures, LONGEST_WAIT) });
+      failuresInARow++;
+    }
+    sending.delete(entry.key);
+    send();
+  }
+
+  function send(): void {
+    if (!selectCanSync(store.getState()) || sending.size >= AT_ONCE) return;
+    // While nothing gets through, one entry at a time tests the way. Entries take turns, in case the fault is one's own.
+    const probing = store.getState().link.offline || failuresInARow >= AT_ONCE;
+    if (probing && ticks < probeAt) return;
+    const due = dueEntries();
+    if (probing && due.length > 0) {
+      probeAt = ticks + PROBE_WAIT;
+      due.sort((a, b) => failuresOf(a) - failuresOf(b));
+    }
+    for (const entry of due.slice(0, probing ? 1 : AT_ONCE - sending.size)) {
+      sending.add(entry.key);
+      run(() => carry(entry));
+    }
+  }
+
+  return {
+    send,
+    tick() {
+      ticks++;
+      send();
+    },
+    hurry() {
+      for (const setback of setbacks.values()) setback.retryAt = 0;
+      probeAt = 0;
+      failuresInARow = 0;
+      send();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { QueueEntry } from './queueEntry';
+
+export interface QueueState {
+  /** Each of these is already on disk. Sign-out leaves them be. */
+  entries: Record<string, QueueEntry>;
+  /** Why the API would neither store nor set aside an entry. Not persisted, so each launch tries again. */
+  refusals: Record<string, string>;
+}
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: { entries: {}, refusals: {} } as QueueState,
+  reducers: {
+    entriesQueued(state, { payload }: PayloadAction<QueueEntry[]>) {
+      for (const entry of payload) state.entries[entry.key] = entry;
+    },
+    entrySettled(state, { payload: key }: PayloadAction<string>) {
+      delete state.entries[key];
+    },
+    entryRefused(state, { payload }: PayloadAction<{ key: string; reason: string }>) {
+      state.refusals[payload.key] = payload.reason;
+    },
+  },
+});
+
+export const { entriesQueued, entrySettled, entryRefused } = queueSlice.actions;

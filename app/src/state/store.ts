@@ -1,0 +1,74 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
+import type { Api } from '../services/api';
+import type { Disk, Vault } from '../services/disk';
+import { daysSlice, setupSlice } from './cache';
+import { createDayRows, createPatientRow } from './cacheRows';
+import { linkSlice } from './link';
+import { namesSlice } from './names';
+import { noticesSlice } from './notices';
+import { queueSlice } from './queue';
+import type { QueueRows } from './queueRows';
+import { sessionSlice } from './session';
+
+const reducers = {
+  session: sessionSlice.reducer,
+  setup: setupSlice.reducer,
+  days: daysSlice.reducer,
+  notices: noticesSlice.reducer,
+  names: namesSlice.reducer,
+  queue: queueSlice.reducer,
+  link: linkSlice.reducer,
+};
+
+export type RootState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
+
+/** What every thunk is handed. */
+export interface TabletContext {
+  api: Api;
+  rows: QueueRows;
+  deviceId: string;
+  launchId: string;
+  now(): number;
+  newId(): string;
+  /** Writes pending state to disk. */
+  flush(): Promise<unknown>;
+  /** Counts changes to the cached records, so that a poll can tell that its answer is already out of date. */
+  revisions: Map<string, number>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, TabletContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Promise<Result>, RootState, TabletContext, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+const UNSERIALISED = { serialize: false, deserialize: false };
+
+function persisted<State>(
+  key: string,
+  reducer: Reducer<State>,
+  storage: Storage,
+  options?: Partial<PersistConfig<State>>,
+): Reducer<State> {
+  // With a timeout, a slow read would be given up and then overwritten.
+  const config = { key, keyPrefix: 'storelog.', version: 1, timeout: 0, storage, ...options };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+export function createAppStore(disk: Disk, vault: Vault, context: TabletContext): AppStore {
+  return configureStore({
+    reducer: combineReducers({
+      session: persisted('session', reducers.session, createPatientRow(vault)),
+      setup: persisted('setup', reducers.setup, createPatientRow(disk)),
+      days: persisted('days', reducers.days, createDayRows(disk), UNSERIALISED),
+      notices: persisted('notices', reducers.notices, createPatientRow(disk)),
+      names: persisted('names', reducers.names, createPatientRow(disk)),
+      queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['entries'] }),
+      link: reducers.link,
+    }),
+    // The checks would walk thousands of records at each action, and the queue is too private for developer tools.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: context }, serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+}

@@ -1,0 +1,41 @@
+import { dutiesEndingBetween } from '@storelog/domain/cleaning';
+import { missedCheck, missedCleaning } from '@storelog/domain/records';
+import { slotsEndingBetween } from '@storelog/domain/schedule';
+import { storeMidnight } from '@storelog/domain/setup';
+import { daysAged } from './cache';
+import { entryOf } from './enqueue';
+import { entriesQueued } from './queue';
+import type { Write } from './queueEntry';
+import { cachedDates } from './refresh';
+import { selectChecks, selectCleaning, selectDayKnown, selectSetup } from './selectors';
+import type { AppThunk } from './store';
+
+/** Queues a missed mark for each slot and period that has ended with no record, on the days that this tablet knows. */
+export function sweepMissed(): AppThunk {
+  return async (dispatch, getState, context) => {
+    const state = getState();
+    const setup = selectSetup(state);
+    if (!setup || state.link.clockWrong) return;
+    const { store, units, tasks } = setup;
+    const now = context.now();
+    const dates = cachedDates(store, now);
+    const oldest = dates[dates.length - 1];
+    const since = storeMidnight(store, oldest);
+    const isKnown = (date: string): boolean => date >= oldest && selectDayKnown(state, date);
+
+    const marks: Write[] = [
+      ...slotsEndingBetween(store, units, since, now)
+        .filter((slot) => isKnown(slot.localDate) && !selectChecks(state).has(slot.id))
+        .map((slot): Write => ({ kind: 'check', record: missedCheck(slot, context.deviceId, null) })),
+      ...dutiesEndingBetween(store, tasks, since, now)
+        .filter((duty) => isKnown(duty.lastDate) && !selectCleaning(state).has(duty.id))
+        .map((duty): Write => ({ kind: 'cleaning', record: missedCleaning(duty, context.deviceId, null) })),
+    ];
+    const entries = marks.map((mark) => entryOf(mark, context.newId(), context));
+    // A mark that the disk refuses is made again by the next sweep.
+    const writes = await Promise.allSettled(entries.map(context.rows.write));
+    const written = entries.filter((_, index) => writes[index].status === 'fulfilled');
+    if (written.length > 0) dispatch(entriesQueued(written));
+    if (state.days.keepFrom !== oldest) dispatch(daysAged(oldest));
+  };
+}

@@ -1,0 +1,167 @@
+import { isClockWrong } from '@storelog/domain/acceptance';
+import { assertZoneSupport } from '@storelog/domain/time';
+import type { AxiosAdapter } from 'axios';
+import { persistStore, type Persistor } from 'redux-persist';
+import { createApi } from '../services/api';
+import type { Disk, Vault } from '../services/disk';
+import { createCourier } from './courier';
+import { linkChanged, type LinkStatus } from './link';
+import { createPoller } from './poller';
+import { entriesQueued } from './queue';
+import { createQueueRows } from './queueRows';
+import { selectWaitingCount } from './selectors';
+import { selectSession } from './session';
+import { createAppStore, type AppStore } from './store';
+import { sweepMissed } from './sweep';
+
+// In ticks.
+const POLL_EVERY = 5;
+const SCAN_EVERY = 5;
+const SWEEP_EVERY = 60;
+const SLOW_AFTER = 3;
+
+export interface TabletDeps {
+  disk: Disk;
+  vault: Vault;
+  baseUrl: string;
+  deviceId: string;
+  now(): number;
+  newId(): string;
+  /** Stands in for the network. */
+  adapter?: AxiosAdapter;
+}
+
+/** `tick` and `wake` resolve once the tablet has no work in hand. Nobody has to wait for that. */
+export interface Tablet {
+  store: AppStore;
+  persistor: Persistor;
+  /** Resolves once stored state is back. */
+  ready: Promise<void>;
+  /** To be called each second. The tablet has no timers of its own. */
+  tick(): Promise<void>;
+  /** To be called when the network changes or the app returns to the foreground. */
+  wake(): Promise<void>;
+  stop(): void;
+}
+
+/** The app without its screens: state, queue, polling and sweep. */
+export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, newId }: TabletDeps): Tablet {
+  assertZoneSupport();
+  const rows = createQueueRows(disk, now);
+  const store = createAppStore(disk, vault, {
+    api: createApi({ baseUrl, adapter, onContact }),
+    rows,
+    deviceId,
+    launchId: newId(),
+    now,
+    newId,
+    flush: () => persistor.flush(),
+    revisions: new Map(),
+  });
+  const courier = createCourier(store, run);
+  const poller = createPoller(store, now);
+  const inHand = new Set<Promise<unknown>>();
+  const busy = { poll: 0, scan: 0, sweep: 0 };
+  let stopped = false;
+  let ticks = 0;
+  let waitingTicks = 0;
+  let sweepDue = true;
+
+  const persistor = persistStore(store);
+  const ready = new Promise<void>((resolve) => {
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+  }).then(watchState);
+
+  function run(work: () => Promise<unknown>): void {
+    if (stopped) return;
+    const task: Promise<unknown> = work().finally(() => inHand.delete(task));
+    inHand.add(task);
+  }
+
+  /** `limit` is how many of its kind may be under way, this one included. */
+  function runJob(job: keyof typeof busy, work: () => Promise<unknown>, limit = 1): void {
+    if (busy[job] >= limit) return;
+    busy[job]++;
+    run(() => work().finally(() => busy[job]--));
+  }
+
+  async function idle(): Promise<void> {
+    while (inHand.size > 0) await Promise.all(inHand);
+  }
+
+  function report(status: Partial<LinkStatus>): void {
+    const { link } = store.getState();
+    const changed = Object.entries(status).some(([field, value]) => link[field as keyof LinkStatus] !== value);
+    if (changed) store.dispatch(linkChanged(status));
+  }
+
+  function onContact(serverTime: number | null): void {
+    report(serverTime === null ? { offline: true } : { offline: false, clockWrong: isClockWrong(serverTime - now()) });
+  }
+
+  async function scan(): Promise<void> {
+    const { found, unreadable } = await rows.scan();
+    if (found.length > 0) store.dispatch(entriesQueued(found));
+    report({ unreadable });
+  }
+
+  /** The sweep follows a poll, failed or not, so that it does not mark what another tablet has logged. */
+  async function pollThenSweep(): Promise<void> {
+    await poller.poll();
+    if (!sweepDue) return;
+    sweepDue = false;
+    runJob('sweep', () => store.dispatch(sweepMissed()));
+  }
+
+  function catchUp(): void {
+    sweepDue = true;
+    poller.expireSetup();
+    courier.hurry();
+    runJob('scan', scan);
+    // A poll from before may be hanging on a dead connection, so this one does not wait for it.
+    runJob('poll', pollThenSweep, 2);
+  }
+
+  function watchState(): void {
+    let seen = store.getState();
+    store.subscribe(() => {
+      const before = seen;
+      const state = (seen = store.getState());
+      if (selectSession(state)?.token !== selectSession(before)?.token) {
+        poller.expireAll();
+        catchUp();
+      } else if (before.link.offline && !state.link.offline) {
+        poller.expireAll();
+        courier.hurry();
+      } else if (state.queue.entries !== before.queue.entries) {
+        if (selectWaitingCount(state) > selectWaitingCount(before)) courier.hurry();
+        else courier.send();
+      }
+    });
+  }
+
+  return {
+    store,
+    persistor,
+    ready,
+    async tick() {
+      await ready;
+      waitingTicks = selectWaitingCount(store.getState()) > 0 ? waitingTicks + 1 : 0;
+      report({ slow: waitingTicks >= SLOW_AFTER });
+      if (ticks % SWEEP_EVERY === 0) sweepDue = true;
+      courier.tick();
+      if (ticks % SCAN_EVERY === 0) runJob('scan', scan);
+      if (ticks % POLL_EVERY === 0) runJob('poll', pollThenSweep);
+      ticks++;
+      await idle();
+    },
+    async wake() {
+      await ready;
+      catchUp();
+      await idle();
+    },
+    stop() {
+      stopped = true;
+    },
+  };
+}
