@@ -1,0 +1,49 @@
+import {
+  revised,
+  type CleaningTask,
+  type StoreSettings,
+  type TaskSettings,
+  type Unit,
+  type UnitSettings,
+} from '../setup';
+
+export const SEEDED = { seed: 20270115, numRuns: 200 };
+
+/** An instant from Perth's wall clock, which has no daylight saving. */
+export const perth = (wallClock: string) => Date.parse(`${wallClock.replace(' ', 'T')}+08:00`);
+
+const LONG_AGO = perth('2026-01-01 00:00');
+
+type Edit<Settings> = [at: number, change: Partial<Settings>];
+
+function edited<Settings extends object>(first: Settings, createdAt: number, edits: Edit<Settings>[]) {
+  let settings = first;
+  let history = revised<Settings>([], first, createdAt);
+  for (const [at, change] of edits) {
+    settings = { ...settings, ...change };
+    history = revised(history, settings, at);
+  }
+  return { ...settings, history };
+}
+
+export function sampleStore(timeZone = 'Australia/Perth', edits: Edit<StoreSettings>[] = []) {
+  return { id: 'hay', ...edited<StoreSettings>({ timeZone, active: true }, LONG_AGO, edits) };
+}
+
+export function sampleFridge(checkTimes: string[], edits: Edit<UnitSettings>[] = [], createdAt = LONG_AGO): Unit {
+  const first: UnitSettings = { name: 'Dairy', type: 'fridge', minC: 0, maxC: 5, checkTimes, archived: false };
+  return { id: 'dairy', storeId: 'hay', ...edited(first, createdAt, edits) };
+}
+
+export function sampleTask(
+  weekday: number | null,
+  edits: Edit<TaskSettings>[] = [],
+  createdAt = LONG_AGO,
+): CleaningTask {
+  const first: TaskSettings = { name: 'Slicer', frequency: weekday ? 'weekly' : 'daily', weekday, archived: false };
+  return { id: 'slicer', storeId: 'hay', method: 'Strip, wash and sanitise.', ...edited(first, createdAt, edits) };
+}
+
+export function sampleReading(valueC: number, loggedAt: number, correctiveAction: string | null = null) {
+  return { submissionId: 'first', valueC, correctiveAction, staffName: 'Mei', loggedAt, deviceId: 'tablet' };
+}
