@@ -11,3 +11,10 @@ export function afterKey(text: string, key: PadKey): string {
   const next = (text + key).replace(/^(-?)0(?=\d)/, '$1');
   return WELL_FORMED.test(next) ? next : text;
 }
+
+const KEYBOARD: Record<string, PadKey> = { '.': '.', ',': '.', '-': '-', Backspace: 'backspace', Delete: 'clear' };
+
+/** The pad key that a hardware keyboard's key stands for. */
+export function padKeyFor(keyName: string): PadKey | undefined {
+  return /^\d$/.test(keyName) ? (keyName as PadKey) : KEYBOARD[keyName];
+}

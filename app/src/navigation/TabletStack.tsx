@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { ReadingEntryScreen } from '../screens/temperatures/ReadingEntryScreen';
+import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
+import { HomeTabs } from './HomeTabs';
+import type { TabletRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<TabletRoutes>();
+
+export function TabletStack(): ReactElement {
+  useEffect(() => {
+    // A browser may refuse to keep the screen awake, which must not stop the logging.
+    activateKeepAwakeAsync().catch(() => undefined);
+    return () => void deactivateKeepAwake().catch(() => undefined);
+  }, []);
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, animationDuration: 200 }}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { storeDateAt, storeTimeAt } from '@storelog/domain/setup';
+import { MINUTE } from '@storelog/domain/time';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Empty } from '../../components/Empty';
+import { IconButton } from '../../components/IconButton';
+import { SignOutButton } from '../../components/SignOutButton';
+import { Txt } from '../../components/Txt';
+import { useAppSelector } from '../../hooks/useApp';
+import { useNow } from '../../hooks/useNow';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import type { TabletRoutes } from '../../navigation/routes';
+import { selectSetup } from '../../state/selectors';
+import { dayText } from '../../theme/format';
+import { StatusBanners } from './StatusBanners';
+
+interface HomeFrameProps {
+  log: TabletRoutes['History']['log'];
+  children: ReactNode;
+}
+
+/** The header and banners above each tab. */
+export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
+  const store = useAppSelector(selectSetup)?.store;
+  const now = useNow(MINUTE);
+  const { isTablet } = useWindowSize();
+  const navigation = useNavigation<NavigationProp<TabletRoutes>>();
+  const focused = useIsFocused();
+  const openHistory = (): void => navigation.navigate('History', { log });
+  return (
+    <SafeAreaView edges={['top', 'right']} style={{ flex: 1 }}>
+      <View className="w-full max-w-today gap-2 self-center px-4 pb-2 pt-4">
+        <View className="flex-row items-center gap-2">
+          <View className="min-w-0 flex-1 px-1">
+            <Txt variant="label" tone="muted">
+              {store ? `${dayText(storeDateAt(store, now))} · ${storeTimeAt(store, now)}` : ''}
+            </Txt>
+            <Txt variant={isTablet ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+              {store?.name ?? 'Storelog'}
+            </Txt>
+          </View>
+          {store && isTablet && <Button label="History" icon="history" kind="plain" onPress={openHistory} />}
+          {store && !isTablet && <IconButton label="History" icon="history" onPress={openHistory} />}
+          <SignOutButton />
+        </View>
+        {focused && <StatusBanners />}
+      </View>
+      {store ? (
+        children
+      ) : (
+        <Empty
+          icon="cloud-download"
+          title="Getting this store’s set-up"
+          detail="This needs a connection the first time."
+        />
+      )}
+    </SafeAreaView>
+  );
+}

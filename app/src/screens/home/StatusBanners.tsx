@@ -1,0 +1,69 @@
+import { counted } from '@storelog/domain/wording';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { IconButton } from '../../components/IconButton';
+import { PasswordForm } from '../../components/PasswordForm';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { dismissNotice } from '../../state/entries';
+import { selectLink, selectNotices, selectWaitingCount } from '../../state/selectors';
+import { selectSession } from '../../state/session';
+import { confirmPassword } from '../../state/signIn';
+import { Banner } from './Banner';
+
+/** Where things stand: the connection, the sign-in, the clock and any refusals. */
+export function StatusBanners(): ReactElement {
+  const { offline, slow, clockWrong, unreadable } = useAppSelector(selectLink);
+  const waiting = useAppSelector(selectWaitingCount);
+  const notices = useAppSelector(selectNotices);
+  const ended = useAppSelector((state) => selectSession(state)?.ended);
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+  const waitingText =
+    waiting > 0 ? `${counted(waiting, 'record')} waiting to send.` : 'Records are kept here and sent later.';
+  // One at a time, so that refusals never push the checks off the screen. Those that can be dismissed come first.
+  const notice = notices.find(({ dismissable }) => dismissable) ?? notices.at(0);
+  return (
+    <>
+      {offline && <Banner tone="waiting" icon="cloud-off" text={`Offline. Keep logging. ${waitingText}`} />}
+      {!offline && !ended && slow && waiting > 0 && <Banner tone="waiting" icon="cloud-upload" text={waitingText} />}
+      {ended && (
+        <Banner tone="fault" icon="lock" text={`The store’s password is needed again. ${waitingText}`}>
+          <Button label="Enter password" kind="plain" onPress={() => setAsking(true)} />
+        </Banner>
+      )}
+      {clockWrong && (
+        <Banner
+          tone="fault"
+          icon="schedule"
+          text="This tablet’s clock is wrong. Set the date and time in its settings."
+        />
+      )}
+      {Boolean(unreadable) && (
+        <Banner
+          tone="fault"
+          icon="error-outline"
+          text="A saved record cannot be read just now. It is being kept. Tell head office."
+        />
+      )}
+      {notice && (
+        <Banner
+          tone="fault"
+          icon="error-outline"
+          text={notices.length > 1 ? `${notice.text} (1 of ${notices.length})` : notice.text}
+        >
+          {notice.dismissable && (
+            <IconButton icon="close" label="Dismiss" onPress={() => dispatch(dismissNotice(notice.key))} />
+          )}
+        </Banner>
+      )}
+      <Dialog visible={asking} title="Store password" onClose={() => setAsking(false)}>
+        <PasswordForm
+          action="Continue"
+          onSubmit={(password) => dispatch(confirmPassword(password)).then(() => setAsking(false))}
+        />
+        <Button label="Cancel" kind="plain" onPress={() => setAsking(false)} />
+      </Dialog>
+    </>
+  );
+}

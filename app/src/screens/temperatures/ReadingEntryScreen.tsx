@@ -1,0 +1,56 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { celsiusText } from '@storelog/domain/wording';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { useBackGuard } from '../../hooks/useBackGuard';
+import { useToastMessage } from '../../hooks/useToastMessage';
+import type { TabletRoutes } from '../../navigation/routes';
+import { tapFeedback } from '../../services/haptics';
+import { CorrectiveActionStep } from './CorrectiveActionStep';
+import { PadStep } from './PadStep';
+import { useReadingEntry } from './useReadingEntry';
+
+export function ReadingEntryScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<TabletRoutes, 'ReadingEntry'>): ReactElement {
+  const { slot } = route.params;
+  const toast = useToastMessage();
+  const entry = useReadingEntry(slot, ({ valueC }) => {
+    tapFeedback();
+    toast(`Saved: ${slot.unitName}, ${celsiusText(valueC)}`);
+    leave();
+  });
+  const guard = useBackGuard(entry.text !== '');
+  function leave(): void {
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const { held, backToPad } = entry;
+  useEffect(() => {
+    if (!held) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      backToPad();
+      return true;
+    });
+    return () => listener.remove();
+  }, [held, backToPad]);
+
+  return (
+    <>
+      {held ? (
+        <CorrectiveActionStep reading={held} entry={entry} />
+      ) : (
+        <PadStep slot={slot} entry={entry} onBack={navigation.goBack} />
+      )}
+      <DiscardDialog guard={guard} />
+      <Dialog visible={entry.verdict !== null} title={entry.verdict ?? ''} onClose={leave}>
+        <Button label="Back to Today" onPress={leave} />
+      </Dialog>
+    </>
+  );
+}

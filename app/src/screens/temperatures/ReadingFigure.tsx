@@ -1,0 +1,61 @@
+import { padKeyFor, type PadKey } from '@storelog/domain/keypad';
+import { excursionOf } from '@storelog/domain/readings';
+import type { SafeRange } from '@storelog/domain/setup';
+import { readNumber } from '@storelog/domain/typed';
+import { withMinusSign } from '@storelog/domain/wording';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { EXCURSION_WORDS } from '../../components/CheckRow';
+import { Pill } from '../../components/Pill';
+import { Problem } from '../../components/Problem';
+import { Txt } from '../../components/Txt';
+import { useHardwareKeys } from '../../hooks/useHardwareKeys';
+import { useWindowSize } from '../../hooks/useWindowSize';
+
+interface ReadingFigureProps {
+  text: string;
+  range: SafeRange;
+  problem: string | undefined;
+  onKey: (key: PadKey) => void;
+  onEnter: () => void;
+}
+
+export function ReadingFigure({ text, range, problem, onKey, onEnter }: ReadingFigureProps): ReactElement {
+  const fontSize = useWindowSize().isTablet ? 96 : 56;
+  const valueC = readNumber(text);
+  const excursion = valueC === null ? null : excursionOf(valueC, range);
+  const keyCatcher = useHardwareKeys((name) => {
+    const key = padKeyFor(name);
+    if (key) onKey(key);
+    else if (name === 'Enter') onEnter();
+  });
+  return (
+    <View
+      className={`grow items-center justify-center rounded-card border bg-card px-4 py-1 ${excursion ? 'border-range' : 'border-hairline'}`}
+    >
+      {keyCatcher && <TextInput {...keyCatcher} aria-hidden className="absolute h-px w-px opacity-0" />}
+      <View className="flex-row items-baseline gap-2">
+        <Txt
+          role="status"
+          aria-label="Reading"
+          accessibilityValue={{ text }}
+          aria-live="polite"
+          variant="title"
+          allowFontScaling={false}
+          tone={excursion ? 'range' : 'ink'}
+          style={{ fontSize, lineHeight: fontSize * 1.15 }}
+        >
+          {withMinusSign(text) || ' '}
+        </Txt>
+        <Txt variant="title" tone={excursion ? 'range' : 'muted'} allowFontScaling={false}>
+          °C
+        </Txt>
+      </View>
+      <View className="min-h-8 justify-center">
+        <Problem message={problem} />
+        {!problem && excursion && <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />}
+        {!problem && text === '' && <Txt tone="hint">Type the temperature</Txt>}
+      </View>
+    </View>
+  );
+}

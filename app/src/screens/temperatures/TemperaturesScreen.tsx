@@ -1,0 +1,39 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { Slot } from '@storelog/domain/schedule';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Empty } from '../../components/Empty';
+import { useCheckBoard } from '../../hooks/useCheckBoard';
+import { useTapShield } from '../../hooks/useTapShield';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import type { TabletRoutes } from '../../navigation/routes';
+import { CheckList } from './CheckList';
+import { dueItems, restItems } from './checkItems';
+import { RoundSummary } from './RoundSummary';
+
+export function TemperaturesScreen(): ReactElement | null {
+  const checks = useCheckBoard();
+  const { hasTwoPanes } = useWindowSize();
+  const navigation = useNavigation<NavigationProp<TabletRoutes>>();
+  const shielded = useTapShield();
+  if (!checks) return null;
+  const { setup, board } = checks;
+  const rest = restItems(board);
+  if (setup.units.every((unit) => unit.archived) && rest.length + board.due.length === 0) {
+    return <Empty icon="kitchen" title="No units set up — ask head office" />;
+  }
+  const open = (slot: Slot): void => {
+    if (!shielded()) navigation.navigate('ReadingEntry', { slot });
+  };
+  const list = { store: setup.store, onOpen: open };
+  return (
+    <View className="w-full max-w-today flex-1 flex-row self-center">
+      <CheckList
+        {...list}
+        header={<RoundSummary {...checks} />}
+        items={hasTwoPanes ? dueItems(board) : [...dueItems(board), ...rest]}
+      />
+      {hasTwoPanes && rest.length > 0 && <CheckList {...list} items={rest} />}
+    </View>
+  );
+}
