@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AdminLock } from '../screens/admin/lock/AdminLock';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
@@ -16,17 +17,19 @@ const Stack = createNativeStackNavigator<AdminRoutes>();
 
 export default function AdminStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Stores" component={StoresScreen} />
-      <Stack.Screen name="StoreForm" component={StoreFormScreen} />
-      <Stack.Screen name="Store" component={StoreScreen} />
-      <Stack.Screen name="Units" component={UnitsScreen} />
-      <Stack.Screen name="UnitForm" component={UnitFormScreen} />
-      <Stack.Screen name="Tasks" component={TasksScreen} />
-      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-      <Stack.Screen name="Records" component={RecordsScreen} />
-      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-    </Stack.Navigator>
+    <AdminLock>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Stores" component={StoresScreen} />
+        <Stack.Screen name="StoreForm" component={StoreFormScreen} />
+        <Stack.Screen name="Store" component={StoreScreen} />
+        <Stack.Screen name="Units" component={UnitsScreen} />
+        <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+        <Stack.Screen name="Tasks" component={TasksScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="Records" component={RecordsScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+      </Stack.Navigator>
+    </AdminLock>
   );
 }

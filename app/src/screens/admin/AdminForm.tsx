@@ -56,7 +56,7 @@ export function AdminForm<Typed extends FieldValues, Body, Saved>(
   });
 
   const footer = (
-    <View className="grow gap-2">
+    <View className="gap-2">
       {errors.root?.message !== undefined && <Problem message={errors.root.message} />}
       <Button kind="main" label="Save" busy={isSubmitting} onPress={() => void submit()} />
     </View>

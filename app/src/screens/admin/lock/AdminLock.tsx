@@ -1,0 +1,68 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { MINUTE } from '@storelog/domain/time';
+import { FormPage } from '../../../components/FormPage';
+import { PasswordForm } from '../../../components/PasswordForm';
+import { SignOutButton } from '../../../components/SignOutButton';
+import { Txt } from '../../../components/Txt';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useApp';
+import { useIdle } from '../../../hooks/useIdle';
+import { selectSession } from '../../../state/session';
+import { confirmPassword } from '../../../state/signIn';
+import { isFreshSignIn } from './isFreshSignIn';
+import { LockedContext } from './LockedContext';
+
+const LOCK_AFTER = 15 * MINUTE;
+
+interface AdminLockProps {
+  children: ReactNode;
+}
+
+/** Head office may have been left open on a store's tablet, so it asks for the password again when idle. */
+export function AdminLock({ children }: AdminLockProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const session = useAppSelector(selectSession);
+  const { idleMs, touch } = useIdle(LOCK_AFTER);
+  const [latched, setLatched] = useState<boolean>();
+  const token = session?.token;
+  const idle = idleMs >= LOCK_AFTER;
+  const locked = latched || idle || Boolean(session?.ended);
+
+  useEffect(() => {
+    if (!token) return;
+    const open = (fresh: boolean): void => setLatched((already) => already ?? !fresh);
+    isFreshSignIn(token).then(open, () => open(false));
+  }, [token]);
+
+  // A touch ends idleness, but only the password ends the lock.
+  useEffect(() => {
+    if (idle) setLatched(true);
+  }, [idle]);
+
+  async function unlock(password: string): Promise<void> {
+    await dispatch(confirmPassword(password));
+    touch();
+    setLatched(false);
+  }
+
+  if (latched === undefined) return null;
+  const activity =
+    Platform.OS === 'web' ? { onPointerDown: touch, onKeyDownCapture: touch, onWheel: touch } : { onTouchStart: touch };
+
+  return (
+    <LockedContext value={locked}>
+      <View className="flex-1" style={{ display: locked ? 'none' : 'flex' }} {...activity}>
+        {children}
+      </View>
+      {locked && (
+        <FormPage title="Head office is locked">
+          <View className="flex-row items-center gap-4">
+            <Txt tone="muted" className="flex-1">{`Enter the password for ${session?.login} to go on.`}</Txt>
+            <SignOutButton />
+          </View>
+          <PasswordForm action="Unlock" onSubmit={unlock} />
+        </FormPage>
+      )}
+    </LockedContext>
+  );
+}
