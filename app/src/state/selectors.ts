@@ -91,7 +91,8 @@ export const selectNotices = createSelector(
   ],
 );
 
-const selectFetchedDates = createSelector([selectDays], (days) =>
+/** Oldest first. */
+export const selectFetchedDates = createSelector([selectDays], (days) =>
   days.flatMap(([date, day]) => (day.fetched ? [date] : [])).sort(),
 );
 

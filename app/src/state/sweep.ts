@@ -7,7 +7,7 @@ import { entryOf } from './enqueue';
 import { entriesQueued } from './queue';
 import type { Write } from './queueEntry';
 import { cachedDates } from './refresh';
-import { selectChecks, selectCleaning, selectDayKnown, selectSetup } from './selectors';
+import { selectChecks, selectCleaning, selectDayKnown, selectFetchedDates, selectSetup } from './selectors';
 import type { AppThunk } from './store';
 
 /** Queues a missed mark for each slot and period that has ended with no record, on the days that this tablet knows. */
@@ -36,6 +36,8 @@ export function sweepMissed(): AppThunk {
     const writes = await Promise.allSettled(entries.map(context.rows.write));
     const written = entries.filter((_, index) => writes[index].status === 'fulfilled');
     if (written.length > 0) dispatch(entriesQueued(written));
-    if (state.days.keepFrom !== oldest) dispatch(daysAged(oldest));
+    // The last day that was fetched stays however old it gets, since the days after it are known through it.
+    const [keepFrom] = [oldest, ...selectFetchedDates(state).slice(-1)].sort();
+    if (state.days.keepFrom !== keepFrom) dispatch(daysAged(keepFrom));
   };
 }
