@@ -5,9 +5,9 @@ import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
 import { TaskFormScreen } from '../screens/admin/setup/TaskFormScreen';
-import { TasksScreen } from '../screens/admin/setup/TasksScreen';
+import { StoreTasksScreen } from '../screens/admin/setup/StoreTasksScreen';
 import { UnitFormScreen } from '../screens/admin/setup/UnitFormScreen';
-import { UnitsScreen } from '../screens/admin/setup/UnitsScreen';
+import { StoreUnitsScreen } from '../screens/admin/setup/StoreUnitsScreen';
 import { StoreFormScreen } from '../screens/admin/stores/StoreFormScreen';
 import { StoreScreen } from '../screens/admin/stores/StoreScreen';
 import { StoresScreen } from '../screens/admin/stores/StoresScreen';
@@ -22,9 +22,9 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="Stores" component={StoresScreen} />
         <Stack.Screen name="StoreForm" component={StoreFormScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
-        <Stack.Screen name="Units" component={UnitsScreen} />
+        <Stack.Screen name="Units" component={StoreUnitsScreen} />
         <Stack.Screen name="UnitForm" component={UnitFormScreen} />
-        <Stack.Screen name="Tasks" component={TasksScreen} />
+        <Stack.Screen name="Tasks" component={StoreTasksScreen} />
         <Stack.Screen name="TaskForm" component={TaskFormScreen} />
         <Stack.Screen name="Records" component={RecordsScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />

@@ -5,7 +5,7 @@ import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { SetupList } from './SetupList';
 
-export function TasksScreen({ navigation, route }: AdminScreenProps<'Tasks'>): ReactElement {
+export function StoreTasksScreen({ navigation, route }: AdminScreenProps<'Tasks'>): ReactElement {
   const { storeId } = route.params;
   return (
     <SetupList<CleaningTask>

@@ -4,7 +4,7 @@ import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { SetupList } from './SetupList';
 
-export function UnitsScreen({ navigation, route }: AdminScreenProps<'Units'>): ReactElement {
+export function StoreUnitsScreen({ navigation, route }: AdminScreenProps<'Units'>): ReactElement {
   const { storeId } = route.params;
   return (
     <SetupList<Unit>
