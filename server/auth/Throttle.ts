@@ -1,0 +1,61 @@
+import { MINUTE } from '@storelog/domain/time';
+import { counted } from '@storelog/domain/wording';
+import type { Context } from '../context';
+import { Refusal } from '../http/Refusal';
+import { digestOf } from './sessions';
+
+const MOST_FAILURES = 10;
+const PAUSE = 15 * MINUTE;
+
+/** Counts wrong passwords in a row, in the database, so that all servers share the count. */
+export class Throttle {
+  private readonly turns = new Map<string, Promise<unknown>>();
+
+  constructor(private readonly context: Context) {}
+
+  /**
+   * Runs a password check, which gives null for a wrong password, and counts the outcome under each of `counters`.
+   * Checks that share their first counter take turns, so that a burst of guesses cannot outrun the count.
+   */
+  attempt<Proof>(counters: string[][], check: () => Promise<Proof | null>): Promise<Proof | null> {
+    // Hashed, as people sometimes type a password where the login goes.
+    const keys = counters.map((counter) => digestOf(JSON.stringify(counter)));
+    const outcome = Promise.resolve(this.turns.get(keys[0])).then(() => this.counting(keys, check));
+    const turn: Promise<unknown> = outcome
+      .catch(() => null)
+      .then(() => this.turns.get(keys[0]) === turn && this.turns.delete(keys[0]));
+    this.turns.set(keys[0], turn);
+    return outcome;
+  }
+
+  private async counting<Proof>(keys: string[], check: () => Promise<Proof | null>): Promise<Proof | null> {
+    const { queries } = this.context.database;
+    const now = this.context.now();
+    const counts = await queries.selectFrom('wrong_passwords').selectAll().where('key', 'in', keys).execute();
+    const full = counts.find((count) => count.failures >= MOST_FAILURES && now - count.last_at < PAUSE);
+    if (full) {
+      const wait = counted(Math.ceil((full.last_at + PAUSE - now) / MINUTE), 'minute');
+      throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`);
+    }
+
+    const proof = await check();
+    if (proof !== null) {
+      if (counts.length > 0) await queries.deleteFrom('wrong_passwords').where('key', 'in', keys).execute();
+      return proof;
+    }
+    await queries
+      .deleteFrom('wrong_passwords')
+      .where('last_at', '<=', now - PAUSE)
+      .execute();
+    await queries
+      .insertInto('wrong_passwords')
+      .values(keys.map((key) => ({ key, failures: 1, last_at: now })))
+      .onConflict((conflict) =>
+        conflict
+          .column('key')
+          .doUpdateSet((row) => ({ failures: row('wrong_passwords.failures', '+', 1), last_at: now })),
+      )
+      .execute();
+    return null;
+  }
+}

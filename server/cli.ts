@@ -1,0 +1,44 @@
+import { Command } from 'commander';
+import { version } from '../package.json';
+import { adminCommand } from './commands/admin';
+import { backupCommand } from './commands/backup';
+import { serveCommand } from './commands/serve';
+import { OperatorError } from './OperatorError';
+
+const SETTINGS_HELP = `
+Settings, from the environment:
+  HOST          address to listen on (127.0.0.1)
+  PORT          port to listen on (4780)
+  DATA_DIR      folder of the embedded database (./storelog-data)
+  DATABASE_URL  use PostgreSQL instead: postgres://user:password@host/database
+  SMTP_URL      mail server for visit emails: smtp://user:password@host:587
+  MAIL_FROM     sender of visit emails (each store's notification address)
+  TRUST_PROXY   addresses of the TLS proxies in front of the server (none)`;
+
+const program = new Command('storelog')
+  .description("The server of a retail chain's food safety log.")
+  .version(version)
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .option('--demo', 'serve a sample store from ./storelog-demo, and print its sign-in details')
+  .action(serveCommand);
+
+program
+  .command('admin')
+  .argument('<email>')
+  .description('create an admin or reset their password, read from a prompt or standard input')
+  .action(adminCommand);
+
+program
+  .command('backup')
+  .argument('<file>')
+  .description('copy the embedded database to a new file, even while the server runs')
+  .action(backupCommand);
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+});

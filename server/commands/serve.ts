@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { openDatabase } from '../database/open';
+import { demoInstallation } from '../demo/demoInstallation';
+import { databaseFrom, listeningFrom, mailFrom } from '../settings';
+import { startServer, TIMETABLE, type Installation } from '../start';
+
+/** The build puts this beside the bundled server. */
+const WEB_ROOT = join(__dirname, 'web');
+
+async function realInstallation(): Promise<Installation> {
+  const mail = mailFrom(process.env);
+  const database = await openDatabase(databaseFrom(process.env));
+  const admin = await database.queries
+    .selectFrom('accounts')
+    .select('login')
+    .where('role', '=', 'admin')
+    .executeTakeFirst();
+  return { database, mail, notes: admin ? [] : ['There is no admin yet. Create one with: storelog admin <email>'] };
+}
+
+export async function serveCommand({ demo }: { demo?: boolean }): Promise<void> {
+  const listening = listeningFrom(process.env);
+  const { database, mail, notes } = await (demo ? demoInstallation() : realInstallation());
+  const server = await startServer({
+    ...listening,
+    database,
+    mail,
+    webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
+    now: Date.now,
+    // The demo's few lines are for a newcomer to read, so only errors join them.
+    logTo: { write: (line) => (!demo || JSON.parse(line).err) && process.stderr.write(line) },
+    timetable: TIMETABLE,
+  });
+
+  let stopped: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // npm passes Ctrl+C on to a process that has already had it from the terminal, so a signal can come twice.
+    process.on(signal, () => {
+      stopped ??= server
+        .close()
+        .then(() => database.queries.destroy())
+        .then(() => process.exit());
+    });
+  }
+  console.log([`Storelog is running at ${server.url}`, ...notes].join('\n'));
+}

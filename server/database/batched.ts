@@ -1,0 +1,51 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const LARGEST_BATCH = 200;
+
+interface Waiter<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Lets requests that arrive together share one query or one commit. `run` gives a result for each item, in order, and
+ * must be safe to repeat. A batch starts only after its items were asked for, so no answer is ever stale.
+ */
+export function batched<Item, Result>(run: (items: Item[]) => Promise<Result[]>): (item: Item) => Promise<Result> {
+  const waiting: Waiter<Item, Result>[] = [];
+  let draining = false;
+
+  async function serve(batch: Waiter<Item, Result>[]): Promise<void> {
+    try {
+      const results = await run(batch.map((waiter) => waiter.item));
+      batch.forEach((waiter, index) => waiter.resolve(results[index]));
+    } catch (error) {
+      if (batch.length === 1) return batch[0].reject(error);
+      // One item that cannot be served must not fail the others.
+      await Promise.all(batch.map((waiter) => serve([waiter])));
+    }
+  }
+
+  async function drain(): Promise<void> {
+    draining = true;
+    while (waiting.length > 0) {
+      await nextTurn();
+      await serve(waiting.splice(0, LARGEST_BATCH));
+    }
+    draining = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, resolve, reject });
+      if (!draining) void drain();
+    });
+}
+
+/** Statements stay short, as both engines limit their parameters and SQLite holds up the event loop. */
+export function chunksOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

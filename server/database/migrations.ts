@@ -1,0 +1,142 @@
+import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import { OperatorError } from '../OperatorError';
+import type { Queries } from './tables';
+
+const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.primaryKey().notNull();
+
+async function createSetup({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('stores')
+    .addColumn('id', 'text', primary)
+    .addColumn('setup_stamp', 'text', required)
+    .addColumn('swept_until', 'bigint', required)
+    .addColumn('record', 'text', required)
+    .execute();
+  for (const table of ['units', 'tasks']) {
+    await schema
+      .createTable(table)
+      .addColumn('id', 'text', primary)
+      .addColumn('store_id', 'text', (column) => column.notNull().references('stores.id'))
+      .addColumn('position', 'integer', required)
+      .addColumn('record', 'text', required)
+      .addUniqueConstraint(`${table}_in_order`, ['store_id', 'position'])
+      .execute();
+  }
+}
+
+async function createSignIns({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('accounts')
+    .addColumn('login', 'text', primary)
+    .addColumn('role', 'text', required)
+    .addColumn('store_id', 'text', (column) => column.references('stores.id'))
+    .addColumn('password_hash', 'text', required)
+    .execute();
+  await schema
+    .createTable('sessions')
+    .addColumn('token_hash', 'text', primary)
+    .addColumn('login', 'text', (column) => column.notNull().references('accounts.login'))
+    .addColumn('created_at', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('known_devices')
+    .addColumn('login', 'text', required)
+    .addColumn('device_id', 'text', required)
+    .addPrimaryKeyConstraint('known_devices_key', ['login', 'device_id'])
+    .execute();
+  await schema
+    .createTable('wrong_passwords')
+    .addColumn('key', 'text', primary)
+    .addColumn('failures', 'integer', required)
+    .addColumn('last_at', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('last_seen')
+    .addColumn('store_id', 'text', primary)
+    .addColumn('at', 'bigint', required)
+    .execute();
+}
+
+async function createRecords({ schema }: Kysely<unknown>): Promise<void> {
+  for (const table of ['checks', 'cleaning']) {
+    await schema
+      .createTable(table)
+      .addColumn('key', 'text', primary)
+      .addColumn('period', 'text', required)
+      .addColumn('store_id', 'text', required)
+      .addColumn('outcome', 'text', required)
+      .addColumn('record', 'text', required)
+      .execute();
+    await schema.createIndex(`${table}_by_day`).on(table).columns(['period', 'store_id', 'outcome']).execute();
+  }
+  await schema
+    .createTable('set_aside')
+    .addColumn('record_id', 'text', required)
+    .addColumn('submission_id', 'text', required)
+    .addColumn('store_id', 'text', required)
+    .addColumn('local_date', 'text', required)
+    .addColumn('received_at', 'bigint', required)
+    .addColumn('record', 'text', required)
+    .addPrimaryKeyConstraint('set_aside_key', ['record_id', 'submission_id'])
+    .execute();
+  await schema.createIndex('set_aside_by_day').on('set_aside').columns(['local_date', 'store_id']).execute();
+}
+
+async function createVisits({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('visits')
+    .addColumn('id', 'text', primary)
+    .addColumn('store_id', 'text', required)
+    .addColumn('local_date', 'text', required)
+    .addColumn('in_at', 'bigint', required)
+    .addColumn('on_site', 'integer', required)
+    .addColumn('record', 'text', required)
+    .execute();
+  await schema.createIndex('visits_by_day').on('visits').columns(['local_date', 'store_id']).execute();
+  await schema.createIndex('visits_on_site').on('visits').columns(['on_site', 'store_id']).execute();
+  await schema
+    .createTable('visit_details')
+    .addColumn('visit_id', 'text', (column) => primary(column).references('visits.id'))
+    .addColumn('record', 'text', required)
+    .execute();
+  await schema
+    .createTable('outbox')
+    .addColumn('visit_id', 'text', (column) => primary(column).references('visits.id'))
+    .addColumn('store_id', 'text', required)
+    .addColumn('attempts', 'integer', required)
+    .addColumn('due_at', 'bigint', required)
+    .addColumn('lease', 'text')
+    .execute();
+  await schema.createIndex('outbox_by_time').on('outbox').column('due_at').execute();
+}
+
+/** They run in order of name. One that has been released is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_setup': { up: createSetup },
+  '002_sign_ins': { up: createSignIns },
+  '003_records': { up: createRecords },
+  '004_visits': { up: createVisits },
+};
+
+/** Only reads, so a database that this release does not understand is left exactly as it was. */
+export async function refuseNewerDatabase(queries: Queries): Promise<void> {
+  const tables = await queries.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some((table) => table.name === 'kysely_migration')) return;
+  const applied = await queries
+    .withTables<{ kysely_migration: { name: string } }>()
+    .selectFrom('kysely_migration')
+    .select('name')
+    .execute();
+  if (applied.every(({ name }) => name in MIGRATIONS)) return;
+  throw new OperatorError(
+    'The database was written by a newer Storelog. Upgrade Storelog, or restore an older backup.',
+  );
+}
+
+/** All or nothing, and one server at a time. */
+export async function migrate(queries: Queries): Promise<void> {
+  const migrator = new Migrator({ db: queries, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,77 @@
+import type { Kysely } from 'kysely';
+import type { Grant } from '@storelog/domain/wire/auth';
+
+// A `record` column holds the JSON that the API answers with, so a day is read without being taken apart.
+// The other columns are what queries look rows up by.
+
+export type Outcome = 'missed' | 'done' | 'out_of_range';
+
+/** A row of `checks` or `cleaning`. */
+export interface LedgerRow {
+  /** Period first, so that today's writes fall in one corner of the index however long the history is. */
+  key: string;
+  /** A date, or an ISO week. */
+  period: string;
+  store_id: string;
+  outcome: Outcome;
+  record: string;
+}
+
+interface SetupRow {
+  id: string;
+  store_id: string;
+  position: number;
+  record: string;
+}
+
+export interface Tables {
+  stores: {
+    id: string;
+    /** Changes with every edit of the store, its units or its tasks. */
+    setup_stamp: string;
+    /** Every slot and period that ended by this time has a record. */
+    swept_until: number;
+    record: string;
+  };
+  units: SetupRow;
+  tasks: SetupRow;
+  accounts: { login: string; role: Grant['role']; store_id: string | null; password_hash: string };
+  sessions: { token_hash: string; login: string; created_at: number };
+  known_devices: { login: string; device_id: string };
+  wrong_passwords: { key: string; failures: number; last_at: number };
+  last_seen: { store_id: string; at: number };
+  checks: LedgerRow;
+  cleaning: LedgerRow;
+  set_aside: {
+    record_id: string;
+    submission_id: string;
+    store_id: string;
+    local_date: string;
+    received_at: number;
+    record: string;
+  };
+  visits: { id: string; store_id: string; local_date: string; in_at: number; on_site: 0 | 1; record: string };
+  visit_details: { visit_id: string; record: string };
+  outbox: {
+    visit_id: string;
+    store_id: string;
+    attempts: number;
+    /** The next attempt, or while `lease` is set, when the sender is given up for dead. */
+    due_at: number;
+    lease: string | null;
+  };
+}
+
+/** The database, or a transaction on it. */
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  queries: Queries;
+  /** Clears old versions of rows out of the database's files, where the engine can. False if a reader is in the way. */
+  scrub(): Promise<boolean>;
+}
+
+export function recordsOf<Kept>(rows: { record: string }[]): Kept[] {
+  return rows.map((row) => JSON.parse(row.record) as Kept);
+}

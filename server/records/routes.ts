@@ -1,0 +1,41 @@
+import { periodKeysShownOn } from '@storelog/domain/cleaning';
+import { storeIdRule } from '@storelog/domain/wire/setup';
+import type { Context } from '../context';
+import { dayQuery, route, setupFor, type Route } from '../http/route';
+import { visitsOn } from '../visits/visitBook';
+import { recordsJson } from './ledger';
+import { setAsideOn } from './setAside';
+
+/** Reads that span checks, cleaning and visits. */
+export function recordRoutes(context: Context): Route[] {
+  const { queries } = context.database;
+  return [
+    route({
+      method: 'GET',
+      url: '/day',
+      summary: "A day's checks, cleaning and visits",
+      access: 'signed_in',
+      query: dayQuery,
+      async handle({ caller, query: { storeId, date } }) {
+        const { store } = await setupFor(context, caller, storeId);
+        const [checks, cleaning, visits] = await Promise.all([
+          recordsJson(queries, 'checks', store.id, [date]),
+          recordsJson(queries, 'cleaning', store.id, periodKeysShownOn(date)),
+          visitsOn(queries, store.id, date),
+        ]);
+        return `{"checks":${checks},"cleaning":${cleaning},"visits":${JSON.stringify(visits)}}`;
+      },
+    }),
+    route({
+      method: 'GET',
+      url: '/admin/set-aside',
+      summary: "A day's entries that could not be the record, each with its reason",
+      access: 'admin',
+      query: dayQuery.extend({ storeId: storeIdRule }),
+      async handle({ caller, query }) {
+        const { store } = await setupFor(context, caller, query.storeId);
+        return setAsideOn(queries, store.id, query.date);
+      },
+    }),
+  ];
+}

@@ -1,0 +1,57 @@
+import { revised, type Store } from '@storelog/domain/setup';
+import type { StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
+import { hashPassword, saveAccount, type Account } from '../auth/accounts';
+import type { Context } from '../context';
+import { found, Refusal } from '../http/Refusal';
+import { randomCode, randomId } from '../ids';
+import { editSetup } from './editSetup';
+import { copyLists } from './unitsAndTasks';
+
+const STORE_ID_LENGTH = 6;
+
+function storeAccount(storeId: string, passwordHash: string): Account {
+  return { login: storeId, role: 'store', store_id: storeId, password_hash: passwordHash };
+}
+
+export async function createStore(context: Context, body: StoreCreateBody): Promise<Store> {
+  const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active, copyFrom } = body;
+  const { queries } = context.database;
+  const source = copyFrom && found(await context.setups.current(queries, copyFrom), 'store to copy', 'copyFrom');
+  const passwordHash = await hashPassword(body.password);
+  const now = context.now();
+  const history = revised([], { timeZone, active }, now);
+  const store: Store = { id, name, timeZone, notifyEmail, active, createdAt: now, history };
+
+  const created = await queries.transaction().execute(async (transaction) => {
+    const { numInsertedOrUpdatedRows } = await transaction
+      .insertInto('stores')
+      .values({ id, setup_stamp: randomId(), swept_until: now, record: JSON.stringify(store) })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirstOrThrow();
+    if (!numInsertedOrUpdatedRows) return false;
+    await saveAccount(transaction, storeAccount(id, passwordHash));
+    if (source) await copyLists(transaction, source, id, now);
+    return true;
+  });
+  if (created) return store;
+  if (body.id) throw new Refusal('id_taken', `Another store already has the ID ${id}`, { field: 'id' });
+  return createStore(context, body);
+}
+
+export async function editStore(context: Context, id: string, { password, ...fields }: StoreEditBody): Promise<Store> {
+  const passwordHash = password && (await hashPassword(password));
+  return editSetup(context, id, async (transaction, setup, now) => {
+    const merged = { ...setup.store, ...fields };
+    const store = {
+      ...merged,
+      history: revised(merged.history, { timeZone: merged.timeZone, active: merged.active }, now),
+    };
+    await transaction
+      .updateTable('stores')
+      .set({ record: JSON.stringify(store) })
+      .where('id', '=', id)
+      .execute();
+    if (passwordHash) await saveAccount(transaction, storeAccount(id, passwordHash));
+    return store;
+  });
+}

@@ -1,0 +1,113 @@
+import type { InjectOptions } from 'fastify';
+import { saveAdmin } from '../auth/accounts';
+import { openDatabase, type DatabasePlace } from '../database/open';
+import { IN_MEMORY } from '../database/sqlite';
+import { startServer, type ServerOptions } from '../start';
+import { callerAt, headOffice, tokenFor, wireAnswer, wireRequest, type Caller } from './client';
+import { startMailbox } from './mailbox';
+import { freshDatabase, POSTGRES_URL } from './postgres';
+
+export type { Answer, CallOptions } from './client';
+
+export interface ChainOptions extends Partial<
+  Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable'>
+> {
+  /** The server's clock. */
+  now: () => number;
+  /** A SQLite file. Otherwise the database is in memory, or a fresh one on PostgreSQL if TEST_DATABASE_URL is set. */
+  file?: string;
+  /** A PostgreSQL database that is shared with other servers. */
+  databaseUrl?: string;
+}
+
+export type Chain = Awaited<ReturnType<typeof startChain>>;
+
+const ADMIN = { login: 'admin@example.com', password: 'head office password' };
+
+/**
+ * The real server on a loopback port, with a database, a mail server and one admin.
+ *
+ * As in production, it sweeps when it starts and sends a visit's email at once. But no job runs by the real clock:
+ * move `now`, then call `sweep` or `sendMail`.
+ */
+export async function startChain({ now, file, databaseUrl, port = 0, ...options }: ChainOptions) {
+  const fresh = POSTGRES_URL && !file && !databaseUrl ? await freshDatabase() : undefined;
+  const postgresUrl = databaseUrl ?? fresh?.url;
+  const place: DatabasePlace = postgresUrl ? { url: postgresUrl } : { file: file ?? IN_MEMORY };
+  let database = await openDatabase(place);
+  const mail = await startMailbox();
+  const logs: string[] = [];
+
+  async function start(port: number) {
+    const started = await startServer({
+      database,
+      host: '127.0.0.1',
+      port,
+      mail: { url: mail.url },
+      now: () => Math.floor(now()),
+      logTo: { write: (line) => logs.push(line) },
+      timetable: null,
+      graceMs: 500,
+      ...options,
+    });
+    await started.sweep();
+    return started;
+  }
+
+  let server = await start(port);
+  const { url } = server;
+
+  const inject: Caller = async (method, path, options = {}) => {
+    const answer = await server.app.inject({
+      method: method as InjectOptions['method'],
+      url: path,
+      ...wireRequest(options),
+    });
+    const headers = Object.entries(answer.headers).map(([name, value]) => [name, String(value)]);
+    return wireAnswer(answer.statusCode, Object.fromEntries(headers), answer.body);
+  };
+
+  await saveAdmin(database.queries, ADMIN.login, ADMIN.password);
+  const admin = { ...ADMIN, token: await tokenFor(inject, ADMIN.login, ADMIN.password) };
+
+  return {
+    url,
+    admin,
+    /** `call(method, path, { token, body, headers })` gives `{ status, body, headers }`. */
+    call: callerAt(url),
+    /** The same as `call`, without a socket. */
+    inject,
+    /** `createStore`, `createUnit` and `createTask`. */
+    ...headOffice(inject, admin.token),
+    /** `mail.messages`, and `mail.refuse()`, `mail.stall()` and `mail.accept()`. */
+    mail,
+    /** The server's log, a JSON line each. */
+    logs,
+    /** The running server and its database, for tests of the server's own insides. */
+    server: () => server,
+    sweep: () => server.sweep(),
+
+    /** Tries every unsent email, due or not, and resolves once the outbox is idle. A stalled mail server holds it up. */
+    async sendMail() {
+      await server.outbox.deliver();
+      await server.outbox.bringForward();
+      await server.outbox.deliver();
+    },
+
+    /** Stops the server, runs `whileDown`, and starts a new server on the same port and data. */
+    async restart(whileDown?: () => unknown) {
+      await server.close();
+      if (file || postgresUrl) await database.queries.destroy();
+      await whileDown?.();
+      if (file || postgresUrl) database = await openDatabase(place);
+      server = await start(Number(new URL(url).port));
+    },
+
+    async close() {
+      await server.close();
+      await mail.close();
+      await database.queries.destroy();
+      await fresh?.drop();
+    },
+  };
+}
