@@ -47,6 +47,8 @@ export async function logReading(page: Page, unit: string, keys: string, name = 
     await button(page, 'Save').last().click();
   }
   await expect(button(page, 'Save')).toHaveCount(0);
+  // Today takes a tap that comes this soon for the second half of a double tap on Save.
+  await page.waitForTimeout(400);
 }
 
 export async function markDone(page: Page, task: string, name = 'Priya'): Promise<void> {
