@@ -9,6 +9,13 @@ import { GroupTitle } from '../../components/GroupTitle';
 import { ListRow } from '../../components/ListRow';
 import type { CheckItem } from './checkItems';
 
+const MOST_NAMES = 6;
+
+function namesText(names: string[]): string {
+  const more = names.length - MOST_NAMES;
+  return names.slice(0, MOST_NAMES).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
 interface CheckListProps {
   items: CheckItem[];
   store: StoreTimeline;
@@ -20,7 +27,7 @@ export function CheckList({ items, store, header, onOpen }: CheckListProps): Rea
   const draw = (item: CheckItem): ReactElement => {
     if (item.kind === 'title') return <GroupTitle title={item.title} aside={counted(item.count, 'check')} />;
     if (item.kind === 'round')
-      return <ListRow icon="schedule" title={item.checkTime} detail={item.unitNames.join(', ')} />;
+      return <ListRow icon="schedule" title={item.checkTime} detail={namesText(item.unitNames)} />;
     const { line } = item;
     return <CheckRow line={line} store={store} onPress={line.status === 'due' ? () => onOpen(line.slot) : undefined} />;
   };

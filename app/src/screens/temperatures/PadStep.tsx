@@ -24,6 +24,9 @@ interface PadStepProps {
 export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
   const { width, height, isTablet } = useWindowSize();
   const sideBySide = isTablet && width > height;
+  // A long name shrinks and is never cut, since its end is often what tells two units apart.
+  const [usual, smaller] = isTablet ? (['title', 'heading'] as const) : (['row', 'label'] as const);
+  const titleVariant = slot.unitName.length > 32 ? smaller : usual;
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -34,15 +37,17 @@ export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
           <View className="flex-row items-center gap-2">
             <IconButton icon="arrow-back" label="Back" onPress={onBack} />
             <View className="flex-1">
-              <Txt variant={isTablet ? 'title' : 'row'} role="heading" numberOfLines={2}>
+              <Txt variant={titleVariant} role="heading">
                 {slot.unitName}
               </Txt>
-              <Txt
-                variant={isTablet ? 'row' : 'body'}
-                tone="muted"
-              >{`${UNIT_TYPE_NAMES[slot.unitType]} · safe ${rangeText(slot)}`}</Txt>
+              <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+                <Txt
+                  variant={isTablet ? 'row' : 'body'}
+                  tone="muted"
+                >{`${UNIT_TYPE_NAMES[slot.unitType]} · safe ${rangeText(slot)}`}</Txt>
+                <Countdown until={slot.windowEndsAt} variant="label" />
+              </View>
             </View>
-            <Countdown until={slot.windowEndsAt} variant="label" />
           </View>
           <View className={`grow ${isTablet ? 'gap-6' : 'gap-2'} ${sideBySide ? 'flex-row' : ''}`}>
             <View className={`${isTablet ? 'gap-4' : 'gap-2'} ${sideBySide ? 'flex-1' : 'grow'}`}>

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { celsiusText } from '@storelog/domain/wording';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
+import { useToast } from 'react-native-toast-notifications';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { DiscardDialog } from '../../components/DiscardDialog';
@@ -19,9 +19,9 @@ export function ReadingEntryScreen({
 }: NativeStackScreenProps<TabletRoutes, 'ReadingEntry'>): ReactElement {
   const { slot } = route.params;
   const toast = useToastMessage();
-  const entry = useReadingEntry(slot, ({ valueC }) => {
+  const entry = useReadingEntry(slot, () => {
     tapFeedback();
-    toast(`Saved: ${slot.unitName}, ${celsiusText(valueC)}`);
+    toast(`Saved: ${slot.unitName}`);
     leave();
   });
   const guard = useBackGuard(entry.text !== '');
@@ -29,6 +29,10 @@ export function ReadingEntryScreen({
     guard.allowLeaving();
     navigation.goBack();
   }
+
+  // The last unit's toast would lie over the keys.
+  const { hideAll } = useToast();
+  useEffect(() => hideAll(), [hideAll]);
 
   const { held, backToPad } = entry;
   useEffect(() => {

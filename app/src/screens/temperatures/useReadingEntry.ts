@@ -40,7 +40,7 @@ export interface ReadingEntry {
 const WINDOW_CLOSED = 'Too late: the hour for this check has ended. The reading was not saved.';
 const NOTE_TOO_LATE = 'Too late for the corrective action. Head office gets the reading without it.';
 
-export function useReadingEntry(slot: Slot, onSaved: (reading: TakenReading) => void): ReadingEntry {
+export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
   const dispatch = useAppDispatch();
   const record = useAppSelector((state) => selectChecks(state).get(slot.id));
   const [text, setText] = useState('');
@@ -73,7 +73,7 @@ export function useReadingEntry(slot: Slot, onSaved: (reading: TakenReading) => 
     write(async () => {
       await dispatch(logReading(reading));
       if (record?.status === 'done') setVerdict(`${alreadyLogged(record)}. Head office gets your reading too.`);
-      else onSaved(reading);
+      else onSaved();
       return 'finished';
     });
 
