@@ -47,7 +47,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   const chosen = data.find((option) => option.value === value);
 
   const width = Math.min(WIDEST, window.width - 2 * MARGIN);
-  const top = Math.max(insets.top + MARGIN, search ? 0 : (window.height - data.length * ROW_HEIGHT) / 2);
+  const top = Math.max(insets.top + MARGIN, search ? 0 : (window.height - (data.length + 1) * ROW_HEIGHT) / 2);
   const maxHeight = (search ? window.height * 0.55 : window.height - insets.bottom - MARGIN) - top;
 
   return (
@@ -69,7 +69,14 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         activeColor={COLOURS.selected}
         dropdownPosition="bottom"
         autoScroll={false}
-        flatListProps={{ accessibilityLabel: 'Options' }}
+        flatListProps={{
+          accessibilityLabel: 'Options',
+          ListHeaderComponent: search ? null : (
+            <Txt variant="heading" className="px-6 pb-2 pt-5">
+              {label}
+            </Txt>
+          ),
+        }}
         search={search}
         searchQuery={matchesSearch}
         // Without a listener the library forgets the search at the next render.

@@ -1,6 +1,7 @@
 import type { DutyLine } from '@storelog/domain/boards';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useToast } from 'react-native-toast-notifications';
 import { Empty } from '../../components/Empty';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { DutyGroup } from './DutyGroup';
@@ -9,15 +10,22 @@ import { useCleaningToday } from './useCleaningToday';
 
 export function CleaningScreen(): ReactElement {
   const today = useCleaningToday();
-  const { hasTwoPanes, isTablet } = useWindowSize();
+  const toast = useToast();
+  const { hasTwoPanes } = useWindowSize();
   // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
   const [opened, setOpened] = useState<DutyLine | null>(null);
+
+  function open(line: DutyLine): void {
+    // The last task's toast would cover the names.
+    toast.hideAll();
+    setOpened(line);
+  }
 
   if (!today)
     return <Empty icon="cloud-download" title="Getting the store’s tasks" detail="This needs a connection." />;
 
   const { setup, daily, weekly } = today;
-  const group = { store: setup.store, onOpen: setOpened, className: hasTwoPanes ? 'flex-1' : '' };
+  const group = { store: setup.store, onOpen: open, className: hasTwoPanes ? 'flex-1' : '' };
   const whyNone = setup.store.active
     ? 'Head office sets up the cleaning tasks.'
     : 'Head office has marked this store as closed.';
@@ -26,8 +34,8 @@ export function CleaningScreen(): ReactElement {
       {daily.length + weekly.length === 0 ? (
         <Empty icon="cleaning-services" title="No tasks" detail={whyNone} />
       ) : (
-        <ScrollView contentContainerClassName={isTablet ? 'px-6 pb-8' : 'px-4 pb-8'}>
-          <View className={`w-full max-w-today gap-6 self-center ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
+        <ScrollView contentContainerClassName="pb-8">
+          <View className={`w-full max-w-today gap-6 self-center px-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
             <DutyGroup title="Daily" lines={daily} {...group} />
             <DutyGroup title="This week" lines={weekly} {...group} />
           </View>
@@ -39,7 +47,7 @@ export function CleaningScreen(): ReactElement {
           line={opened}
           method={setup.tasks.find((task) => task.id === opened.duty.taskId)?.method ?? ''}
           store={setup.store}
-          onClosed={() => setOpened(null)}
+          onClosed={() => setOpened((line) => (line === opened ? null : line))}
         />
       ) : null}
     </View>

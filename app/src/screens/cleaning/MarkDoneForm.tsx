@@ -5,18 +5,21 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NamePicker } from '../../components/NamePicker';
 import { Problem } from '../../components/Problem';
-import { useAppDispatch } from '../../hooks/useApp';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
 import { markDone } from '../../state/entries';
+import { selectCleaning } from '../../state/selectors';
 import { SheetInput } from './SheetInput';
 
 interface MarkDoneFormProps {
   duty: Duty;
-  onSaved: () => void;
+  /** `first` is false where someone else marked the task while this form was open. A notice then says who. */
+  onSaved: (first: boolean) => void;
 }
 
 export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement {
   const dispatch = useAppDispatch();
+  const taken = useAppSelector((state) => selectCleaning(state).get(duty.id)?.status === 'done');
   const [name, setName] = useStaffName();
   const [tried, setTried] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -30,7 +33,7 @@ export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement
     saving.current = true;
     try {
       await dispatch(markDone({ duty, doneBy: doneBy.data }));
-      onSaved();
+      onSaved(!taken);
     } catch (error) {
       saving.current = false;
       setProblem((error as Error).message);

@@ -35,7 +35,8 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
       opacity={0.6}
       pressBehavior="none"
       accessible={false}
-      accessibilityRole="none"
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   );
 }
@@ -59,9 +60,9 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
     return () => back.remove();
   }, []);
 
-  function finish(): void {
+  function finish(first: boolean): void {
     sheet.current?.dismiss();
-    toast.show(`${duty.taskName} marked done`);
+    if (first) toast.show(`${duty.taskName} marked done`);
   }
 
   return (
@@ -116,7 +117,7 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
             <Txt variant="label" tone="muted">
               Method
             </Txt>
-            <Txt>{method}</Txt>
+            <Txt style={{ fontSize: 18, lineHeight: 28 }}>{method}</Txt>
           </ScrollView>
           {status === 'todo' ? <MarkDoneForm duty={duty} onSaved={finish} /> : null}
         </View>

@@ -4,7 +4,7 @@ import { MINUTE } from '@storelog/domain/time';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { DayStrip } from '../../components/DayStrip';
+import { DayChooser } from '../../components/DayChooser';
 import { Empty } from '../../components/Empty';
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
@@ -31,7 +31,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   return (
     <View className="w-full max-w-list flex-1 self-center">
       <View className="px-4 pb-2">
-        <DayStrip date={date} today={today} onChange={setDate} />
+        <DayChooser date={date} today={today} onChange={setDate} />
       </View>
       {items === null && loading ? (
         <ActivityIndicator

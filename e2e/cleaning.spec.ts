@@ -1,0 +1,117 @@
+import { button, expect, expectAccessible, field, markDone, openTab, row, shown, test, TODAY } from './fixtures';
+
+const METHOD = 'Unplug the slicer.\nWash the blade in hot water.';
+
+const recordsOf = async (chain, shop, period = TODAY) =>
+  (await chain.call('GET', `/cleaning?period=${period}`, { token: shop.token })).body;
+
+test('a store with no tasks says so', async ({ openTablet }) => {
+  const tablet = await openTablet();
+  await openTab(tablet, 'Cleaning');
+  await expect(shown(tablet, 'No tasks')).toBeVisible();
+});
+
+test.describe('with tasks', () => {
+  test.beforeEach(async ({ chain, shop }) => {
+    await chain.createTask(shop.store.id, { name: 'Sanitise slicer', frequency: 'daily', method: METHOD });
+    await chain.createTask(shop.store.id, { name: 'Mop floors', frequency: 'daily' });
+    await chain.createTask(shop.store.id, { name: 'Degrease hood', frequency: 'weekly', weekday: 5 });
+  });
+
+  test('a task shows its method, needs a name, and then says who did it and when', async ({
+    chain,
+    shop,
+    openTablet,
+  }) => {
+    const tablet = await openTablet();
+    await openTab(tablet, 'Cleaning');
+    await expect(row(tablet, 'Degrease hood')).toContainText('Planned for Friday');
+    await expectAccessible(tablet);
+
+    await row(tablet, 'Sanitise slicer').click();
+    expect(await shown(tablet, 'Unplug the slicer').innerText()).toBe(METHOD);
+    await button(tablet, 'Mark done').click();
+    await expect(shown(tablet, 'Staff name is required')).toBeVisible();
+    await expectAccessible(tablet);
+    await field(tablet, 'Staff name').pressSequentially('Priya');
+    await button(tablet, 'Mark done').click();
+
+    await expect(row(tablet, 'Sanitise slicer')).toContainText(/Priya at 09:3\d/);
+    await expect(shown(tablet, '1 of 2 done')).toBeVisible();
+    await expect(tablet.getByRole('button', { name: /^(Mop|Sanitise)/ })).toContainText([
+      'Mop floors',
+      'Sanitise slicer',
+    ]);
+    await expect.poll(() => recordsOf(chain, shop)).toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
+  });
+
+  test('marking done takes three taps once a name is known, and a double tap makes one entry', async ({
+    chain,
+    shop,
+    clock,
+    openTablet,
+  }) => {
+    const tablet = await openTablet();
+    await markDone(tablet, 'Mop floors');
+    await expect.poll(() => recordsOf(chain, shop)).toHaveLength(1);
+    await clock.set('09:40');
+    const entries = new Set();
+    tablet.on('request', (request) => request.method() === 'PUT' && entries.add(request.postDataJSON().submissionId));
+
+    await row(tablet, 'Degrease hood').click();
+    await expect(field(tablet, 'Staff name')).toHaveValue('');
+    await button(tablet, 'Priya').click();
+    await button(tablet, 'Mark done').dblclick();
+
+    await expect.poll(() => recordsOf(chain, shop, '2026-W44')).toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
+    await expect(tablet.getByRole('dialog')).toHaveCount(0);
+    expect(entries.size).toBe(1);
+  });
+
+  test('the longest method can be read to its end with Mark done still in reach', async ({
+    chain,
+    shop,
+    openTablet,
+  }) => {
+    const method = `${'Scrub and rinse.\n'.repeat(230)}Dry.`;
+    await chain.createTask(shop.store.id, { name: 'Deep clean', frequency: 'daily', method });
+    const phone = await openTablet({ viewport: { width: 390, height: 844 } });
+    await openTab(phone, 'Cleaning');
+    await row(phone, 'Deep clean').click();
+    await expect(button(phone, 'Mark done')).toBeInViewport({ ratio: 1 });
+
+    await shown(phone, 'Method').hover();
+    await phone.mouse.wheel(0, 10_000);
+    const foot = () => shown(phone, 'Scrub and rinse').evaluate((text) => text.getBoundingClientRect().bottom);
+    await expect.poll(foot).toBeLessThan((await field(phone, 'Staff name').boundingBox())!.y);
+    await expect(button(phone, 'Mark done')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the second tablet to mark a task is told who was first', async ({ chain, shop, openTablet }) => {
+    const [first, second] = [await openTablet(), await openTablet()];
+    await openTab(second, 'Cleaning');
+    await row(second, 'Mop floors').click();
+    await field(second, 'Staff name').fill('Tom');
+    await markDone(first, 'Mop floors');
+    await expect.poll(() => recordsOf(chain, shop)).toHaveLength(1);
+
+    await button(second, 'Mark done').click();
+
+    await expect(shown(second, 'Already logged by Priya')).toBeVisible();
+    expect(await recordsOf(chain, shop)).toMatchObject([{ doneBy: 'Priya' }]);
+  });
+
+  test('daily tasks start again at the store’s midnight, and a weekly one stays done', async ({
+    clock,
+    openTablet,
+  }) => {
+    const tablet = await openTablet();
+    await markDone(tablet, 'Mop floors');
+    await markDone(tablet, 'Degrease hood');
+
+    await clock.set('00:00', '2026-10-29');
+
+    await expect(row(tablet, 'Mop floors')).toContainText('To do');
+    await expect(row(tablet, 'Degrease hood')).toContainText('Priya on Wed 28 Oct');
+  });
+});
