@@ -28,7 +28,6 @@ export function SetAsideRow({ entry, store }: SetAsideRowProps): ReactElement {
   const checkTime = parseSlotId(entry.recordId)?.checkTime;
   return (
     <ListRow
-      icon="report-problem"
       title={entry.subject}
       detail={`${checkTime ? `${checkTime} check · ` : ''}${by} · ${momentText(store, at + entry.clockCorrectionMs)}`}
       trailing={

@@ -2,7 +2,7 @@ import { HOUR, MINUTE, DAY } from '@storelog/domain/time';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { counted } from '@storelog/domain/wording';
 
-/** An open store's tablet calls every minute, so an hour of silence is a check window that may have been lost. */
+/** An hour of silence from an open store is a whole check window that may have been lost. */
 export function isSilent({ active, lastSeenAt }: StoreSummary, now: number): boolean {
   return active && (lastSeenAt === null || now - lastSeenAt >= HOUR);
 }

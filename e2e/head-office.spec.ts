@@ -1,0 +1,228 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  logReading,
+  openRecords,
+  row,
+  shown,
+  signVisitorIn,
+  test,
+  VISITOR,
+} from './fixtures';
+
+async function choose(page: Page, label: string, option: string, search?: string) {
+  await page
+    .getByLabel(new RegExp(`^${label}`))
+    .filter({ visible: true })
+    .click();
+  if (search) await field(page, 'Search').fill(search);
+  await page.getByLabel('Options').getByText(option).click();
+}
+
+async function fillStore(page: Page, name: string, city: string) {
+  await button(page, 'New store').click();
+  await field(page, 'Name').fill(name);
+  await choose(page, 'Time zone', city, city.toLowerCase());
+  await field(page, 'Notification email').fill('manager@chain.example');
+  await field(page, 'Store password').fill('cold chain 42');
+}
+
+/** From a store's page, and back to it. */
+async function addFridge(page: Page, name: string) {
+  await row(page, 'Units').click();
+  await button(page, 'New unit').click();
+  await field(page, 'Name').fill(name);
+  await field(page, 'Check times').fill('9am');
+  await button(page, 'Save').click();
+  await expect(row(page, name)).toBeVisible();
+  await button(page, 'Back').click();
+}
+
+test('a store is set up through the screens and copied to a closed one in another zone', async ({ openAdmin }) => {
+  const admin = await openAdmin();
+  await fillStore(admin, 'Subiaco', 'Perth');
+  await button(admin, 'Save').click();
+
+  await row(admin, 'Units').click();
+  await button(admin, 'New unit').click();
+  await field(admin, 'Name').fill('Ice cream');
+  await choose(admin, 'Type', 'Freezer');
+  await expect(field(admin, 'Minimum °C')).toHaveValue('-25');
+  await field(admin, 'Maximum °C').fill('−17,5');
+  await field(admin, 'Check times').fill('9am, 0900');
+  await button(admin, 'Save').click();
+  await expect(shown(admin, '09:00 is given twice')).toBeVisible();
+  await field(admin, 'Check times').fill('5 pm, 9.00');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Ice cream')).toContainText('Freezer · −25 to −17.5 °C · 09:00, 17:00');
+  await button(admin, 'Back').click();
+
+  await row(admin, 'Cleaning tasks').click();
+  await button(admin, 'New task').click();
+  await field(admin, 'Name').fill('Drains');
+  await field(admin, 'Method').fill('Lift the grate\nScrub');
+  await choose(admin, 'Frequency', 'Weekly');
+  await button(admin, 'Save').click();
+  await expect(shown(admin, 'A weekly task needs a weekday')).toBeVisible();
+  await choose(admin, 'Weekday', 'Friday');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Drains')).toContainText('Weekly · Friday');
+  await button(admin, 'Back').click();
+  await button(admin, 'Back').click();
+
+  await fillStore(admin, 'Newtown', 'Sydney');
+  await choose(admin, 'Copy units and tasks from', 'Subiaco');
+  await choose(admin, 'Status', 'Closed for now');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Units')).toContainText('1 unit');
+  await expect(row(admin, 'Cleaning tasks')).toContainText('1 task');
+  await expect(row(admin, 'Edit store')).toContainText('Australia/Sydney');
+  await row(admin, 'Reopen store').click();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Reopen store' }).click();
+  await expect(row(admin, 'Close store')).toBeVisible();
+  await expectAccessible(admin);
+
+  await row(admin, 'Units').click();
+  await button(admin, 'Archive Ice cream').click();
+  await button(admin, 'Archive').click();
+  await expect(button(admin, 'Restore Ice cream')).toBeVisible();
+  await button(admin, 'Back').click();
+  await button(admin, 'Back').click();
+  await field(admin, 'Search stores').fill(' NEWT');
+  await expect(row(admin, 'Newtown')).toBeVisible();
+  await expect(row(admin, 'Subiaco')).toBeHidden();
+});
+
+test('a refused save keeps what was typed and names the cause', async ({ openAdmin, shop }) => {
+  const admin = await openAdmin();
+  await fillStore(admin, 'Subiaco', 'Perth');
+  await field(admin, 'Store ID').fill(shop.store.id);
+  await button(admin, 'Save').click();
+  await expect(shown(admin, 'Another store already has the ID')).toBeVisible();
+  await expect(field(admin, 'Name')).toHaveValue('Subiaco');
+  await field(admin, 'Store ID').fill(' SUBI-1 ');
+  await button(admin, 'Save').click();
+  await expect(admin.getByTestId('store-id')).toHaveText('subi-1');
+});
+
+test('a blank password is unchanged, and a new one signs tablets out after a warning', async ({
+  openAdmin,
+  chain,
+  shop,
+}) => {
+  const tabletStatus = async () =>
+    (await fetch(`${chain.url}/store`, { headers: { authorization: `Bearer ${shop.token}` } })).status;
+  const admin = await openAdmin();
+  await row(admin, 'Fremantle').click();
+  await row(admin, 'Edit store').click();
+  await field(admin, 'Notification email').fill('new@chain.example');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Edit store')).toContainText('new@chain.example');
+  expect(await tabletStatus()).toBe(200);
+
+  await row(admin, 'Edit store').click();
+  await field(admin, 'Store password').fill('another password');
+  await button(admin, 'Save').click();
+  await button(admin, 'Change password').click();
+  await expect(row(admin, 'Edit store')).toBeVisible();
+  expect(await tabletStatus()).toBe(401);
+});
+
+test('an out-of-range reading is found from the store list, and exported', async ({ openAdmin, openTablet, shop }) => {
+  const admin = await openAdmin();
+  await row(admin, 'Fremantle').click();
+  await addFridge(admin, 'Dairy');
+  await logReading(await openTablet(), 'Dairy', '8.5', '美玲', '=Moved the stock');
+  await row(admin, 'Records').click();
+  await expect(shown(admin, '=Moved the stock')).toBeVisible();
+  await expectAccessible(admin);
+  await button(admin, 'Back').click();
+
+  await row(admin, 'Export').click();
+  const downloading = admin.waitForEvent('download');
+  await button(admin, 'Export checks').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toContain(`${shop.store.id}-checks-`);
+  const csv = await readFile(await download.path(), 'utf8');
+  expect(csv).toMatch(/^\ufeff[^\ufeff]/);
+  for (const cell of [',8.5,', '美玲', "'=Moved the stock"]) expect(csv).toContain(cell);
+
+  await button(admin, 'Back').click();
+  await button(admin, 'Back').click();
+  await shown(admin, 'Needs attention (1)').click();
+  await expect(row(admin, 'Fremantle')).toContainText('1 out of range');
+  await expectAccessible(admin);
+});
+
+test('erasing a visitor removes the personal data and keeps the visit', async ({ openAdmin, openTablet }) => {
+  await signVisitorIn(await openTablet());
+  const admin = await openAdmin();
+  await openRecords(admin, 'Fremantle');
+  await row(admin, VISITOR.name).click();
+  await expect(shown(admin, VISITOR.email)).toBeVisible();
+  await expectAccessible(admin);
+  expect(await admin.evaluate(() => JSON.stringify(localStorage))).not.toContain(VISITOR.name);
+
+  await button(admin, 'Erase personal data').click();
+  await button(admin, 'Erase for good').click();
+  await expect(shown(admin, 'has been erased')).toBeVisible();
+  await expect(admin.getByText(VISITOR.email)).toHaveCount(0);
+  await button(admin, 'Back').click();
+  await expect(row(admin, 'Erased visitor')).toBeVisible();
+});
+
+test('head office locks after 15 idle minutes and on reopening, and keeps a half-filled form', async ({
+  openAdmin,
+  chain,
+  clock,
+}) => {
+  const admin = await openAdmin();
+  await button(admin, 'New store').click();
+  await field(admin, 'Name').fill('Subiaco');
+  await clock.set('09:47');
+  await expect(shown(admin, 'Head office is locked')).toBeVisible();
+  await expect(field(admin, 'Name')).toBeHidden();
+  await field(admin, 'Password').fill(chain.admin.password);
+  await button(admin, 'Unlock').click();
+  await expect(field(admin, 'Name')).toHaveValue('Subiaco');
+
+  await admin.reload();
+  await field(admin, 'Password').fill('not the password');
+  await button(admin, 'Unlock').click();
+  await expect(admin.getByRole('alert')).toContainText(/password/i);
+  await expect(button(admin, 'New store')).toBeHidden();
+});
+
+test('changing check times and closing the store leave the morning as it was', async ({
+  openAdmin,
+  chain,
+  shop,
+  clock,
+}) => {
+  await chain.createUnit(shop.store.id, { checkTimes: ['09:00', '15:00'] });
+  await clock.set('12:00');
+  const admin = await openAdmin({ viewport: { width: 390, height: 844 } });
+  await row(admin, 'Fremantle').click();
+  await row(admin, 'Units').click();
+  await row(admin, 'Dairy fridge').click();
+  await field(admin, 'Check times').fill('8am 4pm');
+  await button(admin, 'Back').click();
+  await admin.getByRole('dialog').getByRole('button', { name: /^Keep/ }).click();
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Dairy fridge')).toContainText('08:00, 16:00');
+  await button(admin, 'Back').click();
+  await row(admin, 'Records').click();
+  const checks = admin.getByText(/^\d\d:\d\d · /).filter({ visible: true });
+  await expect(checks).toHaveText([/^09:00/, /^16:00/]);
+  await button(admin, 'Back').click();
+
+  await row(admin, 'Close store').click();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Close store' }).click();
+  await expect(row(admin, 'Reopen store')).toBeVisible();
+  await row(admin, 'Records').click();
+  await expect(checks).toHaveText([/^09:00/]);
+});
