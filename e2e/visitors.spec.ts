@@ -51,11 +51,15 @@ async function startSignIn(tablet: Page) {
   await button(tablet, 'Sign in').click();
 }
 
-async function fillDetails(tablet: Page, type = 'Supplier', phone = VISITOR.phone) {
+async function typeDetails(tablet: Page, phone = VISITOR.phone) {
   await field(tablet, 'Name').fill(VISITOR.name);
   await field(tablet, 'Company').fill(VISITOR.company);
   await field(tablet, 'Phone').fill(phone);
   await field(tablet, 'Email').fill(VISITOR.email);
+}
+
+async function fillDetails(tablet: Page, type = 'Supplier', phone?: string) {
+  await typeDetails(tablet, phone);
   await field(tablet, 'Visitor type').click();
   await tablet.getByText(type, { exact: true }).last().click();
   await button(tablet, 'Continue').click();
@@ -197,6 +201,14 @@ test('errors stand beside their fields until corrected, and only a contractor ne
   await expectAccessible(tablet);
   await button(tablet, 'Back').click();
   await expect(field(tablet, 'Name')).toHaveValue(VISITOR.name);
+});
+
+test('on a small phone, a missing visitor type is reported in plain sight', async ({ openTablet }) => {
+  const phone = await openTablet({ viewport: { width: 360, height: 640 } });
+  await startSignIn(phone);
+  await typeDetails(phone);
+  await button(phone, 'Continue').click();
+  await expect(shown(phone, 'Choose a visitor type')).toBeInViewport();
 });
 
 test('every visitor type can be reached in the strip of screen above a keyboard', async ({ openTablet }) => {

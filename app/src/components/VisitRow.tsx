@@ -5,6 +5,7 @@ import { visitorName } from '@storelog/domain/wording';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../hooks/useNow';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { dayText } from '../theme/format';
 import { ListRow } from './ListRow';
 import { Pill } from './Pill';
@@ -13,6 +14,8 @@ import { Txt } from './Txt';
 interface VisitRowProps {
   visit: VisitPublic;
   store: StoreTimeline;
+  /** For a list of people who are all on site, perhaps since an earlier day. */
+  arrivalOnly?: boolean;
   onPress?: () => void;
   trailing?: ReactNode;
   children?: ReactNode;
@@ -25,18 +28,25 @@ function momentText(store: StoreTimeline, instant: number, assumedDate: string):
   return date === assumedDate ? time : `${dayText(date)}, ${time}`;
 }
 
-function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline, now: number): string {
-  if (outAt === null) return `In ${momentText(store, inAt, storeDateAt(store, now))} · Still on site`;
-  return `In ${storeTimeAt(store, inAt)} · Out ${momentText(store, outAt, localDate)}`;
+function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline): string {
+  const end = outAt === null ? 'Still on site' : `Out ${momentText(store, outAt, localDate)}`;
+  return `In ${storeTimeAt(store, inAt)} · ${end}`;
 }
 
-export function VisitRow({ visit, store, onPress, trailing, children }: VisitRowProps): ReactElement {
+export function VisitRow({ visit, store, arrivalOnly, onPress, trailing, children }: VisitRowProps): ReactElement {
+  const { isTablet } = useWindowSize();
   const now = useNow(MINUTE);
   return (
-    <ListRow icon="person" title={visitorName(visit)} detail={visit.company} onPress={onPress} trailing={trailing}>
+    <ListRow
+      icon={isTablet ? 'person' : undefined}
+      title={visitorName(visit)}
+      detail={visit.company}
+      onPress={onPress}
+      trailing={trailing}
+    >
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <Txt variant="small" tone="muted" className="shrink">
-          {stayText(visit, store, now)}
+          {arrivalOnly ? `In ${momentText(store, visit.inAt, storeDateAt(store, now))}` : stayText(visit, store)}
         </Txt>
         {visit.cardExpired && <Pill tone="fault" icon="warning" label="Card expired" />}
       </View>

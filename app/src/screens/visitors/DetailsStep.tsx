@@ -36,8 +36,8 @@ export function DetailsStep({ form, onNext }: DetailsStepProps): ReactElement {
   return (
     <View className="gap-4">
       <Txt tone="muted">
-        This store keeps a record of its visitors for food safety. Your name and company show on this tablet. Only head
-        office sees your contact details, card and signature.
+        We record visitors for food safety. Your name and company show on this tablet, but only head office sees your
+        contact details, card number and signature.
       </Txt>
       <View className={pair}>
         {field('name', 'Name', { autoCapitalize: 'words', ...leadingTo('company') })}

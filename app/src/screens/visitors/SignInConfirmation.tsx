@@ -41,7 +41,7 @@ export function SignInConfirmation({ visit, onDone }: SignInConfirmationProps): 
             {visit.name}
           </Txt>
           <Txt tone="muted" className="text-center">
-            Please check out on this tablet when you leave.
+            Please check out when you leave.
           </Txt>
         </View>
         {visit.cardExpired && (

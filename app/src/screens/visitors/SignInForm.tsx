@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { FormPage } from '../../components/FormPage';
+import { Problem } from '../../components/Problem';
 import { Txt } from '../../components/Txt';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useIdle } from '../../hooks/useIdle';
@@ -50,14 +51,17 @@ export function SignInForm({ onSaved, onAbandon }: SignInFormProps): ReactElemen
   };
 
   const footer = (
-    <View className="w-full flex-row gap-4">
-      <Button kind="plain" label="Cancel" disabled={saving} onPress={onAbandon} />
-      {step < SIGN_IN_STEPS.length - 1 ? (
-        <Button kind="main" label="Continue" className="flex-1" onPress={steps.next} />
-      ) : (
-        <Button kind="main" label="Submit" className="flex-1" busy={saving} onPress={steps.submit} />
-      )}
-    </View>
+    <>
+      <Problem message={steps.problem} />
+      <View className="w-full flex-row gap-4">
+        <Button kind="plain" label="Cancel" disabled={saving} onPress={onAbandon} />
+        {step < SIGN_IN_STEPS.length - 1 ? (
+          <Button kind="main" label="Continue" className="flex-1" onPress={steps.next} />
+        ) : (
+          <Button kind="main" label="Submit" className="flex-1" busy={saving} onPress={steps.submit} />
+        )}
+      </View>
+    </>
   );
 
   return (
@@ -73,12 +77,7 @@ export function SignInForm({ onSaved, onAbandon }: SignInFormProps): ReactElemen
           {step === 0 && <DetailsStep form={form} onNext={steps.next} />}
           {step === 1 && <ContractorCardStep form={form} onNext={steps.next} />}
           {step === 2 && (
-            <SignatureStep
-              strokes={steps.strokes}
-              problem={steps.problem}
-              onStroke={steps.addStroke}
-              onClear={steps.clearStrokes}
-            />
+            <SignatureStep strokes={steps.strokes} onStroke={steps.addStroke} onClear={steps.clearStrokes} />
           )}
         </FormPage>
       </View>

@@ -2,13 +2,11 @@ import { FEWEST_STROKES, type Stroke } from '@storelog/domain/signature';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Problem } from '../../components/Problem';
 import { SignaturePad } from '../../components/SignaturePad';
 import { Txt } from '../../components/Txt';
 
 interface SignatureStepProps {
   strokes: Stroke[];
-  problem: string | null;
   onStroke: (stroke: Stroke) => void;
   onClear: () => void;
 }
@@ -20,13 +18,13 @@ function nextMove(drawn: number): string {
 }
 
 /** Whatever changes size is below the pad, so that the pad never moves between strokes. */
-export function SignatureStep({ strokes, problem, onStroke, onClear }: SignatureStepProps): ReactElement {
+export function SignatureStep({ strokes, onStroke, onClear }: SignatureStepProps): ReactElement {
   return (
     <View className="gap-4">
       <SignaturePad strokes={strokes} onStroke={onStroke} />
       <View className="flex-row items-center gap-4">
         <View className="flex-1" aria-live="polite">
-          {problem ? <Problem message={problem} /> : <Txt tone="muted">{nextMove(strokes.length)}</Txt>}
+          <Txt tone="muted">{nextMove(strokes.length)}</Txt>
         </View>
         <Button kind="plain" label="Clear" disabled={strokes.length === 0} onPress={onClear} />
       </View>

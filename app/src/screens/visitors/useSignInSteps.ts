@@ -28,6 +28,11 @@ export const SIGN_IN_STEPS: { heading: string; fields: (keyof VisitorDraft)[] }[
   { heading: 'Your signature', fields: [] },
 ];
 
+const PICKER_PROMPTS: Partial<VisitorDraft> = {
+  visitorType: 'Choose a visitor type to continue.',
+  cardExpiry: 'Enter the expiry date to continue.',
+};
+
 interface SignInSteps {
   form: DraftForm;
   step: number;
@@ -58,6 +63,7 @@ export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPub
   useEffect(() => {
     const typing = form.watch((_, { name }) => {
       onActivity();
+      setProblem(null);
       if (name === 'visitorType') form.clearErrors(SIGN_IN_STEPS[1].fields);
       if (name && form.getFieldState(name).invalid) void form.trigger(name);
     });
@@ -80,7 +86,11 @@ export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPub
   }
 
   async function next(): Promise<void> {
-    if (await form.trigger(SIGN_IN_STEPS[step].fields, { shouldFocus: true })) show(step + 1);
+    const { fields } = SIGN_IN_STEPS[step];
+    if (await form.trigger(fields, { shouldFocus: true })) return show(step + 1);
+    // A text field scrolls into view as it takes the focus. A picker cannot, so its error may be out of sight.
+    const firstWrong = fields.find((name) => form.getFieldState(name).invalid);
+    setProblem((firstWrong && PICKER_PROMPTS[firstWrong]) ?? null);
   }
 
   async function submit(): Promise<void> {
