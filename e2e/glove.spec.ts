@@ -1,0 +1,88 @@
+import { button, expect, expectAccessible, field, logReading, row, shown, tapKeys, test } from './fixtures';
+
+const SIZES = [
+  { width: 1280, height: 800 },
+  { width: 800, height: 1280 },
+  { width: 390, height: 844 },
+];
+
+for (const viewport of SIZES) {
+  test(`at ${viewport.width}×${viewport.height} the pad fits without scrolling, with keys large enough for gloves`, async ({
+    chain,
+    shop,
+    openTablet,
+  }) => {
+    await chain.createUnit(shop.store.id, { name: 'Milk', checkTimes: ['09:00'] });
+    await chain.createUnit(shop.store.id, {
+      name: 'Delicatessen display refrigerator beside the loading dock 12',
+      checkTimes: ['09:00'],
+    });
+    const page = await openTablet({ viewport });
+    await logReading(page, 'Milk', '3');
+    await page.waitForTimeout(400);
+    await row(page, 'Delicatessen').click();
+    await tapKeys(page, '8');
+    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+    await expect(button(page, 'Back')).toBeInViewport({ ratio: 1 });
+    for (const key of ['1', '0', 'Minus', 'Decimal point', 'Backspace']) {
+      const { width, height } = (await button(page, key).boundingBox())!;
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(viewport.width >= 600 ? 88 : 64);
+    }
+  });
+}
+
+test('18 on a freezer is questioned but not changed, and going back to the pad sends nothing', async ({
+  chain,
+  shop,
+  openTablet,
+}) => {
+  await chain.createUnit(shop.store.id, {
+    name: 'Freezer',
+    type: 'freezer',
+    minC: -25,
+    maxC: -15,
+    checkTimes: ['09:00'],
+  });
+  const page = await openTablet();
+  await row(page, 'Freezer').click();
+  await tapKeys(page, '18');
+  await field(page, 'Staff name').fill('Priya');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Did you mean −18.0 °C?')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Change the reading').click();
+  await expect(field(page, 'Reading')).toHaveText('18');
+  await tapKeys(page, '-');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Round done')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('valueC\\":18');
+});
+
+test('a hardware keyboard types on the pad, and holding backspace clears it', async ({ chain, shop, openTablet }) => {
+  await chain.createUnit(shop.store.id, { name: 'Milk', checkTimes: ['09:00'] });
+  const page = await openTablet();
+  await row(page, 'Milk').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  await page.keyboard.type('12,.34-');
+  await expect(field(page, 'Reading')).toHaveText('−12.3');
+  await button(page, 'Backspace').click({ delay: 900 });
+  await expect(shown(page, 'Type the temperature')).toBeVisible();
+});
+
+test('after five minutes the next person must choose a name, and a mistyped one can be removed', async ({
+  chain,
+  shop,
+  clock,
+  openTablet,
+}) => {
+  for (const name of ['Milk', 'Meat']) await chain.createUnit(shop.store.id, { name, checkTimes: ['09:00'] });
+  const page = await openTablet();
+  await logReading(page, 'Milk', '3', 'Pryia');
+  await clock.set('09:37');
+  await page.waitForTimeout(400);
+  await row(page, 'Meat').click();
+  await expect(field(page, 'Staff name')).toHaveValue('');
+  await button(page, 'Edit names').click();
+  await button(page, 'Remove Pryia').click();
+  await expect(button(page, 'Pryia')).toHaveCount(0);
+});
