@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 // Node 20's test runner expands no globs, so the files are listed here.
-const files = ['domain', 'server', 'app/src'].flatMap((folder) =>
+const files = ['domain', 'server', 'app/src', 'simulation'].flatMap((folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.test.ts') && !file.includes('node_modules'))
     .map((file) => path.join(folder, file)),

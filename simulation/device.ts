@@ -1,0 +1,127 @@
+import { MINUTE, SECOND } from '@storelog/domain/time';
+import { ApiFault } from '../app/src/services/api';
+import { selectCanSync } from '../app/src/state/session';
+import { signIn } from '../app/src/state/signIn';
+import { createTablet, type Tablet } from '../app/src/state/tablet';
+import { fail, memoryDisk } from '../app/src/state/testing/memoryDisk';
+import { createDice } from './dice';
+import { createNetwork } from './network';
+import type { World } from './world';
+
+const MOST_DRIFT = 2 * MINUTE;
+const QUEUE_ROW = 'storelog.queue.';
+
+/** The real tablet code on a disk, a clock and a network that go wrong. */
+export function createDevice(world: World, number: number) {
+  const [dice, diskDice, wireDice, ids] = ['device', 'disk', 'wire', 'ids'].map((stream) =>
+    createDice(`${world.seed}/${number}/${stream}`),
+  );
+  const disk = memoryDisk();
+  const vault = memoryDisk();
+  const network = createNetwork(world, wireDice, kill);
+  const deviceId = ids.uuid();
+  let diskState: 'good' | 'flaky' | 'full' = 'good';
+  let launch = { alive: false };
+  let clockOffset = 0;
+  let drift = 0;
+
+  const now = () => world.clock.now + clockOffset + drift;
+  const device = { app: undefined as unknown as Tablet, disk, vault, now, newId, lastId: '', misbehave, run, recover };
+
+  disk.before = (operation, key) => {
+    const isQueue = operation === 'list' || key.startsWith(QUEUE_ROW);
+    if (diskState === 'full' && operation === 'write') {
+      if (isQueue) world.count('disk full');
+      fail();
+    }
+    if (diskState === 'flaky' && isQueue && diskDice.chance(0.2)) {
+      world.count('disk error');
+      fail();
+    }
+  };
+
+  function newId(): string {
+    return (device.lastId = ids.uuid());
+  }
+
+  function kill() {
+    launch.alive = false;
+    device.app?.stop();
+  }
+
+  /** Nothing is flushed first, and whatever the old launch still had in hand reaches neither disk nor network. */
+  async function restart() {
+    kill();
+    const own = (launch = { alive: true });
+    const fenced = (storage: typeof disk) => ({
+      getAllKeys: () => storage.getAllKeys(),
+      getItem: (key: string) => storage.getItem(key),
+      setItem: async (key: string, value: string) => (own.alive ? storage.setItem(key, value) : fail()),
+      removeItem: async (key: string) => (own.alive ? storage.removeItem(key) : fail()),
+    });
+    device.app = createTablet({
+      disk: fenced(disk),
+      vault: fenced(vault),
+      baseUrl: '',
+      adapter: (config) => network.carry(config, () => own.alive),
+      deviceId,
+      now,
+      newId,
+    });
+    await device.app.ready;
+  }
+
+  async function givePassword() {
+    if (selectCanSync(device.app.store.getState())) return;
+    await device.app.store.dispatch(signIn({ login: world.storeId, password: world.password })).catch((error) => {
+      if (!(error instanceof ApiFault)) throw error;
+    });
+  }
+
+  /** Lets time do its harm. A clock jumps only across a restart, and drifts in between. */
+  async function misbehave() {
+    if (dice.chance(network.state === 'good' ? 0.07 : network.state === 'offline' ? 0.2 : 0.3)) {
+      network.state = network.state === 'good' ? dice.pick(['flaky', 'flaky', 'offline', 'login page']) : 'good';
+      if (network.state !== 'good') world.count(`${network.state} spell`);
+    }
+    diskState = dice.chance(0.08) ? dice.pick(['flaky', 'flaky', 'full']) : 'good';
+    drift = Math.max(-MOST_DRIFT, Math.min(MOST_DRIFT, drift + dice.between(-20, 20) * SECOND));
+    if (dice.chance(clockOffset ? 0.2 : 0.015)) {
+      clockOffset = clockOffset ? 0 : dice.pick([-1, 1]) * dice.pick([10, 25, 60, 180]) * MINUTE;
+      if (clockOffset) world.count('wrong clock');
+      kill();
+    }
+    if (dice.chance(0.02)) kill();
+    if (!launch.alive) {
+      world.count('tablet restart');
+      await restart();
+    }
+    if (dice.chance(0.3)) await givePassword();
+  }
+
+  /** Some seconds of the app's life. */
+  async function run(ticks: number, woken: boolean) {
+    if (woken) await device.app.wake();
+    for (let tick = 0; tick < ticks && launch.alive; tick++) await device.app.tick();
+    await network.landStragglers();
+    if (!world.calm && dice.chance(0.01)) kill();
+    await device.app.persistor.flush();
+    if (launch.alive) return;
+    world.count('tablet restart');
+    await restart();
+  }
+
+  /** Ends every fault but the clock's, and starts the app only if it is not running. */
+  async function recover() {
+    network.state = 'good';
+    diskState = 'good';
+    if (!launch.alive) await restart();
+    await device.app.wake();
+    await givePassword();
+    await run(1, true);
+  }
+
+  return device;
+}
+
+export type Device = ReturnType<typeof createDevice>;

@@ -1,0 +1,72 @@
+import { succeeded } from '../server/testing/client';
+import type { Dice } from './dice';
+import type { Plan } from './owed';
+import type { World } from './world';
+
+/** They include the hours that daylight saving skips and repeats, and a window that crosses midnight. */
+export const CHECK_TIMES = ['00:00', '02:00', '02:30', '09:00', '13:00', '17:30', '23:30'];
+
+/** Head office, which edits the store's set-up through the API and notes each edit in `plan`. */
+export function createOffice(world: World, dice: Dice, plan: Plan) {
+  const { chain, clock, storeId } = world;
+  const patch = (path: string, body: object) =>
+    succeeded(chain.inject('PATCH', `/admin/${path}`, { token: chain.admin.token, body }));
+  const someTimes = () => {
+    const always = dice.pick(CHECK_TIMES);
+    return CHECK_TIMES.filter((time) => time === always || dice.chance(0.7));
+  };
+  const someFrequency = () =>
+    dice.chance(0.7) ? { frequency: 'daily' } : { frequency: 'weekly', weekday: dice.between(1, 7) };
+
+  async function addUnit() {
+    const checkTimes = someTimes();
+    const { id } = await chain.createUnit(storeId, { name: `Fridge ${plan.units.size + 1}`, checkTimes });
+    plan.units.set(id, [{ at: clock.now, checkTimes, archived: false }]);
+  }
+
+  async function addTask() {
+    const settings = someFrequency();
+    const { id } = await chain.createTask(storeId, { name: `Task ${plan.tasks.size + 1}`, ...settings });
+    plan.tasks.set(id, [{ at: clock.now, ...settings, archived: false }]);
+  }
+
+  async function revise(list: 'units' | 'tasks', change: object) {
+    const [id, edits] = dice.pick<[string, object[]]>([...plan[list]]);
+    await patch(`${list}/${id}`, change);
+    edits.push({ ...edits.at(-1), ...change, at: clock.now });
+  }
+
+  async function setActive(active: boolean) {
+    await patch(`stores/${storeId}`, { active });
+    plan.store.push({ at: clock.now, active });
+  }
+
+  const edits = [
+    addUnit,
+    addTask,
+    () => revise('units', { checkTimes: someTimes() }),
+    () => revise('units', { minC: dice.between(-2, 1), maxC: dice.between(3, 8) }),
+    () => revise('units', { archived: dice.chance(0.5) }),
+    () => revise('tasks', someFrequency()),
+    () => revise('tasks', { archived: dice.chance(0.5) }),
+  ];
+
+  async function meddle() {
+    if (dice.chance(0.12)) {
+      world.count('set-up edit');
+      await dice.pick(edits)();
+    }
+    const { active } = plan.store.at(-1)!;
+    if (dice.chance(active ? 0.004 : 0.15)) {
+      if (active) world.count('store closure');
+      await setActive(!active);
+    }
+    if (dice.chance(0.004)) {
+      world.count('new password');
+      world.password = dice.uuid();
+      await patch(`stores/${storeId}`, { password: world.password });
+    }
+  }
+
+  return { addUnit, addTask, meddle };
+}

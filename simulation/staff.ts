@@ -1,0 +1,87 @@
+import { cleaningDateAt, dutyOf, isOwed, periodOf } from '@storelog/domain/cleaning';
+import { isOutOfRange } from '@storelog/domain/readings';
+import { isOpen, slotsOn, liveDates, type Slot } from '@storelog/domain/schedule';
+import { VISITOR_TYPES } from '@storelog/domain/visits';
+import * as entries from '../app/src/state/entries';
+import { selectChecks, selectCleaning, selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
+import type { AppThunk } from '../app/src/state/store';
+import type { Device } from './device';
+import type { Dice } from './dice';
+import { PRIVATE, type World } from './world';
+
+const NAMES = ['Sam', 'Zoë', 'Minh Anh', '美咲', "O'Neil"];
+const REFUSED = Symbol('refused');
+
+/** People use one tablet for a moment, going by what it shows. Whatever it confirms goes into the ledger. */
+export async function attend(world: World, device: Device, dice: Dice) {
+  const { dispatch, getState } = device.app.store;
+  const setup = selectSetup(getState());
+  if (!setup) return;
+  const { store, units, tasks } = setup;
+  const at = world.clock.now;
+
+  const save = <Result>(thunk: AppThunk<Result>) =>
+    dispatch(thunk).catch((error: Error): typeof REFUSED => {
+      if (!/storage/.test(error.message)) throw error;
+      return REFUSED;
+    });
+
+  async function takeReading(slot: Slot) {
+    const valueC = dice.chance(0.06) ? slot.maxC + dice.between(1, 90) / 10 : dice.between(slot.minC, slot.maxC);
+    const entered = { valueC: Number(valueC.toFixed(1)), staffName: dice.pick(NAMES), correctiveAction: null };
+    const input = { ...entered, slot, loggedAt: device.now(), submissionId: device.newId() };
+    const note = (more = {}) => world.work.set(input.submissionId, { recordId: slot.id, at, entered, ...more });
+    if (!isOutOfRange(input.valueC, slot)) {
+      if ((await save(entries.logReading(input))) !== REFUSED) note();
+      return;
+    }
+    if ((await save(entries.holdReading(input))) === REFUSED) return;
+    note({ unfinished: true });
+    const correctiveAction = 'Moved the stock';
+    if (dice.chance(0.8)) {
+      const saved = await save(entries.logReading({ ...input, correctiveAction }));
+      if (saved !== REFUSED) note({ entered: { ...entered, correctiveAction } });
+    } else if (dice.chance(0.5) && (await save(entries.withdrawReading(input.submissionId))) !== REFUSED) {
+      world.work.delete(input.submissionId);
+    }
+  }
+
+  const checks = selectChecks(getState());
+  const diligence = dice.pick([0.7, 0.95, 1, 1]);
+  for (const slot of liveDates(store, device.now()).flatMap((date) => slotsOn(store, units, date))) {
+    if (isOpen(slot, device.now()) && dice.chance(checks.has(slot.id) ? 0.01 : diligence)) await takeReading(slot);
+  }
+
+  const cleaning = selectCleaning(getState());
+  for (const task of tasks) {
+    const period = periodOf(store, task.frequency, cleaningDateAt(store, device.now()));
+    const duty = dutyOf(task, period);
+    if (!isOwed(store, task, period) || cleaning.has(duty.id)) continue;
+    if (!dice.chance(task.frequency === 'daily' ? 0.08 : 0.01)) continue;
+    const doneBy = dice.pick(NAMES);
+    // The tablet makes this submission id itself, as the next of its ids.
+    const saving = save(entries.markDone({ duty, doneBy }));
+    const submissionId = device.lastId;
+    if ((await saving) !== REFUSED) world.work.set(submissionId, { recordId: duty.id, at, entered: { doneBy } });
+  }
+
+  if (dice.chance(0.05)) {
+    const serial = dice.between(100_000_000, 999_999_999);
+    const details = {
+      phone: `${PRIVATE.phone} ${serial}`,
+      email: `v${serial}${PRIVATE.email}`,
+      cardNumber: `${PRIVATE.card}${serial}`,
+      cardExpiry: dice.pick(['2020-01-31', '2040-01-31']),
+      signatureSvg: `${PRIVATE.signature}M9 9l${dice.between(1, 500)} 9`,
+    };
+    const name = `Visitor${dice.uuid().slice(0, 8)}`;
+    const form = { ...details, name, company: 'Coldline', visitorType: dice.pick(VISITOR_TYPES) };
+    const visit = await save(entries.signInVisitor({ form, signatureSvg: details.signatureSvg }));
+    if (visit !== REFUSED) world.visits.set(visit.id, { name, details });
+  }
+  for (const visit of selectVisits(getState())) {
+    if (visit.outAt !== null || !dice.chance(0.3)) continue;
+    if ((await save(entries.checkOutVisitor(visit))) !== REFUSED) world.checkOuts.add(visit.id);
+  }
+  for (const { key, dismissable } of selectNotices(getState())) if (dismissable) dispatch(entries.dismissNotice(key));
+}
