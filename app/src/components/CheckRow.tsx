@@ -23,6 +23,12 @@ export const UNIT_GLYPHS: Record<UnitType, Glyph> = {
 
 export const EXCURSION_WORDS = { too_warm: 'Too warm', too_cold: 'Too cold' } as const;
 
+const STATUS_PILLS = {
+  later: { tone: 'muted', icon: 'schedule', label: 'Later' },
+  due: { tone: 'due', icon: 'schedule', label: 'Due now' },
+  missed: { tone: 'fault', icon: 'close', label: 'Missed' },
+} as const;
+
 interface CheckRowProps {
   line: CheckLine;
   store: StoreTimeline;
@@ -48,9 +54,8 @@ export function CheckRow({ line: { slot, status, record }, store, onPress, showA
   };
 
   if (!record || record.valueC === null || record.loggedAt === null) {
-    const missed = status === 'missed' && <Pill tone="fault" icon="close" label="Missed" />;
-    const due = status === 'due' && !onPress && <Pill tone="due" icon="schedule" label="Due now" />;
-    return <ListRow {...row} trailing={missed || due} />;
+    const pill = status !== 'done' && !onPress && <Pill {...STATUS_PILLS[status]} />;
+    return <ListRow {...row} trailing={pill} />;
   }
   const excursion = excursionOf(record.valueC, slot);
   return (

@@ -36,6 +36,7 @@ export function Field({ label, error, hint, Input = TextInput, style, ...input }
       </Txt>
       <Input
         aria-label={label}
+        aria-invalid={Boolean(error)}
         autoComplete="off"
         importantForAutofill="no"
         autoCorrect={false}

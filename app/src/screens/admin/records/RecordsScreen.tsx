@@ -5,7 +5,7 @@ import { storeDateAt, type CleaningTask, type Unit } from '@storelog/domain/setu
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import type { DayRecords, SetAsideEntry } from '@storelog/domain/wire/answers';
 import { CheckRow } from '../../../components/CheckRow';
-import { DayStrip } from '../../../components/DayStrip';
+import { DayChooser } from '../../../components/DayChooser';
 import { DutyRow } from '../../../components/DutyRow';
 import { Empty } from '../../../components/Empty';
 import { GroupTitle } from '../../../components/GroupTitle';
@@ -69,7 +69,7 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
 
   return (
     <AdminPage title="Records" subtitle={`${store.name} · ${store.timeZone} time`} problem={problem}>
-      <DayStrip date={date} today={today} onChange={setDate} />
+      <DayChooser date={date} today={today} onChange={setDate} />
       {items && (
         <FlashList
           data={items}

@@ -1,1 +1,0 @@
-export { DayChooser as DayStrip } from './DayChooser';
