@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isDraft, original, type PayloadAction } from '@reduxjs/toolkit';
 import { mondayOfWeek } from '@storelog/domain/calendar';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { DayRecords } from '@storelog/domain/wire/answers';
@@ -30,7 +30,8 @@ export function isWorthKeeping(date: string, day: CachedDay, keepFrom: string): 
 }
 
 function put<Kept extends { id: string }>(records: Kept[], record: Kept): void {
-  const index = records.findIndex(({ id }) => id === record.id);
+  // Searching the draft itself would make a proxy of every record on the way.
+  const index = (isDraft(records) ? original(records)! : records).findIndex(({ id }) => id === record.id);
   records[index < 0 ? records.length : index] = record;
 }
 
