@@ -19,7 +19,6 @@ for (const viewport of SIZES) {
     });
     const page = await openTablet({ viewport });
     await logReading(page, 'Milk', '3');
-    await page.waitForTimeout(400);
     await row(page, 'Delicatessen').click();
     await tapKeys(page, '8');
     await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
@@ -79,10 +78,36 @@ test('after five minutes the next person must choose a name, and a mistyped one 
   const page = await openTablet();
   await logReading(page, 'Milk', '3', 'Pryia');
   await clock.set('09:37');
-  await page.waitForTimeout(400);
   await row(page, 'Meat').click();
   await expect(field(page, 'Staff name')).toHaveValue('');
   await button(page, 'Edit names').click();
   await button(page, 'Remove Pryia').click();
   await expect(button(page, 'Pryia')).toHaveCount(0);
+});
+
+test('a screen that crashes shows a way back, and the queue is still delivered', async ({
+  chain,
+  shop,
+  openTablet,
+}) => {
+  for (const name of ['Milk', 'Meat']) await chain.createUnit(shop.store.id, { name, checkTimes: ['09:00'] });
+  const page = await openTablet();
+  await page.route('**/checks/*', (route) => route.abort());
+  await logReading(page, 'Milk', '3');
+  await row(page, 'Meat').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  // The figure is read through `normalize` at each draw, so this breaks the screen at the next key.
+  await page.evaluate(() => {
+    String.prototype.normalize = () => {
+      throw new Error('broken');
+    };
+  });
+  await tapKeys(page, '4');
+  await expect(shown(page, 'This screen stopped working')).toBeVisible();
+
+  const delivered = page.waitForResponse('**/checks/*', { timeout: 20_000 });
+  await page.unroute('**/checks/*');
+  expect(await (await delivered).json()).toMatchObject({ unitName: 'Milk', valueC: 3 });
+  await button(page, 'Back to the start').click();
+  await expect(row(page, 'Meat')).toBeVisible();
 });
