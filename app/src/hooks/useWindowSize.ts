@@ -4,11 +4,18 @@ import { BREAKPOINTS } from '../theme/sizes';
 interface WindowSize {
   width: number;
   height: number;
+  fontScale: number;
   isTablet: boolean;
   hasTwoPanes: boolean;
 }
 
 export function useWindowSize(): WindowSize {
-  const { width, height } = useWindowDimensions();
-  return { width, height, isTablet: width >= BREAKPOINTS.tablet, hasTwoPanes: width >= BREAKPOINTS.twoPanes };
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    isTablet: width >= BREAKPOINTS.tablet,
+    hasTwoPanes: width >= BREAKPOINTS.twoPanes,
+  };
 }

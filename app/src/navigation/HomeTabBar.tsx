@@ -10,14 +10,16 @@ import { RAIL_WIDTH } from '../theme/sizes';
 const GLYPHS: Record<string, Glyph> = { Temperatures: 'thermostat', Cleaning: 'cleaning-services', Visitors: 'badge' };
 
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { isTablet } = useWindowSize();
+  const { isTablet, fontScale } = useWindowSize();
   const dueCount = useCheckBoard()?.board.due.length ?? 0;
   return (
     <View
       role="tablist"
       className={`border-hairline bg-card ${isTablet ? 'justify-center gap-4 border-r' : 'flex-row border-t'}`}
       style={
-        isTablet ? { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left } : { paddingBottom: insets.bottom }
+        isTablet
+          ? { width: RAIL_WIDTH * Math.max(1, fontScale) + insets.left, paddingLeft: insets.left }
+          : { paddingBottom: insets.bottom }
       }
     >
       {state.routes.map(({ key, name }, index) => {

@@ -16,3 +16,9 @@ export const TEXT_STYLES = {
   heading: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: FONTS.bold, fontSize: 36, lineHeight: 42 },
 } satisfies Record<string, TextStyle>;
+
+/** A long name shrinks and is never cut, since its end is often what tells two units or stores apart. */
+export function titleVariantFor(name: string, isTablet: boolean): keyof typeof TEXT_STYLES {
+  if (isTablet) return name.length > 32 ? 'heading' : 'title';
+  return name.length > 20 ? 'label' : 'heading';
+}

@@ -15,6 +15,7 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
 import { selectSetup } from '../../state/selectors';
 import { dayText } from '../../theme/format';
+import { titleVariantFor } from '../../theme/type';
 import { StatusBanners } from './StatusBanners';
 
 interface HomeFrameProps {
@@ -38,7 +39,7 @@ export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
             <Txt variant="label" tone="muted">
               {store ? `${dayText(storeDateAt(store, now))} · ${storeTimeAt(store, now)}` : ''}
             </Txt>
-            <Txt variant={isTablet ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+            <Txt variant={titleVariantFor(store?.name ?? '', isTablet)} role="heading">
               {store?.name ?? 'Storelog'}
             </Txt>
           </View>

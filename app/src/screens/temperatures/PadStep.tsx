@@ -10,6 +10,7 @@ import { NumberPad } from '../../components/NumberPad';
 import { Problem } from '../../components/Problem';
 import { Txt } from '../../components/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
+import { titleVariantFor } from '../../theme/type';
 import { Countdown } from './Countdown';
 import { ReadingFigure } from './ReadingFigure';
 import type { ReadingEntry } from './useReadingEntry';
@@ -24,9 +25,6 @@ interface PadStepProps {
 export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
   const { width, height, isTablet } = useWindowSize();
   const sideBySide = isTablet && width > height;
-  // A long name shrinks and is never cut, since its end is often what tells two units apart.
-  const [usual, smaller] = isTablet ? (['title', 'heading'] as const) : (['row', 'label'] as const);
-  const titleVariant = slot.unitName.length > 32 ? smaller : usual;
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -37,7 +35,7 @@ export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
           <View className="flex-row items-center gap-2">
             <IconButton icon="arrow-back" label="Back" onPress={onBack} />
             <View className="flex-1">
-              <Txt variant={titleVariant} role="heading">
+              <Txt variant={titleVariantFor(slot.unitName, isTablet)} role="heading">
                 {slot.unitName}
               </Txt>
               <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
