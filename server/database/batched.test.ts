@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { batched } from './batched';
+
+test('items that are asked for together share one run, and a later one waits for the next', async () => {
+  const runs: number[][] = [];
+  let late: Promise<number> | undefined;
+  const double = batched(async (items: number[]) => {
+    runs.push(items);
+    late ??= double(4);
+    return items.map((item) => item * 2);
+  });
+  assert.deepEqual([...(await Promise.all([1, 2, 3].map(double))), await late], [2, 4, 6, 8]);
+  assert.deepEqual(runs, [[1, 2, 3], [4]]);
+});
+
+test('one item that always fails does not fail the others in its batch', async () => {
+  const echo = batched(async (items: string[]) => (items.includes('bad') ? Promise.reject(new Error('No')) : items));
+  const outcomes = await Promise.allSettled(['a', 'bad', 'b'].map(echo));
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
+});

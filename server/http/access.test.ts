@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { JSON_ANSWERS, NAMED_ANSWERS } from '../openapi/answers';
+import { everyRoute } from '../testing/everyRoute';
+import { openScene, PRIVATE_PART, verdictOf, visitAt } from '../testing/scene';
+
+test('every route answers nobody, the store, another store and an admin as listed, in its documented shape', async (t) => {
+  const scene = await openScene(t);
+  const { chain, clock } = scene;
+  const other = await chain.createStore({ name: 'Broome', password: 'another password' });
+  const examples = await everyRoute(scene);
+  const served = chain.server().routes.map(({ method, url }) => `${method} ${url}`);
+  assert.deepEqual(examples.map(({ route }) => route).sort(), served.sort(), 'every route must be in the table');
+
+  for (const { route, method, path, body, statuses } of examples) {
+    for (const [who, token] of [undefined, scene.token, other.token, chain.admin.token].entries()) {
+      const answer = await chain.call(method, path, { token, body });
+      const label = `${route} as ${['nobody', 'the store', 'another store', 'an admin'][who]}`;
+      assert.equal(answer.status, statuses[who], label);
+      assert.deepEqual(
+        [answer.headers['x-server-time'], answer.headers['cache-control']],
+        [`${clock.now}`, 'no-store'],
+        label,
+      );
+      if (answer.status >= 400) {
+        NAMED_ANSWERS.Failure.parse(answer.body);
+        assert.deepEqual(Object.keys(answer.body), ['error'], label);
+      } else if (typeof answer.body === 'object') {
+        JSON_ANSWERS[route].parse(answer.body);
+        assert.notDeepEqual(answer.body, [], label);
+      }
+    }
+  }
+});
+
+test('the log holds no password, token or visitor detail, even when the database fails', async (t) => {
+  const scene = await openScene(t);
+  const { chain, tablet, clock } = scene;
+  chain.mail.refuse();
+  for (const { method, path, body } of (await everyRoute(scene)).filter(({ route }) => route !== 'POST /auth/logout')) {
+    for (const token of [scene.token, chain.admin.token]) {
+      await chain.call(method, path, { token, body });
+      if (body) await chain.call(method, path, { token, body: JSON.stringify(body).slice(0, -1) });
+    }
+  }
+  await chain.call('POST', '/auth/login', { body: { login: scene.password, password: chain.admin.password } });
+  await chain.sendMail();
+
+  // A row that breaks a constraint is quoted in PostgreSQL's error.
+  const { queries } = chain.server().context.database;
+  await sql`delete from visit_details`.execute(queries);
+  await sql`alter table visit_details add column broken integer check (broken is not null)`.execute(queries);
+  assert.equal(verdictOf(await tablet('POST', '/visits', visitAt(clock.now))), '503 unavailable');
+
+  const log = chain.logs.join('');
+  assert.match(log, /An email was not sent[^]*A request failed/);
+  const secrets = [
+    scene.password,
+    scene.token,
+    chain.admin.password,
+    chain.admin.token,
+    'Priya',
+    'Sparks',
+    ...Object.values(PRIVATE_PART),
+  ];
+  assert.deepEqual(
+    secrets.filter((secret) => log.includes(secret)),
+    [],
+  );
+});

@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { completionAt, MONDAY, openScene, perth, readingAt, visitAt, type Scene } from '../testing/scene';
+
+async function exported({ office, store }: Scene, name: string, from: string, to: string) {
+  const { body, headers } = await office('GET', `/admin/export/${name}.csv?storeId=${store.id}&from=${from}&to=${to}`);
+  assert.equal(headers['content-type'], 'text/csv; charset=utf-8');
+  assert.ok(body.startsWith('\ufeffStore,'), 'the byte order mark tells a spreadsheet that it is UTF-8');
+  return body.split('\r\n').slice(1, -1);
+}
+
+test("the checks file has the store's times, temperatures as numbers and typed text as text", async (t) => {
+  const scene = await openScene(t);
+  const { chain, tablet, store, clock } = scene;
+  const freezer = await chain.createUnit(store.id, {
+    name: '冷冻柜',
+    type: 'freezer',
+    minC: -25,
+    maxC: -15,
+    checkTimes: ['8:45'],
+  });
+  const reading = readingAt(clock.now, {
+    valueC: -12.5,
+    staffName: '=1+1',
+    correctiveAction: '-shut the "door",\nthen waited',
+  });
+  await tablet('PUT', `/checks/${freezer.id}_${MONDAY}_0845`, reading);
+  clock.now = perth('10:15', '2026-10-27');
+  await chain.sweep();
+  assert.deepEqual(await exported(scene, 'checks', '2026-10-01', MONDAY), [
+    `Fremantle,2026-10-26,08:45,冷冻柜,Freezer,-25,-15,Done,-12.5,Yes,"'-shut the ""door"",\nthen waited",'=1+1,2026-10-26 09:30,2026-10-26 09:30,No,`,
+    'Fremantle,2026-10-26,09:00,Dairy fridge,Fridge,0,5,Missed,,,,,,2026-10-27 10:15,No,',
+  ]);
+});
+
+test('the cleaning file has each day in the range, and each week that the range touches once', async (t) => {
+  const scene = await openScene(t);
+  const { chain, tablet, store, clock } = scene;
+  const weekly = await chain.createTask(store.id, { name: 'Filters', frequency: 'weekly', weekday: 1 });
+  await tablet('PUT', `/cleaning/${weekly.id}_2026-W44`, completionAt(clock.now));
+  clock.now = perth('08:00', '2026-11-20');
+  await chain.sweep();
+  const rows = await exported(scene, 'cleaning', '2026-11-01', '2026-11-02');
+  assert.deepEqual(
+    rows.map((row) => row.split(',').slice(1, 7).join()),
+    [
+      '2026-W44,2026-10-26,Filters,Weekly,Done,Ann',
+      '2026-11-01,2026-11-01,Benches,Daily,Missed,',
+      '2026-W45,2026-11-02,Filters,Weekly,Missed,',
+      '2026-11-02,2026-11-02,Benches,Daily,Missed,',
+    ],
+  );
+});
+
+test('the visits file has no contact details or signature', async (t) => {
+  const scene = await openScene(t);
+  await scene.tablet(
+    'POST',
+    '/visits',
+    visitAt(scene.clock.now, { company: '@Home;=2' }, { cardExpiry: '2020-01-01' }),
+  );
+  assert.deepEqual(await exported(scene, 'visits', MONDAY, MONDAY), [
+    `Fremantle,2026-10-26,Priya Raman,"'@Home;=2",Contractor,2026-10-26 09:30,,Yes,2026-10-26 09:30,`,
+  ]);
+});

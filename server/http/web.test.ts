@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { openScene, scratchFolder, verdictOf } from '../testing/scene';
+
+const BUNDLE = 'index-0123456789abcdef0123456789abcdef.js';
+
+test('the web build is served with hashed files cached for good, and the page and its worker never', async (t) => {
+  const webRoot = scratchFolder();
+  for (const name of ['index.html', 'sw.js', BUNDLE]) writeFileSync(join(webRoot, name), name);
+  writeFileSync(join(webRoot, `${BUNDLE}.gz`), gzipSync(BUNDLE));
+  const { chain } = await openScene(t, { webRoot });
+  const served = async (path: string) => {
+    const { body, headers } = await chain.call('GET', path);
+    return [body, headers['cache-control'], headers['content-encoding']];
+  };
+  assert.deepEqual(await served('/'), ['index.html', 'no-store', undefined]);
+  assert.deepEqual(await served('/sw.js'), ['sw.js', 'no-store', undefined]);
+  assert.deepEqual(await served(`/${BUNDLE}`), [BUNDLE, 'public, max-age=31536000, immutable', 'gzip']);
+  assert.equal(verdictOf(await chain.call('GET', '/missing.js')), '404 not_found');
+
+  for (const path of ['/', '/health']) {
+    const { headers } = await chain.call('GET', path);
+    assert.match(headers['content-security-policy'], /default-src 'self'.*frame-ancestors 'none'/);
+    assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure-requests/);
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+  }
+});
+
+test('a long answer is compressed for a client that asks', async (t) => {
+  const { chain, store, tablet } = await openScene(t);
+  await chain.createTask(store.id, { method: 'Scrub. '.repeat(500) });
+  const packed = await tablet('GET', '/tasks');
+  const plain = await tablet('GET', '/tasks', undefined, { 'accept-encoding': 'identity' });
+  assert.deepEqual([packed.headers['content-encoding'], plain.headers['content-encoding']], ['gzip', undefined]);
+  assert.deepEqual(packed.body, plain.body);
+});

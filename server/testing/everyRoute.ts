@@ -1,0 +1,84 @@
+import { succeeded } from './client';
+import { completionAt, MONDAY, readingAt, visitAt, type Scene } from './scene';
+
+/** The statuses that nobody, the store, another store and an admin get. */
+type Statuses = [nobody: number, store: number, otherStore: number, admin: number];
+
+export interface Example {
+  /** As the router has it, such as `PUT /checks/:id`. */
+  route: string;
+  method: string;
+  path: string;
+  body?: Record<string, unknown>;
+  statuses: Statuses;
+}
+
+const OWN_STORE_OR_ADMIN: Statuses = [401, 200, 403, 200];
+const OWN_STORE_ONLY: Statuses = [401, 200, 404, 403];
+const ADMIN_ONLY: Statuses = [401, 403, 403, 200];
+
+/** Gives the scene's store a record of each kind, and then a good request about that store for every route. */
+export async function everyRoute({ tablet, clock, store, password, unit, task, slotPath, dutyPath }: Scene) {
+  const reading = readingAt(clock.now);
+  const completion = completionAt(clock.now);
+  const visit = visitAt(clock.now);
+  await succeeded(tablet('PUT', slotPath, reading));
+  await succeeded(tablet('PUT', dutyPath, completion));
+  await succeeded(tablet('POST', '/visits', visit));
+  await tablet('PUT', slotPath, readingAt(clock.now));
+  await tablet('PUT', dutyPath, completionAt(clock.now));
+
+  const storeId = store.id;
+  const day = `?storeId=${storeId}&date=${MONDAY}`;
+  const range = `?storeId=${storeId}&from=${MONDAY}&to=${MONDAY}`;
+  const newStore = { name: 'Albany', timeZone: 'Australia/Perth', notifyEmail: 'albany@example.com', password };
+  const newUnit = { name: 'Freezer', type: 'freezer', minC: -25, maxC: -15, checkTimes: ['10:00'] };
+  const newTask = { name: 'Filters', method: 'Soak them.', frequency: 'weekly', weekday: 5 };
+
+  const table: [route: string, idOrQuery: string, statuses: Statuses, body?: Record<string, unknown>][] = [
+    ['GET /health', '', [200, 200, 200, 200]],
+    ['POST /auth/login', '', [200, 200, 200, 200], { login: storeId, password, deviceId: 'tablet' }],
+    ['POST /auth/verify', '', [401, 204, 401, 401], { password }],
+    ['GET /store', `?storeId=${storeId}`, OWN_STORE_OR_ADMIN],
+    ['GET /units', `?storeId=${storeId}`, OWN_STORE_OR_ADMIN],
+    ['GET /tasks', `?storeId=${storeId}`, OWN_STORE_OR_ADMIN],
+    ['GET /day', day, OWN_STORE_OR_ADMIN],
+    ['GET /checks', day, OWN_STORE_OR_ADMIN],
+    ['GET /cleaning', `?storeId=${storeId}&period=${MONDAY}`, OWN_STORE_OR_ADMIN],
+    ['GET /visits', day, OWN_STORE_OR_ADMIN],
+    ['PUT /checks/:id', `${unit.id}_${MONDAY}_0900`, OWN_STORE_ONLY, reading],
+    ['PUT /cleaning/:id', `${task.id}_${MONDAY}`, OWN_STORE_ONLY, completion],
+    ['POST /visits', '', OWN_STORE_ONLY, visit],
+    ['PATCH /visits/:id/checkout', visit.public.id, OWN_STORE_ONLY, { outAt: clock.now }],
+    ['POST /visits/retry-emails', '', [401, 202, 202, 202]],
+    ['GET /admin/stores', '', ADMIN_ONLY],
+    ['POST /admin/stores', '', ADMIN_ONLY, newStore],
+    [
+      'PATCH /admin/stores/:id',
+      storeId,
+      ADMIN_ONLY,
+      { name: 'South Fremantle', timeZone: store.timeZone, active: true },
+    ],
+    ['POST /admin/units', '', ADMIN_ONLY, { storeId, ...newUnit }],
+    ['PATCH /admin/units/:id', unit.id, ADMIN_ONLY, { ...newUnit, archived: false }],
+    ['POST /admin/tasks', '', ADMIN_ONLY, { storeId, ...newTask }],
+    ['PATCH /admin/tasks/:id', task.id, ADMIN_ONLY, { ...newTask, archived: false }],
+    ['GET /admin/set-aside', day, ADMIN_ONLY],
+    ['GET /admin/export/checks.csv', range, ADMIN_ONLY],
+    ['GET /admin/export/cleaning.csv', range, ADMIN_ONLY],
+    ['GET /admin/export/visits.csv', range, ADMIN_ONLY],
+    ['GET /admin/visits/:id', visit.public.id, ADMIN_ONLY],
+    ['DELETE /admin/visits/:id/personal-data', visit.public.id, [401, 403, 403, 204]],
+    ['POST /auth/logout', '', [401, 204, 204, 204]],
+  ];
+  return table.map(([route, idOrQuery, statuses, body]): Example => {
+    const [method, url] = route.split(' ');
+    return {
+      route,
+      method,
+      path: url.includes(':id') ? url.replace(':id', idOrQuery) : url + idOrQuery,
+      body,
+      statuses,
+    };
+  });
+}

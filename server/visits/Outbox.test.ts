@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, MINUTE } from '@storelog/domain/time';
+import { eventually, openScene, PRIVATE_PART, visitAt } from '../testing/scene';
+
+test('the store is emailed the name, company, type, time and card status, and nothing private', async (t) => {
+  const { tablet, chain, clock, day } = await openScene(t);
+  await tablet(
+    'POST',
+    '/visits',
+    visitAt(clock.now, { name: 'Zoë\r\nBcc: x@example.com' }, { cardExpiry: '2026-10-25' }),
+  );
+  await eventually('the email has gone', async () => (await day()).visits[0].emailStatus === 'sent');
+  const [email, ...others] = chain.mail.messages;
+  assert.deepEqual([email.to.text, email.bcc, email.html, others], ['fremantle@example.com', undefined, false, []]);
+  assert.deepEqual(email.text.trim().split('\n').slice(2), [
+    'Name: Zoë Bcc: x@example.com',
+    'Company: Sparks Electrical',
+    'Type: Contractor',
+    'Time: 2026-10-26 09:30',
+    'Card: Expired',
+  ]);
+  for (const secret of Object.values(PRIVATE_PART)) assert.ok(!JSON.stringify(email).includes(secret), secret);
+});
+
+test('a refused email is marked failed, waits, and goes when its time comes', async (t) => {
+  const { tablet, chain, clock, day } = await openScene(t);
+  const deliver = () => chain.server().outbox.deliver();
+  chain.mail.refuse();
+  const { body: visit } = await tablet('POST', '/visits', visitAt(clock.now));
+  await deliver();
+  chain.mail.accept();
+  await deliver();
+  const [failed] = (await day()).visits;
+  assert.deepEqual([failed.emailStatus, failed.emailError], ['failed', 'The mail server refused it (451).']);
+
+  clock.now += MINUTE;
+  await deliver();
+  const [sent] = (await day()).visits;
+  assert.deepEqual([sent.emailStatus, sent.emailError], ['sent', null]);
+  assert.deepEqual(
+    chain.mail.messages.map((email) => email.messageId),
+    [`<visit-${visit.id}@storelog.invalid>`],
+  );
+});
+
+test("a tablet's launch retries its own store's failed emails at once", async (t) => {
+  const { tablet, chain, clock } = await openScene(t);
+  const other = await chain.createStore({ notifyEmail: 'albany@example.com' });
+  chain.mail.refuse();
+  await tablet('POST', '/visits', visitAt(clock.now));
+  await chain.call('POST', '/visits', { token: other.token, body: visitAt(clock.now) });
+  await chain.sendMail();
+  chain.mail.accept();
+  assert.equal((await tablet('POST', '/visits/retry-emails')).status, 202);
+  await chain.server().outbox.deliver();
+  assert.deepEqual(
+    chain.mail.messages.map((email) => email.to.text),
+    ['fremantle@example.com'],
+  );
+});
+
+test('a stalled mail server delays no visitor, and each email still goes once', async (t) => {
+  const { tablet, chain, clock, day } = await openScene(t);
+  chain.mail.stall();
+  for (let visits = 0; visits < 10; visits++) {
+    const { body } = await tablet('POST', '/visits', visitAt(clock.now));
+    await tablet('PATCH', `/visits/${body.id}/checkout`, { outAt: clock.now });
+    await tablet('POST', '/visits/retry-emails');
+    clock.now += HOUR;
+  }
+  chain.mail.accept();
+  await chain.sendMail();
+  assert.equal(new Set(chain.mail.messages.map((email) => email.messageId)).size, 10);
+  assert.equal(chain.mail.messages.length, 10);
+  assert.ok((await day()).visits.every((visit) => visit.emailStatus === 'sent' && visit.outAt !== null));
+});
+
+test('a stalled mail server does not hold up a stop, and the email goes after the restart', async (t) => {
+  const { tablet, chain, clock } = await openScene(t);
+  chain.mail.stall();
+  await tablet('POST', '/visits', visitAt(clock.now));
+  await eventually('the send is under way', chain.mail.stalled);
+  await chain.restart(chain.mail.accept);
+  await chain.server().outbox.deliver();
+  assert.equal(chain.mail.messages.length, 1);
+});
+
+test('erasing a visitor breaks off an email that is under way', async (t) => {
+  const { tablet, office, chain, clock } = await openScene(t);
+  chain.mail.stall();
+  const { body } = await tablet('POST', '/visits', visitAt(clock.now));
+  await eventually('the send is under way', chain.mail.stalled);
+  await office('DELETE', `/admin/visits/${body.id}/personal-data`);
+  chain.mail.accept();
+  await chain.sendMail();
+  assert.deepEqual(chain.mail.messages, []);
+});
+
+test('with a dead mail server, or none, the email is failed with that reason', async (t) => {
+  const dead = await openScene(t);
+  await dead.chain.mail.close();
+  const none = await openScene(t, { mail: undefined });
+  for (const [{ tablet, chain, clock, day }, reason] of [
+    [dead, /connection to the mail server failed/],
+    [none, /No mail server/],
+  ] as const) {
+    await tablet('POST', '/visits', visitAt(clock.now));
+    await chain.sendMail();
+    const [visit] = (await day()).visits;
+    assert.equal(visit.emailStatus, 'failed');
+    assert.match(visit.emailError, reason);
+  }
+});
