@@ -24,6 +24,8 @@ export function createDevice(world: World, number: number) {
   let launch = { alive: false };
   let clockOffset = 0;
   let drift = 0;
+  let flushedCache: [string, string][] = [];
+  const removedSinceFlush = new Map<string, string>();
 
   const now = () => world.clock.now + clockOffset + drift;
   const device = { app: undefined as unknown as Tablet, disk, vault, now, newId, lastId: '', misbehave, run, recover };
@@ -34,11 +36,20 @@ export function createDevice(world: World, number: number) {
       if (isQueue) world.count('disk full');
       fail();
     }
+    if (operation === 'remove' && isQueue) return beforeRemoval(key);
     if (diskState === 'flaky' && isQueue && diskDice.chance(0.2)) {
       world.count('disk error');
       fail();
     }
   };
+
+  /** How often a removal is tried depends on a real timer, so each row has its own dice. */
+  function beforeRemoval(key: string) {
+    if (diskState === 'flaky' && createDice(`${key}/${world.clock.now}`).chance(0.2)) fail();
+    const row = disk.rows.get(key);
+    // Taking back a held reading is the one removal that the app waits for.
+    if (row && !(JSON.parse(row).heldUntil > now())) removedSinceFlush.set(key, row);
+  }
 
   function newId(): string {
     return (device.lastId = ids.uuid());
@@ -49,12 +60,18 @@ export function createDevice(world: World, number: number) {
     device.app?.stop();
   }
 
-  /** Nothing is flushed first, and whatever the old launch still had in hand reaches neither disk nor network. */
+  const cacheRows = () => [...disk.rows].filter(([key]) => !key.startsWith(QUEUE_ROW));
+
+  /** Whatever the old launch still had in hand reaches neither disk nor network. */
   async function restart() {
     kill();
+    // The cache is written, and delivered rows are removed, on a real timer. So that a seed repeats, a kill beats it.
+    for (const [key] of cacheRows()) disk.rows.delete(key);
+    for (const [key, row] of [...flushedCache, ...[...removedSinceFlush].sort()]) disk.rows.set(key, row);
+    removedSinceFlush.clear();
     const own = (launch = { alive: true });
     const fenced = (storage: typeof disk) => ({
-      getAllKeys: () => storage.getAllKeys(),
+      getAllKeys: async () => (await storage.getAllKeys()).sort(),
       getItem: (key: string) => storage.getItem(key),
       setItem: async (key: string, value: string) => (own.alive ? storage.setItem(key, value) : fail()),
       removeItem: async (key: string) => (own.alive ? storage.removeItem(key) : fail()),
@@ -76,6 +93,7 @@ export function createDevice(world: World, number: number) {
     await device.app.store.dispatch(signIn({ login: world.storeId, password: world.password })).catch((error) => {
       if (!(error instanceof ApiFault)) throw error;
     });
+    await device.app.wake();
   }
 
   /** Lets time do its harm. A clock jumps only across a restart, and drifts in between. */
@@ -106,9 +124,13 @@ export function createDevice(world: World, number: number) {
     await network.landStragglers();
     if (!world.calm && dice.chance(0.01)) kill();
     await device.app.persistor.flush();
-    if (launch.alive) return;
-    world.count('tablet restart');
-    await restart();
+    if (launch.alive) {
+      flushedCache = cacheRows();
+      removedSinceFlush.clear();
+    } else {
+      world.count('tablet restart');
+      await restart();
+    }
   }
 
   /** Ends every fault but the clock's, and starts the app only if it is not running. */
