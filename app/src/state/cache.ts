@@ -31,7 +31,8 @@ export function isWorthKeeping(date: string, day: CachedDay, keepFrom: string): 
 
 function put<Kept extends { id: string }>(records: Kept[], record: Kept): void {
   // Searching the draft itself would make a proxy of every record on the way.
-  const index = (isDraft(records) ? original(records)! : records).findIndex(({ id }) => id === record.id);
+  const held: { id: string }[] = records;
+  const index = (isDraft(held) ? original(held)! : held).findIndex(({ id }) => id === record.id);
   records[index < 0 ? records.length : index] = record;
 }
 
