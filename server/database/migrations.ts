@@ -96,9 +96,10 @@ async function createVisits({ schema }: Kysely<unknown>): Promise<void> {
   await schema.createIndex('visits_by_day').on('visits').columns(['local_date', 'store_id']).execute();
   await schema.createIndex('visits_on_site').on('visits').columns(['on_site', 'store_id']).execute();
   await schema
-    .createTable('visit_details')
+    .createTable('visitors')
     .addColumn('visit_id', 'text', (column) => primary(column).references('visits.id'))
-    .addColumn('record', 'text', required)
+    .addColumn('shown', 'text', required)
+    .addColumn('hidden', 'text', required)
     .execute();
   await schema
     .createTable('outbox')

@@ -51,7 +51,8 @@ export interface Tables {
     record: string;
   };
   visits: { id: string; store_id: string; local_date: string; in_at: number; on_site: 0 | 1; record: string };
-  visit_details: { visit_id: string; record: string };
+  /** All that is personal in a visit, as JSON: the name and company, and the private part. */
+  visitors: { visit_id: string; shown: string; hidden: string };
   outbox: {
     visit_id: string;
     store_id: string;

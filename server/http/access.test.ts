@@ -49,8 +49,8 @@ test('the log holds no password, token or visitor detail, even when the database
 
   // A row that breaks a constraint is quoted in PostgreSQL's error.
   const { queries } = chain.server().context.database;
-  await sql`delete from visit_details`.execute(queries);
-  await sql`alter table visit_details add column broken integer check (broken is not null)`.execute(queries);
+  await sql`delete from visitors`.execute(queries);
+  await sql`alter table visitors add column broken integer check (broken is not null)`.execute(queries);
   assert.equal(verdictOf(await tablet('POST', '/visits', visitAt(clock.now))), '503 unavailable');
 
   const log = chain.logs.join('');

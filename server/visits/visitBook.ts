@@ -5,8 +5,11 @@ import type { VisitDetail } from '@storelog/domain/wire/answers';
 import type { VisitBody } from '@storelog/domain/wire/visits';
 import type { Context } from '../context';
 import { withStoresLocked } from '../database/storeLock';
-import { recordsOf, type Queries, type Tables } from '../database/tables';
+import type { Queries, Tables } from '../database/tables';
 import { found, Refusal } from '../http/Refusal';
+
+// When rows grow, shrink or go, SQLite moves their neighbours and can leave copies behind, even with secure_delete.
+// So all that is personal is kept apart in `visitors`, whose rows are only ever added, or overwritten at the same size.
 
 function visitRow(visit: VisitPublic): Tables['visits'] {
   return {
@@ -15,19 +18,29 @@ function visitRow(visit: VisitPublic): Tables['visits'] {
     local_date: visit.localDate,
     in_at: visit.inAt,
     on_site: visit.outAt === null ? 1 : 0,
-    record: JSON.stringify(visit),
+    record: JSON.stringify({ ...visit, name: '', company: '' }),
   };
+}
+
+function visitFrom({ record, shown }: { record: string; shown: string }): VisitPublic {
+  return { ...JSON.parse(record), ...JSON.parse(shown) };
+}
+
+/** JSON's null, padded to the size of what it replaces. */
+function blanked(json: string): string {
+  return 'null'.padEnd(Buffer.byteLength(json));
 }
 
 async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
   const rows = await queries
     .selectFrom('visits')
-    .select('record')
+    .innerJoin('visitors', 'visit_id', 'id')
+    .select(['record', 'shown'])
     .where((row) => row.and(match))
     .orderBy('in_at')
     .orderBy('id')
     .execute();
-  return recordsOf(rows);
+  return rows.map(visitFrom);
 }
 
 export function visitsOn(queries: Queries, storeId: string, date: string): Promise<VisitPublic[]> {
@@ -46,12 +59,12 @@ async function storesOwnVisit(queries: Queries, storeId: string, id: string): Pr
 export async function visitDetail(queries: Queries, id: string): Promise<VisitDetail> {
   const row = await queries
     .selectFrom('visits')
-    .leftJoin('visit_details', 'visit_id', 'id')
-    .select(['visits.record as shown', 'visit_details.record as hidden'])
+    .innerJoin('visitors', 'visit_id', 'id')
+    .select(['record', 'shown', 'hidden'])
     .where('id', '=', id)
     .executeTakeFirst();
-  const { shown, hidden } = found(row, 'visit');
-  return { public: JSON.parse(shown), private: hidden === null ? null : JSON.parse(hidden) };
+  const visit = found(row, 'visit');
+  return { public: visitFrom(visit), private: JSON.parse(visit.hidden) };
 }
 
 /** Stores a visit together with the promise of its email. A known id changes nothing. */
@@ -67,7 +80,8 @@ export function signVisitorIn(
     receivedAt: now,
     clockCorrectionMs,
   });
-  const details: VisitPrivate = { visitId: visit.id, ...body.private };
+  const shown = JSON.stringify({ name: visit.name, company: visit.company });
+  const hidden = JSON.stringify({ visitId: visit.id, ...body.private } satisfies VisitPrivate);
   return context.database.queries.transaction().execute(async (transaction) => {
     const { numInsertedOrUpdatedRows } = await transaction
       .insertInto('visits')
@@ -75,10 +89,7 @@ export function signVisitorIn(
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) return storesOwnVisit(transaction, store.id, visit.id);
-    await transaction
-      .insertInto('visit_details')
-      .values({ visit_id: visit.id, record: JSON.stringify(details) })
-      .execute();
+    await transaction.insertInto('visitors').values({ visit_id: visit.id, shown, hidden }).execute();
     await transaction
       .insertInto('outbox')
       .values({ visit_id: visit.id, store_id: store.id, attempts: 0, due_at: 0, lease: null })
@@ -117,9 +128,18 @@ export function checkVisitorOut(
 export async function eraseVisitor(context: Context, id: string): Promise<void> {
   const detail = await visitDetail(context.database.queries, id);
   await amendVisit(context, detail.public, async (visit, transaction) => {
-    await transaction.deleteFrom('visit_details').where('visit_id', '=', id).execute();
+    const { shown, hidden } = await transaction
+      .selectFrom('visitors')
+      .selectAll()
+      .where('visit_id', '=', id)
+      .executeTakeFirstOrThrow();
+    await transaction
+      .updateTable('visitors')
+      .set({ shown: blanked(shown), hidden: blanked(hidden) })
+      .where('visit_id', '=', id)
+      .execute();
     await transaction.deleteFrom('outbox').where('visit_id', '=', id).execute();
-    const erased = { ...visit, name: '', company: '', erased: true };
+    const erased = { ...visit, erased: true };
     if (visit.emailStatus === 'sent') return erased;
     return { ...erased, emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' };
   });
