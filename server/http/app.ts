@@ -1,6 +1,5 @@
 import { isUtf8 } from 'node:buffer';
 import { gzipSync } from 'node:zlib';
-import helmet from '@fastify/helmet';
 import {
   fastify,
   LogController,
@@ -17,7 +16,7 @@ import { callerLookup, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { parsed, Refusal, STATUS_OF } from './Refusal';
 import type { Route } from './route';
-import { SECURITY_HEADERS, serveWebBuild } from './web';
+import { addSecurityHeaders, serveWebBuild } from './web';
 
 export interface HttpOptions {
   /** The proxies whose `X-Forwarded-For` is believed: addresses or ranges, separated by commas. */
@@ -85,7 +84,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
     sendFailure(new Refusal('not_found', 'There is no such address.'), request, reply),
   );
   app.decorateRequest('caller', null);
-  await app.register(helmet, SECURITY_HEADERS);
+  addSecurityHeaders(app);
   if (options.webRoot) await serveWebBuild(app, options.webRoot);
 
   const identify = callerLookup(context);

@@ -1,9 +1,9 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** Helmet's defaults, less those that break or warn over plain HTTP on a store's own network. */
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -21,7 +21,12 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
   originAgentCluster: false,
   strictTransportSecurity: { includeSubDomains: false },
   xFrameOptions: { action: 'deny' },
-};
+});
+
+/** Helmet's Fastify plugin would work the policy out afresh for every request. */
+export function addSecurityHeaders(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+}
 
 /** Expo puts a hash of the content in the name of each bundle and asset. */
 const HASHED_NAME = /[.-][\da-f]{32}[^/\\]*$/;
