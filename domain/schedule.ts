@@ -78,9 +78,10 @@ function datesDueBetween(store: StoreTimeline, from: number, to: number): string
 
 /** The slots whose windows end after `after` and no later than `until`: what a sweep has to look at. */
 export function slotsEndingBetween(store: StoreTimeline, units: Unit[], after: number, until: number): Slot[] {
-  return datesDueBetween(store, after - CHECK_WINDOW, until - CHECK_WINDOW)
-    .flatMap((date) => units.flatMap((unit) => unitSlotsOn(store, unit, date)))
-    .filter((slot) => after < slot.windowEndsAt && slot.windowEndsAt <= until);
+  const endsBetween = (slot: Slot): boolean => after < slot.windowEndsAt && slot.windowEndsAt <= until;
+  return datesDueBetween(store, after - CHECK_WINDOW, until - CHECK_WINDOW).flatMap((date) =>
+    units.flatMap((unit) => unitSlotsOn(store, unit, date).filter(endsBetween)),
+  );
 }
 
 /** Yesterday's, today's and tomorrow's slots, which hold every open window and the next check. */
