@@ -50,11 +50,18 @@ export async function recordsByKey(
   return new Map(rows.map(({ key, record }) => [key, JSON.parse(record)]));
 }
 
+/** One long row costs either driver far less than many short ones. */
+const JOINED_KEYS = sql<string | null>`string_agg(key, ',')`.as('joined');
+
 export async function takenKeys(queries: Queries, ledger: LedgerName, keys: string[]): Promise<Set<string>> {
   const taken = new Set<string>();
   for (const chunk of chunksOf(keys, ROWS_AT_A_TIME)) {
-    const rows = await queries.selectFrom(ledger).select('key').where('key', 'in', chunk).execute();
-    for (const { key } of rows) taken.add(key);
+    const { joined } = await queries
+      .selectFrom(ledger)
+      .select(JOINED_KEYS)
+      .where('key', 'in', chunk)
+      .executeTakeFirstOrThrow();
+    for (const key of joined?.split(',') ?? []) taken.add(key);
   }
   return taken;
 }

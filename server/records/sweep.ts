@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dutiesEndingBetween, type Duty } from '@storelog/domain/cleaning';
 import { missedCheck, missedCleaning, SERVER_DEVICE } from '@storelog/domain/records';
 import { slotsEndingBetween, type Slot } from '@storelog/domain/schedule';
@@ -76,8 +76,9 @@ export async function sweepMissed(context: Context, stopping: AbortSignal): Prom
     const step = await sweepStep(context, waiting.splice(0, STORES_AT_A_TIME), now);
     missed += step.missed;
     waiting.unshift(...step.behind);
-    // Long enough for the requests that came during the step to be answered before the next one.
-    await pause(1);
+    // A request that came during the step takes one turn to be read, and another to be answered.
+    await nextTurn();
+    await nextTurn();
   }
   context.log.info({ stores: stores.length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Queries, Tables } from '../database/tables';
 
@@ -38,12 +39,11 @@ export class SetupCache {
     for (const table of ['units', 'tasks'] as const) {
       const rows = await queries
         .selectFrom(table)
-        .select(['store_id', 'record'])
+        .select(['store_id', sql<string>`string_agg(record, ',' order by position)`.as('records')])
         .where('store_id', 'in', storeIds)
-        .orderBy('store_id')
-        .orderBy('position')
+        .groupBy('store_id')
         .execute();
-      for (const row of rows) loaded.get(row.store_id)?.setup[table].push(JSON.parse(row.record));
+      for (const row of rows) loaded.get(row.store_id)!.setup[table] = JSON.parse(`[${row.records}]`);
     }
     for (const [id, entry] of loaded) this.kept.set(id, entry);
     return [...loaded.values()].map((entry) => entry.setup);
