@@ -8,7 +8,7 @@ import type { LedgerRow, Queries } from '../database/tables';
 export type LedgerName = 'checks' | 'cleaning';
 export type LedgerRecord = TempCheck | CleaningRecord;
 
-export const ROWS_AT_A_TIME = 500;
+const ROWS_AT_A_TIME = 500;
 
 export function ledgerKey(period: string, storeId: string, id: string): string {
   return `${period}/${storeId}/${id}`;

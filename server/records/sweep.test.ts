@@ -42,13 +42,13 @@ test('every store is swept, however many there are', async (t) => {
     password: '12345678',
     copyFrom: store.id,
   };
-  await Promise.all(Array.from({ length: 30 }, () => office('POST', '/admin/stores', copy)));
+  await Promise.all(Array.from({ length: 55 }, () => office('POST', '/admin/stores', copy)));
   clock.now = perth('10:00');
   await chain.sweep();
   const { body: stores } = await office('GET', '/admin/stores');
   assert.deepEqual(
     stores.map(({ today }) => today.missed),
-    Array(31).fill(1),
+    Array(56).fill(1),
   );
 });
 

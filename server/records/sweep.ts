@@ -6,9 +6,10 @@ import { DAY } from '@storelog/domain/time';
 import type { Context } from '../context';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
-import { ledgerKey, putRecords, ROWS_AT_A_TIME, takenKeys, type LedgerName, type LedgerRecord } from './ledger';
+import { ledgerKey, putRecords, takenKeys, type LedgerName, type LedgerRecord } from './ledger';
 
-const STORES_AT_A_TIME = 25;
+/** A step holds up requests while it is worked out, so it is short. */
+const STEP = { stores: 15, rows: 300 };
 
 /** Writes a missed record for each of `owed` that has no record, and says how many. */
 async function markMissed<Owed extends Slot | Duty>(
@@ -37,7 +38,7 @@ function sweepStep(context: Context, storeIds: string[], now: number): Promise<{
     const behind: string[] = [];
     for (const [index, { id, swept_until: after }] of stores.entries()) {
       if (after >= now) continue;
-      if (slots.length + duties.length >= ROWS_AT_A_TIME) {
+      if (slots.length + duties.length >= STEP.rows) {
         behind.push(id);
         continue;
       }
@@ -72,13 +73,17 @@ export async function sweepMissed(context: Context, stopping: AbortSignal): Prom
     .execute();
   const waiting = stores.map(({ id }) => id);
   let missed = 0;
-  while (waiting.length > 0 && !stopping.aborted) {
-    const step = await sweepStep(context, waiting.splice(0, STORES_AT_A_TIME), now);
-    missed += step.missed;
-    waiting.unshift(...step.behind);
-    // A request that came during the step takes one turn to be read, and another to be answered.
-    await nextTurn();
-    await nextTurn();
+  async function work(): Promise<void> {
+    while (waiting.length > 0 && !stopping.aborted) {
+      const step = await sweepStep(context, waiting.splice(0, STEP.stores), now);
+      missed += step.missed;
+      waiting.unshift(...step.behind);
+      // A request that came during the step takes one turn to be read, and another to be answered.
+      await nextTurn();
+      await nextTurn();
+    }
   }
+  // With PostgreSQL, one step can be worked out while another waits for the database.
+  await Promise.all(context.database.engine === 'postgres' ? [work(), work()] : [work()]);
   context.log.info({ stores: stores.length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
 }
