@@ -1,10 +1,9 @@
 import type { ElementType, ReactElement, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { COLOURS } from '../theme/colours';
 import { RADII } from '../theme/sizes';
 import { FONTS } from '../theme/type';
-import { Problem } from './Problem';
-import { Txt } from './Txt';
+import { FieldFrame } from './FieldFrame';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -18,22 +17,16 @@ export interface FieldProps extends TextInputProps {
 /** Autofill is off unless asked for, as the tablet is shared. */
 export function Field({ label, error, hint, Input = TextInput, style, ...input }: FieldProps): ReactElement {
   const box = {
-    minHeight: input.multiline ? 104 : 56,
+    minHeight: input.multiline ? 102 : 54,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    borderWidth: 1,
     borderRadius: RADII.field,
-    borderColor: error ? COLOURS.fault : COLOURS.edge,
-    backgroundColor: COLOURS.field,
     color: COLOURS.ink,
     fontFamily: FONTS.regular,
     fontSize: 18,
   };
   return (
-    <View className="gap-2">
-      <Txt variant="label" tone="muted">
-        {label}
-      </Txt>
+    <FieldFrame label={label} error={error} hint={hint}>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -46,12 +39,6 @@ export function Field({ label, error, hint, Input = TextInput, style, ...input }
         {...input}
         style={[box, style]}
       />
-      {hint && !error ? (
-        <Txt variant="small" tone="hint">
-          {hint}
-        </Txt>
-      ) : null}
-      <Problem message={error} />
-    </View>
+    </FieldFrame>
   );
 }

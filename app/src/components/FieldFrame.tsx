@@ -5,12 +5,13 @@ import { Txt } from './Txt';
 
 interface FieldFrameProps {
   label: string;
-  error?: string;
+  error?: string | null;
+  hint?: string;
   children: ReactNode;
 }
 
-/** The label, edge and error of a field whose value is picked. */
-export function FieldFrame({ label, error, children }: FieldFrameProps): ReactElement {
+/** The label, edge, hint and error of any field, typed or picked. */
+export function FieldFrame({ label, error, hint, children }: FieldFrameProps): ReactElement {
   return (
     <View className="gap-2">
       <Txt variant="label" tone="muted">
@@ -21,6 +22,11 @@ export function FieldFrame({ label, error, children }: FieldFrameProps): ReactEl
       >
         {children}
       </View>
+      {hint && !error ? (
+        <Txt variant="small" tone="hint">
+          {hint}
+        </Txt>
+      ) : null}
       <Problem message={error} />
     </View>
   );
