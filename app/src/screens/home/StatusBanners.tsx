@@ -5,6 +5,7 @@ import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
 import { PasswordForm } from '../../components/PasswordForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { dismissNotice } from '../../state/entries';
 import { selectLink, selectNotices, selectWaitingCount } from '../../state/selectors';
 import { selectSession } from '../../state/session';
@@ -17,6 +18,7 @@ export function StatusBanners(): ReactElement {
   const waiting = useAppSelector(selectWaitingCount);
   const notices = useAppSelector(selectNotices);
   const ended = useAppSelector((state) => selectSession(state)?.ended);
+  const { isTablet } = useWindowSize();
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
   const waitingText =
@@ -29,7 +31,11 @@ export function StatusBanners(): ReactElement {
       {!offline && !ended && slow && waiting > 0 && <Banner tone="waiting" icon="cloud-upload" text={waitingText} />}
       {ended && (
         <Banner tone="fault" icon="lock" text={`The store’s password is needed again. ${waitingText}`}>
-          <Button label="Enter password" kind="plain" onPress={() => setAsking(true)} />
+          {isTablet ? (
+            <Button label="Enter password" kind="plain" onPress={() => setAsking(true)} />
+          ) : (
+            <IconButton label="Enter password" icon="login" onPress={() => setAsking(true)} />
+          )}
         </Banner>
       )}
       {clockWrong && (
