@@ -150,7 +150,7 @@ test('what an admin reads is not stored, and the token is kept apart from the re
 
 test('14 offline days of a busy store fit on Android, and drain with people ahead of missed marks', async (t) => {
   const checkTimes = ['10:00', '12:00', '14:00', '16:00', '18:00'];
-  const shop = await openShop(t, { fridges: 20, checkTimes });
+  const shop = await openShop(t, { fridges: 20, tasks: 15, checkTimes });
   const tablet = await shop.newTablet();
   tablet.network = offline;
   const dates = Array.from({ length: 14 }, (_, days) => addDays(TODAY, days));
@@ -161,24 +161,27 @@ test('14 offline days of a busy store fit on Android, and drain with people ahea
       await tablet.log(index);
     }
     for (let count = 0; count < 10; count++) await tablet.admit(BUSY_SIGNATURE);
-    await tablet.clean();
+    for (let index = 0; index < 15; index++) await tablet.clean(index);
     shop.clock.now = at('20:00', date);
     await tablet.app.wake();
   }
   await tablet.restart();
-  assert.equal(tablet.read(selectWaitingCount), 14 * 91);
+  assert.equal(tablet.read(selectWaitingCount), 14 * 105);
   tablet.writes = [];
   await tablet.reconnect();
 
   assert.equal(
     tablet.writes.findIndex(({ data }) => data.includes('"missed"')),
-    14 * 91,
+    14 * 105,
   );
   for (const date of dates) {
     const checks = await shop.checks(date);
     assert.deepEqual([checks.length, checks.filter((check) => check.status === 'done').length], [100, 80]);
     assert.equal((await shop.visits(date)).length, 10);
-    assert.equal((await shop.cleaning(date))[0].status, 'done');
+    assert.deepEqual(
+      (await shop.cleaning(date)).map((record) => record.status),
+      Array(15).fill('done'),
+    );
   }
   assert.deepEqual(tablet.disk.queueKeys(), []);
 });

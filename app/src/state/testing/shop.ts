@@ -33,8 +33,8 @@ type Network = (request: Request, pass: () => Promise<AxiosResponse>) => Promise
 export const online: Network = (_, pass) => pass();
 export const offline: Network = () => Promise.reject(new Error('Network Error'));
 
-/** A store in Perth on the real server, at 09:30, with fridges and one daily task. */
-export async function openShop(t: TestContext, { fridges = 5, checkTimes = ['09:00'] } = {}) {
+/** A store in Perth on the real server, at 09:30, with fridges and daily tasks. */
+export async function openShop(t: TestContext, { fridges = 5, tasks = 1, checkTimes = ['09:00'] } = {}) {
   const clock = { now: at('08:00') };
   const chain = await startChain({ now: () => clock.now });
   const launches: Tablet[] = [];
@@ -46,7 +46,9 @@ export async function openShop(t: TestContext, { fridges = 5, checkTimes = ['09:
   for (let number = 1; number <= fridges; number++) {
     await chain.createUnit(store.id, { name: `Fridge ${number}`, type: 'fridge', minC: 0, maxC: 5, checkTimes });
   }
-  await chain.createTask(store.id, { name: 'Sanitise slicer', method: 'Unplug it first.', frequency: 'daily' });
+  for (let count = 0; count < tasks; count++) {
+    await chain.createTask(store.id, { name: 'Sanitise slicer', method: 'Unplug it first.', frequency: 'daily' });
+  }
   clock.now = at('09:30');
 
   const office = axios.create({ baseURL: chain.url, headers: { Authorization: `Bearer ${chain.admin.token}` } });
@@ -99,9 +101,9 @@ export async function openShop(t: TestContext, { fridges = 5, checkTimes = ['09:
       }),
       log: (index = 0, valueC = 4, staffName = 'Sam') =>
         device.dispatch(logReading(device.reading(index, valueC, staffName))),
-      clean: () =>
+      clean: (index = 0) =>
         device.dispatch(
-          markDone({ duty: dutyOf(setup().tasks[0], periodOf(setup().store, 'daily', today())), doneBy: 'Sam' }),
+          markDone({ duty: dutyOf(setup().tasks[index], periodOf(setup().store, 'daily', today())), doneBy: 'Sam' }),
         ),
       admit: (signatureSvg = SIGNATURE) => device.dispatch(signInVisitor({ form: VISITOR, signatureSvg })),
     };
