@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readCheckTime, readNumber, splitCheckTimes } from './typed';
+import { readCheckTime, readNumber, searchFor, splitCheckTimes } from './typed';
 import { checkTimesRule } from './wire/setup';
 
 test('numbers are read as people type them', () => {
@@ -28,4 +28,13 @@ test('a typed list of times comes back sorted', () => {
 
 test('a check time given twice is refused by name', () => {
   assert.equal(checkTimesRule.safeParse(['9am', '0900']).error.issues[0].message, '09:00 is given twice');
+});
+
+test('a search ignores case, accents, punctuation and the order of words', () => {
+  const names = ['Café Nord', 'America/New York', 'St John’s', 'Newtown'];
+  const found = (typed) => names.filter(searchFor(typed));
+  assert.deepEqual(found(' nord CAFE '), ['Café Nord']);
+  assert.deepEqual(found('america/new_york'), ['America/New York']);
+  assert.deepEqual(found("st. john's"), ['St John’s']);
+  assert.deepEqual(found(''), names);
 });

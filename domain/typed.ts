@@ -1,4 +1,4 @@
-// Readers for values as people type them. Each gives null for text that it cannot be sure of.
+// Text as people type it. A reader gives null for text that it cannot be sure of.
 
 /** `−18`, `-18`, `4,5`, `.5`, `4.` and `5 °C`. */
 export function readNumber(text: string): number | null {
@@ -32,4 +32,20 @@ export function splitCheckTimes(text: string): string[] {
     .replace(/\s+(?=[ap]\.?m)/gi, '')
     .split(/[\s,;]+/)
     .filter(Boolean);
+}
+
+function folded(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/** Finds a name that has every typed word in it, whatever the case, accents and punctuation. */
+export function searchFor(typed: string): (name: string) => boolean {
+  const words = folded(typed).split(/[\s_/,.-]+/);
+  return (name) => {
+    const known = folded(name);
+    return words.every((word) => known.includes(word));
+  };
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { LockedContext } from '../hooks/LockedContext';
 import { Txt } from './Txt';
 
 interface DialogProps {
@@ -10,7 +11,8 @@ interface DialogProps {
 }
 
 export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement | null {
-  if (!visible) return null;
+  const locked = useContext(LockedContext);
+  if (!visible || locked) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

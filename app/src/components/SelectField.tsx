@@ -1,7 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import { searchFor } from '@storelog/domain/typed';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LockedContext } from '../hooks/LockedContext';
 import { COLOURS } from '../theme/colours';
 import { RADII } from '../theme/sizes';
 import { FONTS } from '../theme/type';
@@ -28,12 +30,6 @@ const ROW_HEIGHT = 56;
 const WIDEST = 480;
 const MARGIN = 16;
 
-/** "new york" finds `America/New_York`. */
-function matchesSearch(typed: string, label: string): boolean {
-  const plain = (text: string): string => text.toLowerCase().replace(/[\s_/-]/g, '');
-  return plain(label).includes(plain(typed));
-}
-
 /**
  * The list is placed by the window and not by the field, where it could run off the screen or under the keyboard.
  * One that can be searched keeps to the top half, above the keyboard that it needs.
@@ -42,6 +38,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   const { label, value, options, onChange, error, search = false } = props;
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const locked = useContext(LockedContext);
   // The library writes into the options that it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const chosen = data.find((option) => option.value === value);
@@ -53,6 +50,8 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   return (
     <FieldFrame label={label} error={error}>
       <Dropdown
+        // A new one starts closed.
+        key={String(locked)}
         accessibilityLabel={chosen ? `${label}, ${chosen.label}` : label}
         data={data}
         labelField="label"
@@ -78,7 +77,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
           ),
         }}
         search={search}
-        searchQuery={matchesSearch}
+        searchQuery={(typed, name) => searchFor(typed)(name)}
         // Without a listener the library forgets the search at the next render.
         onChangeText={() => undefined}
         renderInputSearch={(onSearch) => (

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AdminLock } from '../screens/admin/lock/AdminLock';
+import { AdminLock } from '../screens/admin/AdminLock';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';

@@ -3,7 +3,7 @@ import { PAD_SIGNATURE_BYTES } from '@storelog/domain/signature';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { adminCall } from './adminCall';
+import { signedCall } from './signedCall';
 import { selectChecks, selectLink, selectWaitingCount } from './selectors';
 import { selectSession } from './session';
 import { confirmPassword, signIn, signOut } from './signIn';
@@ -142,7 +142,7 @@ test('what an admin reads is not stored, and the token is kept apart from the re
 
   const laptop = await shop.newDevice();
   await laptop.dispatch(signIn({ login: shop.chain.admin.login, password: shop.chain.admin.password }));
-  const detail = await laptop.dispatch(adminCall({ url: `/admin/visits/${visit.id}` }));
+  const detail = await laptop.dispatch(signedCall({ url: `/admin/visits/${visit.id}` }));
   await laptop.run(6);
   assert.match(JSON.stringify(detail), /Coldline/);
   assert.doesNotMatch(laptop.disk.text() + laptop.vault.text() + laptop.read(JSON.stringify), /Coldline/);

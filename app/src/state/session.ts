@@ -9,14 +9,16 @@ export interface Session extends Pick<Grant, 'role' | 'storeId' | 'token'> {
 
 interface SessionState {
   current: Session | null;
+  /** The sign-in was made since the app started, and not restored from storage. */
+  fresh: boolean;
 }
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { current: null } as SessionState,
+  initialState: { current: null, fresh: false } as SessionState,
   reducers: {
-    signedIn: (_, { payload }: PayloadAction<Session>) => ({ current: payload }),
-    signedOut: () => ({ current: null }),
+    signedIn: (_, { payload }: PayloadAction<Session>) => ({ current: payload, fresh: true }),
+    signedOut: () => ({ current: null, fresh: false }),
     tokenRefused(state, { payload: token }: PayloadAction<string>) {
       if (state.current?.token === token) state.current.ended = true;
     },

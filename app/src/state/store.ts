@@ -58,7 +58,7 @@ function persisted<State>(
 export function createAppStore(disk: Disk, vault: Vault, context: TabletContext): AppStore {
   return configureStore({
     reducer: combineReducers({
-      session: persisted('session', reducers.session, createPatientRow(vault)),
+      session: persisted('session', reducers.session, createPatientRow(vault), { whitelist: ['current'] }),
       setup: persisted('setup', reducers.setup, createPatientRow(disk)),
       days: persisted('days', reducers.days, createDayRows(disk), UNSERIALISED),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),

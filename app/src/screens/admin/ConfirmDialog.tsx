@@ -1,10 +1,9 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Problem } from '../../components/Problem';
 import { Txt } from '../../components/Txt';
-import { LockedContext } from './lock/LockedContext';
 
 interface ConfirmDialogProps {
   title: string;
@@ -16,7 +15,6 @@ interface ConfirmDialogProps {
 
 /** Asks before a step with consequences. It closes when the step succeeds, and shows why when it fails. */
 export function ConfirmDialog({ title, consequence, action, onConfirm, onClose }: ConfirmDialogProps): ReactElement {
-  const locked = useContext(LockedContext);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
 
@@ -29,9 +27,9 @@ export function ConfirmDialog({ title, consequence, action, onConfirm, onClose }
   }
 
   return (
-    <Dialog visible={!locked} title={title} onClose={onClose}>
+    <Dialog visible title={title} onClose={onClose}>
       <Txt tone="muted">{consequence}</Txt>
-      {problem !== undefined && <Problem message={problem} />}
+      <Problem message={problem} />
       <View className="gap-2">
         <Button kind="danger" label={action} busy={busy} onPress={confirm} />
         <Button kind="plain" label="Cancel" onPress={onClose} />

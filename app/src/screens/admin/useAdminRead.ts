@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useContext, useEffect, useState } from 'react';
 import { SECOND } from '@storelog/domain/time';
-import { LockedContext } from './lock/LockedContext';
+import { LockedContext } from '../../hooks/LockedContext';
 import { useAdminCall } from './useAdminCall';
 
 const RETRY_AFTER = 3 * SECOND;

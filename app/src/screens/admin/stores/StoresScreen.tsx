@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MINUTE, SECOND } from '@storelog/domain/time';
+import { searchFor } from '@storelog/domain/typed';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { counted } from '@storelog/domain/wording';
 import { Button } from '../../../components/Button';
@@ -13,7 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminPage } from '../AdminPage';
 import { useAdminRead } from '../useAdminRead';
-import { matchesSearch, needsAttention } from './attention';
+import { needsAttention } from './attention';
 import { StoreRow } from './StoreRow';
 
 export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactElement {
@@ -21,7 +22,10 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
   const now = useNow(MINUTE);
   const [search, setSearch] = useState('');
   const [narrowed, setNarrowed] = useState(false);
-  const found = useMemo(() => (stores ?? []).filter((store) => matchesSearch(store, search)), [stores, search]);
+  const found = useMemo(() => {
+    const isFound = searchFor(search);
+    return (stores ?? []).filter(({ name, id }) => isFound(`${name} ${id}`));
+  }, [stores, search]);
   const wanting = useMemo(() => found.filter((store) => needsAttention(store, now)), [found, now]);
 
   const empty = stores?.length ? (

@@ -19,18 +19,3 @@ export function lastHeardText({ lastSeenAt }: StoreSummary, now: number): string
   const [size, unit] = ago < HOUR ? [MINUTE, 'minute'] : ago < DAY ? [HOUR, 'hour'] : [DAY, 'day'];
   return `Tablet heard ${counted(Math.floor(ago / size), unit)} ago`;
 }
-
-function folded(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Every typed word is somewhere in the name or ID, whatever its case or accents. */
-export function matchesSearch({ name, id }: StoreSummary, search: string): boolean {
-  const known = folded(`${name} ${id}`);
-  return folded(search)
-    .split(/\s+/)
-    .every((word) => known.includes(word));
-}

@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { MINUTE } from '@storelog/domain/time';
-import { FormPage } from '../../../components/FormPage';
-import { PasswordForm } from '../../../components/PasswordForm';
-import { SignOutButton } from '../../../components/SignOutButton';
-import { Txt } from '../../../components/Txt';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useApp';
-import { useIdle } from '../../../hooks/useIdle';
-import { selectSession } from '../../../state/session';
-import { confirmPassword } from '../../../state/signIn';
-import { isFreshSignIn } from './isFreshSignIn';
-import { LockedContext } from './LockedContext';
+import { FormPage } from '../../components/FormPage';
+import { PasswordForm } from '../../components/PasswordForm';
+import { SignOutButton } from '../../components/SignOutButton';
+import { Txt } from '../../components/Txt';
+import { LockedContext } from '../../hooks/LockedContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useIdle } from '../../hooks/useIdle';
+import { selectSession } from '../../state/session';
+import { confirmPassword } from '../../state/signIn';
 
 const LOCK_AFTER = 15 * MINUTE;
 
@@ -18,21 +17,15 @@ interface AdminLockProps {
   children: ReactNode;
 }
 
-/** Head office may have been left open on a store's tablet, so it asks for the password again when idle. */
-export function AdminLock({ children }: AdminLockProps): ReactElement | null {
+/** Head office may have been left open on a store's tablet, so it asks for the password when idle or reopened. */
+export function AdminLock({ children }: AdminLockProps): ReactElement {
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
   const { idleMs, touch } = useIdle(LOCK_AFTER);
-  const [latched, setLatched] = useState<boolean>();
-  const token = session?.token;
+  const restored = useAppSelector((state) => !state.session.fresh);
+  const [latched, setLatched] = useState(restored);
   const idle = idleMs >= LOCK_AFTER;
   const locked = latched || idle || Boolean(session?.ended);
-
-  useEffect(() => {
-    if (!token) return;
-    const open = (fresh: boolean): void => setLatched((already) => already ?? !fresh);
-    isFreshSignIn(token).then(open, () => open(false));
-  }, [token]);
 
   // A touch ends idleness, but only the password ends the lock.
   useEffect(() => {
@@ -45,14 +38,13 @@ export function AdminLock({ children }: AdminLockProps): ReactElement | null {
     setLatched(false);
   }
 
-  if (latched === undefined) return null;
   const activity =
     Platform.OS === 'web' ? { onPointerDown: touch, onKeyDownCapture: touch, onWheel: touch } : { onTouchStart: touch };
 
   return (
-    <LockedContext value={locked}>
+    <>
       <View className="flex-1" style={{ display: locked ? 'none' : 'flex' }} {...activity}>
-        {children}
+        <LockedContext value={locked}>{children}</LockedContext>
       </View>
       {locked && (
         <FormPage title="Head office is locked">
@@ -63,6 +55,6 @@ export function AdminLock({ children }: AdminLockProps): ReactElement | null {
           <PasswordForm action="Unlock" onSubmit={unlock} />
         </FormPage>
       )}
-    </LockedContext>
+    </>
   );
 }
