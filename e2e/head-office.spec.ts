@@ -11,6 +11,7 @@ import {
   shown,
   signVisitorIn,
   test,
+  TODAY,
   VISITOR,
 } from './fixtures';
 
@@ -138,6 +139,7 @@ test('an out-of-range reading is found from the store list, and exported', async
   await addFridge(admin, 'Dairy');
   await logReading(await openTablet(), 'Dairy', '8.5', '美玲', '=Moved the stock');
   await row(admin, 'Records').click();
+  await button(admin, 'Needs attention (1)').click();
   await expect(shown(admin, '=Moved the stock')).toBeVisible();
   await expectAccessible(admin);
   await button(admin, 'Back').click();
@@ -225,4 +227,83 @@ test('changing check times and closing the store leave the morning as it was', a
   await expect(row(admin, 'Reopen store')).toBeVisible();
   await row(admin, 'Records').click();
   await expect(checks).toHaveText([/^09:00/]);
+});
+
+test('an open list or dialog does not stay above the lock', async ({ openAdmin, chain, clock }) => {
+  const admin = await openAdmin();
+  await button(admin, 'New store').click();
+  await field(admin, 'Name').fill('Subiaco');
+  await field(admin, 'Time zone').click();
+  await expect(admin.getByLabel('Options')).toBeVisible();
+  await clock.set('09:47');
+  await expect(admin.getByLabel('Options')).toBeHidden();
+  await field(admin, 'Password').fill(chain.admin.password);
+  await button(admin, 'Unlock').click();
+
+  await button(admin, 'Back').click();
+  await expect(button(admin, 'Discard')).toBeVisible();
+  await clock.set('10:05');
+  await expect(button(admin, 'Discard')).toBeHidden();
+  await button(admin, 'Sign out').click();
+  await expect(shown(admin, 'Sign out?')).toBeVisible();
+});
+
+test('an edit leaves alone what another admin has changed since the form was opened', async ({
+  openAdmin,
+  chain,
+  shop,
+}) => {
+  const unit = await chain.createUnit(shop.store.id);
+  const admin = await openAdmin();
+  await row(admin, 'Fremantle').click();
+  await row(admin, 'Units').click();
+  await row(admin, 'Dairy fridge').click();
+  await chain.call('PATCH', `/admin/units/${unit.id}`, { token: chain.admin.token, body: { checkTimes: ['14:00'] } });
+  await choose(admin, 'Type', 'Freezer');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Dairy fridge')).toContainText('Freezer · −25 to −15 °C · 14:00');
+});
+
+test('the browser’s Back button goes back a screen, and asks before it discards typed input', async ({
+  openAdmin,
+  shop,
+}) => {
+  const admin = await openAdmin();
+  await row(admin, shop.store.name).click();
+  await row(admin, 'Units').click();
+  await button(admin, 'New unit').click();
+  await field(admin, 'Name').fill('Dairy');
+  await admin.goBack();
+  await button(admin, 'Keep editing').click();
+  await expect(field(admin, 'Name')).toHaveValue('Dairy');
+  await admin.goBack();
+  await button(admin, 'Discard').click();
+  await expect(button(admin, 'New unit')).toBeVisible();
+  await admin.goBack();
+  await expect(row(admin, 'Records')).toBeVisible();
+  await admin.goBack();
+  await expect(button(admin, 'New store')).toBeVisible();
+});
+
+test('Records narrows a long day to what needs attention, or to one log', async ({ openAdmin, chain, shop, clock }) => {
+  const send = (method: string, path: string, body: object) => chain.call(method, path, { token: shop.token, body });
+  for (let number = 1; number <= 40; number++) {
+    const unit = await chain.createUnit(shop.store.id, { name: `Fridge ${number}` });
+    const reading = { valueC: number === 33 ? 9 : 3, correctiveAction: 'Shut the door', staffName: 'Ann' };
+    const arrival = { status: 'done', submissionId: unit.id, loggedAt: clock.now(), deviceId: 'tablet' };
+    if (number !== 37) await send('PUT', `/checks/${unit.id}_${TODAY}_0900`, { ...reading, ...arrival });
+  }
+  await chain.createTask(shop.store.id);
+  await clock.set('10:30');
+
+  const admin = await openAdmin();
+  await openRecords(admin, 'Fremantle');
+  const names = admin.getByText(/^(Fridge \d+|Benches)$/).filter({ visible: true });
+  await button(admin, 'Needs attention (2)').click();
+  await expect(names).toHaveText(['Fridge 33', 'Fridge 37']);
+  await expect(shown(admin, 'Daily cleaning')).toBeHidden();
+  await button(admin, 'Cleaning').click();
+  await expect(names).toHaveText(['Benches']);
+  await button(admin, 'Visits').click();
+  await expect(shown(admin, 'No visitors on this day')).toBeVisible();
 });

@@ -55,6 +55,12 @@ export type SetAsideEntry =
   | (SetAsideBase & { kind: 'check'; sent: Reading; outOfRange: boolean })
   | (SetAsideBase & { kind: 'cleaning'; sent: Completion });
 
+/** Who made an entry that was set aside, and when by the server's clock. */
+export function enteredBy({ kind, sent, clockCorrectionMs }: SetAsideEntry): { name: string; at: number } {
+  const [name, claimed] = kind === 'check' ? [sent.staffName, sent.loggedAt] : [sent.doneBy, sent.doneAt];
+  return { name, at: claimed + clockCorrectionMs };
+}
+
 /** A row of `GET /admin/stores`. The counts are of the checks on the store's own today. */
 export interface StoreSummary extends Store {
   today: { date: string; done: number; missed: number; outOfRange: number; setAside: number };

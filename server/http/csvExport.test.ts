@@ -63,3 +63,16 @@ test('the visits file has no contact details or signature', async (t) => {
     `Fremantle,2026-10-26,Priya Raman,"'@Home;=2",Contractor,2026-10-26 09:30,,Yes,2026-10-26 09:30,`,
   ]);
 });
+
+test('the set-aside file has the entries that are not the record, such as an unsafe reading with no note', async (t) => {
+  const scene = await openScene(t);
+  const { tablet, clock, slotPath, dutyPath } = scene;
+  await tablet('PUT', slotPath, readingAt(clock.now, { valueC: -9.5, staffName: '+Bo' }));
+  clock.now = perth('09:31');
+  await tablet('PUT', dutyPath, completionAt(clock.now));
+  await tablet('PUT', dutyPath, completionAt(perth('07:31'), { doneBy: 'Cy' }), { 'x-device-time': perth('07:31') });
+  assert.deepEqual(await exported(scene, 'set-aside', MONDAY, MONDAY), [
+    "Fremantle,2026-10-26,Temperature,09:00,Dairy fridge,No corrective action,-9.5,Yes,,'+Bo,2026-10-26 09:30,2026-10-26 09:30,",
+    'Fremantle,2026-10-26,Cleaning,2026-10-26,Benches,Already logged,,,,Cy,2026-10-26 09:31,2026-10-26 09:31,120',
+  ]);
+});

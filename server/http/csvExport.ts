@@ -55,7 +55,7 @@ export function csvRoute<Kept>(context: Context, layout: CsvLayout<Kept>): Route
   return route({
     method: 'GET',
     url: `/admin/export/${layout.name}.csv`,
-    summary: `A store's ${layout.name} for a range of dates, as CSV`,
+    summary: `A store's ${layout.name} file for a range of dates`,
     access: 'admin',
     query: exportQuery,
     async handle({ caller, query: { storeId, from, to }, reply }) {

@@ -1,10 +1,12 @@
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import { storeIdRule } from '@storelog/domain/wire/setup';
 import type { Context } from '../context';
+import { csvRoute } from '../http/csvExport';
 import { dayQuery, route, setupFor, type Route } from '../http/route';
 import { visitsOn } from '../visits/visitBook';
 import { recordsJson } from './ledger';
 import { setAsideOn } from './setAside';
+import { SET_ASIDE_CSV } from './setAsideCsv';
 
 /** Reads that span checks, cleaning and visits. */
 export function recordRoutes(context: Context): Route[] {
@@ -37,5 +39,6 @@ export function recordRoutes(context: Context): Route[] {
         return setAsideOn(queries, store.id, query.date);
       },
     }),
+    csvRoute(context, SET_ASIDE_CSV),
   ];
 }

@@ -1,13 +1,13 @@
 import type { CheckLine } from '@storelog/domain/boards';
 import { excursionOf } from '@storelog/domain/readings';
-import { storeDateAt, storeTimeAt, type StoreTimeline, type UnitType } from '@storelog/domain/setup';
+import type { StoreTimeline, UnitType } from '@storelog/domain/setup';
 import { celsiusText, rangeText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '../hooks/useApp';
+import { useIsUnsent } from '../hooks/useIsUnsent';
 import { useWindowSize } from '../hooks/useWindowSize';
-import { selectLink } from '../state/selectors';
-import { dayText } from '../theme/format';
+
+import { whenText } from '../theme/format';
 import type { Glyph } from './Icon';
 import { ListRow } from './ListRow';
 import { Pill } from './Pill';
@@ -38,13 +38,8 @@ interface CheckRowProps {
 
 export function CheckRow({ line: { slot, status, record }, store, onPress, showArrival }: CheckRowProps): ReactElement {
   const { isTablet } = useWindowSize();
-  const unsent = useAppSelector(
-    (state) => record?.receivedAt === null && (selectLink(state).slow || selectLink(state).offline),
-  );
-  const when = (instant: number): string => {
-    const date = storeDateAt(store, instant);
-    return `${date === slot.localDate ? '' : `${dayText(date)} `}${storeTimeAt(store, instant)}`;
-  };
+  const unsent = useIsUnsent(record);
+  const when = (instant: number): string => whenText(store, instant, slot.localDate);
   const detail = `${slot.checkTime} · ${rangeText(slot)}`;
   const row = {
     icon: isTablet || onPress ? UNIT_GLYPHS[slot.unitType] : undefined,
@@ -68,7 +63,7 @@ export function CheckRow({ line: { slot, status, record }, store, onPress, showA
       }
     >
       <Txt tone="muted">
-        {`Logged by ${record.staffName} at ${when(record.loggedAt)}`}
+        {`Logged by ${record.staffName} ${when(record.loggedAt)}`}
         {showArrival && record.receivedAt !== null ? ` · received ${when(record.receivedAt)}` : ''}
       </Txt>
       {record.correctiveAction ? <Txt>{`Action: ${record.correctiveAction}`}</Txt> : null}

@@ -1,11 +1,11 @@
 import type { DutyLine } from '@storelog/domain/boards';
 import { WEEKDAYS } from '@storelog/domain/calendar';
-import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
+import type { StoreTimeline } from '@storelog/domain/setup';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../hooks/useApp';
+import { useIsUnsent } from '../hooks/useIsUnsent';
 import { useWindowSize } from '../hooks/useWindowSize';
-import { selectLink } from '../state/selectors';
-import { dayText } from '../theme/format';
+
+import { whenText } from '../theme/format';
 import { ListRow } from './ListRow';
 import { Pill } from './Pill';
 import { Txt } from './Txt';
@@ -24,24 +24,17 @@ const STATUS_LOOKS = {
   missed: { label: 'Missed', tone: 'fault', icon: 'close' },
 } as const;
 
-/** The day is left out where it is the task's own. */
-function momentText({ duty }: DutyLine, store: StoreTimeline, instant: number): string {
-  const date = storeDateAt(store, instant);
-  return `${date === duty.periodKey ? '' : `on ${dayText(date)} `}at ${storeTimeAt(store, instant)}`;
-}
-
 /** Who did a task and when, or else the day that it is planned for. */
 export function dutyDetail(line: DutyLine, store: StoreTimeline): string | undefined {
   const { duty, record } = line;
-  if (record?.doneAt) return `${record.doneBy} ${momentText(line, store, record.doneAt)}`;
+  if (record?.doneAt) return `${record.doneBy} ${whenText(store, record.doneAt, duty.periodKey)}`;
   return duty.weekday ? `Planned for ${WEEKDAYS[duty.weekday - 1]}` : undefined;
 }
 
 export function DutyRow({ line, store, onPress, showArrival }: DutyRowProps): ReactElement {
   const { duty, record, status } = line;
   const { isTablet } = useWindowSize();
-  const { slow, offline } = useAppSelector(selectLink);
-  const unsent = status === 'done' && record?.receivedAt === null && (slow || offline);
+  const unsent = useIsUnsent(record);
   const icon = duty.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
   const look = STATUS_LOOKS[status];
   const detail = dutyDetail(line, store);
@@ -57,7 +50,7 @@ export function DutyRow({ line, store, onPress, showArrival }: DutyRowProps): Re
       {unsent ? <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" /> : null}
       {showArrival && status === 'done' && record?.receivedAt ? (
         <Txt variant="small" tone="muted">
-          Received {momentText(line, store, record.receivedAt)}
+          Received {whenText(store, record.receivedAt, duty.periodKey)}
           {record.wasMissed ? ', after it was marked missed' : ''}
           {record.clockCorrectionMs ? '. The tablet’s clock was wrong, so its time was corrected' : ''}
         </Txt>

@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../hooks/useNow';
 import { useWindowSize } from '../hooks/useWindowSize';
-import { dayText } from '../theme/format';
+import { momentText } from '../theme/format';
 import { ListRow } from './ListRow';
 import { Pill } from './Pill';
 import { Txt } from './Txt';
@@ -19,13 +19,6 @@ interface VisitRowProps {
   onPress?: () => void;
   trailing?: ReactNode;
   children?: ReactNode;
-}
-
-/** A time alone, or with its date if that is not the day that the reader has in mind. */
-function momentText(store: StoreTimeline, instant: number, assumedDate: string): string {
-  const date = storeDateAt(store, instant);
-  const time = storeTimeAt(store, instant);
-  return date === assumedDate ? time : `${dayText(date)}, ${time}`;
 }
 
 function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline): string {

@@ -9,6 +9,11 @@ import { Problem } from '../../components/Problem';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import type { ApiFault } from '../../services/api';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useAdminCall } from './useAdminCall';
+
+interface Saved {
+  id: string;
+}
 
 export interface SaveWarning {
   title: string;
@@ -16,10 +21,14 @@ export interface SaveWarning {
   action: string;
 }
 
-interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
+interface AdminFormProps<Typed extends FieldValues, Body> {
   title: string;
   form: UseFormReturn<Typed, unknown, Body>;
-  save: (body: Body) => Promise<Saved>;
+  list: 'stores' | 'units' | 'tasks';
+  /** The id of what is being edited. Without one, Save creates. */
+  editing: string | undefined;
+  /** The store that a new unit or task is for. */
+  storeId?: string;
   /** What to ask before saving this body, if anything. */
   warningFor?: (body: Body) => SaveWarning | undefined;
   /** Where to go once saved, if not back. */
@@ -28,14 +37,22 @@ interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
 }
 
 /** A full-screen form that keeps what was typed when a save fails, and puts the server's refusal beside its field. */
-export function AdminForm<Typed extends FieldValues, Body, Saved>(
-  props: AdminFormProps<Typed, Body, Saved>,
+export function AdminForm<Typed extends FieldValues, Body extends object>(
+  props: AdminFormProps<Typed, Body>,
 ): ReactElement {
-  const { title, form, save, warningFor, onSaved, children } = props;
+  const { title, form, list, editing, storeId, warningFor, onSaved, children } = props;
   const navigation = useNavigation();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const call = useAdminCall();
+  const { isDirty, dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
   const guard = useBackGuard(isDirty);
   const [asking, setAsking] = useState<{ warning: SaveWarning; body: Body }>();
+
+  /** An edit sends only what was changed, so that it does not undo what another admin has saved meanwhile. */
+  function save(body: Body): Promise<Saved> {
+    if (editing === undefined) return call({ method: 'POST', url: `/admin/${list}`, data: { ...body, storeId } });
+    const changes = Object.entries(body).filter(([field]) => field in dirtyFields);
+    return call({ method: 'PATCH', url: `/admin/${list}/${editing}`, data: Object.fromEntries(changes) });
+  }
 
   async function send(body: Body): Promise<void> {
     try {
@@ -57,7 +74,7 @@ export function AdminForm<Typed extends FieldValues, Body, Saved>(
 
   const footer = (
     <View className="gap-2">
-      {errors.root?.message !== undefined && <Problem message={errors.root.message} />}
+      <Problem message={errors.root?.message} />
       <Button kind="main" label="Save" busy={isSubmitting} onPress={() => void submit()} />
     </View>
   );

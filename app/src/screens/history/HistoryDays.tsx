@@ -29,10 +29,8 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   const { items, loading, retry } = useHistoryDay(setup, log, date, now);
 
   return (
-    <View className="w-full max-w-list flex-1 self-center">
-      <View className="px-4 pb-2">
-        <DayChooser date={date} today={today} onChange={setDate} />
-      </View>
+    <View className="flex-1 gap-2">
+      <DayChooser date={date} today={today} onChange={setDate} />
       {items === null && loading ? (
         <ActivityIndicator
           accessibilityLabel="Loading this day"
@@ -58,7 +56,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
           getItemType={(item) => item.kind}
           contentContainerStyle={{ paddingBottom: 24 }}
           renderItem={({ item }) => (
-            <View className="px-4 pb-2">
+            <View className="pb-2">
               <DayRow item={item} store={setup.store} />
             </View>
           )}

@@ -38,7 +38,7 @@ export function checkItems(
 }
 
 function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): string {
-  if (frequency === 'daily') return 'Daily';
+  if (frequency === 'daily') return 'Daily cleaning';
   return lastDate < date ? `Week ended ${dayText(lastDate)}` : `Week of ${dayText(firstDate)}`;
 }
 

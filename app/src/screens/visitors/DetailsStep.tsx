@@ -1,10 +1,10 @@
 import { VISITOR_TYPES } from '@storelog/domain/visits';
 import { VISITOR_TYPE_NAMES } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+
 import { Keyboard, View, type TextInputProps } from 'react-native';
 import { FormField } from '../../components/FormField';
-import { SelectField } from '../../components/SelectField';
+import { FormSelect } from '../../components/FormSelect';
 import { Txt } from '../../components/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { FORGETFUL_INPUT } from './forgetfulInput';
@@ -51,19 +51,7 @@ export function DetailsStep({ form, onNext }: DetailsStepProps): ReactElement {
           onSubmitEditing: () => (form.getValues('visitorType') ? onNext() : Keyboard.dismiss()),
         })}
       </View>
-      <Controller
-        control={form.control}
-        name="visitorType"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <SelectField
-            label="Visitor type"
-            options={TYPE_OPTIONS}
-            value={value}
-            onChange={onChange}
-            error={error?.message}
-          />
-        )}
-      />
+      <FormSelect control={form.control} name="visitorType" label="Visitor type" options={TYPE_OPTIONS} />
     </View>
   );
 }

@@ -10,10 +10,10 @@ import { Txt } from '../../../components/Txt';
 import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { saveFile } from '../../../services/saveFile';
-import { AdminPage } from '../AdminPage';
+import { ListPage } from '../../../components/ListPage';
 import { useAdminCall } from '../useAdminCall';
 
-const LOGS = ['checks', 'cleaning', 'visits'] as const;
+const FILES = { checks: 'checks', cleaning: 'cleaning', visits: 'visits', 'set-aside': 'set-aside entries' };
 
 /** The longest three months, which is what an inspector asks for. */
 const USUAL_DAYS = 92;
@@ -43,26 +43,26 @@ export function ExportScreen({ route }: AdminScreenProps<'Export'>): ReactElemen
   }
 
   return (
-    <AdminPage title="Export" subtitle={store.name} problem={problem}>
+    <ListPage title="Export" subtitle={store.name} problem={problem}>
       <ScrollView contentContainerClassName="gap-4 pb-8">
         <DateField label="From" value={from} onChange={setFrom} max={today} error={errors?.from?.[0]} />
         <DateField label="To" value={to} onChange={setTo} max={today} error={errors?.to?.[0]} />
         <Txt tone="muted">
           Each file opens in a spreadsheet, with times on the store’s clock. The visits file has no contact details or
-          signatures.
+          signatures. Set-aside entries are those that could not be the record, such as a second reading of one check.
         </Txt>
-        {LOGS.map((log) => (
+        {Object.entries(FILES).map(([log, contents]) => (
           <Button
             key={log}
             kind="plain"
             icon="file-download"
-            label={`Export ${log}`}
+            label={`Export ${contents}`}
             busy={fetching === log}
             disabled={!query.success || fetching !== undefined}
             onPress={() => void download(log)}
           />
         ))}
       </ScrollView>
-    </AdminPage>
+    </ListPage>
   );
 }

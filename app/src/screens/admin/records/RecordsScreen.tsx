@@ -1,92 +1,82 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { storeDateAt, type CleaningTask, type Unit } from '@storelog/domain/setup';
-import { MINUTE, SECOND } from '@storelog/domain/time';
-import type { DayRecords, SetAsideEntry } from '@storelog/domain/wire/answers';
-import { CheckRow } from '../../../components/CheckRow';
+import { storeDateAt } from '@storelog/domain/setup';
+import { MINUTE } from '@storelog/domain/time';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
 import { DayChooser } from '../../../components/DayChooser';
-import { DutyRow } from '../../../components/DutyRow';
 import { Empty } from '../../../components/Empty';
-import { GroupTitle } from '../../../components/GroupTitle';
-import { Txt } from '../../../components/Txt';
+import { ListPage } from '../../../components/ListPage';
 import { VisitRow } from '../../../components/VisitRow';
 import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
-import { AdminPage } from '../AdminPage';
-import { useAdminRead } from '../useAdminRead';
+import { COLOURS } from '../../../theme/colours';
+import { DayRow } from '../../history/DayRow';
 import { EmailPill } from './EmailPill';
-import { recordItems, type RecordItem } from './recordItems';
+import { isTrouble, RECORD_VIEWS, type RecordItem, type RecordView } from './recordItems';
 import { SetAsideRow } from './SetAsideRow';
+import { useDayRecords } from './useDayRecords';
 
-const REFRESH = 3 * SECOND;
+const NOTHING_IN: Record<RecordView, string> = {
+  All: 'No records on this day',
+  'Needs attention': 'Nothing needs attention on this day',
+  Checks: 'No checks on this day',
+  Cleaning: 'No tasks on this day',
+  Visits: 'No visitors on this day',
+};
 
 export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>): ReactElement {
   const { store } = route.params;
   const now = useNow(MINUTE);
   const today = storeDateAt(store, now);
   const [date, setDate] = useState(today);
-  const units = useAdminRead<Unit[]>(`/units?storeId=${store.id}`, MINUTE);
-  const tasks = useAdminRead<CleaningTask[]>(`/tasks?storeId=${store.id}`, MINUTE);
-  const day = useAdminRead<DayRecords>(`/day?storeId=${store.id}&date=${date}`, REFRESH);
-  const setAside = useAdminRead<SetAsideEntry[]>(`/admin/set-aside?storeId=${store.id}&date=${date}`, REFRESH);
-  const problem = day.problem ?? setAside.problem ?? units.problem ?? tasks.problem;
-
-  const items = useMemo(() => {
-    if (!units.data || !tasks.data || !day.data || !setAside.data) return undefined;
-    return recordItems(
-      { store, units: units.data, tasks: tasks.data },
-      date,
-      { ...day.data, setAside: setAside.data },
-      now,
-    );
-  }, [store, units.data, tasks.data, date, day.data, setAside.data, now]);
+  const [view, setView] = useState<RecordView>('All');
+  const { views, problem } = useDayRecords(store, date, now);
+  const troubles = views?.All.filter(isTrouble).length;
 
   function rowOf(item: RecordItem): ReactElement {
-    switch (item.kind) {
-      case 'title':
-        return <GroupTitle title={item.title} aside={item.aside} />;
-      case 'check':
-        return <CheckRow line={item.line} store={store} showArrival />;
-      case 'duty':
-        return <DutyRow line={item.line} store={store} showArrival />;
-      case 'setAside':
-        return <SetAsideRow entry={item.entry} store={store} />;
-      case 'visit':
-        return (
-          <VisitRow
-            visit={item.visit}
-            store={store}
-            onPress={() => navigation.navigate('VisitDetail', { store, visitId: item.visit.id })}
-          >
-            <View className="flex-row pt-1">
-              <EmailPill visit={item.visit} />
-            </View>
-          </VisitRow>
-        );
-    }
+    if (item.kind === 'setAside') return <SetAsideRow entry={item.entry} store={store} />;
+    if (item.kind !== 'visit') return <DayRow item={item} store={store} showArrival />;
+    const { visit } = item;
+    return (
+      <VisitRow
+        visit={visit}
+        store={store}
+        onPress={() => navigation.navigate('VisitDetail', { store, visitId: visit.id })}
+      >
+        <EmailPill visit={visit} />
+      </VisitRow>
+    );
   }
 
   return (
-    <AdminPage title="Records" subtitle={`${store.name} · ${store.timeZone} time`} problem={problem}>
+    <ListPage title="Records" subtitle={`${store.name} · ${store.timeZone} time`} problem={problem}>
       <DayChooser date={date} today={today} onChange={setDate} />
-      {items && (
+      <View className="pt-2">
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+          {RECORD_VIEWS.map((name) => (
+            <Chip
+              key={name}
+              label={name === 'Needs attention' && troubles ? `${name} (${troubles})` : name}
+              selected={name === view}
+              onPress={() => setView(name)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      {views && (
         <FlashList
-          data={items}
+          key={view}
+          tabIndex={0}
+          data={views[view]}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.kind}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={
-            <Empty icon="event-busy" title="No records on this day" detail="Nothing was due, and nobody signed in." />
-          }
+          ListEmptyComponent={<Empty icon="event-note" title={NOTHING_IN[view]} />}
           renderItem={({ item }) => <View className="pb-2">{rowOf(item)}</View>}
         />
       )}
-      {!items && !problem && (
-        <Txt tone="muted" className="p-8 text-center">
-          Loading…
-        </Txt>
-      )}
-    </AdminPage>
+      {!views && !problem && <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />}
+    </ListPage>
   );
 }

@@ -10,12 +10,12 @@ import { Pill } from '../../../components/Pill';
 import { SignatureImage } from '../../../components/SignatureImage';
 import { Txt } from '../../../components/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
-import { AdminPage } from '../AdminPage';
+import { ListPage } from '../../../components/ListPage';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { useAdminCall } from '../useAdminCall';
 import { useAdminRead } from '../useAdminRead';
 import { EmailPill } from './EmailPill';
-import { momentText } from './momentText';
+import { momentText } from '../../../theme/format';
 
 /** Labels and values, without those that the visit does not have. */
 function factsOf({ public: visit, private: details }: VisitDetail, store: Store): [string, string][] {
@@ -48,7 +48,7 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
   }
 
   return (
-    <AdminPage title={visit ? visitorName(visit.public) : 'Visit'} subtitle={store.name} problem={problem}>
+    <ListPage title={visit ? visitorName(visit.public) : 'Visit'} subtitle={store.name} problem={problem}>
       {visit && (
         <ScrollView contentContainerClassName="gap-4 pb-8">
           <View className="flex-row flex-wrap gap-2">
@@ -87,6 +87,6 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
           )}
         </ScrollView>
       )}
-    </AdminPage>
+    </ListPage>
   );
 }

@@ -1,62 +1,63 @@
-import { checkLinesOn, dutyLines, progressOf, type CheckLine, type DutyLine } from '@storelog/domain/boards';
-import { periodByKey, periodKeysShownOn } from '@storelog/domain/cleaning';
 import { standingRecords } from '@storelog/domain/records';
-import { slotsOn } from '@storelog/domain/schedule';
 import type { StoreSetup } from '@storelog/domain/setup';
-import type { VisitPublic } from '@storelog/domain/visits';
 import type { DayRecords, SetAsideEntry } from '@storelog/domain/wire/answers';
+import { checkItems, dutyItems, visitItems, type DayItem } from '../../history/dayItems';
 
-export type RecordItem = { key: string } & (
-  | { kind: 'title'; title: string; aside: string }
-  | { kind: 'check'; line: CheckLine }
-  | { kind: 'duty'; line: DutyLine }
-  | { kind: 'visit'; visit: VisitPublic }
-  | { kind: 'setAside'; entry: SetAsideEntry }
-);
+export type RecordItem = DayItem | { key: string; kind: 'setAside'; entry: SetAsideEntry };
 
-const PERIOD_TITLES = ['Daily cleaning', 'Weekly cleaning', 'The week before'];
+export const RECORD_VIEWS = ['All', 'Needs attention', 'Checks', 'Cleaning', 'Visits'] as const;
+export type RecordView = (typeof RECORD_VIEWS)[number];
 
-function titled(title: string, aside: string, items: RecordItem[]): RecordItem[] {
-  return items.length ? [{ kind: 'title', key: title, title, aside }, ...items] : [];
-}
-
-function doneText(lines: { status: string }[]): string {
-  const { done, total } = progressOf(lines);
-  return `${done} of ${total} done`;
-}
-
-/** A day as one list. Set-aside entries lead, as they are shown nowhere else. */
-export function recordItems(
-  { store, units, tasks }: StoreSetup,
-  date: string,
-  day: DayRecords & { setAside: SetAsideEntry[] },
-  now: number,
-): RecordItem[] {
-  const checks = checkLinesOn(date, slotsOn(store, units, date), standingRecords(day.checks), now);
-  const cleaning = standingRecords(day.cleaning);
+function setAsideItems(entries: SetAsideEntry[]): RecordItem[] {
+  if (entries.length === 0) return [];
   return [
-    ...titled(
-      'Set aside',
-      String(day.setAside.length),
-      day.setAside.map((entry) => ({ kind: 'setAside', key: `${entry.recordId} ${entry.sent.submissionId}`, entry })),
-    ),
-    ...titled(
-      'Temperature checks',
-      doneText(checks),
-      checks.map((line) => ({ kind: 'check', key: line.slot.id, line })),
-    ),
-    ...periodKeysShownOn(date).flatMap((periodKey, index) => {
-      const lines = dutyLines(store, tasks, periodByKey(store, periodKey), cleaning, now);
-      return titled(
-        PERIOD_TITLES[index],
-        doneText(lines),
-        lines.map((line) => ({ kind: 'duty', key: line.duty.id, line })),
-      );
-    }),
-    ...titled(
-      'Visits',
-      String(day.visits.length),
-      day.visits.map((visit) => ({ kind: 'visit', key: visit.id, visit })),
-    ),
+    { kind: 'title', key: 'set aside', title: 'Set aside', aside: String(entries.length) },
+    ...entries.map((entry): RecordItem => ({
+      kind: 'setAside',
+      key: `${entry.recordId} ${entry.sent.submissionId}`,
+      entry,
+    })),
   ];
+}
+
+export function isTrouble(item: RecordItem): boolean {
+  switch (item.kind) {
+    case 'title':
+      return false;
+    case 'check':
+      return item.line.status === 'missed' || item.line.record?.outOfRange === true;
+    case 'duty':
+      return item.line.status === 'missed';
+    case 'visit':
+      return item.visit.cardExpired || (item.visit.emailStatus === 'failed' && !item.visit.erased);
+    case 'setAside':
+      return true;
+  }
+}
+
+/** Keeps a title only if some trouble comes under it. */
+function troubleIn(items: RecordItem[]): RecordItem[] {
+  const kept = items.filter((item) => item.kind === 'title' || isTrouble(item));
+  return kept.filter((item, index) => isTrouble(item) || (index + 1 < kept.length && isTrouble(kept[index + 1])));
+}
+
+/** A day as each view lists it. Set-aside entries lead, so that none is overlooked. */
+export function recordItems(
+  setup: StoreSetup,
+  date: string,
+  day: DayRecords,
+  setAside: SetAsideEntry[],
+  now: number,
+): Record<RecordView, RecordItem[]> {
+  const checks = checkItems(setup, date, standingRecords(day.checks), now);
+  const duties = dutyItems(setup, date, standingRecords(day.cleaning), now);
+  const visits = visitItems(date, day.visits);
+  const all = [...setAsideItems(setAside), ...checks, ...duties, ...visits];
+  return {
+    All: all,
+    'Needs attention': troubleIn(all),
+    Checks: [...setAsideItems(setAside.filter(({ kind }) => kind === 'check')), ...checks],
+    Cleaning: [...setAsideItems(setAside.filter(({ kind }) => kind === 'cleaning')), ...duties],
+    Visits: visits,
+  };
 }

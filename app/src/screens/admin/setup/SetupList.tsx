@@ -6,7 +6,7 @@ import { Empty } from '../../../components/Empty';
 import { GroupTitle } from '../../../components/GroupTitle';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { AdminPage } from '../AdminPage';
+import { ListPage } from '../../../components/ListPage';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { useAdminCall } from '../useAdminCall';
 import { useAdminRead } from '../useAdminRead';
@@ -53,7 +53,7 @@ export function SetupList<Item extends { id: string; name: string; archived: boo
   );
 
   return (
-    <AdminPage
+    <ListPage
       title={title}
       subtitle={store.data?.name}
       problem={problem}
@@ -80,6 +80,6 @@ export function SetupList<Item extends { id: string; name: string; archived: boo
           )}
         </ScrollView>
       )}
-    </AdminPage>
+    </ListPage>
   );
 }

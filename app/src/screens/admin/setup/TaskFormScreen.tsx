@@ -8,15 +8,14 @@ import { FormField } from '../../../components/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { taskFormRule } from '../formRules';
-import { FormSelect } from '../FormSelect';
-import { useAdminCall } from '../useAdminCall';
+import { FormSelect } from '../../../components/FormSelect';
 
 const HOW_OFTEN = FREQUENCIES.map((frequency) => ({ value: frequency, label: FREQUENCY_NAMES[frequency] }));
 const PLANNED_DAYS = WEEKDAYS.map((label, index) => ({ value: String(index + 1), label }));
 
 export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactElement {
   const { storeId, task } = route.params;
-  const call = useAdminCall();
+
   const form = useForm({
     resolver: standardSchemaResolver(taskFormRule),
     defaultValues: {
@@ -30,17 +29,7 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
   const weekly = useWatch({ control, name: 'frequency' }) === 'weekly';
 
   return (
-    <AdminForm
-      title={task ? 'Edit task' : 'New task'}
-      form={form}
-      save={(data) =>
-        call(
-          task
-            ? { method: 'PATCH', url: `/admin/tasks/${task.id}`, data }
-            : { method: 'POST', url: '/admin/tasks', data: { ...data, storeId } },
-        )
-      }
-    >
+    <AdminForm title={task ? 'Edit task' : 'New task'} form={form} list="tasks" editing={task?.id} storeId={storeId}>
       <FormField control={control} name="name" label="Name" />
       <FormField
         control={control}

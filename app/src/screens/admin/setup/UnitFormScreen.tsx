@@ -10,8 +10,7 @@ import { Txt } from '../../../components/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { unitFormRule } from '../formRules';
-import { FormSelect } from '../FormSelect';
-import { useAdminCall } from '../useAdminCall';
+import { FormSelect } from '../../../components/FormSelect';
 
 const TYPES = UNIT_TYPES.map((type) => ({ value: type, label: UNIT_TYPE_NAMES[type] }));
 
@@ -24,7 +23,7 @@ const SIGNED_KEYPAD = Platform.select({
 
 export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactElement {
   const { storeId, unit } = route.params;
-  const call = useAdminCall();
+
   const range = unit ?? USUAL_RANGES.fridge;
   const form = useForm({
     resolver: standardSchemaResolver(unitFormRule),
@@ -43,21 +42,12 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
   function offerUsualRange(type: string): void {
     const limits = ['minC', 'maxC'] as const;
     if (limits.some((limit) => form.getValues(limit) !== String(usual[limit]))) return;
-    for (const limit of limits) form.setValue(limit, String(USUAL_RANGES[type as UnitType][limit]));
+    for (const limit of limits)
+      form.setValue(limit, String(USUAL_RANGES[type as UnitType][limit]), { shouldDirty: true });
   }
 
   return (
-    <AdminForm
-      title={unit ? 'Edit unit' : 'New unit'}
-      form={form}
-      save={(data) =>
-        call(
-          unit
-            ? { method: 'PATCH', url: `/admin/units/${unit.id}`, data }
-            : { method: 'POST', url: '/admin/units', data: { ...data, storeId } },
-        )
-      }
-    >
+    <AdminForm title={unit ? 'Edit unit' : 'New unit'} form={form} list="units" editing={unit?.id} storeId={storeId}>
       <FormField control={control} name="name" label="Name" />
       <FormSelect control={control} name="type" label="Type" options={TYPES} onPicked={offerUsualRange} />
       <FormField control={control} name="minC" label="Minimum °C" keyboardType={SIGNED_KEYPAD} />

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { Problem } from '../../../components/Problem';
-import { FormSelect } from '../FormSelect';
+import { FormSelect } from '../../../components/FormSelect';
 import { useAdminRead } from '../useAdminRead';
 
 interface CopyFromFieldProps<Typed extends FieldValues, Body> {
@@ -22,7 +22,7 @@ export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFi
   return (
     <>
       <FormSelect {...props} label="Copy units and tasks from" options={options} search />
-      {problem !== undefined && <Problem message={problem} />}
+      <Problem message={problem} />
     </>
   );
 }

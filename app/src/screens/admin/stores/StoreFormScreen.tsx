@@ -2,14 +2,14 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import ZONE_NAMES from '@vvo/tzdb/time-zones-names.json';
 import { useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Store } from '@storelog/domain/setup';
+
 import { LIMITS } from '@storelog/domain/wire/fields';
 import { FormField } from '../../../components/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm, type SaveWarning } from '../AdminForm';
 import { editedStoreFormRule, newStoreFormRule } from '../formRules';
-import { FormSelect } from '../FormSelect';
-import { useAdminCall } from '../useAdminCall';
+import { FormSelect } from '../../../components/FormSelect';
+
 import { CopyFromField } from './CopyFromField';
 
 const STATUSES = [
@@ -27,7 +27,7 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'of
 
 export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreForm'>): ReactElement {
   const { store } = route.params;
-  const call = useAdminCall();
+
   const form = useForm<Record<string, string>, unknown, { password?: string }>({
     resolver: standardSchemaResolver((store ? editedStoreFormRule : newStoreFormRule) as never),
     defaultValues: store
@@ -45,13 +45,8 @@ export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreFo
       title={store ? 'Edit store' : 'New store'}
       form={form}
       warningFor={({ password }) => (store && password ? NEW_PASSWORD : undefined)}
-      save={(data) =>
-        call<Store>(
-          store
-            ? { method: 'PATCH', url: `/admin/stores/${store.id}`, data }
-            : { method: 'POST', url: '/admin/stores', data },
-        )
-      }
+      list="stores"
+      editing={store?.id}
       onSaved={({ id }) => (store ? navigation.goBack() : navigation.replace('Store', { storeId: id }))}
     >
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />

@@ -6,7 +6,7 @@ import { GroupTitle } from '../../../components/GroupTitle';
 import { ListRow } from '../../../components/ListRow';
 import { Txt } from '../../../components/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
-import { AdminPage } from '../AdminPage';
+import { ListPage } from '../../../components/ListPage';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { useAdminCall } from '../useAdminCall';
 import { useAdminRead } from '../useAdminRead';
@@ -41,7 +41,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
   }
 
   return (
-    <AdminPage title={store?.name ?? 'Store'} problem={problem}>
+    <ListPage title={store?.name ?? 'Store'} problem={problem}>
       {store && (
         <ScrollView contentContainerClassName="gap-2 pb-8">
           <ListRow icon="badge" title="Store ID" detail="Staff sign in with this and the store password.">
@@ -105,6 +105,6 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
           )}
         </ScrollView>
       )}
-    </AdminPage>
+    </ListPage>
   );
 }

@@ -12,7 +12,7 @@ import { Field } from '../../../components/Field';
 import { SignOutButton } from '../../../components/SignOutButton';
 import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
-import { AdminPage } from '../AdminPage';
+import { ListPage } from '../../../components/ListPage';
 import { useAdminRead } from '../useAdminRead';
 import { needsAttention } from './attention';
 import { StoreRow } from './StoreRow';
@@ -39,7 +39,7 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
   );
 
   return (
-    <AdminPage
+    <ListPage
       first
       title="Head office"
       subtitle={stores && counted(stores.length, 'store')}
@@ -76,6 +76,6 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
           />
         </>
       )}
-    </AdminPage>
+    </ListPage>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { SelectField } from '../../components/SelectField';
+import { SelectField } from './SelectField';
 
 interface FormSelectProps<Typed extends FieldValues, Body> {
   control: Control<Typed, unknown, Body>;

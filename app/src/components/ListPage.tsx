@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { Problem } from '../../components/Problem';
-import { Txt } from '../../components/Txt';
-import { COLOURS } from '../../theme/colours';
+import { IconButton } from './IconButton';
+import { Problem } from './Problem';
+import { Txt } from './Txt';
+import { COLOURS } from '../theme/colours';
 
-interface AdminPageProps {
+interface ListPageProps {
   title: string;
   subtitle?: string;
   /** The first page has nowhere to go back to. */
@@ -18,7 +18,8 @@ interface AdminPageProps {
   children: ReactNode;
 }
 
-export function AdminPage({ title, subtitle, first, action, problem, children }: AdminPageProps): ReactElement {
+/** A full screen with a title and a way back. Its children bring their own scrolling. */
+export function ListPage({ title, subtitle, first, action, problem, children }: ListPageProps): ReactElement {
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -41,7 +42,7 @@ export function AdminPage({ title, subtitle, first, action, problem, children }:
           </View>
           {action}
         </View>
-        {problem !== undefined && <Problem message={problem} />}
+        <Problem message={problem} />
         {children || (!problem && <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />)}
       </View>
     </View>
