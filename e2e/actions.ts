@@ -82,8 +82,8 @@ export async function drawSignature(page: Page, strokes = 2): Promise<void> {
   }
 }
 
-/** Ends on the confirmation, with `Done` still to tap. */
-export async function signVisitorIn(page: Page, details: Partial<typeof VISITOR> = {}): Promise<void> {
+/** Ends on the signature step. */
+export async function fillVisitorForm(page: Page, details: Partial<typeof VISITOR> = {}): Promise<void> {
   const visitor = { ...VISITOR, ...details };
   await openTab(page, 'Visitors');
   await button(page, 'Sign in').click();
@@ -97,6 +97,11 @@ export async function signVisitorIn(page: Page, details: Partial<typeof VISITOR>
   await field(page, 'Card number').fill(visitor.cardNumber);
   await field(page, 'Card expiry').fill(visitor.cardExpiry);
   await button(page, 'Continue').click();
+}
+
+/** Ends on the confirmation, with `Done` still to tap. */
+export async function signVisitorIn(page: Page, details: Partial<typeof VISITOR> = {}): Promise<void> {
+  await fillVisitorForm(page, details);
   await drawSignature(page);
   await button(page, 'Submit').click();
   await expect(button(page, 'Done')).toBeVisible();

@@ -79,3 +79,13 @@ test('a reading logged offline at 09:30 and delivered after the sweep at 11:00 e
 
   await expect.poll(readChecks, { timeout: 15_000 }).toMatchObject([{ status: 'done', valueC: 3.5, wasMissed: true }]);
 });
+
+test('scripts and fonts cross a store’s Wi-Fi compressed', async ({ page, chain }) => {
+  const encodings = new Set();
+  page.on('response', (response) => {
+    if (/\.(js|css|ttf)$/.test(response.url())) encodings.add(response.headers()['content-encoding']);
+  });
+  await page.goto(chain.url);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect([...encodings]).toEqual(['gzip']);
+});

@@ -1,7 +1,16 @@
-import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { exportApp, ROOT } from './expo';
+
+/** The server sends a file's `.gz` sibling to a browser that takes it. */
+function compressFiles(folder: string): void {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    const file = path.join(folder, name);
+    if (/\.(js|css|ttf)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
 
 async function buildWeb(): Promise<void> {
   const exported = exportApp('web', ['--platform', 'web']);
@@ -21,6 +30,8 @@ async function buildWeb(): Promise<void> {
   });
   // A warning means that a file was left out, and the app would then not start offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  compressFiles(exported);
 
   const target = path.join(ROOT, 'dist', 'web');
   rmSync(target, { recursive: true, force: true });

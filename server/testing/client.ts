@@ -25,7 +25,8 @@ export function wireRequest({ token, body, headers = {} }: CallOptions) {
       ...(body !== undefined && { 'content-type': 'application/json' }),
       ...Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), String(value)])),
     },
-    body: typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
+    body:
+      typeof body === 'string' || Buffer.isBuffer(body) ? (body as string | Buffer<ArrayBuffer>) : JSON.stringify(body),
   };
 }
 

@@ -27,6 +27,7 @@ const STATUS_PILLS = {
   later: { tone: 'muted', icon: 'schedule', label: 'Later' },
   due: { tone: 'due', icon: 'schedule', label: 'Due now' },
   missed: { tone: 'fault', icon: 'close', label: 'Missed' },
+  done: { tone: 'done', icon: 'check', label: 'Done' },
 } as const;
 
 interface CheckRowProps {
@@ -49,8 +50,7 @@ export function CheckRow({ line: { slot, status, record }, store, onPress, showA
   };
 
   if (!record || record.valueC === null || record.loggedAt === null) {
-    const pill = status !== 'done' && !onPress && <Pill {...STATUS_PILLS[status]} />;
-    return <ListRow {...row} trailing={pill} />;
+    return <ListRow {...row} trailing={!onPress && <Pill {...STATUS_PILLS[status]} />} />;
   }
   const excursion = excursionOf(record.valueC, slot);
   return (
@@ -68,11 +68,8 @@ export function CheckRow({ line: { slot, status, record }, store, onPress, showA
       </Txt>
       {record.correctiveAction ? <Txt>{`Action: ${record.correctiveAction}`}</Txt> : null}
       <View className="flex-row flex-wrap gap-2">
-        {excursion ? (
-          <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />
-        ) : (
-          <Pill tone="done" icon="check" label="In range" />
-        )}
+        <Pill {...STATUS_PILLS.done} />
+        {excursion && <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />}
         {unsent && <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" />}
         {showArrival && record.wasMissed && <Pill tone="muted" label="Replaced a missed record" />}
         {showArrival && record.clockCorrectionMs !== 0 && <Pill tone="muted" label="Tablet clock corrected" />}

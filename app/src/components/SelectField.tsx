@@ -82,7 +82,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         onChangeText={() => undefined}
         renderInputSearch={(onSearch) => (
           <View className="p-4">
-            <Field label="Search" autoFocus autoCapitalize="none" autoCorrect={false} onChangeText={onSearch} />
+            <Field label="Search" placeholder={label} autoFocus autoCapitalize="none" onChangeText={onSearch} />
           </View>
         )}
         renderRightIcon={() => (

@@ -2,7 +2,7 @@ import type { Storage } from 'redux-persist';
 import type { Disk } from '../services/disk';
 import { parseEntry, type QueueEntry } from './queueEntry';
 
-const PREFIX = 'storelog.queue.';
+export const QUEUE_ROW = 'storelog.queue.';
 
 export interface QueueRows {
   /** For redux-persist, with serialising off. */
@@ -27,7 +27,7 @@ export function createQueueRows(disk: Disk, now: () => number): QueueRows {
 
   async function removeReleased(): Promise<void> {
     const removals = [...released].map(async (key) => {
-      await disk.removeItem(PREFIX + key);
+      await disk.removeItem(QUEUE_ROW + key);
       released.delete(key);
       known.delete(key);
     });
@@ -39,7 +39,9 @@ export function createQueueRows(disk: Disk, now: () => number): QueueRows {
     const startedAt = now();
     await removeReleased();
     const rowKeys = await disk.getAllKeys().catch(() => null);
-    const unknown = (rowKeys ?? []).filter((key) => key.startsWith(PREFIX) && !known.has(key.slice(PREFIX.length)));
+    const unknown = (rowKeys ?? []).filter(
+      (key) => key.startsWith(QUEUE_ROW) && !known.has(key.slice(QUEUE_ROW.length)),
+    );
     const reads = await Promise.allSettled(
       unknown.map(async (key) => {
         const row = await disk.getItem(key);
@@ -64,14 +66,14 @@ export function createQueueRows(disk: Disk, now: () => number): QueueRows {
     async write(entry) {
       if (entry.heldUntil === undefined) known.add(entry.key);
       try {
-        await disk.setItem(PREFIX + entry.key, JSON.stringify(entry));
+        await disk.setItem(QUEUE_ROW + entry.key, JSON.stringify(entry));
       } catch (error) {
         known.delete(entry.key);
         throw error;
       }
     },
     async withdraw(key) {
-      if (!known.has(key)) await disk.removeItem(PREFIX + key);
+      if (!known.has(key)) await disk.removeItem(QUEUE_ROW + key);
     },
     release: (key) => void released.add(key),
   };

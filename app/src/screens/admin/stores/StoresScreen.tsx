@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import { searchFor } from '@storelog/domain/typed';
@@ -22,21 +22,16 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
   const now = useNow(MINUTE);
   const [search, setSearch] = useState('');
   const [narrowed, setNarrowed] = useState(false);
+  const list = useRef<FlashListRef<StoreSummary>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [search, narrowed]);
+
   const found = useMemo(() => {
     const isFound = searchFor(search);
     return (stores ?? []).filter(({ name, id }) => isFound(`${name} ${id}`));
   }, [stores, search]);
   const wanting = useMemo(() => found.filter((store) => needsAttention(store, now)), [found, now]);
 
-  const empty = stores?.length ? (
-    <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
-  ) : (
-    <Empty
-      icon="storefront"
-      title="No stores yet"
-      detail="Create a store, then give its ID and password to its staff."
-    />
-  );
+  const newStore = <Button label="New store" onPress={() => navigation.navigate('StoreForm', {})} />;
 
   return (
     <ListPage
@@ -46,35 +41,46 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
       action={<SignOutButton />}
       problem={problem}
     >
-      {stores && (
-        <>
-          <Field
-            label="Search stores"
-            placeholder="Name or ID"
-            value={search}
-            onChangeText={setSearch}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
-            <Chip
-              label={`Needs attention (${wanting.length})`}
-              selected={narrowed}
-              onPress={() => setNarrowed(!narrowed)}
+      {stores?.length === 0 ? (
+        <Empty
+          icon="storefront"
+          title="No stores yet"
+          detail="Create a store, then give its ID and password to its staff."
+          action={newStore}
+        />
+      ) : (
+        stores && (
+          <>
+            <Field
+              label="Search stores"
+              placeholder="Name or ID"
+              value={search}
+              onChangeText={setSearch}
+              autoCapitalize="none"
             />
-            <Button kind="main" label="New store" onPress={() => navigation.navigate('StoreForm', {})} />
-          </View>
-          <FlashList
-            data={narrowed ? wanting : found}
-            keyExtractor={(store) => store.id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={empty}
-            renderItem={({ item }) => (
-              <StoreRow store={item} now={now} onPress={() => navigation.navigate('Store', { storeId: item.id })} />
-            )}
-          />
-        </>
+            <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
+              <Chip
+                label={`Needs attention (${wanting.length})`}
+                selected={narrowed}
+                onPress={() => setNarrowed(!narrowed)}
+              />
+              {newStore}
+            </View>
+            <FlashList
+              ref={list}
+              data={narrowed ? wanting : found}
+              keyExtractor={(store) => store.id}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListEmptyComponent={
+                <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
+              }
+              renderItem={({ item }) => (
+                <StoreRow store={item} now={now} onPress={() => navigation.navigate('Store', { storeId: item.id })} />
+              )}
+            />
+          </>
+        )
       )}
     </ListPage>
   );
