@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import { ApiFault } from '../app/src/services/api';
+import { QUEUE_ROW } from '../app/src/state/queueRows';
 import { selectCanSync } from '../app/src/state/session';
 import { signIn } from '../app/src/state/signIn';
 import { createTablet, type Tablet } from '../app/src/state/tablet';
@@ -9,7 +10,6 @@ import { createNetwork } from './network';
 import type { World } from './world';
 
 const MOST_DRIFT = 2 * MINUTE;
-const QUEUE_ROW = 'storelog.queue.';
 
 /** The real tablet code on a disk, a clock and a network that go wrong. */
 export function createDevice(world: World, number: number) {
@@ -83,6 +83,7 @@ export function createDevice(world: World, number: number) {
       adapter: (config) => network.carry(config, () => own.alive),
       deviceId,
       now,
+      uptime: () => world.clock.now,
       newId,
     });
     await device.app.ready;
@@ -96,7 +97,7 @@ export function createDevice(world: World, number: number) {
     await device.app.wake();
   }
 
-  /** Lets time do its harm. A clock jumps only across a restart, and drifts in between. */
+  /** Lets time do its harm. A clock drifts, and jumps with or without a restart. */
   async function misbehave() {
     if (dice.chance(network.state === 'good' ? 0.07 : network.state === 'offline' ? 0.2 : 0.3)) {
       network.state = network.state === 'good' ? dice.pick(['flaky', 'flaky', 'offline', 'login page']) : 'good';
@@ -107,7 +108,7 @@ export function createDevice(world: World, number: number) {
     if (dice.chance(clockOffset ? 0.2 : 0.015)) {
       clockOffset = clockOffset ? 0 : dice.pick([-1, 1]) * dice.pick([10, 25, 60, 180]) * MINUTE;
       if (clockOffset) world.count('wrong clock');
-      kill();
+      if (dice.chance(0.5)) kill();
     }
     if (dice.chance(0.02)) kill();
     if (!launch.alive) {

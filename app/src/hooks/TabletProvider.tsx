@@ -16,7 +16,15 @@ interface TabletProviderProps {
 
 async function openTablet(): Promise<Tablet> {
   const deviceId = await readDeviceId();
-  const tablet = createTablet({ disk: AsyncStorage, vault, baseUrl: apiUrl(), deviceId, newId, now: () => Date.now() });
+  const tablet = createTablet({
+    disk: AsyncStorage,
+    vault,
+    baseUrl: apiUrl(),
+    deviceId,
+    newId,
+    now: () => Date.now(),
+    uptime: () => performance.now(),
+  });
   await tablet.ready;
   return tablet;
 }

@@ -56,6 +56,27 @@ test('a clock that a restart has reset does not shift the entries made before it
   assert.equal((await shop.checks())[0].loggedAt, at('09:30'));
 });
 
+for (const hours of [-5, 2]) {
+  test(`a clock that jumps ${hours} hours while the app runs shifts only the entries made after it`, async (t) => {
+    const shop = await openShop(t, { fridges: 1 });
+    const tablet = await shop.newTablet();
+    tablet.network = offline;
+    await tablet.log();
+    await tablet.admit();
+    shop.clock.now = at('09:40');
+    tablet.clockError = hours * HOUR;
+    await tablet.admit();
+    await tablet.reconnect();
+
+    const [check] = await shop.checks();
+    assert.deepEqual([check.status, check.loggedAt], ['done', at('09:30')]);
+    assert.deepEqual(
+      (await shop.visits()).map(({ inAt }) => inAt),
+      [at('09:30'), at('09:40')],
+    );
+  });
+}
+
 test('a slot that a fast clock marked missed reopens when the server says that it is too early', async (t) => {
   const shop = await openShop(t, { fridges: 1 });
   const tablet = await shop.newTablet();

@@ -1,3 +1,4 @@
+import { MINUTE } from '@storelog/domain/time';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import { ApiFault } from '../services/api';
 import { recordReceived, type Receipt } from './cache';
@@ -7,10 +8,18 @@ import { entryText, isMissedMark, requestFor, secondEntryText, type QueueEntry }
 import { bumpRevision } from './refresh';
 import { selectStoreId } from './session';
 import { signedCall } from './signedCall';
-import type { AppThunk } from './store';
+import type { AppThunk, TabletContext } from './store';
 
 /** No answer, an ended sign-in, a timeout, or too many calls. */
 const PASSING_STATUSES = [0, 401, 408, 429];
+
+/**
+ * The server takes the clock's error at sending for its error at logging, which holds only if the clock has not been
+ * set in between. A restart may have reset it. Uptime can stand still during sleep, which then counts as a setting.
+ */
+function isSameClock(entry: QueueEntry, { launchId, now, uptime }: TabletContext): boolean {
+  return entry.launchId === launchId && Math.abs(now() - uptime() - entry.clockBase) < MINUTE;
+}
 
 /** Sends one entry and acts on the answer. Resolves false if there was no verdict, so that it has to be sent again. */
 export function deliverEntry(entry: QueueEntry): AppThunk<boolean> {
@@ -26,7 +35,7 @@ export function deliverEntry(entry: QueueEntry): AppThunk<boolean> {
       return true;
     }
 
-    const headers = entry.launchId === context.launchId ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
+    const headers = isSameClock(entry, context) ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
     const answer = await dispatch(signedCall<Receipt['record'] | null>({ ...requestFor(entry), headers })).catch(
       (fault: ApiFault) => fault,
     );

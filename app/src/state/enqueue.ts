@@ -2,8 +2,8 @@ import { entriesQueued } from './queue';
 import { ENTRY_VERSION, type QueueEntry, type Write } from './queueEntry';
 import type { AppThunk, TabletContext } from './store';
 
-export function entryOf(write: Write, key: string, { launchId, now }: TabletContext): QueueEntry {
-  return { ...write, version: ENTRY_VERSION, key, launchId, queuedAt: now() };
+export function entryOf(write: Write, key: string, { launchId, now, uptime }: TabletContext): QueueEntry {
+  return { ...write, version: ENTRY_VERSION, key, launchId, clockBase: now() - uptime(), queuedAt: now() };
 }
 
 /** The disk comes first, so nothing shows as saved that a power cut could take back. A held entry stays on disk only. */

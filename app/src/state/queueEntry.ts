@@ -20,6 +20,8 @@ export type QueueEntry = Write & {
   key: string;
   /** The launch that made it. Only that launch can vouch for the clock that timed it. */
   launchId: string;
+  /** The tablet's clock less the launch's uptime. It stays the same until the clock is set. */
+  clockBase: number;
   queuedAt: number;
   /** A reading that awaits its corrective action is not sent before this. */
   heldUntil?: number;

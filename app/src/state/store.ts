@@ -31,6 +31,7 @@ export interface TabletContext {
   deviceId: string;
   launchId: string;
   now(): number;
+  uptime(): number;
   newId(): string;
   /** Writes pending state to disk. */
   flush(): Promise<unknown>;

@@ -26,6 +26,8 @@ export interface TabletDeps {
   baseUrl: string;
   deviceId: string;
   now(): number;
+  /** A clock that nobody can set, from any starting point. */
+  uptime(): number;
   newId(): string;
   /** Stands in for the network. */
   adapter?: AxiosAdapter;
@@ -45,7 +47,7 @@ export interface Tablet {
 }
 
 /** The app without its screens: state, queue, polling and sweep. */
-export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, newId }: TabletDeps): Tablet {
+export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, uptime, newId }: TabletDeps): Tablet {
   assertZoneSupport();
   const rows = createQueueRows(disk, now);
   const store = createAppStore(disk, vault, {
@@ -54,6 +56,7 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, new
     deviceId,
     launchId: newId(),
     now,
+    uptime,
     newId,
     flush: () => persistor.flush(),
     revisions: new Map(),

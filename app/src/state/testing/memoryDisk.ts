@@ -1,3 +1,5 @@
+import { QUEUE_ROW } from '../queueRows';
+
 const ANDROID_ROW = 2 * 1024 * 1024;
 const ANDROID_TOTAL = 6 * 1024 * 1024;
 
@@ -11,7 +13,7 @@ export function memoryDisk() {
     before: (_operation: Operation, _key: string): unknown => undefined,
     text: () => [...rows.values()].join(),
     size: () => [...rows.values()].reduce((sum, row) => sum + row.length, 0),
-    queueKeys: () => [...rows.keys()].filter((key) => key.startsWith('storelog.queue.')),
+    queueKeys: () => [...rows.keys()].filter((key) => key.startsWith(QUEUE_ROW)),
     async getAllKeys() {
       await disk.before('list', '');
       return [...rows.keys()];

@@ -76,7 +76,16 @@ export async function openShop(t: TestContext, { fridges = 5, tasks = 1, checkTi
           if (/^\/(checks\/|cleaning\/|visits$|visits\/.*\/checkout)/.test(request.url!)) device.writes.push(request);
           return device.network(request, () => axios.getAdapter('http')(request)) as Promise<AxiosResponse>;
         };
-        device.app = createTablet({ disk, vault, baseUrl: chain.url, adapter, deviceId, now, newId: randomUUID });
+        device.app = createTablet({
+          disk,
+          vault,
+          baseUrl: chain.url,
+          adapter,
+          deviceId,
+          now,
+          uptime: () => clock.now,
+          newId: randomUUID,
+        });
         device.dispatch = device.app.store.dispatch;
         launches.push(device.app);
         await device.app.ready;
