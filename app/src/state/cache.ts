@@ -1,4 +1,4 @@
-import { createSlice, isDraft, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { mondayOfWeek } from '@storelog/domain/calendar';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { DayRecords } from '@storelog/domain/wire/answers';
@@ -29,11 +29,17 @@ export function isWorthKeeping(date: string, day: CachedDay, keepFrom: string): 
   return date >= keepFrom || day.visits.some((visit) => visit.outAt === null);
 }
 
-function put<Kept extends { id: string }>(records: Kept[], record: Kept): void {
-  // Searching the draft itself would make a proxy of every record on the way.
-  const held: { id: string }[] = records;
-  const index = (isDraft(held) ? original(held)! : held).findIndex(({ id }) => id === record.id);
-  records[index < 0 ? records.length : index] = record;
+const LISTS = { check: 'checks', cleaning: 'cleaning', visit: 'visits', checkOut: 'visits' } as const;
+
+function withReceipt(byDate: DaysState['byDate'], { kind, record }: Receipt): DaysState['byDate'] {
+  const date = kind === 'cleaning' ? (mondayOfWeek(record.periodKey) ?? record.periodKey) : record.localDate;
+  const { storeId } = record;
+  const day =
+    byDate[date]?.storeId === storeId
+      ? byDate[date]
+      : { storeId, fetched: false, checks: [], cleaning: [], visits: [] };
+  const others = day[LISTS[kind]].filter(({ id }) => id !== record.id);
+  return { ...byDate, [date]: { ...day, [LISTS[kind]]: [...others, record] } };
 }
 
 export const daysSlice = createSlice({
@@ -43,14 +49,9 @@ export const daysSlice = createSlice({
     dayFetched(state, { payload }: PayloadAction<{ date: string; day: CachedDay }>) {
       state.byDate[payload.date] = payload.day;
     },
-    recordReceived({ byDate }, { payload: { kind, record } }: PayloadAction<Receipt>) {
-      const date = kind === 'cleaning' ? (mondayOfWeek(record.periodKey) ?? record.periodKey) : record.localDate;
-      if (byDate[date]?.storeId !== record.storeId) {
-        byDate[date] = { storeId: record.storeId, fetched: false, checks: [], cleaning: [], visits: [] };
-      }
-      if (kind === 'check') put(byDate[date].checks, record);
-      else if (kind === 'cleaning') put(byDate[date].cleaning, record);
-      else put(byDate[date].visits, record);
+    recordsReceived(state, { payload }: PayloadAction<Receipt[]>) {
+      // Searching the draft itself would make a proxy of every record on the way.
+      state.byDate = payload.reduce(withReceipt, original(state)!.byDate);
     },
     daysAged(state, { payload: keepFrom }: PayloadAction<string>) {
       if (state.keepFrom === keepFrom) return;
@@ -70,5 +71,5 @@ export const setupSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ current: null })),
 });
 
-export const { dayFetched, recordReceived, daysAged } = daysSlice.actions;
+export const { dayFetched, recordsReceived, daysAged } = daysSlice.actions;
 export const { setupFetched } = setupSlice.actions;

@@ -1,10 +1,12 @@
-import { deliverEntry } from './delivery';
+import { deliverEntry, settleEntries, type Settlement } from './delivery';
 import type { QueueEntry } from './queueEntry';
 import { selectEntries } from './selectors';
 import { selectCanSync } from './session';
 import type { AppStore } from './store';
 
 const AT_ONCE = 5;
+/** Each change to the queue costs time in proportion to its length, so a backlog leaves it in batches. */
+const SETTLED_TOGETHER = 50;
 
 // Waits are counted in ticks of a second, so that a change to the tablet's clock cannot stall them.
 const LONGEST_WAIT = 8;
@@ -21,6 +23,7 @@ export interface Courier {
 /** Decides which entries go when. `run` starts a piece of work, unless the tablet has stopped. */
 export function createCourier(store: AppStore, run: (work: () => Promise<unknown>) => void): Courier {
   const sending = new Set<string>();
+  const answered = new Map<string, Settlement>();
   const setbacks = new Map<string, { failures: number; retryAt: number }>();
   let ticks = 0;
   let probeAt = 0;
@@ -34,21 +37,33 @@ export function createCourier(store: AppStore, run: (work: () => Promise<unknown
     return selectEntries(state).filter(({ key, kind, record }) => {
       // A sign-in's key is its visit's id.
       const awaitsSignIn = kind === 'checkOut' && record.id in entries;
-      return !awaitsSignIn && !sending.has(key) && !(key in refusals) && (setbacks.get(key)?.retryAt ?? 0) <= ticks;
+      const spokenFor = sending.has(key) || answered.has(key) || key in refusals;
+      return !awaitsSignIn && !spokenFor && (setbacks.get(key)?.retryAt ?? 0) <= ticks;
     });
   }
 
+  function settleAnswered(): void {
+    const settlements = [...answered.values()];
+    if (settlements.length === 0) return;
+    void store.dispatch(settleEntries(settlements));
+    for (const { entry } of settlements) answered.delete(entry.key);
+  }
+
   async function carry(entry: QueueEntry): Promise<void> {
-    if (await store.dispatch(deliverEntry(entry))) {
-      setbacks.delete(entry.key);
-      failuresInARow = 0;
-    } else {
+    const outcome = await store.dispatch(deliverEntry(entry));
+    if (outcome === 'no verdict') {
       const failures = failuresOf(entry);
       setbacks.set(entry.key, { failures: failures + 1, retryAt: ticks + Math.min(2 ** failures, LONGEST_WAIT) });
       failuresInARow++;
+    } else {
+      if (outcome !== 'refused') answered.set(entry.key, outcome);
+      setbacks.delete(entry.key);
+      failuresInARow = 0;
     }
     sending.delete(entry.key);
     send();
+    const isBacklog = sending.size >= AT_ONCE;
+    if (!isBacklog || answered.size >= SETTLED_TOGETHER) settleAnswered();
   }
 
   function send(): void {
@@ -71,6 +86,7 @@ export function createCourier(store: AppStore, run: (work: () => Promise<unknown
     send,
     tick() {
       ticks++;
+      settleAnswered();
       send();
     },
     hurry() {

@@ -1,11 +1,11 @@
 import { MINUTE } from '@storelog/domain/time';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import { ApiFault } from '../services/api';
-import { recordReceived, type Receipt } from './cache';
+import { recordsReceived, type Receipt } from './cache';
 import { noticeRaised } from './notices';
-import { entryRefused, entrySettled } from './queue';
+import { entriesSettled, entryRefused } from './queue';
 import { entryText, isMissedMark, requestFor, secondEntryText, type QueueEntry } from './queueEntry';
-import { bumpRevision } from './refresh';
+import { outdateFetches } from './refresh';
 import { selectStoreId } from './session';
 import { signedCall } from './signedCall';
 import type { AppThunk, TabletContext } from './store';
@@ -21,37 +21,50 @@ function isSameClock(entry: QueueEntry, { launchId, now, uptime }: TabletContext
   return entry.launchId === launchId && Math.abs(now() - uptime() - entry.clockBase) < MINUTE;
 }
 
-/** Sends one entry and acts on the answer. Resolves false if there was no verdict, so that it has to be sent again. */
-export function deliverEntry(entry: QueueEntry): AppThunk<boolean> {
-  return async (dispatch, getState, context) => {
-    const { key, kind } = entry;
+/** An entry that may leave the queue, with the record that head office holds in its place. */
+export interface Settlement {
+  entry: QueueEntry;
+  record?: Receipt['record'];
+}
+
+/** Sends one entry. Staff are told at once of an entry that is refused or set aside. */
+export function deliverEntry(entry: QueueEntry): AppThunk<Settlement | 'refused' | 'no verdict'> {
+  return async (dispatch, _, context) => {
+    const { key } = entry;
     const { id, storeId } = entry.record;
-
-    function settle(record?: Receipt['record']): true {
-      bumpRevision(context);
-      if (record && selectStoreId(getState()) === storeId) dispatch(recordReceived({ kind, record } as Receipt));
-      context.rows.release(key);
-      dispatch(entrySettled(key));
-      return true;
-    }
-
     const headers = isSameClock(entry, context) ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
     const answer = await dispatch(signedCall<Receipt['record'] | null>({ ...requestFor(entry), headers })).catch(
       (fault: ApiFault) => fault,
     );
-    if (!(answer instanceof ApiFault)) return answer?.id === id && answer.storeId === storeId && settle(answer);
-    if (PASSING_STATUSES.includes(answer.status) || answer.status >= 500) return false;
+    if (!(answer instanceof ApiFault)) {
+      return answer?.id === id && answer.storeId === storeId ? { entry, record: answer } : 'no verdict';
+    }
+    if (PASSING_STATUSES.includes(answer.status) || answer.status >= 500) return 'no verdict';
 
     const first = answer.record?.id === id ? answer.record : undefined;
-    if (isMissedMark(entry)) return settle(first);
+    if (isMissedMark(entry)) return { entry, record: first };
     if (!answer.setAside) {
       dispatch(entryRefused({ key, reason: answer.message }));
-      return true;
+      return 'refused';
     }
     const text = first
       ? secondEntryText(entry, first)
       : `Not counted: ${entryText(entry)}. ${answer.message} Head office has kept it.`;
     dispatch(noticeRaised({ key, storeId, text }));
-    return settle(first);
+    return { entry, record: first };
+  };
+}
+
+/** Moves entries from the queue to the cache. */
+export function settleEntries(settlements: Settlement[]): AppThunk {
+  return async (dispatch, getState, context) => {
+    const receipts: Receipt[] = [];
+    for (const { entry, record } of settlements) {
+      outdateFetches(context, entry);
+      context.rows.release(entry.key);
+      if (record?.storeId === selectStoreId(getState())) receipts.push({ kind: entry.kind, record } as Receipt);
+    }
+    dispatch(recordsReceived(receipts));
+    dispatch(entriesSettled(settlements.map(({ entry }) => entry.key)));
   };
 }

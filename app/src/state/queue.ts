@@ -15,8 +15,8 @@ export const queueSlice = createSlice({
     entriesQueued(state, { payload }: PayloadAction<QueueEntry[]>) {
       for (const entry of payload) state.entries[entry.key] = entry;
     },
-    entrySettled(state, { payload: key }: PayloadAction<string>) {
-      delete state.entries[key];
+    entriesSettled(state, { payload: keys }: PayloadAction<string[]>) {
+      for (const key of keys) delete state.entries[key];
     },
     entryRefused(state, { payload }: PayloadAction<{ key: string; reason: string }>) {
       state.refusals[payload.key] = payload.reason;
@@ -24,4 +24,4 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { entriesQueued, entrySettled, entryRefused } = queueSlice.actions;
+export const { entriesQueued, entriesSettled, entryRefused } = queueSlice.actions;

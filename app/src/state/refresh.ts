@@ -3,7 +3,8 @@ import { storeDateAt, type CleaningTask, type Store, type StoreTimeline, type Un
 import type { VisitPublic } from '@storelog/domain/visits';
 import type { DayRecords } from '@storelog/domain/wire/answers';
 import isEqual from 'fast-deep-equal';
-import { CACHED_DAYS, dayFetched, recordReceived, setupFetched } from './cache';
+import { CACHED_DAYS, dayFetched, recordsReceived, setupFetched } from './cache';
+import type { Write } from './queueEntry';
 import { selectReceivedVisits } from './selectors';
 import { selectCanSync, selectStoreId } from './session';
 import { signedCall } from './signedCall';
@@ -11,7 +12,7 @@ import type { AppThunk, TabletContext } from './store';
 
 // Each refresh resolves with whether it worked, and never rejects. An unchanged answer changes no state.
 
-const RECEIPTS = 'receipts';
+const EVERY_FETCH = '*';
 const ATTEMPTS = 3;
 
 /** Today and the days before it that stay browsable offline, newest first. */
@@ -20,15 +21,24 @@ export function cachedDates(store: StoreTimeline, now: number): string[] {
   return datesFrom(addDays(today, -CACHED_DAYS), today).reverse();
 }
 
-export function bumpRevision({ revisions }: TabletContext, subject = RECEIPTS): void {
+function dayUrl(date: string): string {
+  return `/day?date=${date}`;
+}
+
+function bumpRevision({ revisions }: TabletContext, subject: string): void {
   revisions.set(subject, (revisions.get(subject) ?? 0) + 1);
+}
+
+/** A fetch that is under way may predate this write. A check is in one day's answer, and the rest may be in several. */
+export function outdateFetches(context: TabletContext, { kind, record }: Write): void {
+  bumpRevision(context, kind === 'check' ? dayUrl(record.localDate) : EVERY_FETCH);
 }
 
 /** Hands `apply` an answer, unless a receipt or another answer came while it was on its way and may be newer. */
 function fetchFresh<Body>(url: string, apply: (body: Body, storeId: string) => boolean): AppThunk<boolean> {
   return async (dispatch, getState, context) => {
     const stamp = (): string =>
-      [selectStoreId(getState()), context.revisions.get(RECEIPTS), context.revisions.get(url)].join();
+      [selectStoreId(getState()), context.revisions.get(EVERY_FETCH), context.revisions.get(url)].join();
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
       const storeId = selectStoreId(getState());
       if (storeId === null || !selectCanSync(getState())) break;
@@ -46,7 +56,7 @@ function fetchFresh<Body>(url: string, apply: (body: Body, storeId: string) => b
 export function refreshDay(date: string): AppThunk<boolean> {
   return (dispatch, getState) =>
     dispatch(
-      fetchFresh<DayRecords>(`/day?date=${date}`, ({ checks, cleaning, visits }, storeId) => {
+      fetchFresh<DayRecords>(dayUrl(date), ({ checks, cleaning, visits }, storeId) => {
         if (![checks, cleaning, visits].every(Array.isArray)) return false;
         const day = { storeId, fetched: true, checks, cleaning, visits };
         if (!isEqual(day, getState().days.byDate[date])) dispatch(dayFetched({ date, day }));
@@ -64,7 +74,7 @@ export function refreshOnSite(): AppThunk {
         const held = selectReceivedVisits(getState());
         for (const record of onSite) {
           const known = held.get(record.id);
-          if (!known?.outAt && !isEqual(record, known)) dispatch(recordReceived({ kind: 'visit', record }));
+          if (!known?.outAt && !isEqual(record, known)) dispatch(recordsReceived([{ kind: 'visit', record }]));
         }
         for (const { id, outAt, localDate } of held.values()) {
           if (outAt === null && !onSite.some((visit) => visit.id === id)) datesOfLeavers.add(localDate);
