@@ -20,6 +20,12 @@
         flex: 1;
         height: 100%;
       }
+      /* The navigator takes a covered screen out of the layout. Its lists would then measure every row as empty,
+         draw them all, and start again on its return. Hidden in place, they stay as they are. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script src="/register-sw.js" defer></script>
   </head>

@@ -1,4 +1,4 @@
-import { useState, type ElementType, type ReactElement } from 'react';
+import { memo, useState, type ElementType, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../hooks/useApp';
 import { nameRemoved, selectNames } from '../state/names';
@@ -14,7 +14,7 @@ interface NamePickerProps {
 }
 
 /** The name field, with the names used on this tablet as one-tap chips. */
-export function NamePicker({ value, onChange, error, Input }: NamePickerProps): ReactElement {
+export const NamePicker = memo(function NamePicker({ value, onChange, error, Input }: NamePickerProps): ReactElement {
   const { recent } = useAppSelector(selectNames);
   const dispatch = useAppDispatch();
   const [removing, setRemoving] = useState(false);
@@ -59,4 +59,4 @@ export function NamePicker({ value, onChange, error, Input }: NamePickerProps): 
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 export interface BackGuard {
   asking: boolean;
@@ -9,12 +9,23 @@ export interface BackGuard {
   allowLeaving: () => void;
 }
 
-/** Asks before any way of going back, Android's button included, throws away typed input. */
+/**
+ * Asks before going back throws away typed input. The screen must have iOS's swipe turned off, as that cannot be
+ * stopped from here. `usePreventRemove` could stop it, but redraws the whole navigator at the first key press.
+ */
 export function useBackGuard(dirty: boolean): BackGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const allowed = useRef(false);
-  usePreventRemove(dirty, ({ data }) => (allowed.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!dirty || allowed.current) return;
+        event.preventDefault();
+        setHeld(event.data.action);
+      }),
+    [navigation, dirty],
+  );
   const allowLeaving = useCallback(() => {
     allowed.current = true;
   }, []);
@@ -28,3 +39,6 @@ export function useBackGuard(dirty: boolean): BackGuard {
     allowLeaving,
   };
 }
+
+/** The navigator's options for a screen that has a guard. */
+export const GUARDED_SCREEN = { gestureEnabled: false };

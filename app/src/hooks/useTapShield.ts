@@ -15,5 +15,5 @@ export function useTapShield(): () => boolean {
       };
     }, []),
   );
-  return () => performance.now() - returnedAt.current < DOUBLE_TAP_MS;
+  return useCallback(() => performance.now() - returnedAt.current < DOUBLE_TAP_MS, []);
 }

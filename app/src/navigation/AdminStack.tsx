@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -20,12 +21,12 @@ export default function AdminStack(): ReactElement {
     <AdminLock>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Stores" component={StoresScreen} />
-        <Stack.Screen name="StoreForm" component={StoreFormScreen} />
+        <Stack.Screen name="StoreForm" component={StoreFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Units" component={StoreUnitsScreen} />
-        <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+        <Stack.Screen name="UnitForm" component={UnitFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Tasks" component={StoreTasksScreen} />
-        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Records" component={RecordsScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ReadingEntryScreen } from '../screens/temperatures/ReadingEntryScreen';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
@@ -20,8 +21,8 @@ export function TabletStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation, animationDuration: 200 }}>
       <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} options={{ gestureEnabled: false }} />
-      <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} />
+      <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} options={GUARDED_SCREEN} />
+      <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} options={GUARDED_SCREEN} />
       <Stack.Screen name="History" component={HistoryScreen} />
     </Stack.Navigator>
   );

@@ -43,7 +43,12 @@ export function AdminLock({ children }: AdminLockProps): ReactElement {
 
   return (
     <>
-      <View className="flex-1" style={{ display: locked ? 'none' : 'flex' }} {...activity}>
+      <View
+        aria-hidden={locked}
+        className="absolute inset-0"
+        style={{ display: locked ? 'none' : 'flex' }}
+        {...activity}
+      >
         <LockedContext value={locked}>{children}</LockedContext>
       </View>
       {locked && (

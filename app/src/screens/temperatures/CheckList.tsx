@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { Slot } from '@storelog/domain/schedule';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import { counted } from '@storelog/domain/wording';
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckRow } from '../../components/CheckRow';
 import { GroupTitle } from '../../components/GroupTitle';
@@ -16,21 +17,29 @@ function namesText(names: string[]): string {
   return names.slice(0, MOST_NAMES).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
-interface CheckListProps {
-  items: CheckItem[];
+interface ItemProps {
+  item: CheckItem;
   store: StoreTimeline;
-  header?: ReactElement;
   onOpen: (slot: Slot) => void;
 }
 
+function drawItem({ item, store, onOpen }: ItemProps): ReactElement {
+  if (item.kind === 'title') return <GroupTitle title={item.title} aside={counted(item.count, 'check')} />;
+  if (item.kind === 'round')
+    return <ListRow icon="schedule" title={item.checkTime} detail={namesText(item.unitNames)} />;
+  const { line } = item;
+  return <CheckRow line={line} store={store} onPress={line.status === 'due' ? () => onOpen(line.slot) : undefined} />;
+}
+
+/** The board is worked out afresh at each save, but only a row or two of it differs. */
+const Item = memo((props: ItemProps) => <View className="pb-2">{drawItem(props)}</View>, isEqual);
+
+interface CheckListProps extends Omit<ItemProps, 'item'> {
+  items: CheckItem[];
+  header?: ReactElement;
+}
+
 export function CheckList({ items, store, header, onOpen }: CheckListProps): ReactElement {
-  const draw = (item: CheckItem): ReactElement => {
-    if (item.kind === 'title') return <GroupTitle title={item.title} aside={counted(item.count, 'check')} />;
-    if (item.kind === 'round')
-      return <ListRow icon="schedule" title={item.checkTime} detail={namesText(item.unitNames)} />;
-    const { line } = item;
-    return <CheckRow line={line} store={store} onPress={line.status === 'due' ? () => onOpen(line.slot) : undefined} />;
-  };
   return (
     <View className="flex-1">
       <FlashList
@@ -38,7 +47,7 @@ export function CheckList({ items, store, header, onOpen }: CheckListProps): Rea
         tabIndex={0}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
-        renderItem={({ item }) => <View className="pb-2">{draw(item)}</View>}
+        renderItem={({ item }) => <Item item={item} store={store} onOpen={onOpen} />}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}

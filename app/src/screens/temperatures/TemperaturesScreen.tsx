@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { Slot } from '@storelog/domain/schedule';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Empty } from '../../components/Empty';
 import { useCheckBoard } from '../../hooks/useCheckBoard';
@@ -16,15 +16,19 @@ export function TemperaturesScreen(): ReactElement | null {
   const { hasTwoPanes } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const shielded = useTapShield();
+  const open = useCallback(
+    (slot: Slot): void => {
+      if (!shielded()) navigation.navigate('ReadingEntry', { slot });
+    },
+    [navigation, shielded],
+  );
   if (!checks) return null;
   const { setup, board } = checks;
   const rest = restItems(board);
   if (setup.units.every((unit) => unit.archived) && rest.length + board.due.length === 0) {
     return <Empty icon="kitchen" title="No units set up — ask head office" />;
   }
-  const open = (slot: Slot): void => {
-    if (!shielded()) navigation.navigate('ReadingEntry', { slot });
-  };
+
   const list = { store: setup.store, onOpen: open };
   return (
     <View className="w-full max-w-today flex-1 flex-row self-center">
