@@ -46,6 +46,10 @@ function refusalFor(error: FastifyError | Refusal): Refusal | null {
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : null;
 }
 
+function noSchemas(): never {
+  throw new Error('Routes are checked by the domain’s rules, and have no JSON Schema.');
+}
+
 export async function buildApp(context: Context, routes: Route[], options: HttpOptions): Promise<FastifyInstance> {
   function stamped(reply: FastifyReply): FastifyReply {
     return reply.header(SERVER_TIME_HEADER, context.now()).header('cache-control', 'no-store');
@@ -76,6 +80,8 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
     return503OnClosing: false,
     exposeHeadRoutes: false,
     frameworkErrors: sendFailure,
+    // Left to itself Fastify loads two JSON Schema compilers, which is a fifth of the start-up time.
+    schemaController: { compilersFactory: { buildValidator: noSchemas, buildSerializer: noSchemas } },
   });
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, readBody);

@@ -9,7 +9,9 @@ import type { Queries } from '../database/tables';
 import { ledgerKey, putRecords, takenKeys, type LedgerName, type LedgerRecord } from './ledger';
 
 /** A step holds up requests while it is worked out, so it is short. */
-const STEP = { stores: 15, rows: 300 };
+const SHORT_STEP = { stores: 15, rows: 300 };
+/** Looking costs far less than writing, so steps are longer while they find nothing missed. */
+const LONG_STEP = { stores: 45, rows: 900 };
 
 /** Writes a missed record for each of `owed` that has no record, and says how many. */
 async function markMissed<Owed extends Slot | Duty>(
@@ -29,7 +31,12 @@ async function markMissed<Owed extends Slot | Duty>(
 }
 
 /** One short transaction, which takes some of these stores up to a day closer to `now`. */
-function sweepStep(context: Context, storeIds: string[], now: number): Promise<{ missed: number; behind: string[] }> {
+function sweepStep(
+  context: Context,
+  storeIds: string[],
+  mostRows: number,
+  now: number,
+): Promise<{ missed: number; behind: string[] }> {
   return withStoresLocked(context.database, storeIds, async (transaction, stores) => {
     const setups = await context.setups.asStamped(transaction, stores);
     const slots: Slot[] = [];
@@ -38,7 +45,7 @@ function sweepStep(context: Context, storeIds: string[], now: number): Promise<{
     const behind: string[] = [];
     for (const [index, { id, swept_until: after }] of stores.entries()) {
       if (after >= now) continue;
-      if (slots.length + duties.length >= STEP.rows) {
+      if (slots.length + duties.length >= mostRows) {
         behind.push(id);
         continue;
       }
@@ -74,8 +81,10 @@ export async function sweepMissed(context: Context, stopping: AbortSignal): Prom
   const waiting = stores.map(({ id }) => id);
   let missed = 0;
   async function work(): Promise<void> {
+    let size = SHORT_STEP;
     while (waiting.length > 0 && !stopping.aborted) {
-      const step = await sweepStep(context, waiting.splice(0, STEP.stores), now);
+      const step = await sweepStep(context, waiting.splice(0, size.stores), size.rows, now);
+      size = step.missed === 0 ? LONG_STEP : SHORT_STEP;
       missed += step.missed;
       waiting.unshift(...step.behind);
       // A request that came during the step takes one turn to be read, and another to be answered.
