@@ -7,7 +7,7 @@ import { MINUTE } from './time';
 
 // Whether head office takes a write as the record. The server asks these after it has ruled out a conflict.
 
-export const CLOCK_SKEW = 5 * MINUTE;
+const CLOCK_SKEW = 5 * MINUTE;
 
 export type RefusalCode = 'outside_window' | 'not_scheduled' | 'note_required' | 'too_early';
 

@@ -39,7 +39,7 @@ export function progressOf(lines: { status: string }[]): Progress {
 }
 
 /** A record outranks the clock, so winding a tablet back does not reopen a slot. */
-export function checkLine(slot: Slot, record: TempCheck | undefined, now: number): CheckLine {
+function checkLine(slot: Slot, record: TempCheck | undefined, now: number): CheckLine {
   if (record) return { slot: record, status: record.status, record };
   if (now < slot.dueAt) return { slot, status: 'later', record };
   return { slot, status: isOpen(slot, now) ? 'due' : 'missed', record };

@@ -2,7 +2,7 @@ import { addDays, datesFrom, isDate } from './calendar';
 import { asAt, storeDateAt, type SafeRange, type StoreTimeline, type Unit, type UnitType } from './setup';
 import { HOUR, instantOf, localDateAt } from './time';
 
-export const CHECK_WINDOW = HOUR;
+const CHECK_WINDOW = HOUR;
 
 /** One check that a store owes, with the unit as it was at the due time. */
 export interface Slot extends SafeRange {
@@ -23,7 +23,7 @@ export function isOpen(slot: Slot, now: number): boolean {
 }
 
 /** The id keeps the configured time, so 02:00 and 02:30 stay two slots when daylight saving puts both at 03:00. */
-export function slotId(unitId: string, localDate: string, checkTime: string): string {
+function slotId(unitId: string, localDate: string, checkTime: string): string {
   return `${unitId}_${localDate}_${checkTime.slice(0, 2)}${checkTime.slice(3)}`;
 }
 

@@ -46,7 +46,7 @@ export function needsCard(visitorType: VisitorType): boolean {
 }
 
 /** A card is good for the whole of its last day. */
-export function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
+function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
   return cardExpiry !== null && cardExpiry < localDate;
 }
 

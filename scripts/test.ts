@@ -1,19 +1,3 @@
-import { spawnSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { runNodeTests } from './nodeTests';
 
-// Node 20's test runner expands no globs, so the files are listed here.
-const files = ['domain', 'server', 'app/src', 'simulation'].flatMap((folder) =>
-  readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.test.ts') && !file.includes('node_modules'))
-    .map((file) => path.join(folder, file)),
-);
-
-const { status } = spawnSync(
-  process.execPath,
-  [require.resolve('tsx/cli'), '--test', '--test-reporter=spec', ...files],
-  {
-    stdio: 'inherit',
-  },
-);
-process.exitCode = status ?? 1;
+void runNodeTests(['domain', 'server', 'app/src', 'simulation']).then((status) => (process.exitCode = status));

@@ -3,6 +3,7 @@ import { isOutOfRange } from '@storelog/domain/readings';
 import { isOpen, slotsOn, liveDates, type Slot } from '@storelog/domain/schedule';
 import { VISITOR_TYPES } from '@storelog/domain/visits';
 import * as entries from '../app/src/state/entries';
+import { noticeDismissed } from '../app/src/state/notices';
 import { selectChecks, selectCleaning, selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
 import type { AppThunk } from '../app/src/state/store';
 import type { Device } from './device';
@@ -83,5 +84,5 @@ export async function attend(world: World, device: Device, dice: Dice) {
     if (visit.outAt !== null || !dice.chance(0.3)) continue;
     if ((await save(entries.checkOutVisitor(visit))) !== REFUSED) world.checkOuts.add(visit.id);
   }
-  for (const { key, dismissable } of selectNotices(getState())) if (dismissable) dispatch(entries.dismissNotice(key));
+  for (const { key, dismissable } of selectNotices(getState())) if (dismissable) dispatch(noticeDismissed(key));
 }

@@ -113,4 +113,3 @@ export const exportQuery = z
     else if (daysBetween(from, to) >= LIMITS.exportDays)
       refuse(`An export can cover at most ${LIMITS.exportDays} days`);
   });
-export type ExportQuery = z.output<typeof exportQuery>;

@@ -7,8 +7,6 @@ import { callerAt, headOffice, tokenFor, wireAnswer, wireRequest, type Caller } 
 import { startMailbox } from './mailbox';
 import { freshDatabase, POSTGRES_URL } from './postgres';
 
-export type { Answer, CallOptions } from './client';
-
 export interface ChainOptions extends Partial<
   Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable'>
 > {

@@ -13,7 +13,7 @@ import { ListRow } from './ListRow';
 import { Pill } from './Pill';
 import { Txt } from './Txt';
 
-export const UNIT_GLYPHS: Record<UnitType, Glyph> = {
+const UNIT_GLYPHS: Record<UnitType, Glyph> = {
   fridge: 'kitchen',
   freezer: 'ac-unit',
   coolroom: 'warehouse',

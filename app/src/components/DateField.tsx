@@ -62,7 +62,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
             maximumDate={maximumDate}
             onValueChange={(_, date) => setDraft(date)}
           />
-          <Button label="Use this date" kind="main" onPress={() => pick(draft)} />
+          <Button label="Use this date" onPress={() => pick(draft)} />
         </Dialog>
       ) : null}
     </FieldFrame>

@@ -2,7 +2,8 @@ import { addDays } from '@storelog/domain/calendar';
 import { HOUR } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dismissNotice, holdReading, logReading, withdrawReading } from './entries';
+import { holdReading, logReading, withdrawReading } from './entries';
+import { noticeDismissed } from './notices';
 import { selectChecks, selectDayKnown, selectLink, selectNotices, selectWaitingCount } from './selectors';
 import { at, offline, openShop, TODAY } from './testing/shop';
 
@@ -41,7 +42,7 @@ test('a clock wound back from 11:00 to 09:30 leaves the 09:00 slot Missed, and s
   await tablet.restart();
   const [notice] = tablet.read(selectNotices);
   assert.match(notice.text, /Fridge 1.*outside the time/);
-  tablet.dispatch(dismissNotice(notice.key));
+  tablet.dispatch(noticeDismissed(notice.key));
   assert.deepEqual(tablet.read(selectNotices), []);
 });
 

@@ -8,7 +8,7 @@ import { noteRule, readingValueRule, staffNameRule } from '@storelog/domain/wire
 import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
 import { enqueue } from './enqueue';
 import { nameUsed } from './names';
-import { noticeDismissed, noticeRaised } from './notices';
+import { noticeRaised } from './notices';
 import { secondEntryText, type Write } from './queueEntry';
 import { selectChecks, selectCleaning, selectSetup, selectVisits } from './selectors';
 import type { AppThunk } from './store';
@@ -117,5 +117,3 @@ export function checkOutVisitor(visit: VisitPublic): AppThunk {
     await dispatch(enqueue({ kind: 'checkOut', record }, newId()));
   };
 }
-
-export const dismissNotice = noticeDismissed;

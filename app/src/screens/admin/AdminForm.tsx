@@ -75,7 +75,7 @@ export function AdminForm<Typed extends FieldValues, Body extends object>(
   const footer = (
     <View className="gap-2">
       <Problem message={errors.root?.message} />
-      <Button kind="main" label="Save" busy={isSubmitting} onPress={() => void submit()} />
+      <Button label="Save" busy={isSubmitting} onPress={() => void submit()} />
     </View>
   );
 

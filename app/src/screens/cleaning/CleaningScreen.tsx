@@ -1,28 +1,27 @@
 import type { DutyLine } from '@storelog/domain/boards';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useToast } from 'react-native-toast-notifications';
 import { Empty } from '../../components/Empty';
+import { useToasts } from '../../hooks/useToasts';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { DutyGroup } from './DutyGroup';
 import { TaskSheet } from './TaskSheet';
 import { useCleaningToday } from './useCleaningToday';
 
-export function CleaningScreen(): ReactElement {
+export function CleaningScreen(): ReactElement | null {
   const today = useCleaningToday();
-  const toast = useToast();
+  const toasts = useToasts();
   const { hasTwoPanes } = useWindowSize();
   // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
   const [opened, setOpened] = useState<DutyLine | null>(null);
 
   function open(line: DutyLine): void {
     // The last task's toast would cover the names.
-    toast.hideAll();
+    toasts.clear();
     setOpened(line);
   }
 
-  if (!today)
-    return <Empty icon="cloud-download" title="Getting the store’s tasks" detail="This needs a connection." />;
+  if (!today) return null;
 
   const { setup, daily, weekly } = today;
   const group = { store: setup.store, onOpen: open, className: hasTwoPanes ? 'flex-1' : '' };

@@ -49,7 +49,7 @@ export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement
         Input={SheetInput}
       />
       <Problem message={problem} />
-      <Button label="Mark done" kind="main" icon="check" onPress={save} />
+      <Button label="Mark done" icon="check" onPress={save} />
     </View>
   );
 }

@@ -10,10 +10,10 @@ import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToast } from 'react-native-toast-notifications';
 import { dutyDetail } from '../../components/DutyRow';
 import { IconButton } from '../../components/IconButton';
 import { Txt } from '../../components/Txt';
+import { useToasts } from '../../hooks/useToasts';
 import { COLOURS } from '../../theme/colours';
 import { MAX_WIDTHS, RADII } from '../../theme/sizes';
 import { MarkDoneForm } from './MarkDoneForm';
@@ -44,7 +44,7 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
 /** Opens when mounted. A long method scrolls by itself, so Mark done stays in reach. */
 export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
-  const toast = useToast();
+  const toasts = useToasts();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { duty, status } = line;
@@ -62,7 +62,7 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
 
   function finish(first: boolean): void {
     sheet.current?.dismiss();
-    if (first) toast.show(`${duty.taskName} marked done`);
+    if (first) toasts.show(`${duty.taskName} marked done`);
   }
 
   return (

@@ -23,7 +23,7 @@ interface HomeFrameProps {
   children: ReactNode;
 }
 
-/** The header and banners above each tab. */
+/** The header and banners above each tab. The tab itself is shown only once the store's set-up has arrived. */
 export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
   const store = useAppSelector(selectSetup)?.store;
   const now = useNow(MINUTE);

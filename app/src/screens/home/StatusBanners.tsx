@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { PasswordForm } from '../../components/PasswordForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { dismissNotice } from '../../state/entries';
+import { noticeDismissed } from '../../state/notices';
 import { selectLink, selectNotices, selectWaitingCount } from '../../state/selectors';
 import { selectSession } from '../../state/session';
 import { confirmPassword } from '../../state/signIn';
@@ -45,7 +45,7 @@ export function StatusBanners(): ReactElement {
           text="This tablet’s clock is wrong. Set the date and time in its settings."
         />
       )}
-      {Boolean(unreadable) && (
+      {unreadable && (
         <Banner
           tone="fault"
           icon="error-outline"
@@ -59,7 +59,7 @@ export function StatusBanners(): ReactElement {
           text={notices.length > 1 ? `${notice.text} (1 of ${notices.length})` : notice.text}
         >
           {notice.dismissable && (
-            <IconButton icon="close" label="Dismiss" onPress={() => dispatch(dismissNotice(notice.key))} />
+            <IconButton icon="close" label="Dismiss" onPress={() => dispatch(noticeDismissed(notice.key))} />
           )}
         </Banner>
       )}

@@ -1,12 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
-import { useToast } from 'react-native-toast-notifications';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { useBackGuard } from '../../hooks/useBackGuard';
-import { useToastMessage } from '../../hooks/useToastMessage';
+import { useToasts } from '../../hooks/useToasts';
 import type { TabletRoutes } from '../../navigation/routes';
 import { tapFeedback } from '../../services/haptics';
 import { CorrectiveActionStep } from './CorrectiveActionStep';
@@ -18,10 +17,10 @@ export function ReadingEntryScreen({
   navigation,
 }: NativeStackScreenProps<TabletRoutes, 'ReadingEntry'>): ReactElement {
   const { slot } = route.params;
-  const toast = useToastMessage();
+  const { show: showToast, clear: clearToasts } = useToasts();
   const entry = useReadingEntry(slot, () => {
     tapFeedback();
-    toast(`Saved: ${slot.unitName}`);
+    showToast(`Saved: ${slot.unitName}`);
     leave();
   });
   const guard = useBackGuard(entry.text !== '');
@@ -31,8 +30,7 @@ export function ReadingEntryScreen({
   }
 
   // The last unit's toast would lie over the keys.
-  const { hideAll } = useToast();
-  useEffect(() => hideAll(), [hideAll]);
+  useEffect(() => clearToasts(), [clearToasts]);
 
   const { held, backToPad } = entry;
   useEffect(() => {

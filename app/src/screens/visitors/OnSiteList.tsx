@@ -9,14 +9,10 @@ import { Problem } from '../../components/Problem';
 import { VisitRow } from '../../components/VisitRow';
 import { useOnSite } from './useOnSite';
 
-export function OnSiteList(): ReactElement {
+export function OnSiteList(): ReactElement | null {
   const { store, visits, settling, problem, checkOut } = useOnSite();
 
-  if (!store) {
-    return (
-      <Empty icon="cloud-download" title="Loading this store" detail="The tablet needs a connection the first time." />
-    );
-  }
+  if (!store) return null;
   if (visits.length === 0) return <Empty icon="badge" title="No visitors on site" />;
   return (
     <>

@@ -59,7 +59,7 @@ export function SignInConfirmation({ visit, onDone }: SignInConfirmationProps): 
             </View>
           </View>
         )}
-        <Button kind="main" label="Done" className="w-60" onPress={onDone} />
+        <Button label="Done" className="w-60" onPress={onDone} />
         <Txt variant="small" tone="muted">
           Closing in {counted(Math.ceil(remainingMs / SECOND), 'second')}
         </Txt>

@@ -56,9 +56,9 @@ export function SignInForm({ onSaved, onAbandon }: SignInFormProps): ReactElemen
       <View className="w-full flex-row gap-4">
         <Button kind="plain" label="Cancel" disabled={saving} onPress={onAbandon} />
         {step < SIGN_IN_STEPS.length - 1 ? (
-          <Button kind="main" label="Continue" className="flex-1" onPress={steps.next} />
+          <Button label="Continue" className="flex-1" onPress={steps.next} />
         ) : (
-          <Button kind="main" label="Submit" className="flex-1" busy={saving} onPress={steps.submit} />
+          <Button label="Submit" className="flex-1" busy={saving} onPress={steps.submit} />
         )}
       </View>
     </>
@@ -87,7 +87,7 @@ export function SignInForm({ onSaved, onAbandon }: SignInFormProps): ReactElemen
           To keep your details private, this form will be cleared in{' '}
           {counted(Math.ceil(remainingMs / SECOND), 'second')}.
         </Txt>
-        <Button kind="main" label="I am still here" onPress={touch} />
+        <Button label="I am still here" onPress={touch} />
       </Dialog>
     </>
   );

@@ -3,19 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Txt } from '../../components/Txt';
-import { useAppSelector } from '../../hooks/useApp';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
-import { selectSetup } from '../../state/selectors';
 
 export function SignInInvitation(): ReactElement {
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const { isTablet, hasTwoPanes } = useWindowSize();
-  const setup = useAppSelector(selectSetup);
 
-  const button = (
-    <Button icon="login" label="Sign in" disabled={!setup} onPress={() => navigation.navigate('VisitorSignIn')} />
-  );
+  const button = <Button icon="login" label="Sign in" onPress={() => navigation.navigate('VisitorSignIn')} />;
   if (!isTablet) return button;
   return (
     <View className={`gap-6 rounded-card bg-card p-6 ${hasTwoPanes ? '' : 'flex-row items-center justify-between'}`}>

@@ -4,7 +4,7 @@ import type { VisitPublic } from '@storelog/domain/visits';
 import { visitorName } from '@storelog/domain/wording';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
-import { useToastMessage } from '../../hooks/useToastMessage';
+import { useToasts } from '../../hooks/useToasts';
 import { checkOutVisitor } from '../../state/entries';
 import { selectSetup, selectVisits } from '../../state/selectors';
 
@@ -22,7 +22,7 @@ interface OnSite {
 
 export function useOnSite(): OnSite {
   const dispatch = useAppDispatch();
-  const toast = useToastMessage();
+  const toasts = useToasts();
   const store = useAppSelector(selectSetup)?.store;
   const known = useAppSelector(selectVisits);
   const visits = useMemo(() => known.filter((visit) => visit.outAt === null), [known]);
@@ -41,7 +41,7 @@ export function useOnSite(): OnSite {
     setProblem(null);
     try {
       await dispatch(checkOutVisitor(visit));
-      toast(`${visitorName(visit)} checked out`);
+      toasts.show(`${visitorName(visit)} checked out`);
     } catch (error) {
       setProblem((error as Error).message);
     } finally {

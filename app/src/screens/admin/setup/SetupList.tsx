@@ -57,7 +57,7 @@ export function SetupList<Item extends { id: string; name: string; archived: boo
       title={title}
       subtitle={store.data?.name}
       problem={problem}
-      action={<Button kind="main" label={`New ${noun}`} onPress={() => onEdit()} />}
+      action={<Button label={`New ${noun}`} onPress={() => onEdit()} />}
     >
       {items && (
         <ScrollView contentContainerClassName="gap-2 pb-8">
