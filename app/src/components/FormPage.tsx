@@ -8,12 +8,13 @@ import { Txt } from './Txt';
 interface FormPageProps {
   title: string;
   onBack?: () => void;
+  action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling form whose footer stays above the keyboard. */
-export function FormPage({ title, onBack, footer, children }: FormPageProps): ReactElement {
+export function FormPage({ title, onBack, action, footer, children }: FormPageProps): ReactElement {
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: COLOURS.page }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -22,6 +23,7 @@ export function FormPage({ title, onBack, footer, children }: FormPageProps): Re
           <Txt variant="heading" role="heading" className="flex-1">
             {title}
           </Txt>
+          {action}
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -52,11 +52,8 @@ export function AdminLock({ children }: AdminLockProps): ReactElement {
         <LockedContext value={locked}>{children}</LockedContext>
       </View>
       {locked && (
-        <FormPage title="Head office is locked">
-          <View className="flex-row items-center gap-4">
-            <Txt tone="muted" className="flex-1">{`Enter the password for ${session?.login} to go on.`}</Txt>
-            <SignOutButton />
-          </View>
+        <FormPage title="Head office is locked" action={<SignOutButton />}>
+          <Txt tone="muted">{`Enter the password for ${session?.login} to go on.`}</Txt>
           <PasswordForm action="Unlock" onSubmit={unlock} />
         </FormPage>
       )}
