@@ -37,17 +37,16 @@ const selectDays = createSelector([(state: RootState) => state.days.byDate, sele
   Object.entries(byDate).filter(([, day]) => day.storeId === storeId),
 );
 
-export const selectChecks = createSelector([selectDays, selectEntries], (days, entries) =>
-  standingRecords([
-    ...days.flatMap(([, day]) => day.checks),
-    ...entries.flatMap((entry) => (entry.kind === 'check' ? [entry.record] : [])),
-  ]),
+const selectReceivedChecks = createSelector([selectDays], (days) => days.flatMap(([, day]) => day.checks));
+
+export const selectChecks = createSelector([selectReceivedChecks, selectEntries], (received, entries) =>
+  standingRecords([...received, ...entries.filter((entry) => entry.kind === 'check').map(({ record }) => record)]),
 );
 
 export const selectCleaning = createSelector([selectDays, selectEntries], (days, entries) =>
   standingRecords([
     ...days.flatMap(([, day]) => day.cleaning),
-    ...entries.flatMap((entry) => (entry.kind === 'cleaning' ? [entry.record] : [])),
+    ...entries.filter((entry) => entry.kind === 'cleaning').map(({ record }) => record),
   ]),
 );
 
