@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@storelog/domain/time';
+import { startLoopbackSmtp } from '../demo/loopbackSmtp';
 import { eventually, openScene, PRIVATE_PART, visitAt } from '../testing/scene';
 
 test('the store is emailed the name, company, type, time and card status, and nothing private', async (t) => {
@@ -111,4 +112,23 @@ test('with a dead mail server, or none, the email is failed with that reason', a
     assert.equal(visit.emailStatus, 'failed');
     assert.match(visit.emailError, reason);
   }
+});
+
+test('no email goes to a mail server whose TLS is untrusted, or missing where required, and the reason says so', async (t) => {
+  const received = [];
+  const receive = async (message) => void received.push(message);
+  // Given no certificate, smtp-server uses one of its own that nothing trusts.
+  const untrusted = await startLoopbackSmtp(receive, { disabledCommands: ['AUTH'] });
+  const plain = await startLoopbackSmtp(receive);
+  t.after(() => Promise.all([untrusted.close(), plain.close()]));
+  for (const [url, reason] of [
+    [untrusted.url, /certificate is untrusted/],
+    [`${plain.url}?requireTLS=true`, /would not start TLS/],
+  ] as const) {
+    const { tablet, chain, clock, day } = await openScene(t, { mail: { url } });
+    await tablet('POST', '/visits', visitAt(clock.now));
+    await chain.sendMail();
+    assert.match((await day()).visits[0].emailError, reason);
+  }
+  assert.deepEqual(received, []);
 });

@@ -40,9 +40,12 @@ export function visitEmail(store: Store, visit: VisitPublic, details: VisitPriva
 }
 
 /** Tablets read this, so it is our own wording. A mail server's may name its hosts and users. */
-function failureText({ code, responseCode }: { code?: string; responseCode?: number }): string {
+function failureText({ code, responseCode, message }: Error & { code?: string; responseCode?: number }): string {
   if (code === 'EAUTH') return 'The mail server refused the user or password in SMTP_URL.';
+  if (code === 'ETLS') return 'The mail server would not start TLS.';
   if (responseCode) return `The mail server refused it (${responseCode}).`;
+  // nodemailer gives every fault of the socket one code, which leaves only Node's wording to go by.
+  if (/certificate/i.test(message)) return 'The mail server’s certificate is untrusted, expired or for another name.';
   return `The connection to the mail server failed (${code ?? 'no reason given'}).`;
 }
 
@@ -67,6 +70,6 @@ export async function sendEmail(
     await transport.sendMail({ ...email, from: settings.from ?? email.to });
     return null;
   } catch (error) {
-    return failureText(error as object);
+    return failureText(error as Error);
   }
 }
