@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dutiesEndingBetween, isOwed, periodKeysShownOn, periodOf } from './cleaning';
+import { taskPeriodsEndingBetween, isOwed, periodKeysShownOn, periodOf } from './cleaning';
 import { perth, sampleStore, sampleTask } from './testing/samples';
 import { HOUR } from './time';
 
@@ -10,15 +10,15 @@ const noon = perth('2027-01-15 12:00');
 
 test('a weekly task is missed only after Sunday, whichever day it is planned for', () => {
   const ended = (until) =>
-    dutiesEndingBetween(store, [sampleTask(2)], perth('2026-12-28 08:00'), until).map(({ id }) => id);
+    taskPeriodsEndingBetween(store, [sampleTask(2)], perth('2026-12-28 08:00'), until).map(({ id }) => id);
   assert.deepEqual(ended(perth('2027-01-04 00:00') - 1), []);
   assert.deepEqual(ended(perth('2027-01-04 00:00')), ['slicer_2026-W53']);
 });
 
 test('a sweep after an outage finds every day that ended in it', () => {
-  const duties = dutiesEndingBetween(store, [sampleTask(null)], perth('2027-01-12 23:59'), noon);
+  const taskPeriods = taskPeriodsEndingBetween(store, [sampleTask(null)], perth('2027-01-12 23:59'), noon);
   assert.deepEqual(
-    duties.map((duty) => duty.periodKey),
+    taskPeriods.map((taskPeriod) => taskPeriod.periodKey),
     ['2027-01-12', '2027-01-13', '2027-01-14'],
   );
 });

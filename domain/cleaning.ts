@@ -12,7 +12,7 @@ export interface Period {
 }
 
 /** One task in one period, with the task as it stands at the period's end. */
-export interface Duty extends Period {
+export interface TaskPeriod extends Period {
   id: string;
   storeId: string;
   taskId: string;
@@ -56,12 +56,12 @@ export function cleaningDateAt(store: StoreTimeline, instant: number): string {
   return date;
 }
 
-export function parseDutyId(id: string): Pick<Duty, 'taskId' | 'periodKey'> | null {
+export function parseCleaningId(id: string): Pick<TaskPeriod, 'taskId' | 'periodKey'> | null {
   const [, taskId, periodKey] = /^([\w-]+)_([\dW-]+)$/.exec(id) ?? [];
   return taskId && isPeriodKey(periodKey) ? { taskId, periodKey } : null;
 }
 
-export function dutyOf(task: CleaningTask, period: Period): Duty {
+export function taskPeriodOf(task: CleaningTask, period: Period): TaskPeriod {
   const { name, weekday } = asAt(task.history, period.endsAt);
   return {
     ...period,
@@ -84,12 +84,17 @@ export function isOwed(store: StoreTimeline, task: CleaningTask, period: Period)
   );
 }
 
-/** The owed duties whose periods end after `after` and no later than `until`: what a sweep has to look at. */
-export function dutiesEndingBetween(store: StoreTimeline, tasks: CleaningTask[], after: number, until: number): Duty[] {
+/** The owed task periods that end after `after` and no later than `until`: what a sweep has to look at. */
+export function taskPeriodsEndingBetween(
+  store: StoreTimeline,
+  tasks: CleaningTask[],
+  after: number,
+  until: number,
+): TaskPeriod[] {
   return datesFrom(cleaningDateAt(store, after), addDays(cleaningDateAt(store, until), -1))
     .flatMap((date) => [
       periodOf(store, 'daily', date),
       ...(weekdayOf(date) === 7 ? [periodOf(store, 'weekly', date)] : []),
     ])
-    .flatMap((period) => tasks.filter((task) => isOwed(store, task, period)).map((task) => dutyOf(task, period)));
+    .flatMap((period) => tasks.filter((task) => isOwed(store, task, period)).map((task) => taskPeriodOf(task, period)));
 }

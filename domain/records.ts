@@ -1,4 +1,4 @@
-import type { Duty } from './cleaning';
+import type { TaskPeriod } from './cleaning';
 import { isOutOfRange } from './readings';
 import type { Slot } from './schedule';
 import type { Frequency } from './setup';
@@ -53,7 +53,7 @@ export interface Reading {
   deviceId: string;
 }
 
-/** What a person entered for a duty. */
+/** What a person entered for a task. */
 export interface Completion {
   submissionId: string;
   doneBy: string;
@@ -76,18 +76,18 @@ export function doneCheck(slot: Slot, reading: Reading, arrival: Arrival): TempC
   return Object.assign({}, slot, reading, { status: 'done' as const, wasMissed: false, outOfRange, ...arrival });
 }
 
-type DutyFields = Pick<CleaningRecord, 'id' | 'storeId' | 'taskId' | 'taskName' | 'frequency' | 'periodKey'>;
+type TaskFields = Pick<CleaningRecord, 'id' | 'storeId' | 'taskId' | 'taskName' | 'frequency' | 'periodKey'>;
 
-function dutyFields({ id, storeId, taskId, taskName, frequency, periodKey }: Duty): DutyFields {
+function recordFields({ id, storeId, taskId, taskName, frequency, periodKey }: TaskPeriod): TaskFields {
   return { id, storeId, taskId, taskName, frequency, periodKey };
 }
 
-export function missedCleaning(duty: Duty, deviceId: string, receivedAt: number | null): CleaningRecord {
-  return { ...dutyFields(duty), ...missedOutcome(deviceId, receivedAt), doneBy: null, doneAt: null };
+export function missedCleaning(taskPeriod: TaskPeriod, deviceId: string, receivedAt: number | null): CleaningRecord {
+  return { ...recordFields(taskPeriod), ...missedOutcome(deviceId, receivedAt), doneBy: null, doneAt: null };
 }
 
-export function doneCleaning(duty: Duty, completion: Completion, arrival: Arrival): CleaningRecord {
-  return { ...dutyFields(duty), ...completion, ...arrival, status: 'done', wasMissed: false };
+export function doneCleaning(taskPeriod: TaskPeriod, completion: Completion, arrival: Arrival): CleaningRecord {
+  return { ...recordFields(taskPeriod), ...completion, ...arrival, status: 'done', wasMissed: false };
 }
 
 /** One record a slot or period: the first done stands, and only a done takes the place of a missed. */

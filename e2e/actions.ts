@@ -22,29 +22,29 @@ export function shown(page: Page, text: string | RegExp): Locator {
 }
 
 export async function openTab(page: Page, name: 'Temperatures' | 'Cleaning' | 'Visitors'): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name }).tap();
 }
 
 export async function signIn(page: Page, login: string, password: string): Promise<void> {
   await field(page, 'Store ID or email').fill(login);
   await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
+  await button(page, 'Sign in').tap();
   await expect(field(page, 'Store ID or email')).toBeHidden();
 }
 
 export async function tapKeys(page: Page, keys: string): Promise<void> {
-  for (const key of keys) await button(page, KEY_NAMES[key] ?? key).click();
+  for (const key of keys) await button(page, KEY_NAMES[key] ?? key).tap();
 }
 
 /** From Today back to Today. A reading out of range needs `note`. */
 export async function logReading(page: Page, unit: string, keys: string, name = 'Priya', note?: string): Promise<void> {
-  await row(page, unit).first().click();
+  await row(page, unit).first().tap();
   await tapKeys(page, keys);
   await field(page, 'Staff name').fill(name);
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   if (note) {
     await field(page, 'Corrective action').fill(note);
-    await button(page, 'Save').last().click();
+    await button(page, 'Save').last().tap();
   }
   await expect(button(page, 'Save')).toHaveCount(0);
   // Today takes a tap that comes this soon for the second half of a double tap on Save.
@@ -53,9 +53,9 @@ export async function logReading(page: Page, unit: string, keys: string, name = 
 
 export async function markDone(page: Page, task: string, name = 'Priya'): Promise<void> {
   await openTab(page, 'Cleaning');
-  await row(page, task).click();
+  await row(page, task).tap();
   await field(page, 'Staff name').fill(name);
-  await button(page, 'Mark done').click();
+  await button(page, 'Mark done').tap();
   await expect(button(page, 'Mark done')).toBeHidden();
 }
 
@@ -86,31 +86,31 @@ export async function drawSignature(page: Page, strokes = 2): Promise<void> {
 export async function fillVisitorForm(page: Page, details: Partial<typeof VISITOR> = {}): Promise<void> {
   const visitor = { ...VISITOR, ...details };
   await openTab(page, 'Visitors');
-  await button(page, 'Sign in').click();
+  await button(page, 'Sign in').tap();
   await field(page, 'Name').fill(visitor.name);
   await field(page, 'Company').fill(visitor.company);
   await field(page, 'Phone').fill(visitor.phone);
   await field(page, 'Email').fill(visitor.email);
-  await field(page, 'Visitor type').click();
-  await page.getByText(visitor.type, { exact: true }).last().click();
-  await button(page, 'Continue').click();
+  await field(page, 'Visitor type').tap();
+  await page.getByText(visitor.type, { exact: true }).last().tap();
+  await button(page, 'Continue').tap();
   await field(page, 'Card number').fill(visitor.cardNumber);
   await field(page, 'Card expiry').fill(visitor.cardExpiry);
-  await button(page, 'Continue').click();
+  await button(page, 'Continue').tap();
 }
 
 /** Ends on the confirmation, with `Done` still to tap. */
 export async function signVisitorIn(page: Page, details: Partial<typeof VISITOR> = {}): Promise<void> {
   await fillVisitorForm(page, details);
   await drawSignature(page);
-  await button(page, 'Submit').click();
+  await button(page, 'Submit').tap();
   await expect(button(page, 'Done')).toBeVisible();
 }
 
 /** From the admin's list of stores. */
 export async function openRecords(admin: Page, storeName: string): Promise<void> {
-  await row(admin, storeName).click();
-  await row(admin, 'Records').click();
+  await row(admin, storeName).tap();
+  await row(admin, 'Records').tap();
 }
 
 export async function expectAccessible(page: Page): Promise<void> {

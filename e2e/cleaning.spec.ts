@@ -2,8 +2,8 @@ import { button, expect, expectAccessible, field, markDone, openTab, row, shown,
 
 const METHOD = 'Unplug the slicer.\nWash the blade in hot water.';
 
-const recordsOf = async (chain, shop, period = TODAY) =>
-  (await chain.call('GET', `/cleaning?period=${period}`, { token: shop.token })).body;
+const recordsOf = async (chain, fremantle, period = TODAY) =>
+  (await chain.call('GET', `/cleaning?period=${period}`, { token: fremantle.token })).body;
 
 test('a store with no tasks says so', async ({ openTablet }) => {
   const tablet = await openTablet();
@@ -12,15 +12,15 @@ test('a store with no tasks says so', async ({ openTablet }) => {
 });
 
 test.describe('with tasks', () => {
-  test.beforeEach(async ({ chain, shop }) => {
-    await chain.createTask(shop.store.id, { name: 'Sanitise slicer', frequency: 'daily', method: METHOD });
-    await chain.createTask(shop.store.id, { name: 'Mop floors', frequency: 'daily' });
-    await chain.createTask(shop.store.id, { name: 'Degrease hood', frequency: 'weekly', weekday: 5 });
+  test.beforeEach(async ({ chain, fremantle }) => {
+    await chain.createTask(fremantle.store.id, { name: 'Sanitise slicer', frequency: 'daily', method: METHOD });
+    await chain.createTask(fremantle.store.id, { name: 'Mop floors', frequency: 'daily' });
+    await chain.createTask(fremantle.store.id, { name: 'Degrease hood', frequency: 'weekly', weekday: 5 });
   });
 
   test('a task shows its method, needs a name, and then says who did it and when', async ({
     chain,
-    shop,
+    fremantle,
     openTablet,
   }) => {
     const tablet = await openTablet();
@@ -28,13 +28,13 @@ test.describe('with tasks', () => {
     await expect(row(tablet, 'Degrease hood')).toContainText('Planned for Friday');
     await expectAccessible(tablet);
 
-    await row(tablet, 'Sanitise slicer').click();
+    await row(tablet, 'Sanitise slicer').tap();
     expect(await shown(tablet, 'Unplug the slicer').innerText()).toBe(METHOD);
-    await button(tablet, 'Mark done').click();
+    await button(tablet, 'Mark done').tap();
     await expect(shown(tablet, 'Staff name is required')).toBeVisible();
     await expectAccessible(tablet);
     await field(tablet, 'Staff name').pressSequentially('Priya');
-    await button(tablet, 'Mark done').click();
+    await button(tablet, 'Mark done').tap();
 
     await expect(row(tablet, 'Sanitise slicer')).toContainText(/Priya at 09:3\d/);
     await expect(shown(tablet, '1 of 2 done')).toBeVisible();
@@ -42,42 +42,44 @@ test.describe('with tasks', () => {
       'Mop floors',
       'Sanitise slicer',
     ]);
-    await expect.poll(() => recordsOf(chain, shop)).toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
+    await expect.poll(() => recordsOf(chain, fremantle)).toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
   });
 
   test('marking done takes three taps once a name is known, and a double tap makes one entry', async ({
     chain,
-    shop,
+    fremantle,
     clock,
     openTablet,
   }) => {
     const tablet = await openTablet();
     await markDone(tablet, 'Mop floors');
-    await expect.poll(() => recordsOf(chain, shop)).toHaveLength(1);
+    await expect.poll(() => recordsOf(chain, fremantle)).toHaveLength(1);
     await clock.set('09:40');
     const entries = new Set();
     tablet.on('request', (request) => request.method() === 'PUT' && entries.add(request.postDataJSON().submissionId));
 
-    await row(tablet, 'Degrease hood').click();
+    await row(tablet, 'Degrease hood').tap();
     await expect(field(tablet, 'Staff name')).toHaveValue('');
-    await button(tablet, 'Priya').click();
+    await button(tablet, 'Priya').tap();
     await button(tablet, 'Mark done').dblclick();
 
-    await expect.poll(() => recordsOf(chain, shop, '2026-W44')).toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
+    await expect
+      .poll(() => recordsOf(chain, fremantle, '2026-W44'))
+      .toMatchObject([{ status: 'done', doneBy: 'Priya' }]);
     await expect(tablet.getByRole('dialog')).toHaveCount(0);
     expect(entries.size).toBe(1);
   });
 
   test('the longest method can be read to its end with Mark done still in reach', async ({
     chain,
-    shop,
+    fremantle,
     openTablet,
   }) => {
     const method = `${'Scrub and rinse.\n'.repeat(230)}Dry.`;
-    await chain.createTask(shop.store.id, { name: 'Deep clean', frequency: 'daily', method });
+    await chain.createTask(fremantle.store.id, { name: 'Deep clean', frequency: 'daily', method });
     const phone = await openTablet({ viewport: { width: 390, height: 844 } });
     await openTab(phone, 'Cleaning');
-    await row(phone, 'Deep clean').click();
+    await row(phone, 'Deep clean').tap();
     await expect(button(phone, 'Mark done')).toBeInViewport({ ratio: 1 });
 
     await shown(phone, 'Method').hover();
@@ -87,18 +89,18 @@ test.describe('with tasks', () => {
     await expect(button(phone, 'Mark done')).toBeInViewport({ ratio: 1 });
   });
 
-  test('the second tablet to mark a task is told who was first', async ({ chain, shop, openTablet }) => {
+  test('the second tablet to mark a task is told who was first', async ({ chain, fremantle, openTablet }) => {
     const [first, second] = [await openTablet(), await openTablet()];
     await openTab(second, 'Cleaning');
-    await row(second, 'Mop floors').click();
+    await row(second, 'Mop floors').tap();
     await field(second, 'Staff name').fill('Tom');
     await markDone(first, 'Mop floors');
-    await expect.poll(() => recordsOf(chain, shop)).toHaveLength(1);
+    await expect.poll(() => recordsOf(chain, fremantle)).toHaveLength(1);
 
-    await button(second, 'Mark done').click();
+    await button(second, 'Mark done').tap();
 
     await expect(shown(second, 'Already logged by Priya')).toBeVisible();
-    expect(await recordsOf(chain, shop)).toMatchObject([{ doneBy: 'Priya' }]);
+    expect(await recordsOf(chain, fremantle)).toMatchObject([{ doneBy: 'Priya' }]);
   });
 
   test('daily tasks start again at the store’s midnight, and a weekly one stays done', async ({

@@ -19,7 +19,7 @@ interface Fixtures {
   /** A real server of the test's own, with its database and mail server. */
   chain: Chain;
   /** A store in Perth with no units or tasks, its password and a token. */
-  shop: Awaited<ReturnType<Chain['createStore']>>;
+  fremantle: Awaited<ReturnType<Chain['createStore']>>;
   /** Each call is another device, with storage of its own. This one stops at Sign-in. */
   openDevice: Opener;
   openTablet: Opener;
@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures>({
     await chain.close();
   },
 
-  shop: async ({ chain }, use) => use(await chain.createStore({ name: 'Fremantle', timeZone: 'Australia/Perth' })),
+  fremantle: async ({ chain }, use) => use(await chain.createStore({ name: 'Fremantle', timeZone: 'Australia/Perth' })),
 
   openDevice: async ({ browser, chain, clock }, use) => {
     const contexts: BrowserContext[] = [];
@@ -54,10 +54,10 @@ export const test = base.extend<Fixtures>({
     expect(uncaught, 'uncaught errors in the app').toEqual([]);
   },
 
-  openTablet: ({ openDevice, shop }, use) =>
+  openTablet: ({ openDevice, fremantle }, use) =>
     use(async (options) => {
       const page = await openDevice(options);
-      await signIn(page, shop.store.id, shop.password);
+      await signIn(page, fremantle.store.id, fremantle.password);
       return page;
     }),
 

@@ -9,17 +9,17 @@ const SIZES = [
 for (const viewport of SIZES) {
   test(`at ${viewport.width}×${viewport.height} the pad fits without scrolling, with keys large enough for gloves`, async ({
     chain,
-    shop,
+    fremantle,
     openTablet,
   }) => {
-    await chain.createUnit(shop.store.id, { name: 'Milk', checkTimes: ['09:00'] });
-    await chain.createUnit(shop.store.id, {
+    await chain.createUnit(fremantle.store.id, { name: 'Milk', checkTimes: ['09:00'] });
+    await chain.createUnit(fremantle.store.id, {
       name: 'Delicatessen display refrigerator beside the loading dock 12',
       checkTimes: ['09:00'],
     });
     const page = await openTablet({ viewport });
     await logReading(page, 'Milk', '3');
-    await row(page, 'Delicatessen').click();
+    await row(page, 'Delicatessen').tap();
     await tapKeys(page, '8');
     await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
     await expect(button(page, 'Back')).toBeInViewport({ ratio: 1 });
@@ -32,10 +32,10 @@ for (const viewport of SIZES) {
 
 test('18 on a freezer is questioned but not changed, and going back to the pad sends nothing', async ({
   chain,
-  shop,
+  fremantle,
   openTablet,
 }) => {
-  await chain.createUnit(shop.store.id, {
+  await chain.createUnit(fremantle.store.id, {
     name: 'Freezer',
     type: 'freezer',
     minC: -25,
@@ -43,24 +43,28 @@ test('18 on a freezer is questioned but not changed, and going back to the pad s
     checkTimes: ['09:00'],
   });
   const page = await openTablet();
-  await row(page, 'Freezer').click();
+  await row(page, 'Freezer').tap();
   await tapKeys(page, '18');
   await field(page, 'Staff name').fill('Priya');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(shown(page, 'Did you mean −18.0 °C?')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Change the reading').click();
+  await button(page, 'Change the reading').tap();
   await expect(field(page, 'Reading')).toHaveText('18');
   await tapKeys(page, '-');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(shown(page, 'Round done')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('valueC\\":18');
 });
 
-test('a hardware keyboard types on the pad, and holding backspace clears it', async ({ chain, shop, openTablet }) => {
-  await chain.createUnit(shop.store.id, { name: 'Milk', checkTimes: ['09:00'] });
+test('a hardware keyboard types on the pad, and holding backspace clears it', async ({
+  chain,
+  fremantle,
+  openTablet,
+}) => {
+  await chain.createUnit(fremantle.store.id, { name: 'Milk', checkTimes: ['09:00'] });
   const page = await openTablet();
-  await row(page, 'Milk').click();
+  await row(page, 'Milk').tap();
   await expect(button(page, 'Save')).toBeVisible();
   await page.keyboard.type('12,.34-');
   await expect(field(page, 'Reading')).toHaveText('−12.3');
@@ -70,31 +74,31 @@ test('a hardware keyboard types on the pad, and holding backspace clears it', as
 
 test('after five minutes the next person must choose a name, and a mistyped one can be removed', async ({
   chain,
-  shop,
+  fremantle,
   clock,
   openTablet,
 }) => {
-  for (const name of ['Milk', 'Meat']) await chain.createUnit(shop.store.id, { name, checkTimes: ['09:00'] });
+  for (const name of ['Milk', 'Meat']) await chain.createUnit(fremantle.store.id, { name, checkTimes: ['09:00'] });
   const page = await openTablet();
   await logReading(page, 'Milk', '3', 'Pryia');
   await clock.set('09:37');
-  await row(page, 'Meat').click();
+  await row(page, 'Meat').tap();
   await expect(field(page, 'Staff name')).toHaveValue('');
-  await button(page, 'Edit names').click();
-  await button(page, 'Remove Pryia').click();
+  await button(page, 'Edit names').tap();
+  await button(page, 'Remove Pryia').tap();
   await expect(button(page, 'Pryia')).toHaveCount(0);
 });
 
 test('a screen that crashes shows a way back, and the queue is still delivered', async ({
   chain,
-  shop,
+  fremantle,
   openTablet,
 }) => {
-  for (const name of ['Milk', 'Meat']) await chain.createUnit(shop.store.id, { name, checkTimes: ['09:00'] });
+  for (const name of ['Milk', 'Meat']) await chain.createUnit(fremantle.store.id, { name, checkTimes: ['09:00'] });
   const page = await openTablet();
   await page.route('**/checks/*', (route) => route.abort());
   await logReading(page, 'Milk', '3');
-  await row(page, 'Meat').click();
+  await row(page, 'Meat').tap();
   await expect(button(page, 'Save')).toBeVisible();
   // The figure is read through `normalize` at each draw, so this breaks the screen at the next key.
   await page.evaluate(() => {
@@ -108,6 +112,6 @@ test('a screen that crashes shows a way back, and the queue is still delivered',
   const delivered = page.waitForResponse('**/checks/*', { timeout: 20_000 });
   await page.unroute('**/checks/*');
   expect(await (await delivered).json()).toMatchObject({ unitName: 'Milk', valueC: 3 });
-  await button(page, 'Back to the start').click();
+  await button(page, 'Back to the start').tap();
   await expect(row(page, 'Meat')).toBeVisible();
 });

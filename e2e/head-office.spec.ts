@@ -19,13 +19,13 @@ async function choose(page: Page, label: string, option: string, search?: string
   await page
     .getByLabel(new RegExp(`^${label}`))
     .filter({ visible: true })
-    .click();
+    .tap();
   if (search) await field(page, 'Search').fill(search);
-  await page.getByLabel('Options').getByText(option).click();
+  await page.getByLabel('Options').getByText(option).tap();
 }
 
 async function fillStore(page: Page, name: string, city: string) {
-  await button(page, 'New store').click();
+  await button(page, 'New store').tap();
   await field(page, 'Name').fill(name);
   await choose(page, 'Time zone', city, city.toLowerCase());
   await field(page, 'Notification email').fill('manager@chain.example');
@@ -34,128 +34,132 @@ async function fillStore(page: Page, name: string, city: string) {
 
 /** From a store's page, and back to it. */
 async function addFridge(page: Page, name: string) {
-  await row(page, 'Units').click();
-  await button(page, 'New unit').click();
+  await row(page, 'Units').tap();
+  await button(page, 'New unit').tap();
   await field(page, 'Name').fill(name);
   await field(page, 'Check times').fill('9am');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(row(page, name)).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
 }
 
 test('a store is set up through the screens and copied to a closed one in another zone', async ({ openAdmin }) => {
   const admin = await openAdmin();
   await fillStore(admin, 'Subiaco', 'Perth');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
 
-  await row(admin, 'Units').click();
-  await button(admin, 'New unit').click();
+  await row(admin, 'Units').tap();
+  await button(admin, 'New unit').tap();
   await field(admin, 'Name').fill('Ice cream');
   await choose(admin, 'Type', 'Freezer');
   await expect(field(admin, 'Minimum °C')).toHaveValue('-25');
   await field(admin, 'Maximum °C').fill('−17,5');
   await field(admin, 'Check times').fill('9am, 0900');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(shown(admin, '09:00 is given twice')).toBeVisible();
   await field(admin, 'Check times').fill('5 pm, 9.00');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Ice cream')).toContainText('Freezer · −25 to −17.5 °C · 09:00, 17:00');
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
 
-  await row(admin, 'Cleaning tasks').click();
-  await button(admin, 'New task').click();
+  await row(admin, 'Cleaning tasks').tap();
+  await button(admin, 'New task').tap();
   await field(admin, 'Name').fill('Drains');
   await field(admin, 'Method').fill('Lift the grate\nScrub');
   await choose(admin, 'Frequency', 'Weekly');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(shown(admin, 'A weekly task needs a weekday')).toBeVisible();
   await choose(admin, 'Weekday', 'Friday');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Drains')).toContainText('Weekly · Friday');
-  await button(admin, 'Back').click();
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
+  await button(admin, 'Back').tap();
 
   await fillStore(admin, 'Newtown', 'Sydney');
   await choose(admin, 'Copy units and tasks from', 'Subiaco');
   await choose(admin, 'Status', 'Closed for now');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Units')).toContainText('1 unit');
   await expect(row(admin, 'Cleaning tasks')).toContainText('1 task');
   await expect(row(admin, 'Edit store')).toContainText('Australia/Sydney');
-  await row(admin, 'Reopen store').click();
-  await admin.getByRole('dialog').getByRole('button', { name: 'Reopen store' }).click();
+  await row(admin, 'Reopen store').tap();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Reopen store' }).tap();
   await expect(row(admin, 'Close store')).toBeVisible();
   await expectAccessible(admin);
 
-  await row(admin, 'Units').click();
-  await button(admin, 'Archive Ice cream').click();
-  await button(admin, 'Archive').click();
+  await row(admin, 'Units').tap();
+  await button(admin, 'Archive Ice cream').tap();
+  await button(admin, 'Archive').tap();
   await expect(button(admin, 'Restore Ice cream')).toBeVisible();
-  await button(admin, 'Back').click();
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
+  await button(admin, 'Back').tap();
   await field(admin, 'Search stores').fill(' NEWT');
   await expect(row(admin, 'Newtown')).toBeVisible();
   await expect(row(admin, 'Subiaco')).toBeHidden();
 });
 
-test('a refused save keeps what was typed and names the cause', async ({ openAdmin, shop }) => {
+test('a refused save keeps what was typed and names the cause', async ({ openAdmin, fremantle }) => {
   const admin = await openAdmin();
   await fillStore(admin, 'Subiaco', 'Perth');
-  await field(admin, 'Store ID').fill(shop.store.id);
-  await button(admin, 'Save').click();
+  await field(admin, 'Store ID').fill(fremantle.store.id);
+  await button(admin, 'Save').tap();
   await expect(shown(admin, 'Another store already has the ID')).toBeVisible();
   await expect(field(admin, 'Name')).toHaveValue('Subiaco');
   await field(admin, 'Store ID').fill(' SUBI-1 ');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(admin.getByTestId('store-id')).toHaveText('subi-1');
 });
 
 test('a blank password is unchanged, and a new one signs tablets out after a warning', async ({
   openAdmin,
   chain,
-  shop,
+  fremantle,
 }) => {
   const tabletStatus = async () =>
-    (await fetch(`${chain.url}/store`, { headers: { authorization: `Bearer ${shop.token}` } })).status;
+    (await fetch(`${chain.url}/store`, { headers: { authorization: `Bearer ${fremantle.token}` } })).status;
   const admin = await openAdmin();
-  await row(admin, 'Fremantle').click();
-  await row(admin, 'Edit store').click();
+  await row(admin, 'Fremantle').tap();
+  await row(admin, 'Edit store').tap();
   await field(admin, 'Notification email').fill('new@chain.example');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Edit store')).toContainText('new@chain.example');
   expect(await tabletStatus()).toBe(200);
 
-  await row(admin, 'Edit store').click();
+  await row(admin, 'Edit store').tap();
   await field(admin, 'Store password').fill('another password');
-  await button(admin, 'Save').click();
-  await button(admin, 'Change password').click();
+  await button(admin, 'Save').tap();
+  await button(admin, 'Change password').tap();
   await expect(row(admin, 'Edit store')).toBeVisible();
   expect(await tabletStatus()).toBe(401);
 });
 
-test('an out-of-range reading is found from the store list, and exported', async ({ openAdmin, openTablet, shop }) => {
+test('an out-of-range reading is found from the store list, and exported', async ({
+  openAdmin,
+  openTablet,
+  fremantle,
+}) => {
   const admin = await openAdmin();
-  await row(admin, 'Fremantle').click();
+  await row(admin, 'Fremantle').tap();
   await addFridge(admin, 'Dairy');
   await logReading(await openTablet(), 'Dairy', '8.5', '美玲', '=Moved the stock');
-  await row(admin, 'Records').click();
-  await button(admin, 'Needs attention (1)').click();
+  await row(admin, 'Records').tap();
+  await button(admin, 'Needs attention (1)').tap();
   await expect(shown(admin, '=Moved the stock')).toBeVisible();
   await expectAccessible(admin);
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
 
-  await row(admin, 'Export').click();
+  await row(admin, 'Export').tap();
   const downloading = admin.waitForEvent('download');
-  await button(admin, 'Export checks').click();
+  await button(admin, 'Export checks').tap();
   const download = await downloading;
-  expect(download.suggestedFilename()).toContain(`${shop.store.id}-checks-`);
+  expect(download.suggestedFilename()).toContain(`${fremantle.store.id}-checks-`);
   const csv = await readFile(await download.path(), 'utf8');
   expect(csv).toMatch(/^\ufeff[^\ufeff]/);
   for (const cell of [',8.5,', '美玲', "'=Moved the stock"]) expect(csv).toContain(cell);
 
-  await button(admin, 'Back').click();
-  await button(admin, 'Back').click();
-  await shown(admin, 'Needs attention (1)').click();
+  await button(admin, 'Back').tap();
+  await button(admin, 'Back').tap();
+  await shown(admin, 'Needs attention (1)').tap();
   await expect(row(admin, 'Fremantle')).toContainText('1 out of range');
   await expectAccessible(admin);
 });
@@ -164,16 +168,16 @@ test('erasing a visitor removes the personal data and keeps the visit', async ({
   await signVisitorIn(await openTablet());
   const admin = await openAdmin();
   await openRecords(admin, 'Fremantle');
-  await row(admin, VISITOR.name).click();
+  await row(admin, VISITOR.name).tap();
   await expect(shown(admin, VISITOR.email)).toBeVisible();
   await expectAccessible(admin);
   expect(await admin.evaluate(() => JSON.stringify(localStorage))).not.toContain(VISITOR.name);
 
-  await button(admin, 'Erase personal data').click();
-  await button(admin, 'Erase for good').click();
+  await button(admin, 'Erase personal data').tap();
+  await button(admin, 'Erase for good').tap();
   await expect(shown(admin, 'has been erased')).toBeVisible();
   await expect(admin.getByText(VISITOR.email)).toHaveCount(0);
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
   await expect(row(admin, 'Erased visitor')).toBeVisible();
 });
 
@@ -183,18 +187,18 @@ test('head office locks after 15 idle minutes and on reopening, and keeps a half
   clock,
 }) => {
   const admin = await openAdmin();
-  await button(admin, 'New store').click();
+  await button(admin, 'New store').tap();
   await field(admin, 'Name').fill('Subiaco');
   await clock.set('09:47');
   await expect(shown(admin, 'Head office is locked')).toBeVisible();
   await expect(field(admin, 'Name')).toBeHidden();
   await field(admin, 'Password').fill(chain.admin.password);
-  await button(admin, 'Unlock').click();
+  await button(admin, 'Unlock').tap();
   await expect(field(admin, 'Name')).toHaveValue('Subiaco');
 
   await admin.reload();
   await field(admin, 'Password').fill('not the password');
-  await button(admin, 'Unlock').click();
+  await button(admin, 'Unlock').tap();
   await expect(admin.getByRole('alert')).toContainText(/password/i);
   await expect(button(admin, 'New store')).toBeHidden();
 });
@@ -202,82 +206,82 @@ test('head office locks after 15 idle minutes and on reopening, and keeps a half
 test('changing check times and closing the store leave the morning as it was', async ({
   openAdmin,
   chain,
-  shop,
+  fremantle,
   clock,
 }) => {
-  await chain.createUnit(shop.store.id, { checkTimes: ['09:00', '15:00'] });
+  await chain.createUnit(fremantle.store.id, { checkTimes: ['09:00', '15:00'] });
   await clock.set('12:00');
   const admin = await openAdmin({ viewport: { width: 390, height: 844 } });
-  await row(admin, 'Fremantle').click();
-  await row(admin, 'Units').click();
-  await row(admin, 'Dairy fridge').click();
+  await row(admin, 'Fremantle').tap();
+  await row(admin, 'Units').tap();
+  await row(admin, 'Dairy fridge').tap();
   await field(admin, 'Check times').fill('8am 4pm');
-  await button(admin, 'Back').click();
-  await admin.getByRole('dialog').getByRole('button', { name: /^Keep/ }).click();
-  await button(admin, 'Save').click();
+  await button(admin, 'Back').tap();
+  await admin.getByRole('dialog').getByRole('button', { name: /^Keep/ }).tap();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Dairy fridge')).toContainText('08:00, 16:00');
-  await button(admin, 'Back').click();
-  await row(admin, 'Records').click();
+  await button(admin, 'Back').tap();
+  await row(admin, 'Records').tap();
   const checks = admin.getByText(/^\d\d:\d\d · /).filter({ visible: true });
   await expect(checks).toHaveText([/^09:00/, /^16:00/]);
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
 
-  await row(admin, 'Close store').click();
-  await admin.getByRole('dialog').getByRole('button', { name: 'Close store' }).click();
+  await row(admin, 'Close store').tap();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Close store' }).tap();
   await expect(row(admin, 'Reopen store')).toBeVisible();
-  await row(admin, 'Records').click();
+  await row(admin, 'Records').tap();
   await expect(checks).toHaveText([/^09:00/]);
 });
 
 test('an open list or dialog does not stay above the lock', async ({ openAdmin, chain, clock }) => {
   const admin = await openAdmin();
-  await button(admin, 'New store').click();
+  await button(admin, 'New store').tap();
   await field(admin, 'Name').fill('Subiaco');
-  await field(admin, 'Time zone').click();
+  await field(admin, 'Time zone').tap();
   await expect(admin.getByLabel('Options')).toBeVisible();
   await clock.set('09:47');
   await expect(admin.getByLabel('Options')).toBeHidden();
   await field(admin, 'Password').fill(chain.admin.password);
-  await button(admin, 'Unlock').click();
+  await button(admin, 'Unlock').tap();
 
-  await button(admin, 'Back').click();
+  await button(admin, 'Back').tap();
   await expect(button(admin, 'Discard')).toBeVisible();
   await clock.set('10:05');
   await expect(button(admin, 'Discard')).toBeHidden();
-  await button(admin, 'Sign out').click();
+  await button(admin, 'Sign out').tap();
   await expect(shown(admin, 'Sign out?')).toBeVisible();
 });
 
 test('an edit leaves alone what another admin has changed since the form was opened', async ({
   openAdmin,
   chain,
-  shop,
+  fremantle,
 }) => {
-  const unit = await chain.createUnit(shop.store.id);
+  const unit = await chain.createUnit(fremantle.store.id);
   const admin = await openAdmin();
-  await row(admin, 'Fremantle').click();
-  await row(admin, 'Units').click();
-  await row(admin, 'Dairy fridge').click();
+  await row(admin, 'Fremantle').tap();
+  await row(admin, 'Units').tap();
+  await row(admin, 'Dairy fridge').tap();
   await chain.call('PATCH', `/admin/units/${unit.id}`, { token: chain.admin.token, body: { checkTimes: ['14:00'] } });
   await choose(admin, 'Type', 'Freezer');
-  await button(admin, 'Save').click();
+  await button(admin, 'Save').tap();
   await expect(row(admin, 'Dairy fridge')).toContainText('Freezer · −25 to −15 °C · 14:00');
 });
 
 test('the browser’s Back button goes back a screen, and asks before it discards typed input', async ({
   openAdmin,
-  shop,
+  fremantle,
 }) => {
   const admin = await openAdmin();
-  await row(admin, shop.store.name).click();
-  await row(admin, 'Units').click();
-  await button(admin, 'New unit').click();
+  await row(admin, fremantle.store.name).tap();
+  await row(admin, 'Units').tap();
+  await button(admin, 'New unit').tap();
   await field(admin, 'Name').fill('Dairy');
   await admin.goBack();
-  await button(admin, 'Keep editing').click();
+  await button(admin, 'Keep editing').tap();
   await expect(field(admin, 'Name')).toHaveValue('Dairy');
   await admin.goBack();
-  await button(admin, 'Discard').click();
+  await button(admin, 'Discard').tap();
   await expect(button(admin, 'New unit')).toBeVisible();
   await admin.goBack();
   await expect(row(admin, 'Records')).toBeVisible();
@@ -285,25 +289,31 @@ test('the browser’s Back button goes back a screen, and asks before it discard
   await expect(button(admin, 'New store')).toBeVisible();
 });
 
-test('Records narrows a long day to what needs attention, or to one log', async ({ openAdmin, chain, shop, clock }) => {
-  const send = (method: string, path: string, body: object) => chain.call(method, path, { token: shop.token, body });
+test('Records narrows a long day to what needs attention, or to one log', async ({
+  openAdmin,
+  chain,
+  fremantle,
+  clock,
+}) => {
+  const send = (method: string, path: string, body: object) =>
+    chain.call(method, path, { token: fremantle.token, body });
   for (let number = 1; number <= 40; number++) {
-    const unit = await chain.createUnit(shop.store.id, { name: `Fridge ${number}` });
+    const unit = await chain.createUnit(fremantle.store.id, { name: `Fridge ${number}` });
     const reading = { valueC: number === 33 ? 9 : 3, correctiveAction: 'Shut the door', staffName: 'Ann' };
     const arrival = { status: 'done', submissionId: unit.id, loggedAt: clock.now(), deviceId: 'tablet' };
     if (number !== 37) await send('PUT', `/checks/${unit.id}_${TODAY}_0900`, { ...reading, ...arrival });
   }
-  await chain.createTask(shop.store.id);
+  await chain.createTask(fremantle.store.id);
   await clock.set('10:30');
 
   const admin = await openAdmin();
   await openRecords(admin, 'Fremantle');
   const names = admin.getByText(/^(Fridge \d+|Benches)$/).filter({ visible: true });
-  await button(admin, 'Needs attention (2)').click();
+  await button(admin, 'Needs attention (2)').tap();
   await expect(names).toHaveText(['Fridge 33', 'Fridge 37']);
   await expect(shown(admin, 'Daily cleaning')).toBeHidden();
-  await button(admin, 'Cleaning').click();
+  await button(admin, 'Cleaning').tap();
   await expect(names).toHaveText(['Benches']);
-  await button(admin, 'Visits').click();
+  await button(admin, 'Visits').tap();
   await expect(shown(admin, 'No visitors on this day')).toBeVisible();
 });

@@ -13,19 +13,19 @@ import {
   VISITOR,
 } from './fixtures';
 
-test.beforeEach(async ({ chain, shop }) => {
-  await chain.createUnit(shop.store.id, { name: 'Dairy fridge', minC: 0, maxC: 5, checkTimes: ['09:00'] });
-  await chain.createTask(shop.store.id, { name: 'Sanitise slicer', frequency: 'daily' });
+test.beforeEach(async ({ chain, fremantle }) => {
+  await chain.createUnit(fremantle.store.id, { name: 'Dairy fridge', minC: 0, maxC: 5, checkTimes: ['09:00'] });
+  await chain.createTask(fremantle.store.id, { name: 'Sanitise slicer', frequency: 'daily' });
 });
 
 test('a record of each kind made offline survives a reload and reaches head office', async ({
   chain,
-  shop,
+  fremantle,
   openTablet,
   openAdmin,
 }) => {
   const readDay = async () =>
-    (await chain.call('GET', `/day?storeId=${shop.store.id}&date=${TODAY}`, { token: chain.admin.token })).body;
+    (await chain.call('GET', `/day?storeId=${fremantle.store.id}&date=${TODAY}`, { token: chain.admin.token })).body;
   const tablet = await openTablet();
   const stored = () => tablet.evaluate(() => JSON.stringify({ ...localStorage }));
   await expect(row(tablet, 'Dairy fridge')).toBeVisible();
@@ -35,7 +35,7 @@ test('a record of each kind made offline survives a reload and reaches head offi
   await logReading(tablet, 'Dairy fridge', '3.5', 'Priya');
   await markDone(tablet, 'Sanitise slicer', 'Tom');
   await signVisitorIn(tablet);
-  await button(tablet, 'Done').click();
+  await button(tablet, 'Done').tap();
 
   await tablet.reload();
   await expect(shown(tablet, /offline/i)).toBeVisible();
@@ -62,11 +62,11 @@ test('a record of each kind made offline survives a reload and reaches head offi
 
 test('a reading logged offline at 09:30 and delivered after the sweep at 11:00 ends as Done', async ({
   chain,
-  shop,
+  fremantle,
   clock,
   openTablet,
 }) => {
-  const readChecks = async () => (await chain.call('GET', `/checks?date=${TODAY}`, { token: shop.token })).body;
+  const readChecks = async () => (await chain.call('GET', `/checks?date=${TODAY}`, { token: fremantle.token })).body;
   const tablet = await openTablet();
   await expect(row(tablet, 'Dairy fridge')).toBeVisible();
   await tablet.context().setOffline(true);

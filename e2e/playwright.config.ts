@@ -25,6 +25,7 @@ export default defineConfig({
   expect: { timeout: 8_000 },
   use: {
     viewport: { width: 1280, height: 800 },
+    hasTouch: true,
     // Far from the store's zone and on another date, so a screen that trusts the device's zone fails.
     timezoneId: 'America/Los_Angeles',
     locale: 'en-AU',

@@ -26,8 +26,8 @@ interface Office {
 }
 
 const test = base.extend<{ office: Office }>({
-  office: async ({ chain, shop }, use) => {
-    const visits = () => succeeded(chain.call('GET', `/visits?date=${TODAY}`, { token: shop.token }));
+  office: async ({ chain, fremantle }, use) => {
+    const visits = () => succeeded(chain.call('GET', `/visits?date=${TODAY}`, { token: fremantle.token }));
     await use({
       visits,
       onlyVisit: async () => {
@@ -40,7 +40,7 @@ const test = base.extend<{ office: Office }>({
           public: { id: crypto.randomUUID(), name, company: VISITOR.company, visitorType: 'supplier', inAt },
           private: { phone: VISITOR.phone, email: VISITOR.email, signatureSvg: 'M1 1l9 9M9 1l-8 8' },
         };
-        await succeeded(chain.call('POST', '/visits', { token: shop.token, body }));
+        await succeeded(chain.call('POST', '/visits', { token: fremantle.token, body }));
       },
     });
   },
@@ -48,7 +48,7 @@ const test = base.extend<{ office: Office }>({
 
 async function startSignIn(tablet: Page) {
   await openTab(tablet, 'Visitors');
-  await button(tablet, 'Sign in').click();
+  await button(tablet, 'Sign in').tap();
 }
 
 async function typeDetails(tablet: Page, phone = VISITOR.phone) {
@@ -60,16 +60,16 @@ async function typeDetails(tablet: Page, phone = VISITOR.phone) {
 
 async function fillDetails(tablet: Page, type = 'Supplier', phone?: string) {
   await typeDetails(tablet, phone);
-  await field(tablet, 'Visitor type').click();
-  await tablet.getByText(type, { exact: true }).last().click();
-  await button(tablet, 'Continue').click();
+  await field(tablet, 'Visitor type').tap();
+  await tablet.getByText(type, { exact: true }).last().tap();
+  await button(tablet, 'Continue').tap();
   await expect(shown(tablet, 'Step 2 of 3')).toBeVisible();
 }
 
 async function reachSignature(tablet: Page) {
   await startSignIn(tablet);
   await fillDetails(tablet);
-  await button(tablet, 'Continue').click();
+  await button(tablet, 'Continue').tap();
   await expect(shown(tablet, 'Step 3 of 3')).toBeVisible();
 }
 
@@ -119,23 +119,23 @@ test('9. Privacy: a store sees no phone, email or signature, and cannot read the
   openTablet,
   office,
   chain,
-  shop,
+  fremantle,
 }) => {
   const tablet = await openTablet();
   await signVisitorIn(tablet);
-  await button(tablet, 'Done').click();
+  await button(tablet, 'Done').tap();
   const visit = await office.onlyVisit();
   const secrets = [VISITOR.phone, VISITOR.email, VISITOR.cardNumber, visit.private.signatureSvg];
 
   await expect(button(tablet, `Check out ${VISITOR.name}`)).toBeEnabled();
   await expect(() => expectNoTrace(tablet, secrets)).toPass({ timeout: 8_000 });
   await expectAccessible(tablet);
-  await button(tablet, 'History').click();
+  await button(tablet, 'History').tap();
   await expect(field(tablet, 'Date')).toBeVisible();
   await expect(shown(tablet, VISITOR.name)).toBeVisible();
   await expectNoTrace(tablet, secrets);
 
-  expect((await chain.call('GET', `/admin/visits/${visit.public.id}`, { token: shop.token })).status).toBe(403);
+  expect((await chain.call('GET', `/admin/visits/${visit.public.id}`, { token: fremantle.token })).status).toBe(403);
 });
 
 test('10. Check-out: one tap takes a visitor off the list, and History shows the time out', async ({
@@ -147,9 +147,9 @@ test('10. Check-out: one tap takes a visitor off the list, and History shows the
   const tablet = await openTablet();
   await openTab(tablet, 'Visitors');
   await clock.set('09:32');
-  await button(tablet, `Check out ${VISITOR.name}`).click();
+  await button(tablet, `Check out ${VISITOR.name}`).tap();
   await expect(shown(tablet, 'No visitors on site')).toBeVisible();
-  await button(tablet, 'History').click();
+  await button(tablet, 'History').tap();
   await expect(shown(tablet, 'In 09:05 · Out 09:32')).toBeVisible();
   await expect.poll(async () => (await office.visits())[0].outAt).toBeGreaterThanOrEqual(perth('09:32'));
 });
@@ -158,7 +158,7 @@ test('11. Email: a sign-in sends one email with name, company, type, time and ca
   openTablet,
   office,
   chain,
-  shop,
+  fremantle,
 }) => {
   await signVisitorIn(await openTablet());
   await expect.poll(async () => (await office.visits())[0]?.emailStatus).toBe('sent');
@@ -166,8 +166,8 @@ test('11. Email: a sign-in sends one email with name, company, type, time and ca
   await chain.sendMail();
   expect(chain.mail.messages).toHaveLength(1);
   const [email] = chain.mail.messages;
-  expect(email.to).toMatchObject({ text: shop.store.notifyEmail });
-  for (const fact of [VISITOR.name, VISITOR.company, 'Contractor', storeTimeAt(shop.store, inAt), 'Card: Valid']) {
+  expect(email.to).toMatchObject({ text: fremantle.store.notifyEmail });
+  for (const fact of [VISITOR.name, VISITOR.company, 'Contractor', storeTimeAt(fremantle.store, inAt), 'Card: Valid']) {
     expect(email.text).toContain(fact);
   }
 });
@@ -182,7 +182,7 @@ test('errors stand beside their fields until corrected, and only a contractor ne
   const tablet = await openTablet();
   await startSignIn(tablet);
   await field(tablet, 'Phone').fill('123');
-  await button(tablet, 'Continue').click();
+  await button(tablet, 'Continue').tap();
   for (const error of ['Name is required', 'Phone must have 6 to 20 digits', 'Visitor type is required']) {
     await expect(shown(tablet, error)).toBeVisible();
   }
@@ -195,11 +195,11 @@ test('errors stand beside their fields until corrected, and only a contractor ne
   await expect(field(tablet, 'Company')).toBeFocused();
 
   await fillDetails(tablet, 'Contractor', '+61 (0)8 5550 1234');
-  await button(tablet, 'Continue').click();
+  await button(tablet, 'Continue').tap();
   await expect(shown(tablet, 'Card number is required for contractors')).toBeVisible();
   await expect(shown(tablet, 'Card expiry is required for contractors')).toBeVisible();
   await expectAccessible(tablet);
-  await button(tablet, 'Back').click();
+  await button(tablet, 'Back').tap();
   await expect(field(tablet, 'Name')).toHaveValue(VISITOR.name);
 });
 
@@ -207,7 +207,7 @@ test('on a small phone, a missing visitor type is reported in plain sight', asyn
   const phone = await openTablet({ viewport: { width: 360, height: 640 } });
   await startSignIn(phone);
   await typeDetails(phone);
-  await button(phone, 'Continue').click();
+  await button(phone, 'Continue').tap();
   await expect(shown(phone, 'Choose a visitor type')).toBeInViewport();
 });
 
@@ -216,7 +216,7 @@ test('every visitor type can be reached in the strip of screen above a keyboard'
   await startSignIn(tablet);
   await tablet.setViewportSize({ width: 1280, height: 380 });
   await expect(button(tablet, 'Continue')).toBeInViewport({ ratio: 1 });
-  await field(tablet, 'Visitor type').click();
+  await field(tablet, 'Visitor type').tap();
   for (const type of ['Contractor', 'Supplier', 'Auditor', 'Other']) {
     await expect(tablet.getByText(type, { exact: true })).toBeInViewport({ ratio: 1 });
   }
@@ -226,14 +226,14 @@ test('a signature needs two strokes, a dot counts, and Clear starts again', asyn
   const tablet = await openTablet();
   await reachSignature(tablet);
   await drawSignature(tablet, 3);
-  await button(tablet, 'Clear').click();
+  await button(tablet, 'Clear').tap();
   await drawSignature(tablet, 1);
   await expect(shown(tablet, 'Add one more stroke')).toBeVisible();
-  await button(tablet, 'Submit').click();
+  await button(tablet, 'Submit').tap();
   await expect(shown(tablet, 'at least 2 strokes')).toBeVisible();
   await expectAccessible(tablet);
   await dot(tablet, 0.5, 0.5);
-  await button(tablet, 'Submit').click();
+  await button(tablet, 'Submit').tap();
   expect(strokeCount((await office.onlyVisit()).private.signatureSvg)).toBe(2);
 });
 
@@ -244,7 +244,7 @@ test('rotation keeps a signature, undistorted', async ({ openTablet, office }) =
   await dot(tablet, 0.75, 0.25);
   await tablet.setViewportSize({ width: 390, height: 844 });
   await dot(tablet, 0.25, 0.5);
-  await button(tablet, 'Submit').click();
+  await button(tablet, 'Submit').tap();
 
   const { signatureSvg } = (await office.onlyVisit()).private;
   const starts = [...signatureSvg.matchAll(/M(\d+) (\d+)/g)].map(([, x, y]) => [
@@ -256,7 +256,7 @@ test('rotation keeps a signature, undistorted', async ({ openTablet, office }) =
 });
 
 const WAYS_OUT: Record<string, (tablet: Page, setClock: (time: string) => Promise<void>) => Promise<void>> = {
-  Cancel: (tablet) => button(tablet, 'Cancel').click(),
+  Cancel: (tablet) => button(tablet, 'Cancel').tap(),
   'leaving the app': (tablet) =>
     tablet.evaluate(`for (const value of ['hidden', 'visible']) {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -272,7 +272,7 @@ for (const [way, leave] of Object.entries(WAYS_OUT)) {
     await fillDetails(tablet, 'Contractor');
     await field(tablet, 'Card number').fill(VISITOR.cardNumber);
     await leave(tablet, (time) => clock.set(time));
-    await button(tablet, 'Sign in').click();
+    await button(tablet, 'Sign in').tap();
     for (const label of ['Name', 'Company', 'Phone', 'Email']) {
       await expect(field(tablet, label)).toHaveValue('');
       await expect(field(tablet, label)).toHaveAttribute('autocomplete', 'off');
@@ -288,7 +288,7 @@ test('an idle visitor is warned first, and can carry on', async ({ openTablet })
   await startSignIn(tablet);
   await field(tablet, 'Name').fill(VISITOR.name);
   await tablet.evaluate('clockChange.shiftMs += 72_000');
-  await button(tablet, 'I am still here').click();
+  await button(tablet, 'I am still here').tap();
   await expect(tablet.getByText('Are you still there?')).toHaveCount(0);
   await expect(field(tablet, 'Name')).toHaveValue(VISITOR.name);
 });
@@ -298,7 +298,7 @@ test('a double tap on Submit makes one visit and leaves the confirmation up', as
   await reachSignature(tablet);
   await drawSignature(tablet);
   await doubleTap(tablet, 'Submit');
-  await button(tablet, 'Done').click();
+  await button(tablet, 'Done').tap();
   await expect(tablet.getByRole('button', { name: /^Check out/ })).toHaveCount(1);
   await office.onlyVisit();
 });

@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import { ApiFault } from '../app/src/services/api';
-import { QUEUE_ROW } from '../app/src/state/queueRows';
-import { selectCanSync } from '../app/src/state/session';
-import { signIn } from '../app/src/state/signIn';
+import { QUEUE_ROW } from '../app/src/state/queue/queueRows';
+import { selectCanSync } from '../app/src/state/session/session';
+import { signIn } from '../app/src/state/session/signIn';
 import { createTablet, type Tablet } from '../app/src/state/tablet';
 import { fail, memoryDisk } from '../app/src/state/testing/memoryDisk';
 import { createDice } from './dice';
@@ -17,7 +17,7 @@ export function createDevice(world: World, number: number) {
     createDice(`${world.seed}/${number}/${stream}`),
   );
   const disk = memoryDisk();
-  const vault = memoryDisk();
+  const secureStore = memoryDisk();
   const network = createNetwork(world, wireDice, kill);
   const deviceId = ids.uuid();
   let diskState: 'good' | 'flaky' | 'full' = 'good';
@@ -28,7 +28,17 @@ export function createDevice(world: World, number: number) {
   const removedSinceFlush = new Map<string, string>();
 
   const now = () => world.clock.now + clockOffset + drift;
-  const device = { app: undefined as unknown as Tablet, disk, vault, now, newId, lastId: '', misbehave, run, recover };
+  const device = {
+    app: undefined as unknown as Tablet,
+    disk,
+    secureStore,
+    now,
+    newId,
+    lastId: '',
+    misbehave,
+    run,
+    recover,
+  };
 
   disk.before = (operation, key) => {
     const isQueue = operation === 'list' || key.startsWith(QUEUE_ROW);
@@ -78,7 +88,7 @@ export function createDevice(world: World, number: number) {
     });
     device.app = createTablet({
       disk: fenced(disk),
-      vault: fenced(vault),
+      secureStore: fenced(secureStore),
       baseUrl: '',
       adapter: (config) => network.carry(config, () => own.alive),
       deviceId,

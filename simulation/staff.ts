@@ -1,9 +1,9 @@
-import { cleaningDateAt, dutyOf, isOwed, periodOf } from '@storelog/domain/cleaning';
+import { cleaningDateAt, taskPeriodOf, isOwed, periodOf } from '@storelog/domain/cleaning';
 import { isOutOfRange } from '@storelog/domain/readings';
 import { isOpen, slotsOn, liveDates, type Slot } from '@storelog/domain/schedule';
 import { VISITOR_TYPES } from '@storelog/domain/visits';
-import * as entries from '../app/src/state/entries';
-import { noticeDismissed } from '../app/src/state/notices';
+import * as entries from '../app/src/state/queue/entries';
+import { noticeDismissed } from '../app/src/state/queue/notices';
 import { selectChecks, selectCleaning, selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
 import type { AppThunk } from '../app/src/state/store';
 import type { Device } from './device';
@@ -56,14 +56,14 @@ export async function attend(world: World, device: Device, dice: Dice) {
   const cleaning = selectCleaning(getState());
   for (const task of tasks) {
     const period = periodOf(store, task.frequency, cleaningDateAt(store, device.now()));
-    const duty = dutyOf(task, period);
-    if (!isOwed(store, task, period) || cleaning.has(duty.id)) continue;
+    const taskPeriod = taskPeriodOf(task, period);
+    if (!isOwed(store, task, period) || cleaning.has(taskPeriod.id)) continue;
     if (!dice.chance(task.frequency === 'daily' ? 0.08 : 0.01)) continue;
     const doneBy = dice.pick(NAMES);
     // The tablet makes this submission id itself, as the next of its ids.
-    const saving = save(entries.markDone({ duty, doneBy }));
+    const saving = save(entries.markDone({ taskPeriod, doneBy }));
     const submissionId = device.lastId;
-    if ((await saving) !== REFUSED) world.work.set(submissionId, { recordId: duty.id, at, entered: { doneBy } });
+    if ((await saving) !== REFUSED) world.work.set(submissionId, { recordId: taskPeriod.id, at, entered: { doneBy } });
   }
 
   if (dice.chance(0.05)) {

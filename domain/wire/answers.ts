@@ -41,7 +41,7 @@ export interface DayRecords {
 }
 
 interface SetAsideBase extends Arrival {
-  /** The slot's or duty's id. */
+  /** The check's or cleaning record's id. */
   recordId: string;
   storeId: string;
   /** The unit's or task's name. */

@@ -1,34 +1,37 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '@storelog/domain/time';
-import { openScene, verdictOf, type Scene } from '../testing/scene';
+import { startTestStore, verdictOf, type TestStore } from '../testing/testStore';
 
 const BEHIND_PROXY = { trustProxy: '127.0.0.1' };
 
 /** Signs in through a proxy that reports this client address. Nothing is sent to the address itself. */
-function signIn({ chain }: Scene, body: object, address = '192.0.2.1') {
+function signIn({ chain }: TestStore, body: object, address = '192.0.2.1') {
   return chain.call('POST', '/auth/login', { body, headers: { 'x-forwarded-for': address } });
 }
 
-async function guess(scene: Scene, times: number, body: object, address?: string) {
+async function guess(fremantle: TestStore, times: number, body: object, address?: string) {
   const answers = await Promise.all(
-    Array.from({ length: times }, () => signIn(scene, { ...body, password: 'wrong' }, address)),
+    Array.from({ length: times }, () => signIn(fremantle, { ...body, password: 'wrong' }, address)),
   );
   return answers.map(({ status }) => status).sort();
 }
 
 test('a store ID or an email signs in whatever its case and outer spaces', async (t) => {
-  const scene = await openScene(t);
+  const fremantle = await startTestStore(t);
   const { token, ...store } = (
-    await signIn(scene, { login: ` ${scene.store.id.toUpperCase()} `, password: scene.password })
+    await signIn(fremantle, { login: ` ${fremantle.store.id.toUpperCase()} `, password: fremantle.password })
   ).body;
-  assert.deepEqual(store, { role: 'store', storeId: scene.store.id, timeZone: 'Australia/Perth' });
-  const { body: admin } = await signIn(scene, { login: 'Admin@Example.com ', password: scene.chain.admin.password });
+  assert.deepEqual(store, { role: 'store', storeId: fremantle.store.id, timeZone: 'Australia/Perth' });
+  const { body: admin } = await signIn(fremantle, {
+    login: 'Admin@Example.com ',
+    password: fremantle.chain.admin.password,
+  });
   assert.deepEqual([admin.role, admin.storeId, admin.timeZone], ['admin', null, null]);
 });
 
 test('passwords and tokens are stored only as hashes', async (t) => {
-  const { chain, token, password } = await openScene(t);
+  const { chain, token, password } = await startTestStore(t);
   const { queries } = chain.server().context.database;
   const accounts = await queries.selectFrom('accounts').selectAll().execute();
   const stored = JSON.stringify([accounts, await queries.selectFrom('sessions').selectAll().execute()]);
@@ -37,7 +40,7 @@ test('passwords and tokens are stored only as hashes', async (t) => {
 });
 
 test('a wrong password at sign-out is told apart from an ended sign-in', async (t) => {
-  const { tablet, password } = await openScene(t);
+  const { tablet, password } = await startTestStore(t);
   assert.equal(verdictOf(await tablet('POST', '/auth/verify', { password: 'wrong' })), '401 wrong_password');
   assert.equal(verdictOf(await tablet('POST', '/auth/verify', { password })), '204');
   assert.equal(verdictOf(await tablet('POST', '/auth/logout')), '204');
@@ -45,69 +48,69 @@ test('a wrong password at sign-out is told apart from an ended sign-in', async (
 });
 
 test('a new password ends every sign-in of the store, and a blank one changes nothing', async (t) => {
-  const scene = await openScene(t);
-  const { tablet, office, store, password } = scene;
+  const fremantle = await startTestStore(t);
+  const { tablet, office, store, password } = fremantle;
   await office('PATCH', `/admin/stores/${store.id}`, { password: '' });
   assert.equal(verdictOf(await tablet('GET', '/store')), '200');
 
-  const racing = Array.from({ length: 4 }, () => signIn(scene, { login: store.id, password }));
+  const racing = Array.from({ length: 4 }, () => signIn(fremantle, { login: store.id, password }));
   await office('PATCH', `/admin/stores/${store.id}`, { password: 'a new password' });
-  for (const token of [scene.token, ...(await Promise.all(racing)).map(({ body }) => body.token)]) {
-    assert.equal(verdictOf(await scene.chain.call('GET', '/store', { token })), '401 signed_out');
+  for (const token of [fremantle.token, ...(await Promise.all(racing)).map(({ body }) => body.token)]) {
+    assert.equal(verdictOf(await fremantle.chain.call('GET', '/store', { token })), '401 signed_out');
   }
-  assert.equal(verdictOf(await signIn(scene, { login: store.id, password: 'a new password' })), '200');
+  assert.equal(verdictOf(await signIn(fremantle, { login: store.id, password: 'a new password' })), '200');
 });
 
 test('ten wrong passwords from an address pause it for 15 minutes, even if they come at once', async (t) => {
-  const scene = await openScene(t, BEHIND_PROXY);
-  const right = { login: scene.store.id, password: scene.password };
-  assert.deepEqual(await guess(scene, 13, right), [...Array(10).fill(401), 429, 429, 429]);
-  assert.equal(verdictOf(await signIn(scene, right)), '429 too_many_attempts');
-  assert.equal(verdictOf(await signIn(scene, scene.chain.admin)), '429 too_many_attempts');
-  scene.clock.now += 15 * MINUTE;
-  assert.equal(verdictOf(await signIn(scene, right)), '200');
+  const fremantle = await startTestStore(t, BEHIND_PROXY);
+  const right = { login: fremantle.store.id, password: fremantle.password };
+  assert.deepEqual(await guess(fremantle, 13, right), [...Array(10).fill(401), 429, 429, 429]);
+  assert.equal(verdictOf(await signIn(fremantle, right)), '429 too_many_attempts');
+  assert.equal(verdictOf(await signIn(fremantle, fremantle.chain.admin)), '429 too_many_attempts');
+  fremantle.clock.now += 15 * MINUTE;
+  assert.equal(verdictOf(await signIn(fremantle, right)), '200');
 });
 
 test("nobody's guesses lock out a store's tablets, not even from the store's own address", async (t) => {
-  const scene = await openScene(t, BEHIND_PROXY);
-  const right = { login: scene.store.id, password: scene.password };
-  await signIn(scene, { ...right, deviceId: 'our tablet' });
-  await guess(scene, 10, { ...right, deviceId: 'a stranger' });
-  assert.equal((await signIn(scene, { ...right, deviceId: 'another stranger' })).status, 429);
-  assert.equal((await signIn(scene, { ...right, deviceId: 'our tablet' })).status, 200);
-  assert.equal((await signIn(scene, right, '192.0.2.2')).status, 200);
-  assert.equal((await scene.tablet('GET', '/store')).status, 200);
-  assert.equal((await guess(scene, 11, { ...right, deviceId: 'our tablet' })).at(-1), 429);
+  const fremantle = await startTestStore(t, BEHIND_PROXY);
+  const right = { login: fremantle.store.id, password: fremantle.password };
+  await signIn(fremantle, { ...right, deviceId: 'our tablet' });
+  await guess(fremantle, 10, { ...right, deviceId: 'a stranger' });
+  assert.equal((await signIn(fremantle, { ...right, deviceId: 'another stranger' })).status, 429);
+  assert.equal((await signIn(fremantle, { ...right, deviceId: 'our tablet' })).status, 200);
+  assert.equal((await signIn(fremantle, right, '192.0.2.2')).status, 200);
+  assert.equal((await fremantle.tablet('GET', '/store')).status, 200);
+  assert.equal((await guess(fremantle, 11, { ...right, deviceId: 'our tablet' })).at(-1), 429);
 });
 
 test("a right password clears its own account's count, and no other's", async (t) => {
-  const scene = await openScene(t);
-  const right = { login: scene.store.id, password: scene.password };
-  await guess(scene, 9, right);
-  await signIn(scene, right);
-  assert.deepEqual(await guess(scene, 9, scene.chain.admin), Array(9).fill(401));
-  await signIn(scene, right);
-  assert.deepEqual(await guess(scene, 2, scene.chain.admin), [401, 429]);
+  const fremantle = await startTestStore(t);
+  const right = { login: fremantle.store.id, password: fremantle.password };
+  await guess(fremantle, 9, right);
+  await signIn(fremantle, right);
+  assert.deepEqual(await guess(fremantle, 9, fremantle.chain.admin), Array(9).fill(401));
+  await signIn(fremantle, right);
+  assert.deepEqual(await guess(fremantle, 2, fremantle.chain.admin), [401, 429]);
 });
 
 test('a forwarded address is ignored unless the proxy is trusted', async (t) => {
-  const scene = await openScene(t);
-  await guess(scene, 10, { login: scene.store.id });
-  assert.deepEqual(await guess(scene, 1, { login: scene.store.id }, '192.0.2.99'), [429]);
+  const fremantle = await startTestStore(t);
+  await guess(fremantle, 10, { login: fremantle.store.id });
+  assert.deepEqual(await guess(fremantle, 1, { login: fremantle.store.id }, '192.0.2.99'), [429]);
 });
 
 test('an account that does not exist is refused and paused just as one that does', async (t) => {
-  const scene = await openScene(t, BEHIND_PROXY);
+  const fremantle = await startTestStore(t, BEHIND_PROXY);
   const story = async (login: string, address: string) => {
     const answers = [];
-    while (answers.length < 11) answers.push((await signIn(scene, { login, password: 'wrong' }, address)).body);
+    while (answers.length < 11) answers.push((await signIn(fremantle, { login, password: 'wrong' }, address)).body);
     return answers;
   };
-  assert.deepEqual(await story('nobody', '192.0.2.1'), await story(scene.store.id, '192.0.2.2'));
+  assert.deepEqual(await story('nobody', '192.0.2.1'), await story(fremantle.store.id, '192.0.2.2'));
 });
 
 test('guessing at the sign-out prompt is paused too, while the tablet goes on working', async (t) => {
-  const { tablet, password } = await openScene(t);
+  const { tablet, password } = await startTestStore(t);
   for (let guesses = 0; guesses < 10; guesses++) await tablet('POST', '/auth/verify', { password: 'wrong' });
   assert.equal(verdictOf(await tablet('POST', '/auth/verify', { password })), '429 too_many_attempts');
   assert.equal(verdictOf(await tablet('GET', '/units')), '200');

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@storelog/domain/time';
-import { MISSED, MONDAY, openScene, perth, readingAt, verdictOf } from '../testing/scene';
+import { MISSED, MONDAY, startTestStore, perth, readingAt, verdictOf } from '../testing/testStore';
 
 test('a reading is stored with what the server derives, whatever else the tablet sends', async (t) => {
-  const { tablet, slotPath, unit, store, day } = await openScene(t);
+  const { tablet, slotPath, unit, store, day } = await startTestStore(t);
   const reading = readingAt(perth('09:29'), { staffName: '  美玲 ', outOfRange: true, dueAt: 1, storeId: 'other' });
   const { status, body } = await tablet('PUT', slotPath, reading);
   assert.equal(status, 200);
@@ -37,7 +37,7 @@ test('a reading is stored with what the server derives, whatever else the tablet
 });
 
 test('a resend of a stored reading is answered with the record, whatever its clock says', async (t) => {
-  const { tablet, slotPath, clock, setAside } = await openScene(t);
+  const { tablet, slotPath, clock, setAside } = await startTestStore(t);
   const reading = readingAt(clock.now);
   const first = await tablet('PUT', slotPath, reading);
   clock.now += 5 * HOUR;
@@ -47,7 +47,7 @@ test('a resend of a stored reading is answered with the record, whatever its clo
 });
 
 test("a second tablet's reading is refused by name and set aside once, even if it is also at fault", async (t) => {
-  const { tablet, slotPath, clock, setAside, day } = await openScene(t);
+  const { tablet, slotPath, clock, setAside, day } = await startTestStore(t);
   const { body: record } = await tablet('PUT', slotPath, readingAt(clock.now));
   const { status, ...second } = readingAt(clock.now, { staffName: 'Ben', valueC: 9.5 });
   for (let send = 0; send < 2; send++) {
@@ -69,7 +69,7 @@ test("a second tablet's reading is refused by name and set aside once, even if i
 });
 
 test('of readings that race for a slot, each sent twice, one is the record and the rest are set aside once', async (t) => {
-  const { tablet, slotPath, clock, setAside, day } = await openScene(t);
+  const { tablet, slotPath, clock, setAside, day } = await startTestStore(t);
   const readings = Array.from({ length: 15 }, () => readingAt(clock.now));
   const answers = await Promise.all([...readings, ...readings].map((reading) => tablet('PUT', slotPath, reading)));
   assert.equal(answers.filter((answer) => answer.status === 200).length, 2);
@@ -78,7 +78,7 @@ test('of readings that race for a slot, each sent twice, one is the record and t
 });
 
 test('a reading taken offline replaces the missed record', async (t) => {
-  const { tablet, slotPath, clock, chain, day } = await openScene(t);
+  const { tablet, slotPath, clock, chain, day } = await startTestStore(t);
   clock.now = perth('11:00');
   await chain.sweep();
   assert.equal((await day()).checks[0].status, 'missed');
@@ -88,7 +88,7 @@ test('a reading taken offline replaces the missed record', async (t) => {
 });
 
 test('a wound-back clock gains nothing, even when the reading is sent again without it', async (t) => {
-  const { tablet, slotPath, clock, chain, day, setAside } = await openScene(t);
+  const { tablet, slotPath, clock, chain, day, setAside } = await startTestStore(t);
   clock.now = perth('11:00');
   await chain.sweep();
   const reading = readingAt(perth('09:30'));
@@ -107,7 +107,7 @@ test('a wound-back clock gains nothing, even when the reading is sent again with
 });
 
 test('a clock that is over 5 minutes out is corrected, and one that is less out stands', async (t) => {
-  const { tablet, chain, store, clock } = await openScene(t);
+  const { tablet, chain, store, clock } = await startTestStore(t);
   for (const [out, corrected] of [
     [5 * MINUTE, 0],
     [-5 * MINUTE, 0],
@@ -122,7 +122,7 @@ test('a clock that is over 5 minutes out is corrected, and one that is less out 
 });
 
 test('a reading counts from 5 minutes before its window until 5 minutes after', async (t) => {
-  const { tablet, chain, store, clock } = await openScene(t);
+  const { tablet, chain, store, clock } = await startTestStore(t);
   const times = [perth('08:55') - 1, perth('08:55'), perth('10:05') - 1, perth('10:05')];
   const units = await Promise.all(times.map(() => chain.createUnit(store.id)));
   clock.now = perth('12:00', '2026-11-05');
@@ -138,7 +138,7 @@ test('a reading counts from 5 minutes before its window until 5 minutes after', 
 });
 
 test('an unsafe reading needs a note, and without one head office still learns of it', async (t) => {
-  const { tablet, slotPath, clock, setAside } = await openScene(t);
+  const { tablet, slotPath, clock, setAside } = await startTestStore(t);
   const bare = await tablet('PUT', slotPath, readingAt(clock.now, { valueC: 8, correctiveAction: '  ' }));
   assert.equal(verdictOf(bare), '422 note_required set aside');
   assert.equal((await setAside())[0].sent.valueC, 8);
@@ -147,7 +147,7 @@ test('an unsafe reading needs a note, and without one head office still learns o
 });
 
 test('a tablet that missed a change of range is excused the note, and the reading is judged by the new range', async (t) => {
-  const { tablet, office, unit, clock } = await openScene(t);
+  const { tablet, office, unit, clock } = await startTestStore(t);
   await office('PATCH', `/admin/units/${unit.id}`, { maxC: 3, checkTimes: ['9am', '2pm'] });
   clock.now = perth('14:10');
   const { status, body } = await tablet('PUT', `/checks/${unit.id}_${MONDAY}_1400`, readingAt(clock.now));
@@ -155,7 +155,7 @@ test('a tablet that missed a change of range is excused the note, and the readin
 });
 
 test('a reading for a time that is not scheduled is set aside under its date', async (t) => {
-  const { tablet, unit, clock, setAside, day } = await openScene(t);
+  const { tablet, unit, clock, setAside, day } = await startTestStore(t);
   const answer = await tablet('PUT', `/checks/${unit.id}_${MONDAY}_0915`, readingAt(clock.now));
   assert.equal(verdictOf(answer), '422 not_scheduled set aside');
   assert.deepEqual(
@@ -166,7 +166,7 @@ test('a reading for a time that is not scheduled is set aside under its date', a
 });
 
 test('a missed write is taken only once the window has ended, and never over a record', async (t) => {
-  const { tablet, slotPath, unit, clock, setAside } = await openScene(t);
+  const { tablet, slotPath, unit, clock, setAside } = await startTestStore(t);
   clock.now = perth('10:00') - 1;
   assert.equal(verdictOf(await tablet('PUT', slotPath, MISSED)), '422 too_early');
   clock.now = perth('10:00');
@@ -180,7 +180,7 @@ test('a missed write is taken only once the window has ended, and never over a r
 });
 
 test('archiving a unit or closing the store does not close an open window', async (t) => {
-  const { tablet, office, slotPath, unit, store, clock } = await openScene(t);
+  const { tablet, office, slotPath, unit, store, clock } = await startTestStore(t);
   await office('PATCH', `/admin/units/${unit.id}`, { archived: true, name: 'Old fridge' });
   await office('PATCH', `/admin/stores/${store.id}`, { active: false });
   clock.now += MINUTE;

@@ -1,5 +1,5 @@
 import { cleaningRefusal, missedCleaningRefusal, trueTime } from '@storelog/domain/acceptance';
-import { dutyOf, parseDutyId, periodByKey } from '@storelog/domain/cleaning';
+import { taskPeriodOf, parseCleaningId, periodByKey } from '@storelog/domain/cleaning';
 import { doneCleaning, missedCleaning } from '@storelog/domain/records';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import type { CleaningBody } from '@storelog/domain/wire/records';
@@ -15,7 +15,7 @@ export function cleaningClaim(
   deviceTime: number | null,
   now: number,
 ): Claim {
-  const named = parseDutyId(recordId);
+  const named = parseCleaningId(recordId);
   if (!named) {
     throw new Refusal('invalid', 'A cleaning id is written as taskId_YYYY-MM-DD or taskId_YYYY-Www', { field: 'id' });
   }
@@ -23,11 +23,12 @@ export function cleaningClaim(
     tasks.find(({ id }) => id === named.taskId),
     'task',
   );
-  const duty = dutyOf(task, periodByKey(store, named.periodKey));
+  const taskPeriod = taskPeriodOf(task, periodByKey(store, named.periodKey));
   const storeId = store.id;
-  const key = ledgerKey(duty.periodKey, storeId, recordId);
+  const key = ledgerKey(taskPeriod.periodKey, storeId, recordId);
   if (body.status === 'missed') {
-    const verdict = missedCleaningRefusal(store, task, duty, now) ?? missedCleaning(duty, body.deviceId, now);
+    const verdict =
+      missedCleaningRefusal(store, task, taskPeriod, now) ?? missedCleaning(taskPeriod, body.deviceId, now);
     return { storeId, recordId, key, verdict };
   }
 
@@ -38,12 +39,21 @@ export function cleaningClaim(
     storeId,
     recordId,
     key,
-    verdict: cleaningRefusal(duty, doneAt) ?? doneCleaning(duty, { ...sent, doneAt }, arrival),
+    verdict: cleaningRefusal(taskPeriod, doneAt) ?? doneCleaning(taskPeriod, { ...sent, doneAt }, arrival),
     entry: {
       submissionId: sent.submissionId,
       setAside(reason) {
         const localDate = storeDateAt(store, doneAt);
-        return { kind: 'cleaning', recordId, storeId, subject: duty.taskName, localDate, reason, sent, ...arrival };
+        return {
+          kind: 'cleaning',
+          recordId,
+          storeId,
+          subject: taskPeriod.taskName,
+          localDate,
+          reason,
+          sent,
+          ...arrival,
+        };
       },
     },
   };

@@ -9,7 +9,7 @@ import { version } from '../../package.json';
 import { storelog } from '../testing/built';
 import { succeeded, tokenFor } from '../testing/client';
 import { freePort } from '../testing/cluster';
-import { eventually, scratchFolder, visitAt } from '../testing/scene';
+import { eventually, scratchFolder, visitAt } from '../testing/testStore';
 
 test('--version and --help work, and make no files', async (t) => {
   const folder = scratchFolder();

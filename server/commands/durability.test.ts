@@ -7,20 +7,20 @@ import { test, type TestContext } from 'node:test';
 import { ADMIN, storeDueNow, storelog } from '../testing/built';
 import { succeeded, type Caller } from '../testing/client';
 import { freshDatabase, POSTGRES_URL } from '../testing/postgres';
-import { eventually, readingAt, scratchFolder, visitAt } from '../testing/scene';
+import { eventually, readingAt, scratchFolder, visitAt } from '../testing/testStore';
 
-type Shop = Awaited<ReturnType<typeof storeDueNow>>;
+type BenchStore = Awaited<ReturnType<typeof storeDueNow>>;
 
-async function runningShop(t: TestContext, units: number, settings = {}) {
+async function runningStore(t: TestContext, units: number, settings = {}) {
   const folder = scratchFolder();
   const program = storelog(t, folder, settings);
   await program.run(['admin', ADMIN.login], ADMIN.password);
   const server = await program.serve();
-  return { folder, program, server, shop: await storeDueNow(server.call, units) };
+  return { folder, program, server, fremantle: await storeDueNow(server.call, units) };
 }
 
 /** Writes readings, second readings and visits from several connections until the server goes, noting what it confirms. */
-function writeFlatOut(call: Caller, { token, slotIds }: Shop, confirmed: string[]) {
+function writeFlatOut(call: Caller, { token, slotIds }: BenchStore, confirmed: string[]) {
   async function writeSome() {
     const reading = readingAt(Date.now());
     const slotId = slotIds[Math.floor(confirmed.length / 6) % slotIds.length];
@@ -35,7 +35,7 @@ function writeFlatOut(call: Caller, { token, slotIds }: Shop, confirmed: string[
   );
 }
 
-async function lostOf(call: Caller, { store, token, adminToken, date }: Shop, confirmed: string[]) {
+async function lostOf(call: Caller, { store, token, adminToken, date }: BenchStore, confirmed: string[]) {
   const checks = await succeeded(call('GET', `/checks?date=${date}`, { token }));
   const setAside = await succeeded(
     call('GET', `/admin/set-aside?storeId=${store.id}&date=${date}`, { token: adminToken }),
@@ -49,25 +49,25 @@ async function lostOf(call: Caller, { store, token, adminToken, date }: Shop, co
 
 test('a server killed 20 times in the middle of writing loses no acknowledged write', async (t) => {
   const postgres = POSTGRES_URL ? await freshDatabase() : undefined;
-  const running = await runningShop(t, 200, postgres ? { DATABASE_URL: postgres.url } : {});
+  const running = await runningStore(t, 200, postgres ? { DATABASE_URL: postgres.url } : {});
   if (postgres) t.after(postgres.drop);
   const confirmed: string[] = [];
   let { server } = running;
   for (let kills = 0; kills < 20; kills++) {
     const enough = confirmed.length + 20 + kills;
-    const writing = writeFlatOut(server.call, running.shop, confirmed);
+    const writing = writeFlatOut(server.call, running.fremantle, confirmed);
     await eventually('writes are flowing', () => confirmed.length >= enough);
     await server.stop('SIGKILL');
     await writing;
     server = await running.program.serve();
-    assert.deepEqual(await lostOf(server.call, running.shop, confirmed), []);
+    assert.deepEqual(await lostOf(server.call, running.fremantle, confirmed), []);
   }
 });
 
 test('a backup taken under write load restores with everything that was acknowledged before it', async (t) => {
-  const { folder, program, server, shop } = await runningShop(t, 20);
+  const { folder, program, server, fremantle } = await runningStore(t, 20);
   const confirmed: string[] = [];
-  const writing = writeFlatOut(server.call, shop, confirmed);
+  const writing = writeFlatOut(server.call, fremantle, confirmed);
   await eventually('writes are flowing', () => confirmed.length >= 100);
   const before = [...confirmed];
   assert.equal((await program.run(['backup', 'monday.db'])).status, 0);
@@ -84,13 +84,17 @@ test('a backup taken under write load restores with everything that was acknowle
   mkdirSync(join(folder, 'restored'));
   copyFileSync(join(folder, 'monday.db'), join(folder, 'restored/storelog.db'));
   const restored = await storelog(t, folder, { DATA_DIR: 'restored' }).serve();
-  assert.deepEqual(await lostOf(restored.call, shop, before), []);
+  assert.deepEqual(await lostOf(restored.call, fremantle, before), []);
 });
 
 test('a server that is told to stop finishes the request that it has begun, and closes its database', async (t) => {
-  const { folder, server, shop } = await runningShop(t, 1);
-  const headers = { authorization: `Bearer ${shop.token}`, 'content-type': 'application/json', expect: '100-continue' };
-  const begun = request(`${server.url}/checks/${shop.slotIds[0]}`, { method: 'PUT', headers });
+  const { folder, server, fremantle } = await runningStore(t, 1);
+  const headers = {
+    authorization: `Bearer ${fremantle.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const begun = request(`${server.url}/checks/${fremantle.slotIds[0]}`, { method: 'PUT', headers });
   await once(begun, 'continue');
   const stopped = server.stop();
   await eventually('it has stopped listening', () =>

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { tokenFor } from '../testing/client';
 import { startChain } from '../testing/harness';
 import { releasedDatabase } from '../testing/released';
-import { MONDAY, perth, PRIVATE_PART, scratchFolder } from '../testing/scene';
+import { MONDAY, perth, PRIVATE_PART, scratchFolder } from '../testing/testStore';
 import { openDatabase } from './open';
 
 test('a database from release 0.1.0 opens with its sign-ins, records and unsent email', async (t) => {

@@ -5,7 +5,16 @@ import { storeDueNow, storelog } from '../testing/built';
 import { POSTGRES_PROGRAMS, startCluster } from '../testing/cluster';
 import { startChain, type Chain } from '../testing/harness';
 import { freshDatabase, onPostgres, POSTGRES_URL } from '../testing/postgres';
-import { eventually, MONDAY, openScene, perth, readingAt, scratchFolder, verdictOf, visitAt } from '../testing/scene';
+import {
+  eventually,
+  MONDAY,
+  startTestStore,
+  perth,
+  readingAt,
+  scratchFolder,
+  verdictOf,
+  visitAt,
+} from '../testing/testStore';
 import { openDatabase } from './open';
 
 /** A database of the test's own, which goes after the servers that the test has started on it. */
@@ -126,8 +135,8 @@ describe('several servers on one PostgreSQL', { skip: !POSTGRES_URL && 'needs np
 
   test('a server rides out a crash of the database', { skip: !POSTGRES_PROGRAMS && 'needs initdb' }, async (t) => {
     const cluster = await startCluster();
-    const scene = await openScene(t, { databaseUrl: cluster.url }).finally(() => t.after(cluster.remove));
-    const { chain, tablet, slotPath, clock, day } = scene;
+    const fremantle = await startTestStore(t, { databaseUrl: cluster.url }).finally(() => t.after(cluster.remove));
+    const { chain, tablet, slotPath, clock, day } = fremantle;
     chain.mail.stall();
     await tablet('POST', '/visits', visitAt(clock.now));
     await eventually('the send is under way', chain.mail.stalled);

@@ -3,18 +3,18 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { JSON_ANSWERS, NAMED_ANSWERS } from '../openapi/answers';
 import { everyRoute } from '../testing/everyRoute';
-import { openScene, PRIVATE_PART, verdictOf, visitAt } from '../testing/scene';
+import { startTestStore, PRIVATE_PART, verdictOf, visitAt } from '../testing/testStore';
 
 test('every route answers nobody, the store, another store and an admin as listed, in its documented shape', async (t) => {
-  const scene = await openScene(t);
-  const { chain, clock } = scene;
+  const fremantle = await startTestStore(t);
+  const { chain, clock } = fremantle;
   const other = await chain.createStore({ name: 'Broome', password: 'another password' });
-  const examples = await everyRoute(scene);
+  const examples = await everyRoute(fremantle);
   const served = chain.server().routes.map(({ method, url }) => `${method} ${url}`);
   assert.deepEqual(examples.map(({ route }) => route).sort(), served.sort(), 'every route must be in the table');
 
   for (const { route, method, path, body, statuses } of examples) {
-    for (const [who, token] of [undefined, scene.token, other.token, chain.admin.token].entries()) {
+    for (const [who, token] of [undefined, fremantle.token, other.token, chain.admin.token].entries()) {
       const answer = await chain.call(method, path, { token, body });
       const label = `${route} as ${['nobody', 'the store', 'another store', 'an admin'][who]}`;
       assert.equal(answer.status, statuses[who], label);
@@ -35,16 +35,18 @@ test('every route answers nobody, the store, another store and an admin as liste
 });
 
 test('the log holds no password, token or visitor detail, even when the database fails', async (t) => {
-  const scene = await openScene(t);
-  const { chain, tablet, clock } = scene;
+  const fremantle = await startTestStore(t);
+  const { chain, tablet, clock } = fremantle;
   chain.mail.refuse();
-  for (const { method, path, body } of (await everyRoute(scene)).filter(({ route }) => route !== 'POST /auth/logout')) {
-    for (const token of [scene.token, chain.admin.token]) {
+  for (const { method, path, body } of (await everyRoute(fremantle)).filter(
+    ({ route }) => route !== 'POST /auth/logout',
+  )) {
+    for (const token of [fremantle.token, chain.admin.token]) {
       await chain.call(method, path, { token, body });
       if (body) await chain.call(method, path, { token, body: JSON.stringify(body).slice(0, -1) });
     }
   }
-  await chain.call('POST', '/auth/login', { body: { login: scene.password, password: chain.admin.password } });
+  await chain.call('POST', '/auth/login', { body: { login: fremantle.password, password: chain.admin.password } });
   await chain.sendMail();
 
   // A row that breaks a constraint is quoted in PostgreSQL's error.
@@ -56,8 +58,8 @@ test('the log holds no password, token or visitor detail, even when the database
   const log = chain.logs.join('');
   assert.match(log, /An email was not sent[^]*A request failed/);
   const secrets = [
-    scene.password,
-    scene.token,
+    fremantle.password,
+    fremantle.token,
     chain.admin.password,
     chain.admin.token,
     'Priya',

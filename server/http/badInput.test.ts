@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { everyRoute } from '../testing/everyRoute';
-import { MONDAY, openScene, readingAt, verdictOf, visitAt, type Scene } from '../testing/scene';
+import { MONDAY, startTestStore, readingAt, verdictOf, visitAt, type TestStore } from '../testing/testStore';
 
 const SEED = 20261026;
 
-async function everythingStored({ chain }: Scene) {
+async function everythingStored({ chain }: TestStore) {
   const { queries } = chain.server().context.database;
   const tables = await queries.introspection.getTables();
   return Promise.all(
@@ -45,14 +45,14 @@ function wrongValues(path: string, good: unknown) {
 }
 
 test('malformed and oversized input to any route gets a 4xx that names the cause, and nothing is stored', async (t) => {
-  const scene = await openScene(t);
-  const examples = await everyRoute(scene);
-  await scene.chain.sendMail();
-  const before = await everythingStored(scene);
+  const fremantle = await startTestStore(t);
+  const examples = await everyRoute(fremantle);
+  await fremantle.chain.sendMail();
+  const before = await everythingStored(fremantle);
 
   for (const { route, method, path, body, statuses } of examples) {
-    const token = statuses[1] < 300 ? scene.token : scene.chain.admin.token;
-    const send = (path: string, body: unknown) => scene.chain.inject(method, path, { token, body });
+    const token = statuses[1] < 300 ? fremantle.token : fremantle.chain.admin.token;
+    const send = (path: string, body: unknown) => fremantle.chain.inject(method, path, { token, body });
     const holds = <Input>(inputs: fc.Arbitrary<Input>, numRuns: number, check: (input: Input) => Promise<void>) =>
       fc.assert(fc.asyncProperty(inputs, check), { seed: SEED, numRuns });
     const refuses = async (path: string, body: unknown, field: string) => {
@@ -103,11 +103,11 @@ test('malformed and oversized input to any route gets a 4xx that names the cause
       );
     }
   }
-  assert.deepEqual(await everythingStored(scene), before);
+  assert.deepEqual(await everythingStored(fremantle), before);
 });
 
 test('input at each limit is taken, and one step past it is refused by name', async (t) => {
-  const { tablet, office, store, unit, task, slotPath, clock } = await openScene(t);
+  const { tablet, office, store, unit, task, slotPath, clock } = await startTestStore(t);
   const letters = (length: number) => 'é'.repeat(length);
   const halfHours = (count: number) => Array.from({ length: count }, (_, n) => `${n % 24}:${10 + Math.floor(n / 24)}`);
   const lastDay = (days: number) => new Date(Date.parse(MONDAY) + (days - 1) * 86_400_000).toISOString().slice(0, 10);
@@ -141,7 +141,7 @@ test('input at each limit is taken, and one step past it is refused by name', as
 });
 
 test('far-off dates and clocks are judged like any other, and a garbled clock is refused by name', async (t) => {
-  const { tablet, unit, task, slotPath, clock } = await openScene(t);
+  const { tablet, unit, task, slotPath, clock } = await startTestStore(t);
   for (const date of ['1000-01-01', '2999-12-31']) {
     assert.equal(
       (await tablet('PUT', `/checks/${unit.id}_${date}_0900`, readingAt(0), { 'x-device-time': 1e14 })).status,
@@ -158,7 +158,7 @@ test('far-off dates and clocks are judged like any other, and a garbled clock is
 });
 
 test('a call without a body is taken whatever content type its client adds', async (t) => {
-  const { tablet } = await openScene(t);
+  const { tablet } = await startTestStore(t);
   for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
     assert.equal((await tablet('POST', '/visits/retry-emails', undefined, { 'content-type': type })).status, 202);
   }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { completionAt, MONDAY, openScene, perth, readingAt, visitAt, type Scene } from '../testing/scene';
+import { completionAt, MONDAY, startTestStore, perth, readingAt, visitAt, type TestStore } from '../testing/testStore';
 
-async function exported({ office, store }: Scene, name: string, from: string, to: string) {
+async function exported({ office, store }: TestStore, name: string, from: string, to: string) {
   const { body, headers } = await office('GET', `/admin/export/${name}.csv?storeId=${store.id}&from=${from}&to=${to}`);
   assert.equal(headers['content-type'], 'text/csv; charset=utf-8');
   assert.ok(body.startsWith('\ufeffStore,'), 'the byte order mark tells a spreadsheet that it is UTF-8');
@@ -10,8 +10,8 @@ async function exported({ office, store }: Scene, name: string, from: string, to
 }
 
 test("the checks file has the store's times, temperatures as numbers and typed text as text", async (t) => {
-  const scene = await openScene(t);
-  const { chain, tablet, store, clock } = scene;
+  const fremantle = await startTestStore(t);
+  const { chain, tablet, store, clock } = fremantle;
   const freezer = await chain.createUnit(store.id, {
     name: '冷冻柜',
     type: 'freezer',
@@ -27,20 +27,20 @@ test("the checks file has the store's times, temperatures as numbers and typed t
   await tablet('PUT', `/checks/${freezer.id}_${MONDAY}_0845`, reading);
   clock.now = perth('10:15', '2026-10-27');
   await chain.sweep();
-  assert.deepEqual(await exported(scene, 'checks', '2026-10-01', MONDAY), [
+  assert.deepEqual(await exported(fremantle, 'checks', '2026-10-01', MONDAY), [
     `Fremantle,2026-10-26,08:45,冷冻柜,Freezer,-25,-15,Done,-12.5,Yes,"'-shut the ""door"",\nthen waited",'=1+1,2026-10-26 09:30,2026-10-26 09:30,No,`,
     'Fremantle,2026-10-26,09:00,Dairy fridge,Fridge,0,5,Missed,,,,,,2026-10-27 10:15,No,',
   ]);
 });
 
 test('the cleaning file has each day in the range, and each week that the range touches once', async (t) => {
-  const scene = await openScene(t);
-  const { chain, tablet, store, clock } = scene;
+  const fremantle = await startTestStore(t);
+  const { chain, tablet, store, clock } = fremantle;
   const weekly = await chain.createTask(store.id, { name: 'Filters', frequency: 'weekly', weekday: 1 });
   await tablet('PUT', `/cleaning/${weekly.id}_2026-W44`, completionAt(clock.now));
   clock.now = perth('08:00', '2026-11-20');
   await chain.sweep();
-  const rows = await exported(scene, 'cleaning', '2026-11-01', '2026-11-02');
+  const rows = await exported(fremantle, 'cleaning', '2026-11-01', '2026-11-02');
   assert.deepEqual(
     rows.map((row) => row.split(',').slice(1, 7).join()),
     [
@@ -53,25 +53,27 @@ test('the cleaning file has each day in the range, and each week that the range 
 });
 
 test('the visits file has no contact details or signature', async (t) => {
-  const scene = await openScene(t);
-  await scene.tablet(
+  const fremantle = await startTestStore(t);
+  await fremantle.tablet(
     'POST',
     '/visits',
-    visitAt(scene.clock.now, { company: '@Home;=2' }, { cardExpiry: '2020-01-01' }),
+    visitAt(fremantle.clock.now, { company: '@Home;=2' }, { cardExpiry: '2020-01-01' }),
   );
-  assert.deepEqual(await exported(scene, 'visits', MONDAY, MONDAY), [
+  assert.deepEqual(await exported(fremantle, 'visits', MONDAY, MONDAY), [
     `Fremantle,2026-10-26,Priya Raman,"'@Home;=2",Contractor,2026-10-26 09:30,,Yes,2026-10-26 09:30,`,
   ]);
 });
 
 test('the set-aside file has the entries that are not the record, such as an unsafe reading with no note', async (t) => {
-  const scene = await openScene(t);
-  const { tablet, clock, slotPath, dutyPath } = scene;
+  const fremantle = await startTestStore(t);
+  const { tablet, clock, slotPath, cleaningPath } = fremantle;
   await tablet('PUT', slotPath, readingAt(clock.now, { valueC: -9.5, staffName: '+Bo' }));
   clock.now = perth('09:31');
-  await tablet('PUT', dutyPath, completionAt(clock.now));
-  await tablet('PUT', dutyPath, completionAt(perth('07:31'), { doneBy: 'Cy' }), { 'x-device-time': perth('07:31') });
-  assert.deepEqual(await exported(scene, 'set-aside', MONDAY, MONDAY), [
+  await tablet('PUT', cleaningPath, completionAt(clock.now));
+  await tablet('PUT', cleaningPath, completionAt(perth('07:31'), { doneBy: 'Cy' }), {
+    'x-device-time': perth('07:31'),
+  });
+  assert.deepEqual(await exported(fremantle, 'set-aside', MONDAY, MONDAY), [
     "Fremantle,2026-10-26,Temperature,09:00,Dairy fridge,No corrective action,-9.5,Yes,,'+Bo,2026-10-26 09:30,2026-10-26 09:30,",
     'Fremantle,2026-10-26,Cleaning,2026-10-26,Benches,Already logged,,,,Cy,2026-10-26 09:31,2026-10-26 09:31,120',
   ]);

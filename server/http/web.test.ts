@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { openScene, scratchFolder, verdictOf } from '../testing/scene';
+import { startTestStore, scratchFolder, verdictOf } from '../testing/testStore';
 
 const BUNDLE = 'index-0123456789abcdef0123456789abcdef.js';
 
@@ -11,7 +11,7 @@ test('the web build is served with hashed files cached for good, and the page an
   const webRoot = scratchFolder();
   for (const name of ['index.html', 'sw.js', BUNDLE]) writeFileSync(join(webRoot, name), name);
   writeFileSync(join(webRoot, `${BUNDLE}.gz`), gzipSync(BUNDLE));
-  const { chain } = await openScene(t, { webRoot });
+  const { chain } = await startTestStore(t, { webRoot });
   const served = async (path: string) => {
     const { body, headers } = await chain.call('GET', path);
     return [body, headers['cache-control'], headers['content-encoding']];
@@ -30,7 +30,7 @@ test('the web build is served with hashed files cached for good, and the page an
 });
 
 test('a long answer is compressed for a client that asks', async (t) => {
-  const { chain, store, tablet } = await openScene(t);
+  const { chain, store, tablet } = await startTestStore(t);
   await chain.createTask(store.id, { method: 'Scrub. '.repeat(500) });
   const packed = await tablet('GET', '/tasks');
   const plain = await tablet('GET', '/tasks', undefined, { 'accept-encoding': 'identity' });

@@ -3,7 +3,7 @@ import { storeIdRule } from '@storelog/domain/wire/setup';
 import type { Context } from '../context';
 import { csvRoute } from '../http/csvExport';
 import { dayQuery, route, setupFor, type Route } from '../http/route';
-import { visitsOn } from '../visits/visitBook';
+import { visitsOn } from '../visits/visits';
 import { recordsJson } from './ledger';
 import { setAsideOn } from './setAside';
 import { SET_ASIDE_CSV } from './setAsideCsv';

@@ -1,4 +1,4 @@
-import { parseDutyId } from '@storelog/domain/cleaning';
+import { parseCleaningId } from '@storelog/domain/cleaning';
 import { parseSlotId } from '@storelog/domain/schedule';
 import { enteredBy, type SetAsideEntry } from '@storelog/domain/wire/answers';
 import { SET_ASIDE_REASONS } from '@storelog/domain/wording';
@@ -13,7 +13,7 @@ export const SET_ASIDE_CSV: CsvLayout<SetAsideEntry> = {
     Date: (entry) => entry.localDate,
     Log: (entry) => (entry.kind === 'check' ? 'Temperature' : 'Cleaning'),
     'Check time or period': ({ kind, recordId }) =>
-      kind === 'check' ? parseSlotId(recordId)!.checkTime : parseDutyId(recordId)!.periodKey,
+      kind === 'check' ? parseSlotId(recordId)!.checkTime : parseCleaningId(recordId)!.periodKey,
     'Unit or task': (entry) => entry.subject,
     Reason: (entry) => SET_ASIDE_REASONS[entry.reason],
     'Reading °C': (entry) => (entry.kind === 'check' ? entry.sent.valueC : null),

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { datesFrom } from '@storelog/domain/calendar';
-import { eventually, MONDAY, openScene, perth, readingAt, visitAt } from '../testing/scene';
+import { eventually, MONDAY, startTestStore, perth, readingAt, visitAt } from '../testing/testStore';
 
 test('the sweep marks a slot missed when its window ends, and leaves a done one alone', async (t) => {
-  const { chain, store, tablet, slotPath, clock, day } = await openScene(t);
+  const { chain, store, tablet, slotPath, clock, day } = await startTestStore(t);
   const freezer = await chain.createUnit(store.id, { name: 'Freezer' });
   const { body: done } = await tablet('PUT', slotPath, readingAt(clock.now));
   clock.now = perth('10:00') - 1;
@@ -23,7 +23,7 @@ test('the sweep marks a slot missed when its window ends, and leaves a done one 
 });
 
 test('a server that was down for two months catches up when it starts', async (t) => {
-  const { chain, store, clock, day } = await openScene(t);
+  const { chain, store, clock, day } = await startTestStore(t);
   const hourly = Array.from({ length: 24 }, (_, hour) => `${hour}:00`);
   for (let units = 0; units < 25; units++) await chain.createUnit(store.id, { checkTimes: hourly });
   await chain.restart(() => (clock.now = perth('00:30', '2026-12-27')));
@@ -34,7 +34,7 @@ test('a server that was down for two months catches up when it starts', async (t
 });
 
 test('every store is swept, however many there are', async (t) => {
-  const { chain, office, store, clock } = await openScene(t);
+  const { chain, office, store, clock } = await startTestStore(t);
   const copy = {
     name: 'Copy',
     timeZone: store.timeZone,
@@ -53,7 +53,7 @@ test('every store is swept, however many there are', async (t) => {
 });
 
 test('a closed store owes nothing, and reopening it adds nothing from the past', async (t) => {
-  const { chain, office, store, clock, day } = await openScene(t);
+  const { chain, office, store, clock, day } = await startTestStore(t);
   await office('PATCH', `/admin/stores/${store.id}`, { active: false });
   clock.now = perth('09:30', '2026-10-28');
   await office('PATCH', `/admin/stores/${store.id}`, { active: true });
@@ -72,7 +72,7 @@ test('a closed store owes nothing, and reopening it adds nothing from the past',
 });
 
 test('an edit at midday changes only the slots that come after it', async (t) => {
-  const { chain, office, unit, clock, day } = await openScene(t);
+  const { chain, office, unit, clock, day } = await startTestStore(t);
   clock.now = perth('12:00');
   await office('PATCH', `/admin/units/${unit.id}`, { checkTimes: ['10:00', '15:00'], name: 'Milk fridge' });
   clock.now = perth('23:00');
@@ -87,7 +87,7 @@ test('an edit at midday changes only the slots that come after it', async (t) =>
 });
 
 test("a unit made after the server's clock stepped back is still swept", async (t) => {
-  const { chain, store, clock, day } = await openScene(t);
+  const { chain, store, clock, day } = await startTestStore(t);
   clock.now = perth('18:00');
   await chain.sweep();
   clock.now = perth('11:00');
@@ -98,7 +98,7 @@ test("a unit made after the server's clock stepped back is still swept", async (
 });
 
 test('the sweep and the mail retries run by themselves', async (t) => {
-  const { clock, day, chain, tablet } = await openScene(t, {
+  const { clock, day, chain, tablet } = await startTestStore(t, {
     timetable: { sweep: '* * * * * *', mail: '* * * * * *' },
   });
   chain.mail.refuse();

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { dutiesEndingBetween, type Duty } from '@storelog/domain/cleaning';
+import { taskPeriodsEndingBetween, type TaskPeriod } from '@storelog/domain/cleaning';
 import { missedCheck, missedCleaning, SERVER_DEVICE } from '@storelog/domain/records';
 import { slotsEndingBetween, type Slot } from '@storelog/domain/schedule';
 import { DAY } from '@storelog/domain/time';
@@ -14,14 +14,14 @@ const SHORT_STEP = { stores: 15, rows: 300 };
 const LONG_STEP = { stores: 45, rows: 900 };
 
 /** Writes a missed record for each of `owed` that has no record, and says how many. */
-async function markMissed<Owed extends Slot | Duty>(
+async function markMissed<Owed extends Slot | TaskPeriod>(
   transaction: Queries,
   ledger: LedgerName,
   owed: Owed[],
   missed: (owed: Owed, deviceId: string, receivedAt: number) => LedgerRecord,
   now: number,
 ): Promise<number> {
-  const keys = owed.map((item: Slot | Duty) =>
+  const keys = owed.map((item: Slot | TaskPeriod) =>
     ledgerKey('localDate' in item ? item.localDate : item.periodKey, item.storeId, item.id),
   );
   const taken = await takenKeys(transaction, ledger, keys);
@@ -40,28 +40,28 @@ function sweepStep(
   return withStoresLocked(context.database, storeIds, async (transaction, stores) => {
     const setups = await context.setups.asStamped(transaction, stores);
     const slots: Slot[] = [];
-    const duties: Duty[] = [];
+    const taskPeriods: TaskPeriod[] = [];
     const reached = new Map<number, string[]>();
     const behind: string[] = [];
     for (const [index, { id, swept_until: after }] of stores.entries()) {
       if (after >= now) continue;
-      if (slots.length + duties.length >= mostRows) {
+      if (slots.length + taskPeriods.length >= mostRows) {
         behind.push(id);
         continue;
       }
       const { store, units, tasks } = setups[index];
       const until = Math.min(now, after + DAY);
       slots.push(...slotsEndingBetween(store, units, after, until));
-      duties.push(...dutiesEndingBetween(store, tasks, after, until));
+      taskPeriods.push(...taskPeriodsEndingBetween(store, tasks, after, until));
       reached.set(until, [...(reached.get(until) ?? []), id]);
       if (until < now) behind.push(id);
     }
     const missedChecks = await markMissed(transaction, 'checks', slots, missedCheck, now);
-    const missedDuties = await markMissed(transaction, 'cleaning', duties, missedCleaning, now);
+    const missedTasks = await markMissed(transaction, 'cleaning', taskPeriods, missedCleaning, now);
     for (const [until, ids] of reached) {
       await transaction.updateTable('stores').set({ swept_until: until }).where('id', 'in', ids).execute();
     }
-    return { missed: missedChecks + missedDuties, behind };
+    return { missed: missedChecks + missedTasks, behind };
   });
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MONDAY, openScene, perth, readingAt, verdictOf } from '../testing/scene';
+import { MONDAY, startTestStore, perth, readingAt, verdictOf } from '../testing/testStore';
 
 const ALBANY = {
   name: 'Albany',
@@ -10,7 +10,7 @@ const ALBANY = {
 };
 
 test('a store gets a short ID, or the one that head office gives if it is free', async (t) => {
-  const { office, store } = await openScene(t);
+  const { office, store } = await startTestStore(t);
   assert.match(store.id, /^[a-z2-9]{6}$/);
   assert.equal((await office('POST', '/admin/stores', { ...ALBANY, id: ' WA-042 ' })).body.id, 'wa-042');
   const taken = await office('POST', '/admin/stores', { ...ALBANY, id: 'wa-042', password: 'a third password' });
@@ -19,7 +19,7 @@ test('a store gets a short ID, or the one that head office gives if it is free',
 });
 
 test('units and tasks keep their order through edits, and a copy has those in use in that order', async (t) => {
-  const { office, tablet, chain, store, unit, task, clock } = await openScene(t);
+  const { office, tablet, chain, store, unit, task, clock } = await startTestStore(t);
   for (const name of ['Z', 'A', 'M'])
     await Promise.all([chain.createUnit(store.id, { name }), chain.createTask(store.id, { name })]);
   await office('PATCH', `/admin/units/${unit.id}`, { archived: true });
@@ -49,7 +49,7 @@ test('units and tasks keep their order through edits, and a copy has those in us
 });
 
 test('an edit is judged together with what is stored', async (t) => {
-  const { office, unit, task } = await openScene(t);
+  const { office, unit, task } = await startTestStore(t);
   assert.equal((await office('PATCH', `/admin/units/${unit.id}`, { minC: 5 })).body.error.field, 'maxC');
   assert.equal((await office('PATCH', `/admin/tasks/${task.id}`, { frequency: 'weekly' })).body.error.field, 'weekday');
   await office('PATCH', `/admin/tasks/${task.id}`, { frequency: 'weekly', weekday: 3 });
@@ -58,7 +58,7 @@ test('an edit is judged together with what is stored', async (t) => {
 });
 
 test('edits made at the same moment are all kept, and one that changes nothing adds no history', async (t) => {
-  const { office, tablet, unit } = await openScene(t);
+  const { office, tablet, unit } = await startTestStore(t);
   const edits = [{ name: 'Milk fridge' }, { maxC: 4 }, { checkTimes: ['2pm', '0900'] }, { minC: 0 }];
   await Promise.all(edits.map((edit) => office('PATCH', `/admin/units/${unit.id}`, edit)));
   const [{ name, maxC, checkTimes, history }] = (await tablet('GET', '/units')).body;
@@ -66,7 +66,7 @@ test('edits made at the same moment are all kept, and one that changes nothing a
 });
 
 test("the store list counts each store's own today, and says when a tablet last called", async (t) => {
-  const { office, tablet, chain, store, slotPath, clock } = await openScene(t);
+  const { office, tablet, chain, store, slotPath, clock } = await startTestStore(t);
   const [warm] = await Promise.all([chain.createUnit(store.id), chain.createUnit(store.id)]);
   await office('POST', '/admin/stores', { ...ALBANY, name: 'Anaheim', timeZone: 'America/Los_Angeles' });
   await tablet('PUT', slotPath, readingAt(clock.now));

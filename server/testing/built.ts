@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { TestContext } from 'node:test';
 import { headOffice, tokenFor, type Caller } from './client';
 import { storelogIn } from './program';
-import { scratchFolder } from './scene';
+import { scratchFolder } from './testStore';
 
 const ROOT = join(__dirname, '../..');
 
@@ -32,12 +32,12 @@ export function storelog(t: TestContext, folder: string, settings: Record<string
 export async function storeDueNow(call: Caller, units: number) {
   const adminToken = await tokenFor(call, ADMIN.login, ADMIN.password);
   const office = headOffice(call, adminToken);
-  const shop = await office.createStore({ timeZone: 'UTC' });
+  const fremantle = await office.createStore({ timeZone: 'UTC' });
   const [date, time] = new Date().toISOString().slice(0, 16).split('T');
   const slotIds: string[] = [];
   while (slotIds.length < units) {
-    const unit = await office.createUnit(shop.store.id, { checkTimes: [time] });
+    const unit = await office.createUnit(fremantle.store.id, { checkTimes: [time] });
     slotIds.push(`${unit.id}_${date}_${time.replace(':', '')}`);
   }
-  return { ...shop, adminToken, date, slotIds };
+  return { ...fremantle, adminToken, date, slotIds };
 }

@@ -1,5 +1,5 @@
 import { succeeded } from './client';
-import { completionAt, MONDAY, readingAt, visitAt, type Scene } from './scene';
+import { completionAt, MONDAY, readingAt, visitAt, type TestStore } from './testStore';
 
 /** The statuses that nobody, the store, another store and an admin get. */
 type Statuses = [nobody: number, store: number, otherStore: number, admin: number];
@@ -17,16 +17,16 @@ const OWN_STORE_OR_ADMIN: Statuses = [401, 200, 403, 200];
 const OWN_STORE_ONLY: Statuses = [401, 200, 404, 403];
 const ADMIN_ONLY: Statuses = [401, 403, 403, 200];
 
-/** Gives the scene's store a record of each kind, and then a good request about that store for every route. */
-export async function everyRoute({ tablet, clock, store, password, unit, task, slotPath, dutyPath }: Scene) {
+/** Gives the test store a record of each kind, and then a good request about that store for every route. */
+export async function everyRoute({ tablet, clock, store, password, unit, task, slotPath, cleaningPath }: TestStore) {
   const reading = readingAt(clock.now);
   const completion = completionAt(clock.now);
   const visit = visitAt(clock.now);
   await succeeded(tablet('PUT', slotPath, reading));
-  await succeeded(tablet('PUT', dutyPath, completion));
+  await succeeded(tablet('PUT', cleaningPath, completion));
   await succeeded(tablet('POST', '/visits', visit));
   await tablet('PUT', slotPath, readingAt(clock.now));
-  await tablet('PUT', dutyPath, completionAt(clock.now));
+  await tablet('PUT', cleaningPath, completionAt(clock.now));
 
   const storeId = store.id;
   const day = `?storeId=${storeId}&date=${MONDAY}`;

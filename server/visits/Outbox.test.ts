@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@storelog/domain/time';
 import { startLoopbackSmtp } from '../demo/loopbackSmtp';
-import { eventually, openScene, PRIVATE_PART, visitAt } from '../testing/scene';
+import { eventually, startTestStore, PRIVATE_PART, visitAt } from '../testing/testStore';
 
 test('the store is emailed the name, company, type, time and card status, and nothing private', async (t) => {
-  const { tablet, chain, clock, day } = await openScene(t);
+  const { tablet, chain, clock, day } = await startTestStore(t);
   await tablet(
     'POST',
     '/visits',
@@ -25,7 +25,7 @@ test('the store is emailed the name, company, type, time and card status, and no
 });
 
 test('a refused email is marked failed, waits, and goes when its time comes', async (t) => {
-  const { tablet, chain, clock, day } = await openScene(t);
+  const { tablet, chain, clock, day } = await startTestStore(t);
   const deliver = () => chain.server().outbox.deliver();
   chain.mail.refuse();
   const { body: visit } = await tablet('POST', '/visits', visitAt(clock.now));
@@ -46,7 +46,7 @@ test('a refused email is marked failed, waits, and goes when its time comes', as
 });
 
 test("a tablet's launch retries its own store's failed emails at once", async (t) => {
-  const { tablet, chain, clock } = await openScene(t);
+  const { tablet, chain, clock } = await startTestStore(t);
   const other = await chain.createStore({ notifyEmail: 'albany@example.com' });
   chain.mail.refuse();
   await tablet('POST', '/visits', visitAt(clock.now));
@@ -62,7 +62,7 @@ test("a tablet's launch retries its own store's failed emails at once", async (t
 });
 
 test('a stalled mail server delays no visitor, and each email still goes once', async (t) => {
-  const { tablet, chain, clock, day } = await openScene(t);
+  const { tablet, chain, clock, day } = await startTestStore(t);
   chain.mail.stall();
   for (let visits = 0; visits < 10; visits++) {
     const { body } = await tablet('POST', '/visits', visitAt(clock.now));
@@ -78,7 +78,7 @@ test('a stalled mail server delays no visitor, and each email still goes once', 
 });
 
 test('a stalled mail server does not hold up a stop, and the email goes after the restart', async (t) => {
-  const { tablet, chain, clock } = await openScene(t);
+  const { tablet, chain, clock } = await startTestStore(t);
   chain.mail.stall();
   await tablet('POST', '/visits', visitAt(clock.now));
   await eventually('the send is under way', chain.mail.stalled);
@@ -88,7 +88,7 @@ test('a stalled mail server does not hold up a stop, and the email goes after th
 });
 
 test('erasing a visitor breaks off an email that is under way', async (t) => {
-  const { tablet, office, chain, clock } = await openScene(t);
+  const { tablet, office, chain, clock } = await startTestStore(t);
   chain.mail.stall();
   const { body } = await tablet('POST', '/visits', visitAt(clock.now));
   await eventually('the send is under way', chain.mail.stalled);
@@ -99,9 +99,9 @@ test('erasing a visitor breaks off an email that is under way', async (t) => {
 });
 
 test('with a dead mail server, or none, the email is failed with that reason', async (t) => {
-  const dead = await openScene(t);
+  const dead = await startTestStore(t);
   await dead.chain.mail.close();
-  const none = await openScene(t, { mail: undefined });
+  const none = await startTestStore(t, { mail: undefined });
   for (const [{ tablet, chain, clock, day }, reason] of [
     [dead, /connection to the mail server failed/],
     [none, /No mail server/],
@@ -125,7 +125,7 @@ test('no email goes to a mail server whose TLS is untrusted, or missing where re
     [untrusted.url, /certificate is untrusted/],
     [`${plain.url}?requireTLS=true`, /would not start TLS/],
   ] as const) {
-    const { tablet, chain, clock, day } = await openScene(t, { mail: { url } });
+    const { tablet, chain, clock, day } = await startTestStore(t, { mail: { url } });
     await tablet('POST', '/visits', visitAt(clock.now));
     await chain.sendMail();
     assert.match((await day()).visits[0].emailError, reason);

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import { randomId } from '../ids';
 import { sendEmail, visitEmail, type MailSettings } from './email';
-import { amendVisit, visitDetail } from './visitBook';
+import { amendVisit, visitDetail } from './visits';
 
 const SENDERS = 4;
 const LEASE = MINUTE;

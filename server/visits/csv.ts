@@ -1,7 +1,7 @@
 import type { VisitPublic } from '@storelog/domain/visits';
 import { VISITOR_TYPE_NAMES, visitorName } from '@storelog/domain/wording';
 import { correctionCell, timeCell, yesNoCell, type CsvLayout } from '../http/csvExport';
-import { visitsOn } from './visitBook';
+import { visitsOn } from './visits';
 
 /** Made from the public part alone, so it cannot hold contact details or a signature. */
 export const VISITS_CSV: CsvLayout<VisitPublic> = {

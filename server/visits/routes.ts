@@ -5,7 +5,7 @@ import { csvRoute } from '../http/csvExport';
 import { dayQuery, deviceTimeOf, idParams, route, setupFor, type Route } from '../http/route';
 import { VISITS_CSV } from './csv';
 import type { Outbox } from './Outbox';
-import { checkVisitorOut, eraseVisitor, signVisitorIn, visitDetail, visitsOn, visitsOnSite } from './visitBook';
+import { checkVisitorOut, eraseVisitor, signVisitorIn, visitDetail, visitsOn, visitsOnSite } from './visits';
 
 const visitsQuery = dayQuery
   .partial()

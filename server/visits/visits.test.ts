@@ -3,10 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { HOUR } from '@storelog/domain/time';
-import { MONDAY, openScene, perth, PRIVATE_PART, scratchFolder, verdictOf, visitAt } from '../testing/scene';
+import { MONDAY, startTestStore, perth, PRIVATE_PART, scratchFolder, verdictOf, visitAt } from '../testing/testStore';
 
 test('only head office can read the private part of a visit', async (t) => {
-  const { tablet, office, clock } = await openScene(t);
+  const { tablet, office, clock } = await startTestStore(t);
   const visit = visitAt(clock.now);
   const answers = [
     await tablet('POST', '/visits', visit),
@@ -25,7 +25,7 @@ test('only head office can read the private part of a visit', async (t) => {
 });
 
 test("a card is judged on the store's date at sign-in, however late the visit arrives", async (t) => {
-  const { tablet, clock } = await openScene(t);
+  const { tablet, clock } = await startTestStore(t);
   clock.now = perth('12:00', '2026-10-30');
   const signIn = async (cardExpiry: string) =>
     (await tablet('POST', '/visits', visitAt(perth('07:00'), {}, { cardExpiry }))).body;
@@ -34,7 +34,7 @@ test("a card is judged on the store's date at sign-in, however late the visit ar
 });
 
 test('a visit is never refused for its time', async (t) => {
-  const { tablet, clock } = await openScene(t);
+  const { tablet, clock } = await startTestStore(t);
   const ahead = await tablet('POST', '/visits', visitAt(8.64e15));
   assert.deepEqual([ahead.status, ahead.body.inAt], [200, clock.now]);
   const behind = await tablet('POST', '/visits', visitAt(1000), { 'x-device-time': 2000 });
@@ -42,7 +42,7 @@ test('a visit is never refused for its time', async (t) => {
 });
 
 test('a sign-in with a known id changes nothing and sends no second email', async (t) => {
-  const { tablet, chain, clock, day } = await openScene(t);
+  const { tablet, chain, clock, day } = await startTestStore(t);
   const visit = visitAt(clock.now);
   const answers = await Promise.all([1, 2, 3].map(() => tablet('POST', '/visits', visit)));
   assert.deepEqual(answers.map(verdictOf), ['200', '200', '200']);
@@ -57,7 +57,7 @@ test('a sign-in with a known id changes nothing and sends no second email', asyn
 });
 
 test('a visitor stays on site past midnight, and the first check-out wins', async (t) => {
-  const { tablet, clock, day } = await openScene(t);
+  const { tablet, clock, day } = await startTestStore(t);
   const { body: visit } = await tablet('POST', '/visits', visitAt(clock.now));
   clock.now = perth('07:00', '2026-10-27');
   assert.equal((await tablet('GET', '/visits?onSite=true')).body.length, 1);
@@ -70,7 +70,7 @@ test('a visitor stays on site past midnight, and the first check-out wins', asyn
 });
 
 test("another store's visit is answered as one that does not exist", async (t) => {
-  const { tablet, chain, clock } = await openScene(t);
+  const { tablet, chain, clock } = await startTestStore(t);
   const visit = visitAt(clock.now);
   await tablet('POST', '/visits', visit);
   const { token } = await chain.createStore();
@@ -81,7 +81,7 @@ test("another store's visit is answered as one that does not exist", async (t) =
 });
 
 test('erasure keeps the times, stops an unsent email and survives a replay', async (t) => {
-  const { tablet, office, chain, clock } = await openScene(t);
+  const { tablet, office, chain, clock } = await startTestStore(t);
   chain.mail.refuse();
   const visit = visitAt(clock.now);
   await tablet('POST', '/visits', visit);
@@ -98,7 +98,10 @@ test('erasure keeps the times, stops an unsent email and survives a replay', asy
 
 test("erasure leaves none of a visitor's bytes in the embedded database's files", async (t) => {
   const folder = scratchFolder();
-  const { tablet, office, chain, clock } = await openScene(t, { file: join(folder, 'storelog.db'), mail: undefined });
+  const { tablet, office, chain, clock } = await startTestStore(t, {
+    file: join(folder, 'storelog.db'),
+    mail: undefined,
+  });
   const visits = Array.from({ length: 60 }, (_, n) => {
     const mark = `mark${n}x`;
     const signatureSvg = `M0 0${'l1 1'.repeat((n * 37) % (n % 5 ? 200 : 1500))}M7654321.${n} 0`;

@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { apiUrl } from '../services/apiUrl';
 import { readDeviceId } from '../services/deviceId';
 import { newId } from '../services/ids';
-import { vault } from '../services/vault';
+import { secureStore } from '../services/secureStore';
 import { createTablet, type Tablet } from '../state/tablet';
 
 interface TabletProviderProps {
@@ -18,7 +18,7 @@ async function openTablet(): Promise<Tablet> {
   const deviceId = await readDeviceId();
   const tablet = createTablet({
     disk: AsyncStorage,
-    vault,
+    secureStore,
     baseUrl: apiUrl(),
     deviceId,
     newId,

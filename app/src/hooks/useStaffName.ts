@@ -1,6 +1,6 @@
 import { MINUTE } from '@storelog/domain/time';
 import { useState } from 'react';
-import { selectNames } from '../state/names';
+import { selectNames } from '../state/session/names';
 import { useAppSelector } from './useApp';
 
 const NAME_STAYS_FOR = 5 * MINUTE;

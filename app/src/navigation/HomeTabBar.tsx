@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, type Glyph } from '../components/Icon';
-import { Txt } from '../components/Txt';
-import { useCheckBoard } from '../hooks/useCheckBoard';
+import { Icon, type Glyph } from '../components/primitives/Icon';
+import { Txt } from '../components/primitives/Txt';
+import { useTodaysChecks } from '../hooks/useTodaysChecks';
 import { useWindowSize } from '../hooks/useWindowSize';
 import { RAIL_WIDTH } from '../theme/sizes';
 
@@ -11,7 +11,7 @@ const GLYPHS: Record<string, Glyph> = { Temperatures: 'thermostat', Cleaning: 'c
 
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { isTablet, fontScale } = useWindowSize();
-  const dueCount = useCheckBoard()?.board.due.length ?? 0;
+  const dueCount = useTodaysChecks()?.groups.due.length ?? 0;
   return (
     <View
       role="tablist"

@@ -4,7 +4,7 @@ import { hide } from 'expo-splash-screen';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useApp';
 import { SignInScreen } from '../screens/SignInScreen';
-import { selectSession } from '../state/session';
+import { selectSession } from '../state/session/session';
 import { COLOURS } from '../theme/colours';
 import { FONTS } from '../theme/type';
 import { TabletStack } from './TabletStack';

@@ -3,13 +3,13 @@ import { credentials } from '@storelog/domain/wire/auth';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Button } from '../components/Button';
-import { FormField } from '../components/FormField';
-import { Icon } from '../components/Icon';
-import { Problem } from '../components/Problem';
-import { Txt } from '../components/Txt';
+import { Button } from '../components/primitives/Button';
+import { FormField } from '../components/forms/FormField';
+import { Icon } from '../components/primitives/Icon';
+import { Problem } from '../components/primitives/Problem';
+import { Txt } from '../components/primitives/Txt';
 import { useAppDispatch } from '../hooks/useApp';
-import { signIn } from '../state/signIn';
+import { signIn } from '../state/session/signIn';
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -63,7 +63,7 @@ export function createApi({ baseUrl, adapter, onContact }: ApiOptions): Api {
     });
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !serverTime) {
-      // One lost call says nothing about the link if others were answered meanwhile.
+      // One lost call says nothing about the connection if others were answered meanwhile.
       if (answers === answersBefore) onContact(null);
       throw timedOut ? new ApiFault(0, 'Head office took too long to answer. Try again.') : unreachable();
     }

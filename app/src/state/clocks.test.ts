@@ -2,23 +2,23 @@ import { addDays } from '@storelog/domain/calendar';
 import { HOUR } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { holdReading, logReading, withdrawReading } from './entries';
-import { noticeDismissed } from './notices';
-import { selectChecks, selectDayKnown, selectLink, selectNotices, selectWaitingCount } from './selectors';
-import { at, offline, openShop, TODAY } from './testing/shop';
+import { holdReading, logReading, withdrawReading } from './queue/entries';
+import { noticeDismissed } from './queue/notices';
+import { selectChecks, selectDayKnown, selectConnection, selectNotices, selectWaitingCount } from './selectors';
+import { at, offline, startTestTablets, TODAY } from './testing/testTablets';
 
 test('a reading logged offline at 09:30 and delivered at 11:00, after the sweep, ends Done', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
   tablet.network = offline;
   await tablet.log();
-  shop.clock.now = at('11:00');
+  fremantle.clock.now = at('11:00');
   await tablet.run(61);
-  await shop.chain.sweep();
-  assert.equal((await shop.checks())[0].status, 'missed');
+  await fremantle.chain.sweep();
+  assert.equal((await fremantle.checks())[0].status, 'missed');
 
   await tablet.reconnect();
-  const [check] = await shop.checks();
+  const [check] = await fremantle.checks();
   assert.deepEqual(
     [check.status, check.valueC, check.loggedAt, check.receivedAt, check.wasMissed],
     ['done', 4, at('09:30'), at('11:00'), true],
@@ -28,17 +28,17 @@ test('a reading logged offline at 09:30 and delivered at 11:00, after the sweep,
 });
 
 test('a clock wound back from 11:00 to 09:30 leaves the 09:00 slot Missed, and staff are told', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
-  shop.clock.now = at('11:00');
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  fremantle.clock.now = at('11:00');
   tablet.clockError = -1.5 * HOUR;
   await tablet.log();
   await tablet.run();
-  await shop.chain.sweep();
+  await fremantle.chain.sweep();
 
-  assert.equal((await shop.checks())[0].status, 'missed');
-  assert.equal((await shop.setAside())[0].reason, 'outside_window');
-  assert.equal(tablet.read(selectLink).clockWrong, true);
+  assert.equal((await fremantle.checks())[0].status, 'missed');
+  assert.equal((await fremantle.setAside())[0].reason, 'outside_window');
+  assert.equal(tablet.read(selectConnection).clockWrong, true);
   await tablet.restart();
   const [notice] = tablet.read(selectNotices);
   assert.match(notice.text, /Fridge 1.*outside the time/);
@@ -47,40 +47,40 @@ test('a clock wound back from 11:00 to 09:30 leaves the 09:00 slot Missed, and s
 });
 
 test('a clock that a restart has reset does not shift the entries made before it', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
   tablet.network = offline;
   await tablet.log();
   tablet.clockError = -5 * HOUR;
   await tablet.restart();
   await tablet.reconnect();
-  assert.equal((await shop.checks())[0].loggedAt, at('09:30'));
+  assert.equal((await fremantle.checks())[0].loggedAt, at('09:30'));
 });
 
 for (const hours of [-5, 2]) {
   test(`a clock that jumps ${hours} hours while the app runs shifts only the entries made after it`, async (t) => {
-    const shop = await openShop(t, { fridges: 1 });
-    const tablet = await shop.newTablet();
+    const fremantle = await startTestTablets(t, { fridges: 1 });
+    const tablet = await fremantle.newTablet();
     tablet.network = offline;
     await tablet.log();
     await tablet.admit();
-    shop.clock.now = at('09:40');
+    fremantle.clock.now = at('09:40');
     tablet.clockError = hours * HOUR;
     await tablet.admit();
     await tablet.reconnect();
 
-    const [check] = await shop.checks();
+    const [check] = await fremantle.checks();
     assert.deepEqual([check.status, check.loggedAt], ['done', at('09:30')]);
     assert.deepEqual(
-      (await shop.visits()).map(({ inAt }) => inAt),
+      (await fremantle.visits()).map(({ inAt }) => inAt),
       [at('09:30'), at('09:40')],
     );
   });
 }
 
 test('a slot that a fast clock marked missed reopens when the server says that it is too early', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
   tablet.network = offline;
   tablet.clockError = HOUR;
   await tablet.run(61);
@@ -90,61 +90,61 @@ test('a slot that a fast clock marked missed reopens when the server says that i
   await tablet.reconnect();
   assert.equal(tablet.read(selectChecks).size, 0);
   assert.deepEqual(tablet.read(selectNotices), []);
-  assert.deepEqual(await shop.checks(), []);
+  assert.deepEqual(await fremantle.checks(), []);
 });
 
 test('an unsafe reading whose note is never finished reaches head office at the deadline, through a restart', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
   await tablet.dispatch(holdReading(tablet.reading(0, 9.5)));
   await tablet.restart();
-  shop.clock.now = at('10:04');
+  fremantle.clock.now = at('10:04');
   await tablet.run(6);
-  assert.deepEqual(await shop.setAside(), []);
+  assert.deepEqual(await fremantle.setAside(), []);
 
-  shop.clock.now = at('10:05');
+  fremantle.clock.now = at('10:05');
   await tablet.run(6);
-  const [{ reason, sent }] = await shop.setAside();
+  const [{ reason, sent }] = await fremantle.setAside();
   assert.deepEqual([reason, sent.valueC], ['note_required', 9.5]);
 });
 
 test('a held reading is sent once with its note if finished in time, and not at all if withdrawn', async (t) => {
-  const shop = await openShop(t, { fridges: 2 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 2 });
+  const tablet = await fremantle.newTablet();
   const [finished, withdrawn] = [tablet.reading(0, 8), tablet.reading(1, 9)];
   await tablet.dispatch(holdReading(finished));
   await tablet.dispatch(holdReading(withdrawn));
   await tablet.dispatch(withdrawReading(withdrawn.submissionId));
-  shop.clock.now = at('10:03');
+  fremantle.clock.now = at('10:03');
   await tablet.run(61);
   await tablet.dispatch(logReading({ ...finished, correctiveAction: 'Moved the stock' }));
-  shop.clock.now = at('10:10');
+  fremantle.clock.now = at('10:10');
   await tablet.run(6);
 
-  const done = (await shop.checks()).filter((check) => check.status === 'done');
+  const done = (await fremantle.checks()).filter((check) => check.status === 'done');
   assert.deepEqual(
     done.map((check) => check.correctiveAction),
     ['Moved the stock'],
   );
-  assert.deepEqual(await shop.setAside(), []);
+  assert.deepEqual(await fremantle.setAside(), []);
 });
 
 test('Save is refused once the window has closed', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
-  shop.clock.now = at('10:00');
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  fremantle.clock.now = at('10:00');
   await assert.rejects(tablet.log(), /only in the hour/);
   assert.deepEqual(tablet.disk.queueKeys(), []);
 });
 
 test('a tablet that stays offline for weeks goes on sweeping, and knows no day from before its cache', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
   const isKnown = (days) => tablet.read((state) => selectDayKnown(state, addDays(TODAY, days)));
   assert.deepEqual([isKnown(-14), isKnown(-15)], [true, false]);
   tablet.network = offline;
   for (const days of [20, 21]) {
-    shop.clock.now = at('11:00', addDays(TODAY, days));
+    fremantle.clock.now = at('11:00', addDays(TODAY, days));
     await tablet.restart();
     await tablet.run();
     assert.equal(tablet.read(selectChecks).get(tablet.slots()[0].id)?.status, 'missed');

@@ -2,10 +2,17 @@ import { addDays } from '@storelog/domain/calendar';
 import { SERVER_TIME_HEADER } from '@storelog/domain/wire/answers';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkOutVisitor } from './entries';
-import { refreshDay } from './refresh';
-import { selectChecks, selectLink, selectNotices, selectSetup, selectVisits, selectWaitingCount } from './selectors';
-import { at, offline, online, openShop, TODAY, VISITOR } from './testing/shop';
+import { checkOutVisitor } from './queue/entries';
+import { refreshDay } from './cache/refresh';
+import {
+  selectChecks,
+  selectConnection,
+  selectNotices,
+  selectSetup,
+  selectVisits,
+  selectWaitingCount,
+} from './selectors';
+import { at, offline, online, startTestTablets, TODAY, VISITOR } from './testing/testTablets';
 
 const failure = (status, code, message) => ({
   status,
@@ -14,72 +21,77 @@ const failure = (status, code, message) => ({
 });
 
 test('the queue and the banner follow the API, whatever the network flag does', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = offline;
   await tablet.log();
   await tablet.app.wake();
   await tablet.run(120);
-  assert.deepEqual(tablet.read(selectLink), { offline: true, slow: true, clockWrong: false, unreadable: false });
+  assert.deepEqual(tablet.read(selectConnection), { offline: true, slow: true, clockWrong: false, unreadable: false });
 
   tablet.network = online;
   await tablet.run(10);
-  assert.equal((await shop.checks()).length, 1);
-  assert.deepEqual(tablet.read(selectLink), { offline: false, slow: false, clockWrong: false, unreadable: false });
+  assert.equal((await fremantle.checks()).length, 1);
+  assert.deepEqual(tablet.read(selectConnection), {
+    offline: false,
+    slow: false,
+    clockWrong: false,
+    unreadable: false,
+  });
 });
 
 test('a lost reply makes one record, one email and no notice', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = (request, pass) => pass().then(() => offline(request, pass));
   await tablet.log();
   await tablet.clean();
   await tablet.admit();
   await tablet.run(20);
   assert.equal(tablet.read(selectWaitingCount), 3);
-  assert.equal((await shop.visits()).length, 1);
+  assert.equal((await fremantle.visits()).length, 1);
   await tablet.reconnect();
 
-  const kept = await Promise.all([shop.checks(), shop.cleaning(), shop.visits(), shop.setAside()]);
+  const kept = await Promise.all([fremantle.checks(), fremantle.cleaning(), fremantle.visits(), fremantle.setAside()]);
   assert.deepEqual(
     kept.map((records) => records.length),
     [1, 1, 1, 0],
   );
-  await shop.chain.sendMail();
-  assert.equal(shop.chain.mail.messages.length, 1);
+  await fremantle.chain.sendMail();
+  assert.equal(fremantle.chain.mail.messages.length, 1);
   assert.deepEqual([tablet.read(selectWaitingCount), tablet.read(selectNotices)], [0, []]);
 });
 
 test('an entry that always gets 500 is kept and retried, and holds up only its own check-out', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = async (request, pass) => (request.url === '/visits' ? failure(500, 'unavailable', 'Down') : pass());
   await tablet.dispatch(checkOutVisitor(await tablet.admit()));
   await tablet.run(60);
   for (const index of [0, 1, 2]) await tablet.log(index);
   await tablet.run();
-  assert.equal((await shop.checks()).length, 3);
+  assert.equal((await fremantle.checks()).length, 3);
   assert.equal(tablet.read(selectWaitingCount), 2);
   assert.ok(tablet.writes.every(({ method }) => method !== 'patch'));
 
   tablet.network = online;
   await tablet.run(10);
-  assert.equal((await shop.visits())[0].outAt, at('09:30'));
+  assert.equal((await fremantle.visits())[0].outAt, at('09:30'));
 });
 
 test('a Wi-Fi login page that answers 200 takes nothing from the queue or the cache', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = async () => ({ status: 200, headers: {}, data: '<h1>Accept the terms</h1>' });
   await tablet.log();
   await tablet.run(40);
-  assert.deepEqual([tablet.read(selectWaitingCount), tablet.read(selectLink).offline], [1, true]);
+  assert.deepEqual([tablet.read(selectWaitingCount), tablet.read(selectConnection).offline], [1, true]);
   assert.equal(tablet.read(selectSetup)?.units.length, 5);
 });
 
 test('a long queue only probes a server that is failing', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = async () => failure(503, 'unavailable', 'Down');
   for (let count = 0; count < 30; count++) await tablet.admit();
   await tablet.run();
@@ -89,8 +101,8 @@ test('a long queue only probes a server that is failing', async (t) => {
 });
 
 test('a refused entry stays, shows no private detail, and is tried again at the next launch', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = async (request, pass) => (request.url === '/visits' ? failure(400, 'invalid', 'Not valid') : pass());
   await tablet.admit();
   await tablet.run(30);
@@ -101,12 +113,12 @@ test('a refused entry stays, shows no private detail, and is tried again at the 
 
   await tablet.restart();
   await tablet.reconnect();
-  assert.equal((await shop.visits()).length, 1);
+  assert.equal((await fremantle.visits()).length, 1);
 });
 
 test('the second tablet to log a slot is told who was first, and its reading is set aside', async (t) => {
-  const shop = await openShop(t);
-  const [first, second] = [await shop.newTablet(), await shop.newTablet()];
+  const fremantle = await startTestTablets(t);
+  const [first, second] = [await fremantle.newTablet(), await fremantle.newTablet()];
   await first.log(0, 4, 'Sam');
   await first.run();
   await second.log(0, 3, 'Lee');
@@ -114,43 +126,43 @@ test('the second tablet to log a slot is told who was first, and its reading is 
 
   assert.match(second.read(selectNotices)[0].text, /^Already logged by Sam/);
   assert.equal([...second.read(selectChecks).values()][0].valueC, 4);
-  assert.equal((await shop.setAside())[0].sent.valueC, 3);
+  assert.equal((await fremantle.setAside())[0].sent.valueC, 3);
 });
 
 test('two tablets agree within 5 seconds, even on a visitor from weeks ago', async (t) => {
-  const shop = await openShop(t, { fridges: 1 });
-  const first = await shop.newTablet();
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const first = await fremantle.newTablet();
   const visit = await first.admit();
   await first.run();
-  shop.clock.now = at('09:30', addDays(TODAY, 20));
-  const second = await shop.newTablet();
+  fremantle.clock.now = at('09:30', addDays(TODAY, 20));
+  const second = await fremantle.newTablet();
   assert.equal(second.read(selectVisits)[0].outAt, null);
 
   await first.log();
   await first.dispatch(checkOutVisitor(visit));
   await first.run();
   await second.run(5);
-  assert.equal(second.read(selectVisits)[0].outAt, shop.clock.now);
+  assert.equal(second.read(selectVisits)[0].outAt, fremantle.clock.now);
   assert.equal(second.read(selectChecks).get(second.slots()[0].id)?.status, 'done');
 });
 
 test('an edit by head office arrives within 30 seconds, and a poll that brings no news changes nothing', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   const before = tablet.read((state) => state);
   for (let tick = 0; tick < 65; tick++) await tablet.app.tick();
   assert.equal(
     tablet.read((state) => state),
     before,
   );
-  await shop.office.patch(`/admin/units/${tablet.slots()[0].unitId}`, { name: 'Dairy' });
+  await fremantle.office.patch(`/admin/units/${tablet.slots()[0].unitId}`, { name: 'Dairy' });
   await tablet.run(30);
   assert.ok(tablet.read(selectSetup)?.units.some(({ name }) => name === 'Dairy'));
 });
 
 test('a slow poll does not undo a reading that was delivered meanwhile', async (t) => {
-  const shop = await openShop(t);
-  const tablet = await shop.newTablet();
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
   tablet.network = async (_, pass) => {
     tablet.network = online;
     const stale = await pass();

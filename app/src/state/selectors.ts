@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { standingRecords } from '@storelog/domain/records';
 import type { StoreSetup } from '@storelog/domain/setup';
 import { checkedOut, type VisitPublic } from '@storelog/domain/visits';
-import type { LinkStatus } from './link';
-import { entryText, isMissedMark } from './queueEntry';
-import { selectStoreId } from './session';
+import type { ConnectionStatus } from './connection';
+import { entryText, isMissedMark } from './queue/queueEntry';
+import { selectStoreId } from './session/session';
 import type { RootState } from './store';
 
 // Everything here is of the signed-in store only. Head office's records come first, then what is still queued.
@@ -20,8 +20,8 @@ export function selectSetup(state: RootState): StoreSetup | null {
   return setup?.store.id === selectStoreId(state) ? setup : null;
 }
 
-export function selectLink(state: RootState): LinkStatus {
-  return state.link;
+export function selectConnection(state: RootState): ConnectionStatus {
+  return state.connection;
 }
 
 /** In the order of sending: people's entries, oldest first, and then missed marks. */

@@ -2,15 +2,15 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
 import type { Api } from '../services/api';
-import type { Disk, Vault } from '../services/disk';
-import { daysSlice, setupSlice } from './cache';
-import { createDayRows, createPatientRow } from './cacheRows';
-import { linkSlice } from './link';
-import { namesSlice } from './names';
-import { noticesSlice } from './notices';
-import { queueSlice } from './queue';
-import type { QueueRows } from './queueRows';
-import { sessionSlice } from './session';
+import type { Disk, TextStore } from '../services/disk';
+import { daysSlice, setupSlice } from './cache/cache';
+import { createDayRows, createPatientRow } from './cache/cacheRows';
+import { connectionSlice } from './connection';
+import { namesSlice } from './session/names';
+import { noticesSlice } from './queue/notices';
+import { queueSlice } from './queue/queue';
+import type { QueueRows } from './queue/queueRows';
+import { sessionSlice } from './session/session';
 
 const reducers = {
   session: sessionSlice.reducer,
@@ -19,7 +19,7 @@ const reducers = {
   notices: noticesSlice.reducer,
   names: namesSlice.reducer,
   queue: queueSlice.reducer,
-  link: linkSlice.reducer,
+  connection: connectionSlice.reducer,
 };
 
 export type RootState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
@@ -56,16 +56,16 @@ function persisted<State>(
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 
-export function createAppStore(disk: Disk, vault: Vault, context: TabletContext): AppStore {
+export function createAppStore(disk: Disk, secureStore: TextStore, context: TabletContext): AppStore {
   return configureStore({
     reducer: combineReducers({
-      session: persisted('session', reducers.session, createPatientRow(vault), { whitelist: ['current'] }),
+      session: persisted('session', reducers.session, createPatientRow(secureStore), { whitelist: ['current'] }),
       setup: persisted('setup', reducers.setup, createPatientRow(disk)),
       days: persisted('days', reducers.days, createDayRows(disk), UNSERIALISED),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
       names: persisted('names', reducers.names, createPatientRow(disk)),
       queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['entries'] }),
-      link: reducers.link,
+      connection: reducers.connection,
     }),
     // The checks would walk thousands of records at each action, and the queue is too private for developer tools.
     middleware: (defaults) =>

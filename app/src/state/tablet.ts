@@ -3,16 +3,16 @@ import { assertZoneSupport } from '@storelog/domain/time';
 import type { AxiosAdapter } from 'axios';
 import { persistStore, type Persistor } from 'redux-persist';
 import { createApi } from '../services/api';
-import type { Disk, Vault } from '../services/disk';
-import { createCourier } from './courier';
-import { linkChanged, type LinkStatus } from './link';
-import { createPoller } from './poller';
-import { entriesQueued } from './queue';
-import { createQueueRows } from './queueRows';
+import type { Disk, TextStore } from '../services/disk';
+import { createSender } from './queue/sender';
+import { connectionChanged, type ConnectionStatus } from './connection';
+import { createPoller } from './cache/poller';
+import { entriesQueued } from './queue/queue';
+import { createQueueRows } from './queue/queueRows';
 import { selectWaitingCount } from './selectors';
-import { selectSession } from './session';
+import { selectSession } from './session/session';
 import { createAppStore, type AppStore } from './store';
-import { sweepMissed } from './sweep';
+import { sweepMissed } from './queue/sweep';
 
 // In ticks.
 const POLL_EVERY = 5;
@@ -22,7 +22,7 @@ const SLOW_AFTER = 3;
 
 export interface TabletDeps {
   disk: Disk;
-  vault: Vault;
+  secureStore: TextStore;
   baseUrl: string;
   deviceId: string;
   now(): number;
@@ -47,10 +47,19 @@ export interface Tablet {
 }
 
 /** The app without its screens: state, queue, polling and sweep. */
-export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, uptime, newId }: TabletDeps): Tablet {
+export function createTablet({
+  disk,
+  secureStore,
+  baseUrl,
+  adapter,
+  deviceId,
+  now,
+  uptime,
+  newId,
+}: TabletDeps): Tablet {
   assertZoneSupport();
   const rows = createQueueRows(disk, now);
-  const store = createAppStore(disk, vault, {
+  const store = createAppStore(disk, secureStore, {
     api: createApi({ baseUrl, adapter, onContact }),
     rows,
     deviceId,
@@ -61,7 +70,7 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, upt
     flush: () => persistor.flush(),
     revisions: new Map(),
   });
-  const courier = createCourier(store, run);
+  const sender = createSender(store, run);
   const poller = createPoller(store, now);
   const inHand = new Set<Promise<unknown>>();
   const busy = { poll: 0, scan: 0, sweep: 0 };
@@ -92,10 +101,12 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, upt
     while (inHand.size > 0) await Promise.all(inHand);
   }
 
-  function report(status: Partial<LinkStatus>): void {
-    const { link } = store.getState();
-    const changed = Object.entries(status).some(([field, value]) => link[field as keyof LinkStatus] !== value);
-    if (changed) store.dispatch(linkChanged(status));
+  function report(status: Partial<ConnectionStatus>): void {
+    const { connection } = store.getState();
+    const changed = Object.entries(status).some(
+      ([field, value]) => connection[field as keyof ConnectionStatus] !== value,
+    );
+    if (changed) store.dispatch(connectionChanged(status));
   }
 
   function onContact(serverTime: number | null): void {
@@ -119,7 +130,7 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, upt
   function catchUp(): void {
     sweepDue = true;
     poller.expireSetup();
-    courier.hurry();
+    sender.hurry();
     runJob('scan', scan);
     // A poll from before may be hanging on a dead connection, so this one does not wait for it.
     runJob('poll', pollThenSweep, 2);
@@ -133,12 +144,12 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, upt
       if (selectSession(state)?.token !== selectSession(before)?.token) {
         poller.expireAll();
         catchUp();
-      } else if (before.link.offline && !state.link.offline) {
+      } else if (before.connection.offline && !state.connection.offline) {
         poller.expireAll();
-        courier.hurry();
+        sender.hurry();
       } else if (state.queue.entries !== before.queue.entries) {
-        if (selectWaitingCount(state) > selectWaitingCount(before)) courier.hurry();
-        else courier.send();
+        if (selectWaitingCount(state) > selectWaitingCount(before)) sender.hurry();
+        else sender.send();
       }
     });
   }
@@ -152,7 +163,7 @@ export function createTablet({ disk, vault, baseUrl, adapter, deviceId, now, upt
       waitingTicks = selectWaitingCount(store.getState()) > 0 ? waitingTicks + 1 : 0;
       report({ slow: waitingTicks >= SLOW_AFTER });
       if (ticks % SWEEP_EVERY === 0) sweepDue = true;
-      courier.tick();
+      sender.tick();
       if (ticks % SCAN_EVERY === 0) runJob('scan', scan);
       if (ticks % POLL_EVERY === 0) runJob('poll', pollThenSweep);
       ticks++;

@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { MINUTE } from '@storelog/domain/time';
-import { FormPage } from '../../components/FormPage';
-import { PasswordForm } from '../../components/PasswordForm';
-import { SignOutButton } from '../../components/SignOutButton';
-import { Txt } from '../../components/Txt';
+import { FormPage } from '../../components/forms/FormPage';
+import { PasswordForm } from '../../components/forms/PasswordForm';
+import { SignOutButton } from '../../components/forms/SignOutButton';
+import { Txt } from '../../components/primitives/Txt';
 import { LockedContext } from '../../hooks/LockedContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useIdle } from '../../hooks/useIdle';
-import { selectSession } from '../../state/session';
-import { confirmPassword } from '../../state/signIn';
+import { selectSession } from '../../state/session/session';
+import { confirmPassword } from '../../state/session/signIn';
 
 const LOCK_AFTER = 15 * MINUTE;
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { Problem } from '../../components/Problem';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/primitives/Button';
+import { Dialog } from '../../components/primitives/Dialog';
+import { Problem } from '../../components/primitives/Problem';
+import { Txt } from '../../components/primitives/Txt';
 
 interface ConfirmDialogProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import { useCallback } from 'react';
 import { useAppDispatch } from '../../hooks/useApp';
-import { signedCall } from '../../state/signedCall';
+import { signedCall } from '../../state/session/signedCall';
 
 export type AdminCaller = <Answer>(request: AxiosRequestConfig) => Promise<Answer>;
 

@@ -1,10 +1,10 @@
-import type { DutyLine } from '@storelog/domain/boards';
+import type { CleaningLine } from '@storelog/domain/statuses';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Empty } from '../../components/Empty';
+import { Empty } from '../../components/primitives/Empty';
 import { useToasts } from '../../hooks/useToasts';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { DutyGroup } from './DutyGroup';
+import { CleaningGroup } from './CleaningGroup';
 import { TaskSheet } from './TaskSheet';
 import { useCleaningToday } from './useCleaningToday';
 
@@ -13,9 +13,9 @@ export function CleaningScreen(): ReactElement | null {
   const toasts = useToasts();
   const { hasTwoPanes } = useWindowSize();
   // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
-  const [opened, setOpened] = useState<DutyLine | null>(null);
+  const [opened, setOpened] = useState<CleaningLine | null>(null);
 
-  function open(line: DutyLine): void {
+  function open(line: CleaningLine): void {
     // The last task's toast would cover the names.
     toasts.clear();
     setOpened(line);
@@ -35,16 +35,16 @@ export function CleaningScreen(): ReactElement | null {
       ) : (
         <ScrollView contentContainerClassName="pb-8">
           <View className={`w-full max-w-today gap-6 self-center px-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
-            <DutyGroup title="Daily" lines={daily} {...group} />
-            <DutyGroup title="This week" lines={weekly} {...group} />
+            <CleaningGroup title="Daily" lines={daily} {...group} />
+            <CleaningGroup title="This week" lines={weekly} {...group} />
           </View>
         </ScrollView>
       )}
       {opened ? (
         <TaskSheet
-          key={opened.duty.id}
+          key={opened.taskPeriod.id}
           line={opened}
-          method={setup.tasks.find((task) => task.id === opened.duty.taskId)?.method ?? ''}
+          method={setup.tasks.find((task) => task.id === opened.taskPeriod.taskId)?.method ?? ''}
           store={setup.store}
           onClosed={() => setOpened((line) => (line === opened ? null : line))}
         />

@@ -1,25 +1,25 @@
-import type { Duty } from '@storelog/domain/cleaning';
+import type { TaskPeriod } from '@storelog/domain/cleaning';
 import { staffNameRule } from '@storelog/domain/wire/records';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { NamePicker } from '../../components/NamePicker';
-import { Problem } from '../../components/Problem';
+import { Button } from '../../components/primitives/Button';
+import { NamePicker } from '../../components/forms/NamePicker';
+import { Problem } from '../../components/primitives/Problem';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
-import { markDone } from '../../state/entries';
+import { markDone } from '../../state/queue/entries';
 import { selectCleaning } from '../../state/selectors';
 import { SheetInput } from './SheetInput';
 
 interface MarkDoneFormProps {
-  duty: Duty;
+  taskPeriod: TaskPeriod;
   /** `first` is false where someone else marked the task while this form was open. A notice then says who. */
   onSaved: (first: boolean) => void;
 }
 
-export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement {
+export function MarkDoneForm({ taskPeriod, onSaved }: MarkDoneFormProps): ReactElement {
   const dispatch = useAppDispatch();
-  const taken = useAppSelector((state) => selectCleaning(state).get(duty.id)?.status === 'done');
+  const taken = useAppSelector((state) => selectCleaning(state).get(taskPeriod.id)?.status === 'done');
   const [name, setName] = useStaffName();
   const [tried, setTried] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -32,7 +32,7 @@ export function MarkDoneForm({ duty, onSaved }: MarkDoneFormProps): ReactElement
     if (!doneBy.success || saving.current) return;
     saving.current = true;
     try {
-      await dispatch(markDone({ duty, doneBy: doneBy.data }));
+      await dispatch(markDone({ taskPeriod, doneBy: doneBy.data }));
       onSaved(!taken);
     } catch (error) {
       saving.current = false;

@@ -4,22 +4,22 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { DutyLine } from '@storelog/domain/boards';
+import type { CleaningLine } from '@storelog/domain/statuses';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dutyDetail } from '../../components/DutyRow';
-import { IconButton } from '../../components/IconButton';
-import { Txt } from '../../components/Txt';
+import { cleaningDetail } from '../../components/records/CleaningRow';
+import { IconButton } from '../../components/primitives/IconButton';
+import { Txt } from '../../components/primitives/Txt';
 import { useToasts } from '../../hooks/useToasts';
 import { COLOURS } from '../../theme/colours';
 import { MAX_WIDTHS, RADII } from '../../theme/sizes';
 import { MarkDoneForm } from './MarkDoneForm';
 
 interface TaskSheetProps {
-  line: DutyLine;
+  line: CleaningLine;
   method: string;
   store: StoreTimeline;
   onClosed: () => void;
@@ -47,8 +47,8 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
   const toasts = useToasts();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { duty, status } = line;
-  const detail = dutyDetail(line, store);
+  const { taskPeriod, status } = line;
+  const detail = cleaningDetail(line, store);
 
   useEffect(() => {
     sheet.current?.present();
@@ -62,7 +62,7 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
 
   function finish(first: boolean): void {
     sheet.current?.dismiss();
-    if (first) toasts.show(`${duty.taskName} marked done`);
+    if (first) toasts.show(`${taskPeriod.taskName} marked done`);
   }
 
   return (
@@ -91,17 +91,17 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
         <View
           role="dialog"
           aria-modal
-          aria-label={duty.taskName}
+          aria-label={taskPeriod.taskName}
           className="gap-4 p-6"
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           <View className="flex-row items-start gap-2">
             <View className="flex-1 gap-1">
               <Txt variant="heading" role="heading">
-                {duty.taskName}
+                {taskPeriod.taskName}
               </Txt>
               <Txt tone={status === 'done' ? 'done' : 'muted'}>
-                {status === 'done' ? `Done by ${detail}` : (detail ?? FREQUENCY_NAMES[duty.frequency])}
+                {status === 'done' ? `Done by ${detail}` : (detail ?? FREQUENCY_NAMES[taskPeriod.frequency])}
               </Txt>
             </View>
             <IconButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
@@ -119,7 +119,7 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
             </Txt>
             <Txt style={{ fontSize: 18, lineHeight: 28 }}>{method}</Txt>
           </ScrollView>
-          {status === 'todo' ? <MarkDoneForm duty={duty} onSaved={finish} /> : null}
+          {status === 'todo' ? <MarkDoneForm taskPeriod={taskPeriod} onSaved={finish} /> : null}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,4 +1,4 @@
-import { dutyLines, type DutyLine } from '@storelog/domain/boards';
+import { cleaningLines, type CleaningLine } from '@storelog/domain/statuses';
 import { cleaningDateAt, periodOf } from '@storelog/domain/cleaning';
 import type { Frequency, StoreSetup } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useApp';
 import { useNow } from '../../hooks/useNow';
 import { selectCleaning, selectSetup } from '../../state/selectors';
 
-interface CleaningToday extends Record<Frequency, DutyLine[]> {
+interface CleaningToday extends Record<Frequency, CleaningLine[]> {
   setup: StoreSetup;
 }
 
@@ -19,8 +19,8 @@ export function useCleaningToday(): CleaningToday | null {
 
   const { store, tasks } = setup;
   const today = cleaningDateAt(store, now);
-  const linesOf = (frequency: Frequency): DutyLine[] =>
-    dutyLines(store, tasks, periodOf(store, frequency, today), records, now).sort(
+  const linesOf = (frequency: Frequency): CleaningLine[] =>
+    cleaningLines(store, tasks, periodOf(store, frequency, today), records, now).sort(
       (a, b) => Number(a.status === 'done') - Number(b.status === 'done'),
     );
   return { setup, daily: linesOf('daily'), weekly: linesOf('weekly') };

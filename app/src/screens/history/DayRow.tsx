@@ -1,9 +1,9 @@
 import type { Store } from '@storelog/domain/setup';
 import type { ReactElement } from 'react';
-import { CheckRow } from '../../components/CheckRow';
-import { DutyRow } from '../../components/DutyRow';
-import { GroupTitle } from '../../components/GroupTitle';
-import { VisitRow } from '../../components/VisitRow';
+import { CheckRow } from '../../components/records/CheckRow';
+import { CleaningRow } from '../../components/records/CleaningRow';
+import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { VisitRow } from '../../components/records/VisitRow';
 import type { DayItem } from './dayItems';
 
 interface DayRowProps {
@@ -19,8 +19,8 @@ export function DayRow({ item, store, showArrival }: DayRowProps): ReactElement 
       return <GroupTitle title={item.title} aside={item.aside} />;
     case 'check':
       return <CheckRow line={item.line} store={store} showArrival={showArrival} />;
-    case 'duty':
-      return <DutyRow line={item.line} store={store} showArrival={showArrival} />;
+    case 'cleaning':
+      return <CleaningRow line={item.line} store={store} showArrival={showArrival} />;
     case 'visit':
       return <VisitRow visit={item.visit} store={store} />;
   }

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ListPage } from '../../components/ListPage';
+import { ListPage } from '../../components/primitives/ListPage';
 import { useAppSelector } from '../../hooks/useApp';
 import type { TabletRoutes } from '../../navigation/routes';
 import { selectSetup } from '../../state/selectors';

@@ -1,4 +1,4 @@
-import { checkLinesOn, dutyLines, progressOf, type CheckLine, type DutyLine } from '@storelog/domain/boards';
+import { checkLinesOn, cleaningLines, progressOf, type CheckLine, type CleaningLine } from '@storelog/domain/statuses';
 import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
 import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
 import { slotsOn } from '@storelog/domain/schedule';
@@ -11,7 +11,7 @@ import { dayText } from '../../theme/format';
 export type DayItem = { key: string } & (
   | { kind: 'title'; title: string; aside: string }
   | { kind: 'check'; line: CheckLine }
-  | { kind: 'duty'; line: DutyLine }
+  | { kind: 'cleaning'; line: CleaningLine }
   | { kind: 'visit'; visit: VisitPublic }
 );
 
@@ -42,7 +42,7 @@ function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): 
   return lastDate < date ? `Week ended ${dayText(lastDate)}` : `Week of ${dayText(firstDate)}`;
 }
 
-export function dutyItems(
+export function cleaningItems(
   { store, tasks }: StoreSetup,
   date: string,
   records: Map<string, CleaningRecord>,
@@ -50,11 +50,11 @@ export function dutyItems(
 ): DayItem[] {
   return periodKeysShownOn(date).flatMap((periodKey): DayItem[] => {
     const period = periodByKey(store, periodKey);
-    const lines = dutyLines(store, tasks, period, records, now);
+    const lines = cleaningLines(store, tasks, period, records, now);
     if (lines.length === 0) return [];
     return [
       progressTitle(periodTitle(period, date), lines),
-      ...lines.map((line): DayItem => ({ kind: 'duty', key: line.duty.id, line })),
+      ...lines.map((line): DayItem => ({ kind: 'cleaning', key: line.taskPeriod.id, line })),
     ];
   });
 }

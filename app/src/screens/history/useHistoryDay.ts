@@ -2,9 +2,9 @@ import type { StoreSetup } from '@storelog/domain/setup';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import type { TabletRoutes } from '../../navigation/routes';
-import { refreshDay } from '../../state/refresh';
-import { selectChecks, selectCleaning, selectDayKnown, selectLink, selectVisits } from '../../state/selectors';
-import { checkItems, dutyItems, visitItems, type DayItem } from './dayItems';
+import { refreshDay } from '../../state/cache/refresh';
+import { selectChecks, selectCleaning, selectDayKnown, selectConnection, selectVisits } from '../../state/selectors';
+import { checkItems, cleaningItems, visitItems, type DayItem } from './dayItems';
 
 export type LogName = TabletRoutes['History']['log'];
 
@@ -19,7 +19,7 @@ interface HistoryDay {
 export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now: number): HistoryDay {
   const dispatch = useAppDispatch();
   const known = useAppSelector((state) => selectDayKnown(state, date));
-  const { offline } = useAppSelector(selectLink);
+  const { offline } = useAppSelector(selectConnection);
   const checks = useAppSelector(selectChecks);
   const cleaning = useAppSelector(selectCleaning);
   const visits = useAppSelector(selectVisits);
@@ -38,7 +38,7 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   const items = useMemo(() => {
     if (!known) return null;
     if (log === 'temperatures') return checkItems(setup, date, checks, now);
-    return log === 'cleaning' ? dutyItems(setup, date, cleaning, now) : visitItems(date, visits);
+    return log === 'cleaning' ? cleaningItems(setup, date, cleaning, now) : visitItems(date, visits);
   }, [known, log, setup, date, now, checks, cleaning, visits]);
 
   return { items, loading: loading && !offline, retry: () => setAttempt(attempt + 1) };

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type Glyph } from '../../components/Icon';
-import { Txt } from '../../components/Txt';
+import { Icon, type Glyph } from '../../components/primitives/Icon';
+import { Txt } from '../../components/primitives/Txt';
 import { tint, type Colour } from '../../theme/colours';
 
 interface BannerProps {

@@ -1,20 +1,20 @@
 import { counted } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { IconButton } from '../../components/IconButton';
-import { PasswordForm } from '../../components/PasswordForm';
+import { Button } from '../../components/primitives/Button';
+import { Dialog } from '../../components/primitives/Dialog';
+import { IconButton } from '../../components/primitives/IconButton';
+import { PasswordForm } from '../../components/forms/PasswordForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { noticeDismissed } from '../../state/notices';
-import { selectLink, selectNotices, selectWaitingCount } from '../../state/selectors';
-import { selectSession } from '../../state/session';
-import { confirmPassword } from '../../state/signIn';
+import { noticeDismissed } from '../../state/queue/notices';
+import { selectConnection, selectNotices, selectWaitingCount } from '../../state/selectors';
+import { selectSession } from '../../state/session/session';
+import { confirmPassword } from '../../state/session/signIn';
 import { Banner } from './Banner';
 
 /** Where things stand: the connection, the sign-in, the clock and any refusals. */
 export function StatusBanners(): ReactElement {
-  const { offline, slow, clockWrong, unreadable } = useAppSelector(selectLink);
+  const { offline, slow, clockWrong, unreadable } = useAppSelector(selectConnection);
   const waiting = useAppSelector(selectWaitingCount);
   const notices = useAppSelector(selectNotices);
   const ended = useAppSelector((state) => selectSession(state)?.ended);

@@ -5,9 +5,9 @@ import { counted } from '@storelog/domain/wording';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CheckRow } from '../../components/CheckRow';
-import { GroupTitle } from '../../components/GroupTitle';
-import { ListRow } from '../../components/ListRow';
+import { CheckRow } from '../../components/records/CheckRow';
+import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { ListRow } from '../../components/primitives/ListRow';
 import type { CheckItem } from './checkItems';
 
 const MOST_NAMES = 6;
@@ -31,7 +31,7 @@ function drawItem({ item, store, onOpen }: ItemProps): ReactElement {
   return <CheckRow line={line} store={store} onPress={line.status === 'due' ? () => onOpen(line.slot) : undefined} />;
 }
 
-/** The board is worked out afresh at each save, but only a row or two of it differs. */
+/** The groups are worked out afresh at each save, but only a row or two differs. */
 const Item = memo((props: ItemProps) => <View className="pb-2">{drawItem(props)}</View>, isEqual);
 
 interface CheckListProps extends Omit<ItemProps, 'item'> {

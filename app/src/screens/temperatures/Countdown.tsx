@@ -1,6 +1,6 @@
 import { SECOND } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
-import { Txt } from '../../components/Txt';
+import { Txt } from '../../components/primitives/Txt';
 import { useNow } from '../../hooks/useNow';
 
 interface CountdownProps {

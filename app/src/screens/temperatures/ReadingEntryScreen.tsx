@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button } from '../../components/primitives/Button';
+import { Dialog } from '../../components/primitives/Dialog';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useToasts } from '../../hooks/useToasts';
 import type { TabletRoutes } from '../../navigation/routes';

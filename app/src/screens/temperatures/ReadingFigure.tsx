@@ -5,10 +5,10 @@ import { readNumber } from '@storelog/domain/typed';
 import { withMinusSign } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { EXCURSION_WORDS } from '../../components/CheckRow';
-import { Pill } from '../../components/Pill';
-import { Problem } from '../../components/Problem';
-import { Txt } from '../../components/Txt';
+import { EXCURSION_WORDS } from '../../components/records/CheckRow';
+import { Pill } from '../../components/primitives/Pill';
+import { Problem } from '../../components/primitives/Problem';
+import { Txt } from '../../components/primitives/Txt';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { useWindowSize } from '../../hooks/useWindowSize';
 

@@ -1,8 +1,8 @@
-import type { Progress } from '@storelog/domain/boards';
+import type { Progress } from '@storelog/domain/statuses';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Txt } from '../../components/Txt';
+import { Txt } from '../../components/primitives/Txt';
 import { COLOURS } from '../../theme/colours';
 
 const DIAMETER = 112;

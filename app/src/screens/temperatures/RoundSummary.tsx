@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Txt } from '../../components/Txt';
-import type { TodaysChecks } from '../../hooks/useCheckBoard';
+import { Txt } from '../../components/primitives/Txt';
+import type { ChecksToday } from '../../hooks/useTodaysChecks';
 import { Countdown } from './Countdown';
 import { RoundRing } from './RoundRing';
 
 /** Answers "what do I do now?" from across the room. */
-export function RoundSummary({ board, today, setup }: TodaysChecks): ReactElement {
-  const { closesAt, next, round } = board;
+export function RoundSummary({ groups, today, setup }: ChecksToday): ReactElement {
+  const { closesAt, next, round } = groups;
   const idleTitle = round.total > 0 && round.done === round.total ? 'Round done' : 'Nothing due';
   const noNext = setup.store.active ? 'No checks coming up' : 'This store is closed';
   return (

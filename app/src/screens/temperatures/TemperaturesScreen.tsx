@@ -2,8 +2,8 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { Slot } from '@storelog/domain/schedule';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Empty } from '../../components/Empty';
-import { useCheckBoard } from '../../hooks/useCheckBoard';
+import { Empty } from '../../components/primitives/Empty';
+import { useTodaysChecks } from '../../hooks/useTodaysChecks';
 import { useTapShield } from '../../hooks/useTapShield';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
@@ -12,7 +12,7 @@ import { dueItems, restItems } from './checkItems';
 import { RoundSummary } from './RoundSummary';
 
 export function TemperaturesScreen(): ReactElement | null {
-  const checks = useCheckBoard();
+  const checks = useTodaysChecks();
   const { hasTwoPanes } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const shielded = useTapShield();
@@ -23,9 +23,9 @@ export function TemperaturesScreen(): ReactElement | null {
     [navigation, shielded],
   );
   if (!checks) return null;
-  const { setup, board } = checks;
-  const rest = restItems(board);
-  if (setup.units.every((unit) => unit.archived) && rest.length + board.due.length === 0) {
+  const { setup, groups } = checks;
+  const rest = restItems(groups);
+  if (setup.units.every((unit) => unit.archived) && rest.length + groups.due.length === 0) {
     return <Empty icon="kitchen" title="No units set up — ask head office" />;
   }
 
@@ -35,7 +35,7 @@ export function TemperaturesScreen(): ReactElement | null {
       <CheckList
         {...list}
         header={<RoundSummary {...checks} />}
-        items={hasTwoPanes ? dueItems(board) : [...dueItems(board), ...rest]}
+        items={hasTwoPanes ? dueItems(groups) : [...dueItems(groups), ...rest]}
       />
       {hasTwoPanes && rest.length > 0 && <CheckList {...list} items={rest} />}
     </View>

@@ -1,4 +1,4 @@
-import type { CheckBoard, CheckLine } from '@storelog/domain/boards';
+import type { CheckGroups, CheckLine } from '@storelog/domain/statuses';
 
 export type CheckItem =
   | { kind: 'title'; key: string; title: string; count: number }
@@ -27,14 +27,14 @@ function latestFirst(lines: CheckLine[]): CheckLine[] {
   return [...lines].sort((a, b) => b.slot.dueAt - a.slot.dueAt);
 }
 
-export function dueItems(board: CheckBoard): CheckItem[] {
-  return lineItems(board.due);
+export function dueItems(groups: CheckGroups): CheckItem[] {
+  return lineItems(groups.due);
 }
 
-export function restItems(board: CheckBoard): CheckItem[] {
+export function restItems(groups: CheckGroups): CheckItem[] {
   return [
-    ...group('Later today', board.later, roundItems),
-    ...group('Missed', latestFirst(board.missed), lineItems),
-    ...group('Done', latestFirst(board.done), lineItems),
+    ...group('Later today', groups.later, roundItems),
+    ...group('Missed', latestFirst(groups.missed), lineItems),
+    ...group('Done', latestFirst(groups.done), lineItems),
   ];
 }

@@ -9,7 +9,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
 import { newId } from '../../services/ids';
-import { holdReading, logReading, withdrawReading } from '../../state/entries';
+import { holdReading, logReading, withdrawReading } from '../../state/queue/entries';
 import { selectChecks } from '../../state/selectors';
 
 /** A reading as it stood at the Save tap, which is the moment of logging. */

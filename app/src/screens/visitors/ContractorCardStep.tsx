@@ -2,9 +2,9 @@ import { needsCard, type VisitorType } from '@storelog/domain/visits';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
-import { DateField } from '../../components/DateField';
-import { FormField } from '../../components/FormField';
-import { Txt } from '../../components/Txt';
+import { DateField } from '../../components/forms/DateField';
+import { FormField } from '../../components/forms/FormField';
+import { Txt } from '../../components/primitives/Txt';
 import { FORGETFUL_INPUT } from './forgetfulInput';
 import type { DraftForm } from './useSignInSteps';
 

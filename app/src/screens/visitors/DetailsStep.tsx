@@ -3,9 +3,9 @@ import { VISITOR_TYPE_NAMES } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 
 import { Keyboard, View, type TextInputProps } from 'react-native';
-import { FormField } from '../../components/FormField';
-import { FormSelect } from '../../components/FormSelect';
-import { Txt } from '../../components/Txt';
+import { FormField } from '../../components/forms/FormField';
+import { FormSelect } from '../../components/forms/FormSelect';
+import { Txt } from '../../components/primitives/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { FORGETFUL_INPUT } from './forgetfulInput';
 import type { DraftForm, VisitorDraft } from './useSignInSteps';

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { counted, visitorName } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Empty } from '../../components/Empty';
-import { GroupTitle } from '../../components/GroupTitle';
-import { Problem } from '../../components/Problem';
-import { VisitRow } from '../../components/VisitRow';
+import { Button } from '../../components/primitives/Button';
+import { Empty } from '../../components/primitives/Empty';
+import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { Problem } from '../../components/primitives/Problem';
+import { VisitRow } from '../../components/records/VisitRow';
 import { useOnSite } from './useOnSite';
 
 export function OnSiteList(): ReactElement | null {

@@ -3,9 +3,9 @@ import type { VisitPublic } from '@storelog/domain/visits';
 import { counted } from '@storelog/domain/wording';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/primitives/Button';
+import { Icon } from '../../components/primitives/Icon';
+import { Txt } from '../../components/primitives/Txt';
 import { useIdle } from '../../hooks/useIdle';
 import { tint } from '../../theme/colours';
 

@@ -1,8 +1,8 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/primitives/Button';
+import { Txt } from '../../components/primitives/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
 

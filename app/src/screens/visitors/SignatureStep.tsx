@@ -1,9 +1,9 @@
 import { FEWEST_STROKES, type Stroke } from '@storelog/domain/signature';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { SignaturePad } from '../../components/SignaturePad';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/primitives/Button';
+import { SignaturePad } from '../../components/forms/SignaturePad';
+import { Txt } from '../../components/primitives/Txt';
 
 interface SignatureStepProps {
   strokes: Stroke[];

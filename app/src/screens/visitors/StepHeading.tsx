@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Txt } from '../../components/Txt';
+import { Txt } from '../../components/primitives/Txt';
 import { SIGN_IN_STEPS } from './useSignInSteps';
 
 interface StepHeadingProps {

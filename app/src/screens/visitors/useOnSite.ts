@@ -5,7 +5,7 @@ import { visitorName } from '@storelog/domain/wording';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useToasts } from '../../hooks/useToasts';
-import { checkOutVisitor } from '../../state/entries';
+import { checkOutVisitor } from '../../state/queue/entries';
 import { selectSetup, selectVisits } from '../../state/selectors';
 
 /** Longer than a double tap, and shorter than it takes to find another name. */

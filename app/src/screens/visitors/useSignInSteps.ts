@@ -6,7 +6,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAppDispatch } from '../../hooks/useApp';
-import { signInVisitor } from '../../state/entries';
+import { signInVisitor } from '../../state/queue/entries';
 
 /** The form as typed, before it is checked. */
 export type VisitorDraft = Record<keyof VisitorForm, string>;

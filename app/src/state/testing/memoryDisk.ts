@@ -1,4 +1,4 @@
-import { QUEUE_ROW } from '../queueRows';
+import { QUEUE_ROW } from '../queue/queueRows';
 
 const ANDROID_ROW = 2 * 1024 * 1024;
 const ANDROID_TOTAL = 6 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { VisitPublic } from '@storelog/domain/visits';
-import { Pill } from '../../../components/Pill';
+import { Pill } from '../../../components/primitives/Pill';
 
 const EMAIL_PILLS = {
   pending: { tone: 'waiting', label: 'Email waiting' },

@@ -4,13 +4,13 @@ import { addDays } from '@storelog/domain/calendar';
 import { storeDateAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import { exportQuery } from '@storelog/domain/wire/setup';
-import { Button } from '../../../components/Button';
-import { DateField } from '../../../components/DateField';
-import { Txt } from '../../../components/Txt';
+import { Button } from '../../../components/primitives/Button';
+import { DateField } from '../../../components/forms/DateField';
+import { Txt } from '../../../components/primitives/Txt';
 import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { saveFile } from '../../../services/saveFile';
-import { ListPage } from '../../../components/ListPage';
+import { ListPage } from '../../../components/primitives/ListPage';
 import { useAdminCall } from '../useAdminCall';
 
 const FILES = { checks: 'checks', cleaning: 'cleaning', visits: 'visits', 'set-aside': 'set-aside entries' };

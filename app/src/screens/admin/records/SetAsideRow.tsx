@@ -4,9 +4,9 @@ import { parseSlotId } from '@storelog/domain/schedule';
 import type { Store } from '@storelog/domain/setup';
 import { enteredBy, type SetAsideEntry } from '@storelog/domain/wire/answers';
 import { celsiusText, SET_ASIDE_REASONS } from '@storelog/domain/wording';
-import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
-import { Txt } from '../../../components/Txt';
+import { ListRow } from '../../../components/primitives/ListRow';
+import { Pill } from '../../../components/primitives/Pill';
+import { Txt } from '../../../components/primitives/Txt';
 import { momentText } from '../../../theme/format';
 
 interface SetAsideRowProps {

@@ -1,7 +1,7 @@
 import { standingRecords } from '@storelog/domain/records';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { DayRecords, SetAsideEntry } from '@storelog/domain/wire/answers';
-import { checkItems, dutyItems, visitItems, type DayItem } from '../../history/dayItems';
+import { checkItems, cleaningItems, visitItems, type DayItem } from '../../history/dayItems';
 
 export type RecordItem = DayItem | { key: string; kind: 'setAside'; entry: SetAsideEntry };
 
@@ -26,7 +26,7 @@ export function isTrouble(item: RecordItem): boolean {
       return false;
     case 'check':
       return item.line.status === 'missed' || item.line.record?.outOfRange === true;
-    case 'duty':
+    case 'cleaning':
       return item.line.status === 'missed';
     case 'visit':
       return item.visit.cardExpired || (item.visit.emailStatus === 'failed' && !item.visit.erased);
@@ -50,14 +50,14 @@ export function recordItems(
   now: number,
 ): Record<RecordView, RecordItem[]> {
   const checks = checkItems(setup, date, standingRecords(day.checks), now);
-  const duties = dutyItems(setup, date, standingRecords(day.cleaning), now);
+  const taskPeriods = cleaningItems(setup, date, standingRecords(day.cleaning), now);
   const visits = visitItems(date, day.visits);
-  const all = [...setAsideItems(setAside), ...checks, ...duties, ...visits];
+  const all = [...setAsideItems(setAside), ...checks, ...taskPeriods, ...visits];
   return {
     All: all,
     'Needs attention': troubleIn(all),
     Checks: [...setAsideItems(setAside.filter(({ kind }) => kind === 'check')), ...checks],
-    Cleaning: [...setAsideItems(setAside.filter(({ kind }) => kind === 'cleaning')), ...duties],
+    Cleaning: [...setAsideItems(setAside.filter(({ kind }) => kind === 'cleaning')), ...taskPeriods],
     Visits: visits,
   };
 }

@@ -1,12 +1,12 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Store } from '@storelog/domain/setup';
-import { Button } from '../../../components/Button';
-import { Empty } from '../../../components/Empty';
-import { GroupTitle } from '../../../components/GroupTitle';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { ListPage } from '../../../components/ListPage';
+import { Button } from '../../../components/primitives/Button';
+import { Empty } from '../../../components/primitives/Empty';
+import { GroupTitle } from '../../../components/primitives/GroupTitle';
+import { IconButton } from '../../../components/primitives/IconButton';
+import { ListRow } from '../../../components/primitives/ListRow';
+import { ListPage } from '../../../components/primitives/ListPage';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { useAdminCall } from '../useAdminCall';
 import { useAdminRead } from '../useAdminRead';

@@ -4,11 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { WEEKDAYS } from '@storelog/domain/calendar';
 import { FREQUENCIES } from '@storelog/domain/setup';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/forms/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { taskFormRule } from '../formRules';
-import { FormSelect } from '../../../components/FormSelect';
+import { FormSelect } from '../../../components/forms/FormSelect';
 
 const HOW_OFTEN = FREQUENCIES.map((frequency) => ({ value: frequency, label: FREQUENCY_NAMES[frequency] }));
 const PLANNED_DAYS = WEEKDAYS.map((label, index) => ({ value: String(index + 1), label }));

@@ -5,12 +5,12 @@ import { Platform } from 'react-native';
 import { USUAL_RANGES } from '@storelog/domain/readings';
 import { UNIT_TYPES, type UnitType } from '@storelog/domain/setup';
 import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
-import { FormField } from '../../../components/FormField';
-import { Txt } from '../../../components/Txt';
+import { FormField } from '../../../components/forms/FormField';
+import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { unitFormRule } from '../formRules';
-import { FormSelect } from '../../../components/FormSelect';
+import { FormSelect } from '../../../components/forms/FormSelect';
 
 const TYPES = UNIT_TYPES.map((type) => ({ value: type, label: UNIT_TYPE_NAMES[type] }));
 

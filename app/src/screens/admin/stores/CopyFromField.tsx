@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
-import { Problem } from '../../../components/Problem';
-import { FormSelect } from '../../../components/FormSelect';
+import { Problem } from '../../../components/primitives/Problem';
+import { FormSelect } from '../../../components/forms/FormSelect';
 import { useAdminRead } from '../useAdminRead';
 
 interface CopyFromFieldProps<Typed extends FieldValues, Body> {

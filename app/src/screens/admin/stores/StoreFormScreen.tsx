@@ -4,11 +4,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { LIMITS } from '@storelog/domain/wire/fields';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/forms/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm, type SaveWarning } from '../AdminForm';
 import { editedStoreFormRule, newStoreFormRule } from '../formRules';
-import { FormSelect } from '../../../components/FormSelect';
+import { FormSelect } from '../../../components/forms/FormSelect';
 
 import { CopyFromField } from './CopyFromField';
 

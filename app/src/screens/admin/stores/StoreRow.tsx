@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
-import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
+import { ListRow } from '../../../components/primitives/ListRow';
+import { Pill } from '../../../components/primitives/Pill';
 import { isSilent, lastHeardText } from './attention';
 
 interface StoreRowProps {

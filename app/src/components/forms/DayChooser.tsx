@@ -1,0 +1,64 @@
+import { addDays, datesFrom, mondayOf, WEEKDAYS } from '@storelog/domain/calendar';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { longDayText } from '../../theme/format';
+import { DateField } from './DateField';
+import { IconButton } from '../primitives/IconButton';
+import { Txt } from '../primitives/Txt';
+
+interface DayChooserProps {
+  date: string;
+  /** The store's date, and the last that can be chosen. */
+  today: string;
+  onChange: (date: string) => void;
+}
+
+/** A date picker, a step either way, and the chosen day's week. */
+export function DayChooser({ date, today, onChange }: DayChooserProps): ReactElement {
+  const wide = useWindowSize().hasTwoPanes;
+  const monday = mondayOf(date);
+  return (
+    <View className={wide ? 'flex-row items-end gap-4' : 'gap-4'}>
+      <View className={`flex-row items-end gap-2 ${wide ? 'w-80' : ''}`}>
+        <IconButton icon="chevron-left" label="Previous day" onPress={() => onChange(addDays(date, -1))} />
+        <View className="flex-1">
+          <DateField label="Date" value={date} max={today} onChange={(picked) => picked && onChange(picked)} />
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label="Next day"
+          disabled={date >= today}
+          onPress={() => onChange(addDays(date, 1))}
+        />
+      </View>
+      <View className={`flex-row gap-1 ${wide ? 'flex-1' : ''}`}>
+        {datesFrom(monday, addDays(monday, 6)).map((day, index) => {
+          const chosen = day === date;
+          const ground = chosen
+            ? 'border-action bg-action'
+            : day === today
+              ? 'border-edge bg-card'
+              : 'border-hairline bg-card';
+          return (
+            <Pressable
+              key={day}
+              role="button"
+              accessibilityLabel={`${longDayText(day)}${day === today ? ', today' : ''}${chosen ? ', shown' : ''}`}
+              disabled={day > today}
+              onPress={() => onChange(day)}
+              className={`min-h-14 flex-1 items-center justify-center rounded-field border py-1 active:opacity-70 ${ground} ${day > today ? 'opacity-40' : ''}`}
+            >
+              <Txt variant="small" tone={chosen ? 'onaction' : 'muted'} numberOfLines={1}>
+                {WEEKDAYS[index].slice(0, 3)}
+              </Txt>
+              <Txt variant="row" tone={chosen ? 'onaction' : 'ink'}>
+                {Number(day.slice(8))}
+              </Txt>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

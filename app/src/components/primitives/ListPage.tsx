@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Problem } from './Problem';
+import { Txt } from './Txt';
+import { COLOURS } from '../../theme/colours';
+
+interface ListPageProps {
+  title: string;
+  subtitle?: string;
+  /** The first page has nowhere to go back to. */
+  first?: boolean;
+  action?: ReactNode;
+  problem?: string;
+  /** Falsy until the page's data has come. */
+  children: ReactNode;
+}
+
+/** A full screen with a title and a way back. Its children bring their own scrolling. */
+export function ListPage({ title, subtitle, first, action, problem, children }: ListPageProps): ReactElement {
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="w-full max-w-list flex-1 gap-2 self-center px-4">
+        <View className="min-h-20 flex-row items-center gap-2 py-2">
+          {!first && <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />}
+          <View className="flex-1">
+            <Txt variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Txt>
+            {subtitle !== undefined && (
+              <Txt variant="small" tone="muted" numberOfLines={1}>
+                {subtitle}
+              </Txt>
+            )}
+          </View>
+          {action}
+        </View>
+        <Problem message={problem} />
+        {children || (!problem && <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import type { CheckLine } from '@storelog/domain/statuses';
+import { excursionOf } from '@storelog/domain/readings';
+import type { StoreTimeline, UnitType } from '@storelog/domain/setup';
+import { celsiusText, rangeText } from '@storelog/domain/wording';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsUnsent } from '../../hooks/useIsUnsent';
+import { useWindowSize } from '../../hooks/useWindowSize';
+
+import { whenText } from '../../theme/format';
+import type { Glyph } from '../primitives/Icon';
+import { ListRow } from '../primitives/ListRow';
+import { Pill } from '../primitives/Pill';
+import { Txt } from '../primitives/Txt';
+
+const UNIT_GLYPHS: Record<UnitType, Glyph> = {
+  fridge: 'kitchen',
+  freezer: 'ac-unit',
+  coolroom: 'warehouse',
+  bain_marie: 'soup-kitchen',
+  hot_cabinet: 'local-fire-department',
+};
+
+export const EXCURSION_WORDS = { too_warm: 'Too warm', too_cold: 'Too cold' } as const;
+
+const STATUS_PILLS = {
+  later: { tone: 'muted', icon: 'schedule', label: 'Later' },
+  due: { tone: 'due', icon: 'schedule', label: 'Due now' },
+  missed: { tone: 'fault', icon: 'close', label: 'Missed' },
+  done: { tone: 'done', icon: 'check', label: 'Done' },
+} as const;
+
+interface CheckRowProps {
+  line: CheckLine;
+  store: StoreTimeline;
+  onPress?: () => void;
+  showArrival?: boolean;
+}
+
+export function CheckRow({ line: { slot, status, record }, store, onPress, showArrival }: CheckRowProps): ReactElement {
+  const { isTablet } = useWindowSize();
+  const unsent = useIsUnsent(record);
+  const when = (instant: number): string => whenText(store, instant, slot.localDate);
+  const detail = `${slot.checkTime} · ${rangeText(slot)}`;
+  const row = {
+    icon: isTablet || onPress ? UNIT_GLYPHS[slot.unitType] : undefined,
+    title: slot.unitName,
+    detail,
+    onPress,
+  };
+
+  if (!record || record.valueC === null || record.loggedAt === null) {
+    return <ListRow {...row} trailing={!onPress && <Pill {...STATUS_PILLS[status]} />} />;
+  }
+  const excursion = excursionOf(record.valueC, slot);
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Txt variant="heading" tone={excursion ? 'range' : 'ink'}>
+          {celsiusText(record.valueC)}
+        </Txt>
+      }
+    >
+      <Txt tone="muted">
+        {`Logged by ${record.staffName} ${when(record.loggedAt)}`}
+        {showArrival && record.receivedAt !== null ? ` · received ${when(record.receivedAt)}` : ''}
+      </Txt>
+      {record.correctiveAction ? <Txt>{`Action: ${record.correctiveAction}`}</Txt> : null}
+      <View className="flex-row flex-wrap gap-2">
+        <Pill {...STATUS_PILLS.done} />
+        {excursion && <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />}
+        {unsent && <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" />}
+        {showArrival && record.wasMissed && <Pill tone="muted" label="Replaced a missed record" />}
+        {showArrival && record.clockCorrectionMs !== 0 && <Pill tone="muted" label="Tablet clock corrected" />}
+      </View>
+    </ListRow>
+  );
+}

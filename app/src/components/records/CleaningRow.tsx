@@ -1,0 +1,60 @@
+import type { CleaningLine } from '@storelog/domain/statuses';
+import { WEEKDAYS } from '@storelog/domain/calendar';
+import type { StoreTimeline } from '@storelog/domain/setup';
+import type { ReactElement } from 'react';
+import { useIsUnsent } from '../../hooks/useIsUnsent';
+import { useWindowSize } from '../../hooks/useWindowSize';
+
+import { whenText } from '../../theme/format';
+import { ListRow } from '../primitives/ListRow';
+import { Pill } from '../primitives/Pill';
+import { Txt } from '../primitives/Txt';
+
+interface CleaningRowProps {
+  line: CleaningLine;
+  store: StoreTimeline;
+  onPress?: () => void;
+  /** For head office: when the record arrived. */
+  showArrival?: boolean;
+}
+
+const STATUS_LOOKS = {
+  todo: { label: 'To do', tone: 'due', icon: 'radio-button-unchecked' },
+  done: { label: 'Done', tone: 'done', icon: 'check' },
+  missed: { label: 'Missed', tone: 'fault', icon: 'close' },
+} as const;
+
+/** Who did a task and when, or else the day that it is planned for. */
+export function cleaningDetail(line: CleaningLine, store: StoreTimeline): string | undefined {
+  const { taskPeriod, record } = line;
+  if (record?.doneAt) return `${record.doneBy} ${whenText(store, record.doneAt, taskPeriod.periodKey)}`;
+  return taskPeriod.weekday ? `Planned for ${WEEKDAYS[taskPeriod.weekday - 1]}` : undefined;
+}
+
+export function CleaningRow({ line, store, onPress, showArrival }: CleaningRowProps): ReactElement {
+  const { taskPeriod, record, status } = line;
+  const { isTablet } = useWindowSize();
+  const unsent = useIsUnsent(record);
+  const icon = taskPeriod.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
+  const look = STATUS_LOOKS[status];
+  const detail = cleaningDetail(line, store);
+  return (
+    <ListRow
+      icon={isTablet ? icon : undefined}
+      title={taskPeriod.taskName}
+      detail={detail}
+      onPress={onPress}
+      accessibilityLabel={onPress && [taskPeriod.taskName, look.label, detail].filter(Boolean).join(', ')}
+      trailing={<Pill {...look} />}
+    >
+      {unsent ? <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" /> : null}
+      {showArrival && status === 'done' && record?.receivedAt ? (
+        <Txt variant="small" tone="muted">
+          Received {whenText(store, record.receivedAt, taskPeriod.periodKey)}
+          {record.wasMissed ? ', after it was marked missed' : ''}
+          {record.clockCorrectionMs ? '. The tablet’s clock was wrong, so its time was corrected' : ''}
+        </Txt>
+      ) : null}
+    </ListRow>
+  );
+}

@@ -1,0 +1,17 @@
+import type { AxiosRequestConfig } from 'axios';
+import { ApiFault } from '../../services/api';
+import { selectSession, tokenRefused } from './session';
+import type { AppThunk } from '../store';
+
+/** A call with the current token. It notes when the server has ended that sign-in. */
+export function signedCall<Body>(request: AxiosRequestConfig): AppThunk<Body> {
+  return async (dispatch, getState, { api }) => {
+    const token = selectSession(getState())?.token;
+    try {
+      return await api<Body>(request, token);
+    } catch (fault) {
+      if (token && fault instanceof ApiFault && fault.code === 'signed_out') dispatch(tokenRefused(token));
+      throw fault;
+    }
+  };
+}

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkGroups } from './statuses';
+import { doneCheck, missedCheck, NOT_ARRIVED, standingRecords } from './records';
+import { slotsAround, slotsOn } from './schedule';
+import { perth, sampleFridge, sampleReading, sampleStore } from './testing/samples';
+
+const units = [sampleFridge(['09:00', '23:30'])];
+const [morning] = slotsOn(sampleStore(), units, '2027-01-15');
+const missed = missedCheck(morning, 'server', null);
+const done = (valueC) => doneCheck(morning, sampleReading(valueC, morning.dueAt), NOT_ARRIVED);
+
+function groupsAt(time, records = []) {
+  const slots = slotsAround(sampleStore(), units, '2027-01-15');
+  return checkGroups(slots, standingRecords(records), '2027-01-15', perth(`2027-01-15 ${time}`));
+}
+
+test("a 23:30 check stays due until 00:30, under the earlier day's date", () => {
+  assert.deepEqual(
+    groupsAt('00:29').due.map((line) => line.slot.id),
+    ['dairy_2027-01-14_2330'],
+  );
+  assert.deepEqual(groupsAt('00:30').due, []);
+});
+
+test('a slot marked missed is not reopened by an earlier clock', () => {
+  assert.equal(groupsAt('09:30').due.length, 1);
+  assert.deepEqual(groupsAt('09:30', [missed]).due, []);
+});
+
+test('a reading replaces a missed record, and nothing replaces a reading', () => {
+  const groups = groupsAt('11:00', [missed, done(4), missed, done(9.5)]);
+  assert.deepEqual(
+    groups.done.map((line) => line.record.valueC),
+    [4],
+  );
+  assert.deepEqual(groups.missed, []);
+});

@@ -1,0 +1,89 @@
+import { taskPeriodOf, isOwed, type TaskPeriod, type Period } from './cleaning';
+import type { CleaningRecord, TempCheck } from './records';
+import { isOpen, type Slot } from './schedule';
+import type { CleaningTask, StoreTimeline } from './setup';
+
+// What a screen shows, as pure functions of the schedule, the records and the time.
+
+export interface CheckLine {
+  slot: Slot;
+  status: 'later' | 'due' | 'missed' | 'done';
+  record: TempCheck | undefined;
+}
+
+export interface CleaningLine {
+  taskPeriod: TaskPeriod;
+  status: 'todo' | 'missed' | 'done';
+  record: CleaningRecord | undefined;
+}
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export interface CheckGroups {
+  due: CheckLine[];
+  later: CheckLine[];
+  missed: CheckLine[];
+  done: CheckLine[];
+  /** Of the windows that are open now. */
+  round: Progress;
+  /** When the first of the due windows closes. */
+  closesAt: number | null;
+  next: Slot | null;
+}
+
+export function progressOf(lines: { status: string }[]): Progress {
+  return { done: lines.filter((line) => line.status === 'done').length, total: lines.length };
+}
+
+/** A record outranks the clock, so winding a tablet back does not reopen a slot. */
+function checkLine(slot: Slot, record: TempCheck | undefined, now: number): CheckLine {
+  if (record) return { slot: record, status: record.status, record };
+  if (now < slot.dueAt) return { slot, status: 'later', record };
+  return { slot, status: isOpen(slot, now) ? 'due' : 'missed', record };
+}
+
+/** Today's slots, and any of yesterday's whose window is still open. `slots` is in order of due time. */
+export function checkGroups(slots: Slot[], records: Map<string, TempCheck>, today: string, now: number): CheckGroups {
+  const lines = slots
+    .filter((slot) => slot.localDate === today || isOpen(slot, now))
+    .map((slot) => checkLine(slot, records.get(slot.id), now));
+  const having = (status: CheckLine['status']): CheckLine[] => lines.filter((line) => line.status === status);
+  const due = having('due');
+  return {
+    due,
+    later: having('later'),
+    missed: having('missed'),
+    done: having('done'),
+    round: progressOf(lines.filter((line) => isOpen(line.slot, now))),
+    closesAt: due[0]?.slot.windowEndsAt ?? null,
+    next: slots.find((slot) => slot.dueAt > now) ?? null,
+  };
+}
+
+/** Every slot of a day, with any record that the given schedule does not explain. */
+export function checkLinesOn(date: string, slots: Slot[], records: Map<string, TempCheck>, now: number): CheckLine[] {
+  const scheduled = new Set(slots.map((slot) => slot.id));
+  const others = [...records.values()].filter((record) => record.localDate === date && !scheduled.has(record.id));
+  return [...slots, ...others]
+    .map((slot) => checkLine(slot, records.get(slot.id), now))
+    .sort((a, b) => a.slot.dueAt - b.slot.dueAt);
+}
+
+/** A period's owed tasks, and any others that were done in it all the same. */
+export function cleaningLines(
+  store: StoreTimeline,
+  tasks: CleaningTask[],
+  period: Period,
+  records: Map<string, CleaningRecord>,
+  now: number,
+): CleaningLine[] {
+  return tasks.flatMap((task): CleaningLine[] => {
+    const taskPeriod = taskPeriodOf(task, period);
+    const record = records.get(taskPeriod.id);
+    if (record) return [{ taskPeriod: { ...taskPeriod, taskName: record.taskName }, status: record.status, record }];
+    return isOwed(store, task, period) ? [{ taskPeriod, status: now < period.endsAt ? 'todo' : 'missed', record }] : [];
+  });
+}
