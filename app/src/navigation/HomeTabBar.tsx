@@ -15,7 +15,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   return (
     <View
       role="tablist"
-      className={`border-hairline bg-card ${isTablet ? 'justify-center gap-4 border-r' : 'flex-row border-t'}`}
+      className={`border-divider bg-card ${isTablet ? 'justify-center gap-4 border-r' : 'flex-row border-t'}`}
       style={
         isTablet
           ? { width: RAIL_WIDTH * Math.max(1, fontScale) + insets.left, paddingLeft: insets.left }

@@ -19,7 +19,7 @@ const THEME: Theme = {
     background: COLOURS.page,
     card: COLOURS.card,
     text: COLOURS.ink,
-    border: COLOURS.hairline,
+    border: COLOURS.divider,
   },
   fonts: {
     regular: { fontFamily: FONTS.regular, fontWeight: '400' },

@@ -37,7 +37,7 @@ export function SignInScreen(): ReactElement {
               Use the details that head office gave you.
             </Txt>
           </View>
-          <View className="gap-4 rounded-card border border-hairline bg-card p-6">
+          <View className="gap-4 rounded-card border border-divider bg-card p-6">
             <FormField
               control={form.control}
               name="login"

@@ -7,7 +7,7 @@ export const COLOURS = {
   ink: '#e2e2e9',
   muted: '#c4c6d0',
   hint: '#9aa0aa',
-  hairline: '#2b2d35',
+  divider: '#2b2d35',
   edge: '#8e9099',
   action: '#ffffff',
   onaction: '#0f1117',

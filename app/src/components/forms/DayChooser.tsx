@@ -39,7 +39,7 @@ export function DayChooser({ date, today, onChange }: DayChooserProps): ReactEle
             ? 'border-action bg-action'
             : day === today
               ? 'border-edge bg-card'
-              : 'border-hairline bg-card';
+              : 'border-divider bg-card';
           return (
             <Pressable
               key={day}

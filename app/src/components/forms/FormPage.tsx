@@ -32,7 +32,7 @@ export function FormPage({ title, onBack, action, footer, children }: FormPagePr
           {children}
         </ScrollView>
         {footer ? (
-          <View className="border-t border-hairline">
+          <View className="border-t border-divider">
             <View className="w-full max-w-form gap-2 self-center p-4">{footer}</View>
           </View>
         ) : null}

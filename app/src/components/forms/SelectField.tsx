@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.row,
     borderWidth: 1,
-    borderColor: COLOURS.hairline,
+    borderColor: COLOURS.divider,
     backgroundColor: COLOURS.card,
     shadowOpacity: 0,
     elevation: 0,

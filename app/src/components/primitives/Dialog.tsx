@@ -21,7 +21,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
           contentContainerClassName="grow items-center justify-center p-4"
           keyboardShouldPersistTaps="handled"
         >
-          <View className="w-full max-w-lg gap-4 rounded-sheet border border-hairline bg-card p-6">
+          <View className="w-full max-w-lg gap-4 rounded-sheet border border-divider bg-card p-6">
             <Txt variant="heading" role="heading">
               {title}
             </Txt>

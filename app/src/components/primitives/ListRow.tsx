@@ -13,7 +13,7 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-const BOX = 'min-h-20 flex-row items-center gap-4 rounded-row border border-hairline bg-card px-4 py-3';
+const BOX = 'min-h-20 flex-row items-center gap-4 rounded-row border border-divider bg-card px-4 py-3';
 
 export function ListRow({
   icon,

@@ -31,7 +31,7 @@ export function ReadingFigure({ text, range, problem, onKey, onEnter }: ReadingF
   });
   return (
     <View
-      className={`grow items-center justify-center rounded-card border bg-card px-4 py-1 ${excursion ? 'border-range' : 'border-hairline'}`}
+      className={`grow items-center justify-center rounded-card border bg-card px-4 py-1 ${excursion ? 'border-range' : 'border-divider'}`}
     >
       {keyCatcher && <TextInput {...keyCatcher} aria-hidden className="absolute h-px w-px opacity-0" />}
       <View className="flex-row items-baseline gap-2">

@@ -11,7 +11,7 @@ export function RoundSummary({ groups, today, setup }: ChecksToday): ReactElemen
   const idleTitle = round.total > 0 && round.done === round.total ? 'Round done' : 'Nothing due';
   const noNext = setup.store.active ? 'No checks coming up' : 'This store is closed';
   return (
-    <View className="my-2 flex-row items-center gap-4 rounded-card border border-hairline bg-card p-6">
+    <View className="my-2 flex-row items-center gap-4 rounded-card border border-divider bg-card p-6">
       <View className="flex-1 gap-1">
         <Txt variant="title" role="heading" tone={closesAt ? 'due' : 'ink'}>
           {closesAt ? 'Due now' : idleTitle}
