@@ -1,11 +1,53 @@
-// Text as people type it. A reader gives null for text that it cannot be sure of.
+import { isDate } from './calendar';
+
+// Text as people type or paste it. A reader gives null for text that it cannot be sure of.
+
+/** Direction controls, soft hyphens, zero-width spaces and the like. Not joiners, which scripts and emoji need. */
+const STOWAWAYS = /[\p{Bidi_Control}\u00ad\u200b\u2060\ufeff\ufff9-\ufffc]/gu;
+const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+/** Other control characters, and letters that are drawn as a gap. NUL stays, so that a field can refuse it. */
+const GAP = /(?:(?![\0\n])[\p{Cc}\u2800\u3164\uffa0])+/gu;
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+const JOINED_TO_NOTHING = /(^|\s)\p{Default_Ignorable_Code_Point}+/gu;
+
+/** What every field starts with. The result is never longer, and is empty if nothing in the text can be seen. */
+export function readText(text: string): string {
+  return text
+    .replace(STOWAWAYS, '')
+    .replace(LINE_BREAK, '\n')
+    .replace(GAP, ' ')
+    .replace(JOINED_TO_NOTHING, '$1')
+    .trim();
+}
+
+export function readLine(text: string): string {
+  return readText(text).replace(/\n+/g, ' ');
+}
+
+export function isBlank(text: string): boolean {
+  return readText(text) === '';
+}
+
+export function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text.replace(INVISIBLE, ''));
+}
+
+export function digitCount(text: string): number {
+  return text.match(/\p{Nd}/gu)?.length ?? 0;
+}
+
+/** An email address or a store ID, the same from any keyboard: `＠` is `@`, and `ë` is one character. */
+export function readAddress(text: string): string {
+  return readLine(text)
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .normalize('NFC');
+}
 
 /** `−18`, `-18`, `4,5`, `.5`, `4.` and `5 °C`. */
 export function readNumber(text: string): number | null {
-  const plain = text
+  const plain = readLine(text)
     .normalize('NFKC')
     .replace(/[−–—]/g, '-')
-    .trim()
     .replace(/ ?(°|°? ?c)$/i, '')
     .replace(/^([+-]) /, '$1')
     .replace(/,(?=\d{0,2}$)/, '.');
@@ -26,26 +68,61 @@ export function readCheckTime(text: string): string | null {
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
+/** Both readings of a time such as `5` or `1:30`, which as often means the afternoon. `05:00` and `5am` give null. */
+export function amOrPm(text: string): { am: string; pm: string } | null {
+  const plain = readLine(text).normalize('NFKC');
+  const [am, pm] = [readCheckTime(`${plain}am`), readCheckTime(`${plain}pm`)];
+  return am && pm && !plain.startsWith('0') && am >= '01:00' && am < '07:00' ? { am, pm } : null;
+}
+
 /** Splits a typed list of times at commas, semicolons and spaces, keeping `9 am` whole. */
 export function splitCheckTimes(text: string): string[] {
-  return text
+  return readLine(text)
+    .normalize('NFKC')
     .replace(/\s+(?=[ap]\.?m)/gi, '')
     .split(/[\s,;]+/)
     .filter(Boolean);
 }
 
-function folded(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+/** What a date field holds while it is neither empty nor a date. */
+export const UNFINISHED_DATE = 'unfinished';
+
+/** A browser's date field gives the year `25` as `0025`, which is read as 2025. */
+export function readDate(text: string): string | null {
+  const date = text.replace(/^00/, '20');
+  return isDate(date) ? date : null;
+}
+
+/** Equal for two spellings of one name: case, spacing and invisible characters make no difference. */
+export function nameKey(name: string): string {
+  const seen = readLine(name).replace(INVISIBLE, '').normalize('NFKC');
+  return seen.replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+/** Letters that Unicode does not split into a plain letter and an accent. */
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string | undefined> = {
+  æ: 'ae', ð: 'd', đ: 'd', ə: 'e', ħ: 'h', ı: 'i', ł: 'l', ŋ: 'n', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th', ŧ: 't', ς: 'σ',
+};
+
+function plainWords(text: string): string[] {
+  return nameKey(text)
+    .normalize('NFD')
+    .replace(/[\p{Mn}'‘’ʻʼ]/gu, '')
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .split(/[\s\p{P}]+/u);
 }
 
 /** Finds a name that has every typed word in it, whatever the case, accents and punctuation. */
 export function searchFor(typed: string): (name: string) => boolean {
-  const words = folded(typed).split(/[\s_/,.-]+/);
+  const words = plainWords(typed);
   return (name) => {
-    const known = folded(name);
+    const known = plainWords(name).join(' ');
     return words.every((word) => known.includes(word));
   };
+}
+
+/** Whether one person could have typed both, meaning the same: `Zoë O’Neil` and `zoe oneil`. */
+export function readsAlike(one: string, other: string): boolean {
+  return plainWords(one).join('') === plainWords(other).join('');
 }

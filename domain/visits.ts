@@ -1,5 +1,6 @@
 import type { Arrival } from './records';
 import { storeDateAt, type StoreTimeline } from './setup';
+import { readsAlike } from './typed';
 
 export const VISITOR_TYPES = ['contractor', 'supplier', 'auditor', 'other'] as const;
 export type VisitorType = (typeof VISITOR_TYPES)[number];
@@ -41,6 +42,8 @@ export interface VisitPrivate extends VisitorDetails {
   visitId: string;
 }
 
+export type Card = Pick<VisitorDetails, 'cardNumber' | 'cardExpiry'>;
+
 export function needsCard(visitorType: VisitorType): boolean {
   return visitorType === 'contractor';
 }
@@ -50,12 +53,16 @@ function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
   return cardExpiry !== null && cardExpiry < localDate;
 }
 
-export function cardStatus(
-  card: Pick<VisitorDetails, 'cardNumber' | 'cardExpiry'>,
-  expired: boolean,
-): 'Valid' | 'Expired' | 'None' {
+/** What is missing from a card of which only half was given. */
+export function missingHalfOf({ cardNumber, cardExpiry }: Card): keyof Card | null {
+  if (cardNumber) return cardExpiry ? null : 'cardExpiry';
+  return cardExpiry ? 'cardNumber' : null;
+}
+
+export function cardStatus(card: Card, expired: boolean): 'Valid' | 'Expired' | 'Incomplete' | 'None' {
   if (expired) return 'Expired';
-  return card.cardNumber || card.cardExpiry ? 'Valid' : 'None';
+  if (missingHalfOf(card)) return 'Incomplete';
+  return card.cardNumber ? 'Valid' : 'None';
 }
 
 export function newVisit(
@@ -82,4 +89,19 @@ export function newVisit(
 /** The first check-out wins. Two tablets' clocks may differ, but nobody leaves before arriving. */
 export function checkedOut(visit: VisitPublic, outAt: number): VisitPublic {
   return visit.outAt === null ? { ...visit, outAt: Math.max(outAt, visit.inAt) } : visit;
+}
+
+/** The latest visit still open under this name and company. `visits` is in order of arrival. */
+export function openVisitOf(
+  { name, company }: Pick<Visitor, 'name' | 'company'>,
+  visits: VisitPublic[],
+): VisitPublic | undefined {
+  return visits
+    .filter((visit) => visit.outAt === null && readsAlike(visit.name, name) && readsAlike(visit.company, company))
+    .pop();
+}
+
+/** A visit belongs to every day from its arrival to its check-out. */
+export function wasOnSiteOn(store: StoreTimeline, { localDate, outAt }: VisitPublic, date: string): boolean {
+  return localDate === date || (localDate < date && (outAt === null || date <= storeDateAt(store, outAt)));
 }

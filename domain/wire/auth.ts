@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
+import { readAddress } from '../typed';
 import { asText, deviceIdRule, LIMITS, line } from './fields';
 
 /** Store IDs and admin emails ignore case and outer spaces. */
 export function loginKey(login: string): string {
-  return login.trim().toLowerCase();
+  return readAddress(login).toLowerCase();
 }
 
 export const verifyBody = z.object({

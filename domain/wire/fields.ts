@@ -1,6 +1,8 @@
+import isEmail from 'validator/lib/isEmail';
 import { z } from 'zod/v3';
 import { isDate } from '../calendar';
 import { COLDEST_C, HOTTEST_C } from '../readings';
+import { hasLetter, isBlank, readAddress, readLine, readText, UNFINISHED_DATE } from '../typed';
 import { withMinusSign } from '../wording';
 
 export const LIMITS = {
@@ -20,49 +22,60 @@ export const LIMITS = {
 /** A schema that gives `Value` from whatever was sent or typed. */
 export type Rule<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
-/** Control characters other than tabs and line breaks, and halves of a character. No database stores them all. */
-// eslint-disable-next-line no-control-regex
-const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/u;
+/** NUL, and halves of a character. No database stores them all. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export function asText(label: string): z.ZodString {
   return z.string({ required_error: `${label} is required`, invalid_type_error: `${label} must be text` });
 }
 
-/** Text that may be empty or hold line breaks. Length counts characters, so every script gets the same room. */
-function freeText(label: string, longest: number): z.ZodEffects<z.ZodEffects<z.ZodString>> {
+/** Text as `read` gives it, which may be empty. Length counts characters, so every script gets the same room. */
+export function typedText(label: string, longest: number, read: (text: string) => string): Rule<string> {
   return asText(label)
-    .trim()
     .describe(`At most ${longest} characters`)
     .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be saved`)
+    .transform(read)
     .refine(
       (text) => [...text].length <= longest,
       `${label} can be at most ${longest.toLocaleString('en')} characters`,
     );
 }
 
-export function paragraph(label: string, longest: number): Rule<string> {
-  return freeText(label, longest).refine((text) => text !== '', `${label} is required`);
+export function requiredText(label: string, longest: number, read: (text: string) => string): Rule<string> {
+  return typedText(label, longest, read).refine((text) => text !== '', `${label} is required`);
 }
 
-/** One line. A line break or tab that came with pasted text becomes a space. */
+export function paragraph(label: string, longest: number): Rule<string> {
+  return requiredText(label, longest, readText);
+}
+
 export function line(label: string, longest: number): Rule<string> {
-  return paragraph(label, longest).transform((text) => text.replace(/[\t\r\n]+/g, ' '));
+  return requiredText(label, longest, readLine);
+}
+
+/** A corrective action or a reason. A full stop, typed to get past the question, explains nothing. */
+export function explanation(label: string): Rule<string> {
+  return paragraph(label, LIMITS.note).refine(hasLetter, `${label} needs at least one word`);
 }
 
 /** Absent, null and blank all mean none. */
-export function optional<Value>(rule: Rule<Value>): Rule<Value | null> {
+export function optional<Value>(rule: Rule<Value>, meansNone = isBlank): Rule<Value | null> {
   return z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() === '' ? null : (value ?? null)),
+    (value) => (typeof value === 'string' && meansNone(value) ? null : (value ?? null)),
     rule.nullable(),
   );
 }
 
-export function emailAddress(label: string): Rule<string> {
-  return asText(label)
-    .trim()
-    .min(1, `${label} is required`)
-    .max(LIMITS.email, `${label} can be at most ${LIMITS.email} characters`)
-    .pipe(z.string().email('Enter an email address like name@example.com'));
+/** `isEmail` alone takes a quoted line break, throws on half a character, and knows no letter of four bytes. */
+export function isDeliverable(address: string): boolean {
+  return !/["\s\p{Cc}\p{Cf}\p{Cs}]/u.test(address) && isEmail(address.replace(/[\u{10000}-\u{10ffff}]/gu, 'éé'));
+}
+
+export function emailAddress(label: string, isAddress = isDeliverable): Rule<string> {
+  return requiredText(label, LIMITS.email, readAddress).refine(
+    isAddress,
+    'Enter an email address like name@example.com',
+  );
 }
 
 export function choice<const Options extends readonly [string, ...string[]]>(
@@ -86,7 +99,13 @@ export function celsius(label: string): Rule<number> {
 }
 
 export function calendarDate(label: string): Rule<string> {
-  return asText(label).describe('YYYY-MM-DD').refine(isDate, `${label} must be a real date, written as YYYY-MM-DD`);
+  const fault = (text: string): string => {
+    if (text === '') return 'is required';
+    return text === UNFINISHED_DATE ? 'needs a real day, month and year' : 'must be a real date, written as YYYY-MM-DD';
+  };
+  return asText(label)
+    .describe('YYYY-MM-DD')
+    .refine(isDate, (text) => ({ message: `${label} ${fault(text)}` }));
 }
 
 /** UTC milliseconds, up to the last that a `Date` can hold. */

@@ -1,9 +1,12 @@
 import { z } from 'zod/v3';
-import { celsius, deviceIdRule, idRule, instantRule, LIMITS, line, optional, paragraph } from './fields';
+import { celsius, deviceIdRule, explanation, idRule, instantRule, LIMITS, line } from './fields';
+import { queuedLine, queuedOptional, queuedParagraph } from './queued';
 
 export const readingValueRule = celsius('Reading');
 export const staffNameRule = line('Staff name', LIMITS.staffName);
-export const noteRule = paragraph('Corrective action', LIMITS.note);
+export const noteRule = explanation('Corrective action');
+
+const queuedStaffName = queuedLine('Staff name', LIMITS.staffName);
 
 const missedBody = z.object({ status: z.literal('missed'), deviceId: deviceIdRule });
 const doneBody = z.object({ status: z.literal('done'), submissionId: idRule, deviceId: deviceIdRule });
@@ -11,8 +14,8 @@ const doneBody = z.object({ status: z.literal('done'), submissionId: idRule, dev
 export const checkBody = z.discriminatedUnion('status', [
   doneBody.extend({
     valueC: readingValueRule,
-    correctiveAction: optional(noteRule),
-    staffName: staffNameRule,
+    correctiveAction: queuedOptional(queuedParagraph('Corrective action', LIMITS.note)),
+    staffName: queuedStaffName,
     loggedAt: instantRule,
   }),
   missedBody,
@@ -20,7 +23,7 @@ export const checkBody = z.discriminatedUnion('status', [
 export type CheckBody = z.output<typeof checkBody>;
 
 export const cleaningBody = z.discriminatedUnion('status', [
-  doneBody.extend({ doneBy: staffNameRule, doneAt: instantRule }),
+  doneBody.extend({ doneBy: queuedStaffName, doneAt: instantRule }),
   missedBody,
 ]);
 export type CleaningBody = z.output<typeof cleaningBody>;
