@@ -1,4 +1,6 @@
-import type { TempCheck } from '@storelog/domain/records';
+import { missedCheck, SERVER_DEVICE, standingRecords, type TempCheck } from '@storelog/domain/records';
+import { slotsOn } from '@storelog/domain/schedule';
+import { checkLinesOn } from '@storelog/domain/statuses';
 import { UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import { timeCell, yesNoCell, type CsvLayout } from '../http/csvExport';
 import { ARRIVAL_COLUMNS, statusCell } from '../records/csvColumns';
@@ -6,10 +8,14 @@ import { recordsJson } from '../records/ledger';
 
 export const CHECKS_CSV: CsvLayout<TempCheck> = {
   name: 'checks',
-  async recordsOn(queries, storeId, date) {
-    const checks: TempCheck[] = JSON.parse(await recordsJson(queries, 'checks', storeId, [date]));
-    return checks.sort((a, b) => a.dueAt - b.dueAt || a.unitName.localeCompare(b.unitName));
+  /** The lines of the Records screen, so that a miss is in the file before any sweep has stored it. */
+  async recordsOn(queries, { store, units, now }, date) {
+    const stored: TempCheck[] = JSON.parse(await recordsJson(queries, 'checks', store.id, [date]));
+    return checkLinesOn(date, slotsOn(store, units, date), standingRecords(stored), now).flatMap(
+      ({ slot, status, record }) => record ?? (status === 'missed' ? missedCheck(slot, SERVER_DEVICE, null) : []),
+    );
   },
+  timeOf: (check) => check.dueAt,
   columns: {
     Date: (check) => check.localDate,
     'Check time': (check) => check.checkTime,
@@ -22,7 +28,7 @@ export const CHECKS_CSV: CsvLayout<TempCheck> = {
     'Out of range': (check) => (check.status === 'done' ? yesNoCell(check.outOfRange) : null),
     'Corrective action': (check) => check.correctiveAction,
     'Staff name': (check) => check.staffName,
-    'Logged at': (check, store) => timeCell(store, check.loggedAt),
+    'Logged at': (check, zone) => timeCell(zone, check.loggedAt),
     ...ARRIVAL_COLUMNS,
   },
 };

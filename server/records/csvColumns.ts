@@ -7,7 +7,7 @@ export function statusCell(record: LedgerRecord): string {
 
 /** How a check or a cleaning record reached head office. */
 export const ARRIVAL_COLUMNS: CsvLayout<LedgerRecord>['columns'] = {
-  'Received at': (record, store) => timeCell(store, record.receivedAt),
+  'Received at': (record, zone) => timeCell(zone, record.receivedAt),
   'Replaced a missed record': (record) => yesNoCell(record.wasMissed),
   'Clock correction (minutes)': (record) => correctionCell(record.clockCorrectionMs),
 };

@@ -8,7 +8,8 @@ import { setAsideOn } from './setAside';
 /** What the other files cannot show, such as an unsafe reading behind a Missed or behind another tablet's. */
 export const SET_ASIDE_CSV: CsvLayout<SetAsideEntry> = {
   name: 'set-aside',
-  recordsOn: setAsideOn,
+  recordsOn: (queries, { store }, date) => setAsideOn(queries, store.id, date),
+  timeOf: (entry) => enteredBy(entry).at,
   columns: {
     Date: (entry) => entry.localDate,
     Log: (entry) => (entry.kind === 'check' ? 'Temperature' : 'Cleaning'),
@@ -20,8 +21,8 @@ export const SET_ASIDE_CSV: CsvLayout<SetAsideEntry> = {
     'Out of range': (entry) => (entry.kind === 'check' ? yesNoCell(entry.outOfRange) : null),
     'Corrective action': (entry) => (entry.kind === 'check' ? entry.sent.correctiveAction : null),
     'Staff name': (entry) => enteredBy(entry).name,
-    'Logged at': (entry, store) => timeCell(store, enteredBy(entry).at),
-    'Received at': (entry, store) => timeCell(store, entry.receivedAt),
+    'Logged at': (entry, zone) => timeCell(zone, enteredBy(entry).at),
+    'Received at': (entry, zone) => timeCell(zone, entry.receivedAt),
     'Clock correction (minutes)': (entry) => correctionCell(entry.clockCorrectionMs),
   },
 };

@@ -1,6 +1,7 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { trueTime } from '@storelog/domain/acceptance';
 import type { Store } from '@storelog/domain/setup';
-import { checkedOut, newVisit, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
+import { cardStatus, checkedOut, newVisit, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
 import type { VisitBody } from '@storelog/domain/wire/visits';
 import type { Context } from '../context';
@@ -31,20 +32,39 @@ function blanked(json: string): string {
   return 'null'.padEnd(Buffer.byteLength(json));
 }
 
-async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
-  const rows = await queries
+type VisitsQuery = SelectQueryBuilder<Tables, 'visits' | 'visitors', { record: string; shown: string }>;
+
+function selectVisits(queries: Queries, match: Partial<Tables['visits']>): VisitsQuery {
+  return queries
     .selectFrom('visits')
     .innerJoin('visitors', 'visit_id', 'id')
     .select(['record', 'shown'])
     .where((row) => row.and(match))
     .orderBy('in_at')
-    .orderBy('id')
-    .execute();
-  return rows.map(visitFrom);
+    .orderBy('id');
 }
 
+async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
+  return (await selectVisits(queries, match).execute()).map(visitFrom);
+}
+
+/** The visits that began on a date. */
 export function visitsOn(queries: Queries, storeId: string, date: string): Promise<VisitPublic[]> {
   return visitsWhere(queries, { store_id: storeId, local_date: date });
+}
+
+export interface VisitWithCard extends VisitPublic {
+  /** Null once the visitor is erased, as the card's details are gone. */
+  card: ReturnType<typeof cardStatus> | null;
+}
+
+export async function visitsWithCards(queries: Queries, storeId: string, date: string): Promise<VisitWithCard[]> {
+  const rows = await selectVisits(queries, { store_id: storeId, local_date: date }).select('hidden').execute();
+  return rows.map((row) => {
+    const visit = visitFrom(row);
+    const details: VisitPrivate | null = JSON.parse(row.hidden);
+    return { ...visit, card: details && cardStatus(details, visit.cardExpired) };
+  });
 }
 
 export function visitsOnSite(queries: Queries, storeId: string): Promise<VisitPublic[]> {
@@ -57,13 +77,7 @@ async function storesOwnVisit(queries: Queries, storeId: string, id: string): Pr
 }
 
 export async function visitDetail(queries: Queries, id: string): Promise<VisitDetail> {
-  const row = await queries
-    .selectFrom('visits')
-    .innerJoin('visitors', 'visit_id', 'id')
-    .select(['record', 'shown', 'hidden'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  const visit = found(row, 'visit');
+  const visit = found(await selectVisits(queries, { id }).select('hidden').executeTakeFirst(), 'visit');
   return { public: visitFrom(visit), private: JSON.parse(visit.hidden) };
 }
 
