@@ -79,11 +79,15 @@ export async function audit(world: World, plan: Plan, devices: Device[]) {
   }
   for (const { id } of visits) if (!world.visits.has(id)) broken.push(`Never confirmed: visit ${id}`);
 
-  const places = devices.map(({ app, disk, secureStore }, index) => {
+  const places = devices.map(({ app, disk, durable, secureStore }, index) => {
     const state = app.store.getState();
-    const waiting = Math.max(disk.queueKeys().length, Object.keys(state.queue.entries).length);
+    const waiting = Math.max(
+      disk.queueKeys().length,
+      durable.queueKeys().length,
+      Object.keys(state.queue.entries).length,
+    );
     if (waiting > 0) broken.push(`Queue not empty: tablet ${index + 1} has ${waiting}`);
-    return [`tablet ${index + 1}`, disk.text() + secureStore.text() + JSON.stringify(state)];
+    return [`tablet ${index + 1}`, disk.text() + durable.text() + secureStore.text() + JSON.stringify(state)];
   });
   places.push(['the log', chain.logs.join()], ['an email', chain.mail.messages.map(({ text }) => text).join()]);
   for (const [place, text] of places) {

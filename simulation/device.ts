@@ -11,12 +11,15 @@ import type { World } from './world';
 
 const MOST_DRIFT = 2 * MINUTE;
 
+const isEntry = (row?: string) => row?.startsWith('{');
+
 /** The real tablet code on a disk, a clock and a network that go wrong. */
 export function createDevice(world: World, number: number) {
   const [dice, diskDice, wireDice, ids] = ['device', 'disk', 'wire', 'ids'].map((stream) =>
     createDice(`${world.seed}/${number}/${stream}`),
   );
   const disk = memoryDisk();
+  const durable = memoryDisk();
   const secureStore = memoryDisk();
   const network = createNetwork(world, wireDice, kill);
   const deviceId = ids.uuid();
@@ -24,13 +27,15 @@ export function createDevice(world: World, number: number) {
   let launch = { alive: false };
   let clockOffset = 0;
   let drift = 0;
-  let flushedCache: [string, string][] = [];
-  const removedSinceFlush = new Map<string, string>();
+  let flushed: [string, string][] = [];
+  const firstWrittenSinceFlush = new Map<string, string>();
+  const deliveredSinceFlush = new Map<string, string>();
 
   const now = () => world.clock.now + clockOffset + drift;
   const device = {
     app: undefined as unknown as Tablet,
     disk,
+    durable,
     secureStore,
     now,
     newId,
@@ -40,25 +45,30 @@ export function createDevice(world: World, number: number) {
     recover,
   };
 
-  disk.before = (operation, key) => {
-    const isQueue = operation === 'list' || key.startsWith(QUEUE_ROW);
-    if (diskState === 'full' && operation === 'write') {
-      if (isQueue) world.count('disk full');
-      fail();
-    }
-    if (operation === 'remove' && isQueue) return beforeRemoval(key);
-    if (diskState === 'flaky' && isQueue && diskDice.chance(0.2)) {
-      world.count('disk error');
-      fail();
-    }
-  };
+  for (const copy of [durable, disk]) {
+    copy.before = (operation, key, value) => {
+      const isQueue = operation === 'list' || key.startsWith(QUEUE_ROW);
+      if (diskState === 'full' && operation === 'write') {
+        if (isQueue && isEntry(value)) world.count('disk full');
+        fail();
+      }
+      if (!isQueue) return;
+      if (operation === 'remove' || (operation === 'write' && !isEntry(value))) return beforeRemoval(key);
+      if (diskState === 'flaky' && diskDice.chance(0.2)) {
+        world.count('disk error');
+        fail();
+      }
+      if (copy === disk && value && !firstWrittenSinceFlush.has(key)) firstWrittenSinceFlush.set(key, value);
+    };
+  }
 
   /** How often a removal is tried depends on a real timer, so each row has its own dice. */
   function beforeRemoval(key: string) {
     if (diskState === 'flaky' && createDice(`${key}/${world.clock.now}`).chance(0.2)) fail();
-    const row = disk.rows.get(key);
-    // Taking back a held reading is the one removal that the app waits for.
-    if (row && !(JSON.parse(row).heldUntil > now())) removedSinceFlush.set(key, row);
+    const row = durable.rows.get(key);
+    // Taking back a held entry is the one removal that the app waits for.
+    const isWithdrawal = key.slice(QUEUE_ROW.length) in device.app.store.getState().queue.held;
+    if (isEntry(row) && !isWithdrawal) deliveredSinceFlush.set(key, row!);
   }
 
   function newId(): string {
@@ -70,15 +80,28 @@ export function createDevice(world: World, number: number) {
     device.app?.stop();
   }
 
-  const cacheRows = () => [...disk.rows].filter(([key]) => !key.startsWith(QUEUE_ROW));
+  /** The spare copy goes back to its last flush, or to part of the way since, or is lost whole. */
+  function loseWhatLags() {
+    const fate = dice.pick(['behind', 'behind', 'stale', 'stale', 'lost']);
+    world.count(`spare copy ${fate}`);
+    disk.rows.clear();
+    for (const [key, row] of fate === 'lost' ? [] : flushed) disk.rows.set(key, row);
+    for (const [key, row] of fate === 'stale' ? firstWrittenSinceFlush : []) disk.rows.set(key, row);
+    // Delivered rows are removed on a real timer. So that a seed repeats, a kill beats it.
+    for (const [key, row] of deliveredSinceFlush) durable.rows.set(key, row);
+    noteFlush();
+  }
+
+  function noteFlush() {
+    flushed = [...disk.rows];
+    firstWrittenSinceFlush.clear();
+    deliveredSinceFlush.clear();
+  }
 
   /** Whatever the old launch still had in hand reaches neither disk nor network. */
   async function restart() {
     kill();
-    // The cache is written, and delivered rows are removed, on a real timer. So that a seed repeats, a kill beats it.
-    for (const [key] of cacheRows()) disk.rows.delete(key);
-    for (const [key, row] of [...flushedCache, ...[...removedSinceFlush].sort()]) disk.rows.set(key, row);
-    removedSinceFlush.clear();
+    loseWhatLags();
     const own = (launch = { alive: true });
     const fenced = (storage: typeof disk) => ({
       getAllKeys: async () => (await storage.getAllKeys()).sort(),
@@ -88,6 +111,7 @@ export function createDevice(world: World, number: number) {
     });
     device.app = createTablet({
       disk: fenced(disk),
+      copies: { durable: fenced(durable), spare: fenced(disk) },
       secureStore: fenced(secureStore),
       baseUrl: '',
       adapter: (config) => network.carry(config, () => own.alive),
@@ -136,8 +160,7 @@ export function createDevice(world: World, number: number) {
     if (!world.calm && dice.chance(0.01)) kill();
     await device.app.persistor.flush();
     if (launch.alive) {
-      flushedCache = cacheRows();
-      removedSinceFlush.clear();
+      noteFlush();
     } else {
       world.count('tablet restart');
       await restart();

@@ -42,7 +42,7 @@ export async function attend(world: World, device: Device, dice: Dice) {
     if (dice.chance(0.8)) {
       const saved = await save(entries.logReading({ ...input, correctiveAction }));
       if (saved !== REFUSED) note({ entered: { ...entered, correctiveAction } });
-    } else if (dice.chance(0.5) && (await save(entries.withdrawReading(input.submissionId))) !== REFUSED) {
+    } else if (dice.chance(0.5) && (await save(entries.withdrawReading(input))) !== REFUSED) {
       world.work.delete(input.submissionId);
     }
   }
@@ -82,7 +82,9 @@ export async function attend(world: World, device: Device, dice: Dice) {
   }
   for (const visit of selectVisits(getState())) {
     if (visit.outAt !== null || !dice.chance(0.3)) continue;
-    if ((await save(entries.checkOutVisitor(visit))) !== REFUSED) world.checkOuts.add(visit.id);
+    if ((await save(entries.checkOutVisitor(visit))) === REFUSED) continue;
+    const undone = dice.chance(0.2) && (await save(entries.undoCheckOut(visit.id))) !== REFUSED;
+    if (!undone) world.checkOuts.add(visit.id);
   }
   for (const { key, dismissable } of selectNotices(getState())) if (dismissable) dispatch(noticeDismissed(key));
 }

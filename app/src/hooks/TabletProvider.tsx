@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND } from '@storelog/domain/time';
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { apiUrl } from '../services/apiUrl';
+import { copies } from '../services/copies';
 import { readDeviceId } from '../services/deviceId';
 import { newId } from '../services/ids';
+import { onNetworkChange } from '../services/network';
 import { secureStore } from '../services/secureStore';
 import { createTablet, type Tablet } from '../state/tablet';
 
@@ -18,6 +19,7 @@ async function openTablet(): Promise<Tablet> {
   const deviceId = await readDeviceId();
   const tablet = createTablet({
     disk: AsyncStorage,
+    copies,
     secureStore,
     baseUrl: apiUrl(),
     deviceId,
@@ -43,7 +45,7 @@ export function TabletProvider({ children }: TabletProviderProps): ReactElement 
     if (!tablet || tablet instanceof Error) return;
     const timer = setInterval(tablet.tick, SECOND);
     // The network flag can be wrong either way, so any change only prompts a call to the API.
-    const network = addNetworkStateListener(() => void tablet.wake());
+    const network = onNetworkChange(() => void tablet.wake());
     const foreground = AppState.addEventListener('change', (status) => status === 'active' && void tablet.wake());
     void tablet.tick();
     return () => {

@@ -9,3 +9,11 @@ export interface TextStore {
 export interface Disk extends TextStore {
   getAllKeys(): Promise<readonly string[]>;
 }
+
+/** The two places for what the tablet must not lose. */
+export interface Copies {
+  /** A write that has resolved here survives the app being killed. */
+  durable: Disk;
+  /** Stands in if the durable copy is lost or damaged. It may lag behind, or be emptied by the device. */
+  spare: Disk;
+}

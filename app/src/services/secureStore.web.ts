@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { copies } from './copies';
 import type { TextStore } from './disk';
+import { keptTwice } from './keptTwice';
 
 /** A browser has no keychain. */
-export const secureStore: TextStore = AsyncStorage;
+export const secureStore: TextStore = keptTwice(copies);

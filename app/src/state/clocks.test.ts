@@ -114,7 +114,7 @@ test('a held reading is sent once with its note if finished in time, and not at 
   const [finished, withdrawn] = [tablet.reading(0, 8), tablet.reading(1, 9)];
   await tablet.dispatch(holdReading(finished));
   await tablet.dispatch(holdReading(withdrawn));
-  await tablet.dispatch(withdrawReading(withdrawn.submissionId));
+  await tablet.dispatch(withdrawReading(withdrawn));
   fremantle.clock.now = at('10:03');
   await tablet.run(61);
   await tablet.dispatch(logReading({ ...finished, correctiveAction: 'Moved the stock' }));

@@ -67,6 +67,7 @@ test('an entry that always gets 500 is kept and retried, and holds up only its o
   const tablet = await fremantle.newTablet();
   tablet.network = async (request, pass) => (request.url === '/visits' ? failure(500, 'unavailable', 'Down') : pass());
   await tablet.dispatch(checkOutVisitor(await tablet.admit()));
+  fremantle.clock.now += 5000;
   await tablet.run(60);
   for (const index of [0, 1, 2]) await tablet.log(index);
   await tablet.run();
@@ -140,9 +141,10 @@ test('two tablets agree within 5 seconds, even on a visitor from weeks ago', asy
 
   await first.log();
   await first.dispatch(checkOutVisitor(visit));
+  fremantle.clock.now += 5000;
   await first.run();
   await second.run(5);
-  assert.equal(second.read(selectVisits)[0].outAt, fremantle.clock.now);
+  assert.equal(second.read(selectVisits)[0].outAt, fremantle.clock.now - 5000);
   assert.equal(second.read(selectChecks).get(second.slots()[0].id)?.status, 'done');
 });
 

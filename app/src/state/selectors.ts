@@ -33,6 +33,16 @@ export const selectEntries = createSelector(
       .sort((a, b) => Number(isMissedMark(a)) - Number(isMissedMark(b)) || a.queuedAt - b.queuedAt),
 );
 
+/** On disk, and not yet on their way. */
+export const selectHeld = createSelector([(state: RootState) => state.queue.held, selectStoreId], (held, storeId) =>
+  Object.values(held).filter(({ record }) => record.storeId === storeId),
+);
+
+/** The ids of the visits whose check-out can still be undone. */
+export const selectUndoableCheckOuts = createSelector([selectHeld], (held) =>
+  held.filter(({ kind }) => kind === 'checkOut').map(({ record }) => record.id),
+);
+
 const selectDays = createSelector([(state: RootState) => state.days.byDate, selectStoreId], (byDate, storeId) =>
   Object.entries(byDate).filter(([, day]) => day.storeId === storeId),
 );
@@ -57,10 +67,10 @@ export const selectReceivedVisits = createSelector(
 );
 
 export const selectVisits = createSelector(
-  [selectReceivedVisits, selectEntries],
-  (received, entries): VisitPublic[] => {
+  [selectReceivedVisits, selectEntries, selectHeld],
+  (received, entries, held): VisitPublic[] => {
     const visits = new Map(received);
-    for (const { kind, record } of entries) {
+    for (const { kind, record } of [...entries, ...held]) {
       if (kind !== 'visit' && kind !== 'checkOut') continue;
       const visit = visits.get(record.id) ?? record;
       visits.set(visit.id, record.outAt === null ? visit : checkedOut(visit, record.outAt));

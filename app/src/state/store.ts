@@ -2,11 +2,12 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
 import type { Api } from '../services/api';
-import type { Disk, TextStore } from '../services/disk';
+import type { TextStore } from '../services/disk';
 import { daysSlice, setupSlice } from './cache/cache';
-import { createDayRows, createPatientRow } from './cache/cacheRows';
+import { createPatientRow } from './cache/cacheRows';
 import { connectionSlice } from './connection';
 import { namesSlice } from './session/names';
+import { noteDraftSlice } from './queue/noteDraft';
 import { noticesSlice } from './queue/notices';
 import { queueSlice } from './queue/queue';
 import type { QueueRows } from './queue/queueRows';
@@ -18,6 +19,7 @@ const reducers = {
   days: daysSlice.reducer,
   notices: noticesSlice.reducer,
   names: namesSlice.reducer,
+  noteDraft: noteDraftSlice.reducer,
   queue: queueSlice.reducer,
   connection: connectionSlice.reducer,
 };
@@ -56,14 +58,22 @@ function persisted<State>(
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 
-export function createAppStore(disk: Disk, secureStore: TextStore, context: TabletContext): AppStore {
+/** Where each part of the state is kept, the queue aside. */
+interface Places {
+  secureStore: TextStore;
+  dayRows: Storage;
+  disk: TextStore;
+}
+
+export function createAppStore({ secureStore, dayRows, disk }: Places, context: TabletContext): AppStore {
   return configureStore({
     reducer: combineReducers({
       session: persisted('session', reducers.session, createPatientRow(secureStore), { whitelist: ['current'] }),
       setup: persisted('setup', reducers.setup, createPatientRow(disk)),
-      days: persisted('days', reducers.days, createDayRows(disk), UNSERIALISED),
+      days: persisted('days', reducers.days, dayRows, UNSERIALISED),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
       names: persisted('names', reducers.names, createPatientRow(disk)),
+      noteDraft: persisted('noteDraft', reducers.noteDraft, createPatientRow(disk)),
       queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['entries'] }),
       connection: reducers.connection,
     }),

@@ -3,13 +3,16 @@ import { assertZoneSupport } from '@storelog/domain/time';
 import type { AxiosAdapter } from 'axios';
 import { persistStore, type Persistor } from 'redux-persist';
 import { createApi } from '../services/api';
-import type { Disk, TextStore } from '../services/disk';
+import type { Copies, Disk, TextStore } from '../services/disk';
+import { keptTwice } from '../services/keptTwice';
+import { createDayRows } from './cache/cacheRows';
 import { createSender } from './queue/sender';
 import { connectionChanged, type ConnectionStatus } from './connection';
 import { createPoller } from './cache/poller';
-import { entriesQueued } from './queue/queue';
+import { entriesQueued, entriesWithdrawn } from './queue/queue';
+import { isHeld } from './queue/queueEntry';
 import { createQueueRows } from './queue/queueRows';
-import { selectWaitingCount } from './selectors';
+import { selectHeld, selectWaitingCount } from './selectors';
 import { selectSession } from './session/session';
 import { createAppStore, type AppStore } from './store';
 import { sweepMissed } from './queue/sweep';
@@ -21,7 +24,9 @@ const SWEEP_EVERY = 60;
 const SLOW_AFTER = 3;
 
 export interface TabletDeps {
+  /** For the cache. */
   disk: Disk;
+  copies: Copies;
   secureStore: TextStore;
   baseUrl: string;
   deviceId: string;
@@ -49,6 +54,7 @@ export interface Tablet {
 /** The app without its screens: state, queue, polling and sweep. */
 export function createTablet({
   disk,
+  copies,
   secureStore,
   baseUrl,
   adapter,
@@ -58,8 +64,10 @@ export function createTablet({
   newId,
 }: TabletDeps): Tablet {
   assertZoneSupport();
-  const rows = createQueueRows(disk, now);
-  const store = createAppStore(disk, secureStore, {
+  const dayRows = createDayRows(disk);
+  const rows = createQueueRows(copies, now, dayRows.dropOldest);
+  const places = { secureStore, dayRows, disk: keptTwice(copies) };
+  const store = createAppStore(places, {
     api: createApi({ baseUrl, adapter, onContact }),
     rows,
     deviceId,
@@ -114,8 +122,9 @@ export function createTablet({
   }
 
   async function scan(): Promise<void> {
-    const { found, unreadable } = await rows.scan();
+    const { found, gone, unreadable } = await rows.scan();
     if (found.length > 0) store.dispatch(entriesQueued(found));
+    if (gone.length > 0) store.dispatch(entriesWithdrawn(gone));
     report({ unreadable });
   }
 
@@ -164,7 +173,8 @@ export function createTablet({
       report({ slow: waitingTicks >= SLOW_AFTER });
       if (ticks % SWEEP_EVERY === 0) sweepDue = true;
       sender.tick();
-      if (ticks % SCAN_EVERY === 0) runJob('scan', scan);
+      const holdEnded = selectHeld(store.getState()).some((entry) => !isHeld(entry, now()));
+      if (holdEnded || ticks % SCAN_EVERY === 0) runJob('scan', scan);
       if (ticks % POLL_EVERY === 0) runJob('poll', pollThenSweep);
       ticks++;
       await idle();

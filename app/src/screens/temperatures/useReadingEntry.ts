@@ -119,7 +119,7 @@ export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
   const backToPad = (): void =>
     whileHeld((reading) =>
       write(async () => {
-        await dispatch(withdrawReading(reading.submissionId));
+        await dispatch(withdrawReading(reading));
         setHeld(null);
         return 'more';
       }),

@@ -10,10 +10,15 @@ const CACHE_CHARACTERS = 1_500_000;
 const READ_ATTEMPTS = 3;
 const READ_PAUSE_MS = 200;
 
+export interface DayRows extends Storage {
+  /** Takes the oldest day off the disk, to make room. Resolves false if there is none, or it will not go. */
+  dropOldest(): Promise<boolean>;
+}
+
 /** An engine for the day cache, with serialising off: a row a day, written only when that day has changed. */
-export function createDayRows(disk: Disk): Storage {
+export function createDayRows(disk: Disk): DayRows {
   const onDisk = new Map<string, { day: CachedDay | null; size: number }>();
-  let saving = Promise.resolve();
+  let lastTurn: Promise<unknown> = Promise.resolve();
 
   async function load(): Promise<Pick<DaysState, 'byDate'>> {
     const byDate: DaysState['byDate'] = {};
@@ -52,11 +57,26 @@ export function createDayRows(disk: Disk): Storage {
     await Promise.allSettled(changes.map((change) => change()));
   }
 
-  const saveInTurn = (state: DaysState): Promise<void> => (saving = saving.then(() => save(state)));
+  async function dropOldest(): Promise<boolean> {
+    const [date] = [...onDisk.keys()].sort();
+    if (date === undefined) return false;
+    return disk.removeItem(PREFIX + date).then(
+      () => onDisk.delete(date),
+      () => false,
+    );
+  }
+
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = lastTurn.then(work);
+    lastTurn = turn;
+    return turn;
+  }
+
   return {
     getItem: load,
-    setItem: (_, state: DaysState) => saveInTurn(state),
-    removeItem: () => saveInTurn({ byDate: {}, keepFrom: '' }),
+    setItem: (_, state: DaysState) => inTurn(() => save(state)),
+    removeItem: () => inTurn(() => save({ byDate: {}, keepFrom: '' })),
+    dropOldest: () => inTurn(dropOldest),
   };
 }
 

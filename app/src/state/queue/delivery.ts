@@ -61,7 +61,7 @@ export function settleEntries(settlements: Settlement[]): AppThunk {
     const receipts: Receipt[] = [];
     for (const { entry, record } of settlements) {
       outdateFetches(context, entry);
-      context.rows.release(entry.key);
+      context.rows.release(entry);
       if (record?.storeId === selectStoreId(getState())) receipts.push({ kind: entry.kind, record } as Receipt);
     }
     dispatch(recordsReceived(receipts));

@@ -1,19 +1,23 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { noteDeadline } from '@storelog/domain/acceptance';
 import type { TaskPeriod } from '@storelog/domain/cleaning';
 import { doneCheck, doneCleaning, NOT_ARRIVED, type CleaningRecord, type TempCheck } from '@storelog/domain/records';
 import { isOpen, type Slot } from '@storelog/domain/schedule';
+import { SECOND } from '@storelog/domain/time';
 import { newVisit, type VisitPublic } from '@storelog/domain/visits';
 import { optional, type Rule } from '@storelog/domain/wire/fields';
 import { noteRule, readingValueRule, staffNameRule } from '@storelog/domain/wire/records';
 import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
-import { enqueue } from './enqueue';
+import { enqueue, TOO_LATE_TO_UNDO, withdraw } from './enqueue';
 import { nameUsed } from '../session/names';
 import { noticeRaised } from './notices';
 import { secondEntryText, type Write } from './queueEntry';
-import { selectChecks, selectCleaning, selectSetup, selectVisits } from '../selectors';
+import { selectChecks, selectCleaning, selectHeld, selectSetup, selectVisits } from '../selectors';
 import type { AppThunk } from '../store';
 
 // What people enter. Each thunk resolves once its entry is on disk, or rejects with an error that is fit to show.
+
+const UNDO_CHECK_OUT_FOR = 5 * SECOND;
 
 export interface ReadingInput {
   slot: Slot;
@@ -32,10 +36,9 @@ function checked<Value>(rule: Rule<Value>, input: unknown): Value {
   return result.data;
 }
 
-function readingRecord(input: ReadingInput, deviceId: string, now: number): TempCheck {
+function readingRecord(input: ReadingInput, deviceId: string): TempCheck {
   const { slot, loggedAt, submissionId } = input;
   if (!isOpen(slot, loggedAt)) throw new Error('Not saved: this check can be logged only in the hour after it is due.');
-  if (now >= noteDeadline(slot)) throw new Error('The time for finishing this check is up.');
   const reading = {
     valueC: checked(readingValueRule, input.valueC),
     staffName: checked(staffNameRule, input.staffName),
@@ -54,33 +57,53 @@ function saveWork(write: Write, key: string, name: string, first: TempCheck | Cl
   };
 }
 
+/**
+ * Takes the place of a held reading with the same id. Once that has gone without its corrective action, head office
+ * would take the same id for a resend, so the action follows as an entry of its own. Past the deadline that entry has
+ * the time at which it was finished, and is set aside.
+ */
 export function logReading(input: ReadingInput): AppThunk {
-  return async (dispatch, getState, { deviceId, now }) => {
-    const record = readingRecord(input, deviceId, now());
+  return async (dispatch, getState, { deviceId, newId, now, rows }) => {
+    const record = readingRecord(input, deviceId);
+    const isLate = now() >= noteDeadline(input.slot);
+    const submissionId = isLate || rows.isClosed(input.submissionId) ? newId() : input.submissionId;
+    const loggedAt = isLate ? now() : input.loggedAt;
+    const write: Write = { kind: 'check', record: { ...record, submissionId, loggedAt } };
     const first = selectChecks(getState()).get(record.id);
-    await dispatch(saveWork({ kind: 'check', record }, input.submissionId, input.staffName, first));
+    const isOwn = first?.submissionId === input.submissionId;
+    await dispatch(saveWork(write, submissionId, input.staffName, isOwn ? undefined : first));
   };
 }
 
 /** Keeps a reading while its corrective action is typed. If that is never finished, the value is sent without it. */
 export function holdReading(input: ReadingInput): AppThunk {
-  return async (dispatch, _, { deviceId, now }) => {
-    const record = readingRecord({ ...input, correctiveAction: null }, deviceId, now());
+  return async (dispatch, _, { deviceId }) => {
+    const record = readingRecord({ ...input, correctiveAction: null }, deviceId);
     await dispatch(enqueue({ kind: 'check', record }, input.submissionId, noteDeadline(input.slot)));
   };
 }
 
-export function withdrawReading(submissionId: string): AppThunk {
-  return (_, __, { rows }) =>
-    rows.withdraw(submissionId).catch(() => {
-      throw new Error('The reading could not be taken back: this tablet’s storage is not working. Try again.');
-    });
+/** Only while the window is open, when another reading can still take its place. */
+export function withdrawReading({ slot, submissionId }: ReadingInput): AppThunk {
+  return async (dispatch, _, { now }) => {
+    if (!isOpen(slot, now())) throw new Error(TOO_LATE_TO_UNDO);
+    await dispatch(withdraw(submissionId));
+  };
 }
 
+/** The readings that await a corrective action, as they were entered. */
+export const selectHeldReadings = createSelector([selectHeld], (held) =>
+  held.flatMap(({ kind, key, record }): ReadingInput[] => {
+    if (kind !== 'check') return [];
+    const { valueC, staffName, loggedAt } = record;
+    return [{ slot: record, valueC: valueC!, staffName: staffName!, loggedAt: loggedAt!, submissionId: key }];
+  }),
+);
+
+/** Work that a person entered is sent however late it is, and head office judges it. */
 export function markDone({ taskPeriod, doneBy }: { taskPeriod: TaskPeriod; doneBy: string }): AppThunk {
   return async (dispatch, getState, { deviceId, newId, now }) => {
     const completion = { submissionId: newId(), doneBy: checked(staffNameRule, doneBy), doneAt: now(), deviceId };
-    if (completion.doneAt >= taskPeriod.endsAt) throw new Error('Not saved: the time for this task is up.');
     const record = doneCleaning(taskPeriod, completion, NOT_ARRIVED);
     const first = selectCleaning(getState()).get(taskPeriod.id);
     await dispatch(saveWork({ kind: 'cleaning', record }, completion.submissionId, completion.doneBy, first));
@@ -108,12 +131,21 @@ export function signInVisitor({
   };
 }
 
+/** It counts from the tap. Only its sending waits, for Undo. */
 export function checkOutVisitor(visit: VisitPublic): AppThunk {
   return async (dispatch, getState, { newId, now }) => {
     const current = selectVisits(getState()).find(({ id }) => id === visit.id) ?? visit;
     if (current.outAt !== null) return;
     // The tablet's own time is sent even if it precedes `inAt`, so that the server can correct a slow clock.
     const record = { ...current, outAt: now() };
-    await dispatch(enqueue({ kind: 'checkOut', record }, newId()));
+    await dispatch(enqueue({ kind: 'checkOut', record }, newId(), record.outAt + UNDO_CHECK_OUT_FOR));
+  };
+}
+
+export function undoCheckOut(visitId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const checkOuts = selectHeld(getState()).filter(({ record }) => record.id === visitId);
+    if (checkOuts.length === 0) throw new Error(TOO_LATE_TO_UNDO);
+    await Promise.all(checkOuts.map(({ key }) => dispatch(withdraw(key))));
   };
 }

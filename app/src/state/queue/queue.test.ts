@@ -27,7 +27,7 @@ test('100 visits with busy signatures all arrive after a restart, and leave noth
   await tablet.reconnect();
 
   assert.equal((await fremantle.visits()).length, 100);
-  const everything = tablet.disk.text() + tablet.read(JSON.stringify);
+  const everything = tablet.disk.text() + tablet.durable.text() + tablet.read(JSON.stringify);
   for (const secret of [VISITOR.phone, VISITOR.email, VISITOR.cardNumber, SIGNATURE]) {
     assert.ok(!everything.includes(secret), secret);
   }
@@ -35,13 +35,15 @@ test('100 visits with busy signatures all arrive after a restart, and leave noth
 
 test('a read that takes 6 seconds and then fails loses nothing', async (t) => {
   const { fremantle, tablet } = await withReadingsWaiting(t, 3);
-  const failed = new Set();
-  tablet.disk.before = tablet.secureStore.before = async (operation, key) => {
-    if (operation !== 'read' || failed.has(key)) return;
-    failed.add(key);
-    await pause(6000);
-    fail();
-  };
+  for (const place of [tablet.disk, tablet.durable, tablet.secureStore]) {
+    const failed = new Set();
+    place.before = async (operation, key) => {
+      if (operation !== 'read' || failed.has(key)) return;
+      failed.add(key);
+      await pause(6000);
+      fail();
+    };
+  }
   await tablet.restart();
   await tablet.reconnect();
   assert.equal((await fremantle.checks()).length, 3);
@@ -52,13 +54,13 @@ test('a damaged row, or one from a later version, is reported and left as it is 
   const { rows } = tablet.disk;
   const [damaged, later] = tablet.disk.queueKeys();
   const unreadable = [rows.get(damaged)!.slice(0, 50), rows.get(later)!.replace('"version":1', '"version":2')];
-  rows.set(damaged, unreadable[0]).set(later, unreadable[1]);
+  for (const copy of [rows, tablet.durable.rows]) copy.set(damaged, unreadable[0]).set(later, unreadable[1]);
   await tablet.restart();
   await tablet.reconnect();
 
   assert.equal((await fremantle.checks()).length, 1);
   assert.equal(tablet.read(selectConnection).unreadable, true);
-  assert.deepEqual([rows.get(damaged), rows.get(later)], unreadable);
+  for (const copy of [rows, tablet.durable.rows]) assert.deepEqual([copy.get(damaged), copy.get(later)], unreadable);
 });
 
 test('a launch that cannot read the sign-in does not erase it', async (t) => {
@@ -73,8 +75,11 @@ test('a launch that cannot read the sign-in does not erase it', async (t) => {
 
 test('a save that the disk refuses is reported, and is neither shown nor sent', async (t) => {
   const { tablet } = await withReadingsWaiting(t, 0);
-  tablet.disk.before = (operation) => operation === 'write' && fail();
+  tablet.durable.before = (operation) => operation === 'write' && fail();
   await assert.rejects(tablet.log(), /Not saved/);
+  assert.equal(tablet.read(selectChecks).size, 0);
+  await tablet.restart();
+  await tablet.reconnect();
   assert.equal(tablet.read(selectChecks).size, 0);
   assert.deepEqual(tablet.writes, []);
 });
@@ -93,7 +98,7 @@ test('a delivered row that could not be removed goes later, without being sent a
 
 test('entries from a second tab that was closed are delivered by the first', async (t) => {
   const { fremantle, tablet } = await withReadingsWaiting(t, 0);
-  const tab = await fremantle.newDevice(tablet.disk, tablet.secureStore);
+  const tab = await fremantle.newDevice(tablet.disk, tablet.secureStore, tablet.durable);
   tab.network = offline;
   await tablet.log(0);
   await tab.log(1);
@@ -138,14 +143,17 @@ test('what an admin reads is not stored, and the token is kept apart from the re
   const tablet = await fremantle.newTablet();
   const visit = await tablet.admit();
   await tablet.run();
-  assert.ok(!tablet.disk.text().includes(tablet.read(selectSession)!.token));
+  assert.ok(!(tablet.disk.text() + tablet.durable.text()).includes(tablet.read(selectSession)!.token));
 
   const laptop = await fremantle.newDevice();
   await laptop.dispatch(signIn({ login: fremantle.chain.admin.login, password: fremantle.chain.admin.password }));
   const detail = await laptop.dispatch(signedCall({ url: `/admin/visits/${visit.id}` }));
   await laptop.run(6);
   assert.match(JSON.stringify(detail), /Coldline/);
-  assert.doesNotMatch(laptop.disk.text() + laptop.secureStore.text() + laptop.read(JSON.stringify), /Coldline/);
+  assert.doesNotMatch(
+    laptop.disk.text() + laptop.durable.text() + laptop.secureStore.text() + laptop.read(JSON.stringify),
+    /Coldline/,
+  );
 });
 
 test('14 offline days of a busy store fit on Android, and drain with people ahead of missed marks', async (t) => {

@@ -23,7 +23,7 @@ export type QueueEntry = Write & {
   /** The tablet's clock less the launch's uptime. It stays the same until the clock is set. */
   clockBase: number;
   queuedAt: number;
-  /** A reading that awaits its corrective action is not sent before this. */
+  /** Until then it is not sent, and can be replaced or taken back: a reading awaits its note, a check-out its Undo. */
   heldUntil?: number;
 };
 
@@ -40,6 +40,11 @@ export function parseEntry(row: string): QueueEntry {
   const entry: unknown = JSON.parse(row);
   storedEntry.parse(entry);
   return entry as QueueEntry;
+}
+
+/** Time counts in either direction, so that a clock that is set back cannot stall an entry. */
+export function isHeld({ queuedAt, heldUntil }: QueueEntry, now: number): boolean {
+  return heldUntil !== undefined && Math.abs(now - queuedAt) < heldUntil - queuedAt;
 }
 
 /** Written by the sweep, not by a person. */

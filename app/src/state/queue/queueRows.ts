@@ -1,80 +1,178 @@
+import { DAY } from '@storelog/domain/time';
 import type { Storage } from 'redux-persist';
-import type { Disk } from '../../services/disk';
-import { parseEntry, type QueueEntry } from './queueEntry';
+import type { Copies, Disk } from '../../services/disk';
+import { isHeld, isMissedMark, type QueueEntry } from './queueEntry';
+import { readRow, tombstone } from './rowCopies';
 
 export const QUEUE_ROW = 'storelog.queue.';
+
+/** Far longer than the spare copy ever lags. */
+const TOMBSTONE_LASTS = DAY;
+
+export interface Scan {
+  /** Ready to send, and new to this launch: another tab's, one that could not be read before, or a hold that has run out. */
+  found: QueueEntry[];
+  held: QueueEntry[];
+  /** The keys of entries that another tab or launch has delivered or taken back. */
+  gone: string[];
+  unreadable: boolean;
+}
 
 export interface QueueRows {
   /** For redux-persist, with serialising off. */
   engine: Storage;
-  /** Resolves once the entry is on disk. */
+  /** Resolves once a person's entry would survive a kill, or a missed mark is in the spare copy. */
   write(entry: QueueEntry): Promise<void>;
-  /** Removes a reading that is still held. */
+  /** Whether an entry is on its way or gone, and so can be neither replaced nor taken back. */
+  isClosed(key: string): boolean;
+  /** Takes back an entry that is still held. */
   withdraw(key: string): Promise<void>;
   /** Lets a row go, because head office has it. */
-  release(key: string): void;
-  /** Rows that are new to this launch: another tab's, one that could not be read before, or a hold that has run out. */
-  scan(): Promise<{ found: QueueEntry[]; unreadable: boolean }>;
+  release(entry: QueueEntry): void;
+  scan(): Promise<Scan>;
+}
+
+function byKey(entries: QueueEntry[]): Record<string, QueueEntry> {
+  return Object.fromEntries(entries.map((entry) => [entry.key, entry]));
 }
 
 /**
- * The queue on disk, one row an entry. Left to itself, redux-persist writes the whole state over whatever it failed to
- * read. Here a row is written only by `write` and removed only by name, so no failed read can cost an entry.
+ * The queue on disk, one row an entry in each copy. Left to itself, redux-persist writes the whole state over whatever
+ * it failed to read. Here a row is written and removed only by name, so no failed read can cost an entry.
+ * `shrinkCache` frees some room, and resolves false when it has no more to give.
  */
-export function createQueueRows(disk: Disk, now: () => number): QueueRows {
-  const known = new Set<string>();
-  const released = new Set<string>();
+export function createQueueRows(copies: Copies, now: () => number, shrinkCache: () => Promise<boolean>): QueueRows {
+  const { durable, spare } = copies;
+  const closed = new Set<string>();
+  const released = new Map<string, QueueEntry>();
+  const tombstones = new Map<string, number>();
+  const marksOnDisk = new Set<string>();
+
+  async function erase(key: string): Promise<void> {
+    await spare.removeItem(QUEUE_ROW + key);
+    await durable.removeItem(QUEUE_ROW + key);
+  }
+
+  /** They are still sent by this launch, and the next one's sweep makes them again. */
+  async function dropMissedMarks(): Promise<boolean> {
+    const keys = [...marksOnDisk];
+    marksOnDisk.clear();
+    await Promise.allSettled(keys.map(erase));
+    return keys.length > 0;
+  }
+
+  async function writeMakingRoom(disk: Disk, key: string, row: string): Promise<void> {
+    try {
+      await disk.setItem(QUEUE_ROW + key, row);
+    } catch (error) {
+      if (!(await dropMissedMarks()) && !(await shrinkCache())) throw error;
+      await writeMakingRoom(disk, key, row);
+    }
+  }
+
+  async function store(entry: QueueEntry): Promise<void> {
+    const row = JSON.stringify(entry);
+    if (isMissedMark(entry)) {
+      marksOnDisk.add(entry.key);
+      return spare.setItem(QUEUE_ROW + entry.key, row);
+    }
+    await writeMakingRoom(durable, entry.key, row);
+    // The entry is safe by now, and the next launch makes good a missing spare.
+    await writeMakingRoom(spare, entry.key, row).catch(() => undefined);
+  }
+
+  async function removeDelivered(key: string): Promise<void> {
+    const rowKey = QUEUE_ROW + key;
+    // A full disk may refuse even a tombstone. At worst the entry is then sent again, which changes nothing.
+    const burial = durable.setItem(rowKey, tombstone(now())).catch(() => durable.removeItem(rowKey));
+    await Promise.all([burial, spare.removeItem(rowKey)]);
+    tombstones.set(key, now());
+  }
 
   async function removeReleased(): Promise<void> {
-    const removals = [...released].map(async (key) => {
-      await disk.removeItem(QUEUE_ROW + key);
+    const removals = [...released].map(async ([key, entry]) => {
+      await (isMissedMark(entry) ? erase(key).then(() => closed.delete(key)) : removeDelivered(key));
       released.delete(key);
-      known.delete(key);
+      marksOnDisk.delete(key);
     });
     // A removal that fails stays listed, for the next scan.
     await Promise.allSettled(removals);
   }
 
-  async function scan(): ReturnType<QueueRows['scan']> {
+  async function removeOldTombstones(): Promise<void> {
+    const old = [...tombstones].filter(([, at]) => Math.abs(now() - at) > TOMBSTONE_LASTS);
+    const removals = old.map(async ([key]) => {
+      await erase(key);
+      tombstones.delete(key);
+      closed.delete(key);
+    });
+    await Promise.allSettled(removals);
+  }
+
+  async function scan(): Promise<Scan> {
     const startedAt = now();
-    await removeReleased();
-    const rowKeys = await disk.getAllKeys().catch(() => null);
-    const unknown = (rowKeys ?? []).filter(
-      (key) => key.startsWith(QUEUE_ROW) && !known.has(key.slice(QUEUE_ROW.length)),
-    );
-    const reads = await Promise.allSettled(
-      unknown.map(async (key) => {
-        const row = await disk.getItem(key);
-        return row === null ? [] : [parseEntry(row)];
-      }),
-    );
-    const found = reads
-      .flatMap((read) => (read.status === 'fulfilled' ? read.value : []))
-      .filter((entry) => !known.has(entry.key) && (entry.heldUntil ?? 0) <= startedAt);
-    for (const { key } of found) known.add(key);
-    return { found, unreadable: !rowKeys || reads.some((read) => read.status === 'rejected') };
+    await Promise.all([removeReleased(), removeOldTombstones()]);
+    const lists = await Promise.all([durable, spare].map((disk) => disk.getAllKeys().catch(() => null)));
+    const keys = [...new Set(lists.flatMap((list) => list ?? []))]
+      .filter((rowKey) => rowKey.startsWith(QUEUE_ROW))
+      .map((rowKey) => rowKey.slice(QUEUE_ROW.length))
+      .filter((key) => !closed.has(key));
+    const rows = await Promise.all(keys.map(async (key) => [key, await readRow(copies, QUEUE_ROW + key)] as const));
+
+    const result: Scan = { found: [], held: [], gone: [], unreadable: lists.includes(null) };
+    const repairs: Promise<void>[] = [];
+    for (const [key, row] of rows) {
+      // It may have been saved or taken back while it was being read.
+      if (closed.has(key)) continue;
+      if (row.state === 'gone') {
+        closed.add(key);
+        tombstones.set(key, row.at);
+        result.gone.push(key);
+        repairs.push(spare.removeItem(QUEUE_ROW + key));
+      } else if (row.state !== 'present') {
+        result.unreadable ||= row.state !== 'absent';
+      } else if (isHeld(row.entry, startedAt)) {
+        result.held.push(row.entry);
+      } else {
+        closed.add(key);
+        result.found.push(row.entry);
+        if (isMissedMark(row.entry)) marksOnDisk.add(key);
+        else repairs.push(...row.lacking.map((disk) => disk.setItem(QUEUE_ROW + key, JSON.stringify(row.entry))));
+      }
+    }
+    await Promise.allSettled(repairs);
+    return result;
   }
 
   return {
     scan,
     engine: {
-      getItem: async () => ({ entries: Object.fromEntries((await scan()).found.map((entry) => [entry.key, entry])) }),
+      getItem: () => scan().then(({ found, held }) => ({ entries: byKey(found), held: byKey(held) })),
       // Every entry in the state was written before it got there, which leaves only removals to do.
       setItem: removeReleased,
       removeItem: removeReleased,
     },
     async write(entry) {
-      if (entry.heldUntil === undefined) known.add(entry.key);
+      if (entry.heldUntil === undefined) closed.add(entry.key);
       try {
-        await disk.setItem(QUEUE_ROW + entry.key, JSON.stringify(entry));
+        await store(entry);
       } catch (error) {
-        known.delete(entry.key);
+        closed.delete(entry.key);
         throw error;
       }
     },
+    isClosed: (key) => closed.has(key),
     async withdraw(key) {
-      if (!known.has(key)) await disk.removeItem(QUEUE_ROW + key);
+      closed.add(key);
+      try {
+        await writeMakingRoom(durable, key, tombstone(now()));
+      } catch (error) {
+        closed.delete(key);
+        throw error;
+      }
+      tombstones.set(key, now());
+      await spare.removeItem(QUEUE_ROW + key).catch(() => undefined);
     },
-    release: (key) => void released.add(key),
+    release: (entry) => void released.set(entry.key, entry),
   };
 }

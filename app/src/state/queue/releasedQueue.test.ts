@@ -20,6 +20,7 @@ test('a queue stored by release 0.1.0 is delivered whole', async (t) => {
   for (const [key, row] of Object.entries(storedRows)) disk.rows.set(key, row);
   const tablet = createTablet({
     disk,
+    copies: { durable: memoryDisk(), spare: disk },
     secureStore: memoryDisk(),
     baseUrl: chain.url,
     deviceId: 'tablet',

@@ -10,10 +10,12 @@ export function memoryDisk() {
   const rows = new Map<string, string>();
   const disk = {
     rows,
-    before: (_operation: Operation, _key: string): unknown => undefined,
+    capacity: ANDROID_TOTAL,
+    before: (_operation: Operation, _key: string, _value?: string): unknown => undefined,
     text: () => [...rows.values()].join(),
     size: () => [...rows.values()].reduce((sum, row) => sum + row.length, 0),
-    queueKeys: () => [...rows.keys()].filter((key) => key.startsWith(QUEUE_ROW)),
+    /** Tombstones aside. */
+    queueKeys: () => [...rows.keys()].filter((key) => key.startsWith(QUEUE_ROW) && rows.get(key)!.startsWith('{')),
     async getAllKeys() {
       await disk.before('list', '');
       return [...rows.keys()];
@@ -25,8 +27,8 @@ export function memoryDisk() {
       return row;
     },
     async setItem(key: string, value: string) {
-      await disk.before('write', key);
-      if (disk.size() + value.length > ANDROID_TOTAL) throw new Error('Database or disk is full');
+      await disk.before('write', key, value);
+      if (disk.size() + value.length > disk.capacity) throw new Error('Database or disk is full');
       rows.set(key, value);
     },
     async removeItem(key: string) {

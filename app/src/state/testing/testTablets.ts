@@ -56,13 +56,15 @@ export async function startTestTablets(t: TestContext, { fridges = 5, tasks = 1,
     (await office.get(path, { params: { storeId: store.id, ...params } })).data;
 
   /** A device with nothing signed in. Its disk, clock and network outlast a restart. */
-  async function newDevice(disk = memoryDisk(), secureStore = memoryDisk()) {
+  async function newDevice(disk = memoryDisk(), secureStore = memoryDisk(), durable = memoryDisk()) {
     const deviceId = randomUUID();
     const now = () => clock.now + device.clockError;
     const setup = () => device.read(selectSetup)!;
     const today = () => storeDateAt(setup().store, now());
     const device = {
+      /** Holds the cache and the spare copy. */
       disk,
+      durable,
       secureStore,
       network: online,
       clockError: 0,
@@ -78,6 +80,7 @@ export async function startTestTablets(t: TestContext, { fridges = 5, tasks = 1,
         };
         device.app = createTablet({
           disk,
+          copies: { durable, spare: disk },
           secureStore,
           baseUrl: chain.url,
           adapter,

@@ -1,0 +1,47 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import type { Disk } from './disk';
+
+const ROWS = 'rows';
+
+type Database = IDBPDatabase<{ [ROWS]: { key: string; value: string } }>;
+
+/** Rows in a browser's IndexedDB. A write resolves once it has been flushed to the disk. */
+export function createIndexedDisk(name: string): Disk {
+  let opening: Promise<Database> | undefined;
+  let batch: { changes: Map<string, string | null>; done: Promise<void> } | undefined;
+
+  async function withDatabase<Result>(work: (database: Database) => Promise<Result>): Promise<Result> {
+    try {
+      opening ??= openDB(name, 1, { upgrade: (database) => database.createObjectStore(ROWS) });
+      return await work(await opening);
+    } catch (error) {
+      // A browser can close the connection under a page, so the next call opens another.
+      opening = undefined;
+      throw error;
+    }
+  }
+
+  function commit(): Promise<void> {
+    const changes = [...batch!.changes];
+    batch = undefined;
+    return withDatabase(async (database) => {
+      const { store, done } = database.transaction(ROWS, 'readwrite', { durability: 'strict' });
+      const requests = changes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)));
+      await Promise.all([...requests, done]);
+    });
+  }
+
+  /** Changes that are made together share one flush, so that a Save never waits behind hundreds. */
+  function change(key: string, value: string | null): Promise<void> {
+    batch ??= { changes: new Map(), done: Promise.resolve().then(commit) };
+    batch.changes.set(key, value);
+    return batch.done;
+  }
+
+  return {
+    getAllKeys: () => withDatabase((database) => database.getAllKeys(ROWS)),
+    getItem: (key) => withDatabase(async (database) => (await database.get(ROWS, key)) ?? null),
+    setItem: change,
+    removeItem: (key) => change(key, null),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Copies, Disk } from '../../services/disk';
+import { parseEntry, type QueueEntry } from './queueEntry';
+
+const TOMBSTONE = 'gone at ';
+
+/** Takes a row's place in the durable copy. After a kill the spare may still have the row, which must stay gone. */
+export function tombstone(now: number): string {
+  return TOMBSTONE + now;
+}
+
+export type StoredRow =
+  { state: 'present'; entry: QueueEntry } | { state: 'gone'; at: number } | { state: 'absent' | 'damaged' | 'unread' };
+
+async function readCopy(disk: Disk, rowKey: string): Promise<StoredRow> {
+  const text = await disk.getItem(rowKey).catch(() => undefined);
+  if (text === undefined) return { state: 'unread' };
+  if (text === null) return { state: 'absent' };
+  if (text.startsWith(TOMBSTONE)) return { state: 'gone', at: Number(text.slice(TOMBSTONE.length)) };
+  try {
+    return { state: 'present', entry: parseEntry(text) };
+  } catch {
+    return { state: 'damaged' };
+  }
+}
+
+/** Only a held entry is ever replaced or taken back, so any other is right in whichever copy it is found. */
+function isFinal(row: StoredRow): boolean {
+  return row.state === 'present' && row.entry.heldUntil === undefined;
+}
+
+function believed(durable: StoredRow, spare: StoredRow): StoredRow {
+  if (durable.state === 'gone' || isFinal(durable)) return durable;
+  if (durable.state === 'absent' || isFinal(spare)) return spare;
+  return durable.state === 'damaged' && spare.state === 'present' ? spare : durable;
+}
+
+/** What a row's two copies add up to, and which of them lack a final entry that the other has. */
+export async function readRow({ durable, spare }: Copies, rowKey: string): Promise<StoredRow & { lacking: Disk[] }> {
+  const disks = [durable, spare];
+  const reads = await Promise.all(disks.map((disk) => readCopy(disk, rowKey)));
+  const row = believed(reads[0], reads[1]);
+  return { ...row, lacking: disks.filter((_, index) => isFinal(row) && reads[index].state === 'absent') };
+}
