@@ -13,3 +13,12 @@ export function memoise<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
     return answer;
   };
 }
+
+/** The same for a function of an object that never changes. An answer goes when its object does. */
+export function memoiseWeakly<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const answers = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!answers.has(key)) answers.set(key, compute(key));
+    return answers.get(key)!;
+  };
+}

@@ -1,5 +1,5 @@
 import { addDays, datesFrom, isDate } from './calendar';
-import { asAt, storeDateAt, type SafeRange, type StoreTimeline, type Unit, type UnitType } from './setup';
+import { asAt, storeDateAt, zoneOf, type SafeRange, type StoreTimeline, type Unit, type UnitType } from './setup';
 import { HOUR, instantOf, localDateAt } from './time';
 
 const CHECK_WINDOW = HOUR;
@@ -37,10 +37,11 @@ export function unitSlotsOn(store: StoreTimeline, unit: Unit, localDate: string)
   const slots: Slot[] = [];
   for (const storeThen of store.history) {
     if (!storeThen.active) continue;
+    const zone = zoneOf(store, storeThen);
     for (const unitThen of unit.history) {
       if (unitThen.archived) continue;
       for (const checkTime of unitThen.checkTimes) {
-        const dueAt = instantOf(storeThen.timeZone, localDate, checkTime);
+        const dueAt = instantOf(zone, localDate, checkTime);
         const windowEndsAt = dueAt + CHECK_WINDOW;
         if (windowEndsAt <= unit.history[0].from) continue;
         if (asAt(store.history, dueAt) !== storeThen || asAt(unit.history, dueAt) !== unitThen) continue;
@@ -72,7 +73,8 @@ export function slotsOn(store: StoreTimeline, units: Unit[], localDate: string):
 
 /** The dates that can hold a slot due in this span, in any zone that the store has had. */
 function datesDueBetween(store: StoreTimeline, from: number, to: number): string[] {
-  const ends = store.history.flatMap(({ timeZone }) => [localDateAt(timeZone, from), localDateAt(timeZone, to)]).sort();
+  const zones = store.history.map((storeThen) => zoneOf(store, storeThen));
+  const ends = zones.flatMap((zone) => [localDateAt(zone, from), localDateAt(zone, to)]).sort();
   return datesFrom(ends[0], ends[ends.length - 1]);
 }
 

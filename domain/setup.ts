@@ -1,4 +1,5 @@
-import { instantOf, localDateAt, localTimeAt } from './time';
+import isEqual from 'fast-deep-equal';
+import { instantOf, localDateAt, localTimeAt, offsetsAround, type Zone, type ZoneOffsets } from './time';
 
 export const UNIT_TYPES = ['fridge', 'freezer', 'coolroom', 'bain_marie', 'hot_cabinet'] as const;
 export type UnitType = (typeof UNIT_TYPES)[number];
@@ -23,10 +24,12 @@ export interface Store extends StoreSettings {
   notifyEmail: string;
   createdAt: number;
   history: SetupHistory<StoreSettings>;
+  /** The server's, for each zone in the history. They are added to its answers, and are never in its database. */
+  zoneOffsets?: ZoneOffsets[];
 }
 
 /** All that a schedule needs of a store. */
-export type StoreTimeline = Pick<Store, 'id' | 'history'>;
+export type StoreTimeline = Pick<Store, 'id' | 'history' | 'zoneOffsets'>;
 
 export interface SafeRange {
   minC: number;
@@ -87,22 +90,34 @@ export function revised<Settings extends object>(
 ): SetupHistory<Settings> {
   const last = history.at(-1);
   const keys = Object.keys(settings) as (keyof Settings)[];
-  if (last && keys.every((key) => String(last[key]) === String(settings[key]))) return history;
+  if (last && keys.every((key) => isEqual(last[key], settings[key]))) return history;
   return [...history, { ...settings, from: Math.max(now, last?.from ?? now) }];
 }
 
+/** The store as the server sends it. Zone data differs between devices, and all must agree on when a check is due. */
+export function withZoneOffsets<Sent extends StoreTimeline>(store: Sent, now: number): Sent {
+  const timeZones = new Set(store.history.map(({ timeZone }) => timeZone));
+  return { ...store, zoneOffsets: [...timeZones].map((timeZone) => offsetsAround(timeZone, now)) };
+}
+
+/** The zone of one of a store's revisions, with the server's offsets if the store came with them. */
+export function zoneOf(store: StoreTimeline, { timeZone }: StoreSettings): Zone {
+  return store.zoneOffsets?.find((offsets) => offsets.timeZone === timeZone) ?? timeZone;
+}
+
 export function storeDateAt(store: StoreTimeline, instant: number): string {
-  return localDateAt(asAt(store.history, instant).timeZone, instant);
+  return localDateAt(zoneOf(store, asAt(store.history, instant)), instant);
 }
 
 export function storeTimeAt(store: StoreTimeline, instant: number): string {
-  return localTimeAt(asAt(store.history, instant).timeZone, instant);
+  return localTimeAt(zoneOf(store, asAt(store.history, instant)), instant);
 }
 
 /** When the store's clock first reached a date. A change of zone that jumps over midnight starts the day there. */
-export function storeMidnight({ history }: StoreTimeline, date: string): number {
+export function storeMidnight(store: StoreTimeline, date: string): number {
+  const { history } = store;
   for (let index = 0; ; index++) {
-    const midnight = instantOf(history[index].timeZone, date, '00:00');
+    const midnight = instantOf(zoneOf(store, history[index]), date, '00:00');
     if (midnight <= (history[index + 1]?.from ?? Infinity)) {
       return index === 0 ? midnight : Math.max(midnight, history[index].from);
     }

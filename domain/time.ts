@@ -1,48 +1,102 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { memoise } from './memoise';
+import { memoise, memoiseWeakly } from './memoise';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+const WEEK = 7 * DAY;
 
-function offsetAt(timeZone: string, instant: number): number {
-  return Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE);
+/** Enough for the days that a tablet caches, and for one that stays offline for a season. */
+const WEEKS_BEFORE = 5;
+const WEEKS_AFTER = 13;
+
+/** A stretch of time, with its end excluded, in which a zone's clock is this far ahead of UTC. */
+export interface OffsetSpan {
+  from: number;
+  until: number;
+  offsetMs: number;
+}
+
+/** A zone as the server knows it. The spans are in order and leave no gap. */
+export interface ZoneOffsets {
+  timeZone: string;
+  spans: OffsetSpan[];
+}
+
+/** An IANA name alone is read with this runtime's zone data, which another device's may contradict. */
+export type Zone = string | ZoneOffsets;
+
+function offsetAt(zone: Zone, instant: number): number {
+  if (typeof zone === 'string') return Math.round(tzOffset(zone, new Date(instant)) * MINUTE);
+  const nearest = zone.spans.find(({ until }) => instant < until) ?? zone.spans[zone.spans.length - 1];
+  if (nearest.from <= instant && instant < nearest.until) return nearest.offsetMs;
+  // A zone can be newer than the device.
+  const own = offsetAt(zone.timeZone, instant);
+  return Number.isNaN(own) ? nearest.offsetMs : own;
+}
+
+function spansBetween(timeZone: string, from: number, end: number): OffsetSpan[] {
+  if (from >= end) return [];
+  const offsetMs = offsetAt(timeZone, from);
+  let last = from;
+  for (const step of [DAY, HOUR, MINUTE]) {
+    while (last + step < end && offsetAt(timeZone, last + step) === offsetMs) last += step;
+  }
+  return [{ from, until: last + MINUTE, offsetMs }, ...spansBetween(timeZone, last + MINUTE, end)];
+}
+
+const offsetsIn = memoise((timeZone: string) =>
+  memoise((week: number) => ({
+    timeZone,
+    spans: spansBetween(timeZone, (week - WEEKS_BEFORE) * WEEK, (week + 1 + WEEKS_AFTER) * WEEK),
+  })),
+);
+
+/** This runtime's offsets for the weeks around an instant. The answer changes once a week. */
+export function offsetsAround(timeZone: string, instant: number): ZoneOffsets {
+  return offsetsIn(timeZone)(Math.floor(instant / WEEK));
+}
+
+function memoiseByZone<Value>(compute: (zone: Zone) => Value): (zone: Zone) => Value {
+  const byName = memoise<string, Value>(compute);
+  const byOffsets = memoiseWeakly<ZoneOffsets, Value>(compute);
+  return (zone) => (typeof zone === 'string' ? byName(zone) : byOffsets(zone));
 }
 
 /** Zones change their offset on a whole minute, so one answer serves the minute. */
-const wallClockIn = memoise((timeZone: string) =>
-  memoise((minute: number) => new Date(minute * MINUTE + offsetAt(timeZone, minute * MINUTE)).toISOString()),
+const wallClockIn = memoiseByZone((zone) =>
+  memoise((minute: number) => new Date(minute * MINUTE + offsetAt(zone, minute * MINUTE)).toISOString()),
 );
 
 /** The zone's date at an instant, as `YYYY-MM-DD`. */
-export function localDateAt(timeZone: string, instant: number): string {
-  return wallClockIn(timeZone)(Math.floor(instant / MINUTE)).slice(0, 10);
+export function localDateAt(zone: Zone, instant: number): string {
+  return wallClockIn(zone)(Math.floor(instant / MINUTE)).slice(0, 10);
 }
 
 /** The zone's time of day at an instant, as `HH:MM`. */
-export function localTimeAt(timeZone: string, instant: number): string {
-  return wallClockIn(timeZone)(Math.floor(instant / MINUTE)).slice(11, 16);
+export function localTimeAt(zone: Zone, instant: number): string {
+  return wallClockIn(zone)(Math.floor(instant / MINUTE)).slice(11, 16);
 }
 
-function findInstant(timeZone: string, date: string, time: string): number {
+function findInstant(zone: Zone, date: string, time: string): number {
   const wall = Date.parse(`${date}T${time}:00Z`);
-  const offsets = [offsetAt(timeZone, wall - DAY), offsetAt(timeZone, wall + DAY)];
+  const offsets = [offsetAt(zone, wall - DAY), offsetAt(zone, wall + DAY)];
   let instant = wall - Math.max(...offsets);
-  while (instant + offsetAt(timeZone, instant) < wall) instant += MINUTE;
+  while (instant + offsetAt(zone, instant) < wall) instant += MINUTE;
   return instant;
 }
 
-const instantIn = memoise((timeZone: string) =>
-  memoise((date: string) => memoise((time: string) => findInstant(timeZone, date, time))),
+const instantIn = memoiseByZone((zone) =>
+  memoise((date: string) => memoise((time: string) => findInstant(zone, date, time))),
 );
 
 /**
  * The first instant at which the zone's clock reads this time or later. That one definition gives both
  * daylight-saving rules: a skipped time moves to the next valid minute, and a repeated one takes its first turn.
  */
-export function instantOf(timeZone: string, date: string, time: string): number {
-  return instantIn(timeZone)(date)(time);
+export function instantOf(zone: Zone, date: string, time: string): number {
+  return instantIn(zone)(date)(time);
 }
 
 /** The IANA name as the platform spells it, or null. Bare offsets are refused, as they ignore daylight saving. */

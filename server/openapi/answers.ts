@@ -51,6 +51,10 @@ const store = exactly({
   createdAt: instant,
   ...storeSettings,
   history: historyOf(storeSettings),
+  zoneOffsets: exactly({ timeZone: text, spans: exactly({ from: instant, until: instant, offsetMs: whole }).array() })
+    .array()
+    .optional()
+    .describe("In answers to GET: the server's offsets from UTC for the weeks around today"),
 }) satisfies z.ZodType<Store>;
 
 const storeSummary = store.extend({

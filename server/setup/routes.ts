@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { withZoneOffsets } from '@storelog/domain/setup';
 import {
   storeCreateBody,
   storeEditBody,
@@ -16,11 +17,20 @@ import { createTask, createUnit, editTask, editUnit } from './unitsAndTasks';
 
 export function setupRoutes(context: Context): Route[] {
   return [
-    ...(['store', 'units', 'tasks'] as const).map((part) =>
+    route({
+      method: 'GET',
+      url: '/store',
+      summary: 'The store, with its history and zone offsets',
+      access: 'signed_in',
+      query: storeQuery,
+      handle: async ({ caller, query }) =>
+        withZoneOffsets((await setupFor(context, caller, query.storeId)).store, context.now()),
+    }),
+    ...(['units', 'tasks'] as const).map((part) =>
       route({
         method: 'GET',
         url: `/${part}`,
-        summary: part === 'store' ? 'The store, with its history' : `A store's ${part} in order, archived ones too`,
+        summary: `A store's ${part} in order, archived ones too`,
         access: 'signed_in',
         query: storeQuery,
         handle: async ({ caller, query }) => (await setupFor(context, caller, query.storeId))[part],

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { storeDateAt, type Store } from '@storelog/domain/setup';
+import { storeDateAt, withZoneOffsets, type Store } from '@storelog/domain/setup';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
@@ -46,7 +46,7 @@ export async function storeSummaries({ database: { queries }, now }: Context): P
   const summaries = rows.map(({ record, at }): StoreSummary => {
     const store: Store = JSON.parse(record);
     const today = { date: storeDateAt(store, instant), done: 0, missed: 0, outOfRange: 0, setAside: 0 };
-    return { ...store, today, lastSeenAt: at };
+    return withZoneOffsets({ ...store, today, lastSeenAt: at }, instant);
   });
   for (const date of new Set(summaries.map(({ today }) => today.date))) {
     const sameDay = summaries.filter(({ today }) => today.date === date);
