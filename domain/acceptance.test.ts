@@ -4,7 +4,7 @@ import { cleaningRefusal, missedCheckRefusal, readingRefusal, trueTime } from '.
 import { periodOf } from './cleaning';
 import { slotsOn } from './schedule';
 import { perth, sampleFridge, sampleReading, sampleStore } from './testing/samples';
-import { HOUR } from './time';
+import { DAY, HOUR } from './time';
 
 const at = (time) => perth(`2027-01-15 ${time}`);
 
@@ -29,6 +29,21 @@ test('an earlier range excuses a missing note, and a later one does not', () => 
   assert.equal(refusalOf(sampleReading(4, at('09:30')), sampleFridge(['09:00'], [[at('08:00'), { maxC: 3 }]])), null);
   const widened = sampleFridge(['09:00'], [[at('09:10'), { maxC: 9 }]]);
   assert.equal(refusalOf(sampleReading(8, at('09:30')), widened), 'note_required');
+});
+
+test('a range excuses a missing note only if it was in force in the 14 days before', () => {
+  const tightenedAt = (instant) =>
+    sampleFridge(
+      ['09:00'],
+      [
+        [instant, { maxC: 3 }],
+        [at('08:00'), { name: 'Milk' }],
+      ],
+    );
+  const answers = [0, 1].map((more) =>
+    refusalOf(sampleReading(4, at('09:30')), tightenedAt(at('09:00') - 14 * DAY - more)),
+  );
+  assert.deepEqual(answers, [null, 'note_required']);
 });
 
 test('a reading for a unit that was archived beforehand is not scheduled', () => {

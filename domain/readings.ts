@@ -1,7 +1,10 @@
-import type { SafeRange, Unit, UnitType } from './setup';
+import { asAt, type SafeRange, type Unit, type UnitType } from './setup';
+import { DAY } from './time';
 
 export const COLDEST_C = -40;
 export const HOTTEST_C = 120;
+
+const LONGEST_OUTAGE = 14 * DAY;
 
 /** What head office is offered for a new unit. Hot food has only a lower limit, so its range runs to the top. */
 export const USUAL_RANGES: Record<UnitType, SafeRange> = {
@@ -29,7 +32,7 @@ export function fitsWithSignFlipped(valueC: number, range: SafeRange): boolean {
 }
 
 /** A tablet that was offline during an edit judged the value by an earlier range, and so asked for no note. */
-export function needsNote(valueC: number, unit: Unit, dueAt: number): boolean {
-  const rangesUntilThen = unit.history.filter((revision, index) => index === 0 || revision.from < dueAt);
-  return rangesUntilThen.every((range) => isOutOfRange(valueC, range));
+export function needsNote(valueC: number, { history }: Unit, dueAt: number): boolean {
+  const [first, last] = [dueAt - LONGEST_OUTAGE, dueAt].map((instant) => history.indexOf(asAt(history, instant)));
+  return history.slice(first, last + 1).every((range) => isOutOfRange(valueC, range));
 }

@@ -10,9 +10,9 @@ const [morning] = slotsOn(sampleStore(), units, '2027-01-15');
 const missed = missedCheck(morning, 'server', null);
 const done = (valueC) => doneCheck(morning, sampleReading(valueC, morning.dueAt), NOT_ARRIVED);
 
-function groupsAt(time, records = []) {
-  const slots = slotsAround(sampleStore(), units, '2027-01-15');
-  return checkGroups(slots, standingRecords(records), '2027-01-15', perth(`2027-01-15 ${time}`));
+function groupsAt(time, records = [], fridges = units) {
+  const slots = slotsAround(sampleStore(), fridges, '2027-01-15');
+  return checkGroups(sampleStore(), slots, standingRecords(records), perth(`2027-01-15 ${time}`));
 }
 
 test("a 23:30 check stays due until 00:30, under the earlier day's date", () => {
@@ -23,13 +23,23 @@ test("a 23:30 check stays due until 00:30, under the earlier day's date", () => 
   assert.deepEqual(groupsAt('00:30').due, []);
 });
 
+test('a check that is missed at midnight or after shows under Missed that day, unless it was done', () => {
+  const fridges = [sampleFridge(['22:00', '23:00', '23:30'])];
+  const missedAt = (time, records = []) =>
+    groupsAt(time, records, fridges).missed.map((line) => line.fromYesterday && line.slot.checkTime);
+  assert.deepEqual(missedAt('00:29'), ['23:00']);
+  assert.deepEqual(missedAt('07:00'), ['23:00', '23:30']);
+  const last = slotsOn(sampleStore(), fridges, '2027-01-14')[2];
+  assert.deepEqual(missedAt('07:00', [doneCheck(last, sampleReading(4, last.dueAt), NOT_ARRIVED)]), ['23:00']);
+});
+
 test('a slot marked missed is not reopened by an earlier clock', () => {
   assert.equal(groupsAt('09:30').due.length, 1);
   assert.deepEqual(groupsAt('09:30', [missed]).due, []);
 });
 
 test('a reading replaces a missed record, and nothing replaces a reading', () => {
-  const groups = groupsAt('11:00', [missed, done(4), missed, done(9.5)]);
+  const groups = groupsAt('11:00', [missed, done(4), missed, done(9.5)], [sampleFridge(['09:00'])]);
   assert.deepEqual(
     groups.done.map((line) => line.record.valueC),
     [4],

@@ -1,7 +1,7 @@
 import { taskPeriodOf, isOwed, type TaskPeriod, type Period } from './cleaning';
 import type { CleaningRecord, TempCheck } from './records';
 import { isOpen, type Slot } from './schedule';
-import type { CleaningTask, StoreTimeline } from './setup';
+import { storeDateAt, storeMidnight, type CleaningTask, type StoreTimeline } from './setup';
 
 // What a screen shows, as pure functions of the schedule, the records and the time.
 
@@ -9,6 +9,8 @@ export interface CheckLine {
   slot: Slot;
   status: 'later' | 'due' | 'missed' | 'done';
   record: TempCheck | undefined;
+  /** It is listed among the next day's checks. */
+  fromYesterday?: boolean;
 }
 
 export interface CleaningLine {
@@ -45,11 +47,21 @@ function checkLine(slot: Slot, record: TempCheck | undefined, now: number): Chec
   return { slot, status: isOpen(slot, now) ? 'due' : 'missed', record };
 }
 
-/** Today's slots, and any of yesterday's whose window is still open. `slots` is in order of due time. */
-export function checkGroups(slots: Slot[], records: Map<string, TempCheck>, today: string, now: number): CheckGroups {
-  const lines = slots
-    .filter((slot) => slot.localDate === today || isOpen(slot, now))
-    .map((slot) => checkLine(slot, records.get(slot.id), now));
+/** Today's slots, and any of yesterday's that is still open or became missed today. `slots` is in order of due time. */
+export function checkGroups(
+  store: StoreTimeline,
+  slots: Slot[],
+  records: Map<string, TempCheck>,
+  now: number,
+): CheckGroups {
+  const today = storeDateAt(store, now);
+  const midnight = storeMidnight(store, today);
+  const lines = slots.flatMap((slot): CheckLine[] => {
+    const line = checkLine(slot, records.get(slot.id), now);
+    if (slot.localDate === today || isOpen(slot, now)) return [line];
+    const endedToday = slot.localDate < today && slot.windowEndsAt >= midnight;
+    return endedToday && line.status === 'missed' ? [{ ...line, fromYesterday: true }] : [];
+  });
   const having = (status: CheckLine['status']): CheckLine[] => lines.filter((line) => line.status === status);
   const due = having('due');
   return {

@@ -25,7 +25,8 @@ export function useTodaysChecks(): ChecksToday | null {
   // Only these slots' records, so that sending an earlier day's does not redraw Today.
   const records = useAppSelector((state) => slots.flatMap(({ id }) => selectChecks(state).get(id) ?? []), shallowEqual);
   return useMemo(
-    () => (setup && today ? { setup, today, groups: checkGroups(slots, standingRecords(records), today, now) } : null),
+    () =>
+      setup && today ? { setup, today, groups: checkGroups(setup.store, slots, standingRecords(records), now) } : null,
     [setup, today, slots, records, now],
   );
 }

@@ -37,11 +37,12 @@ interface CheckRowProps {
   showArrival?: boolean;
 }
 
-export function CheckRow({ line: { slot, status, record }, store, onPress, showArrival }: CheckRowProps): ReactElement {
+export function CheckRow({ line, store, onPress, showArrival }: CheckRowProps): ReactElement {
+  const { slot, status, record } = line;
   const { isTablet } = useWindowSize();
   const unsent = useIsUnsent(record);
   const when = (instant: number): string => whenText(store, instant, slot.localDate);
-  const detail = `${slot.checkTime} · ${rangeText(slot)}`;
+  const detail = `${slot.checkTime}${line.fromYesterday ? ' yesterday' : ''} · ${rangeText(slot)}`;
   const row = {
     icon: isTablet || onPress ? UNIT_GLYPHS[slot.unitType] : undefined,
     title: slot.unitName,
