@@ -33,9 +33,11 @@ export const selectEntries = createSelector(
       .sort((a, b) => Number(isMissedMark(a)) - Number(isMissedMark(b)) || a.queuedAt - b.queuedAt),
 );
 
-/** On disk, and not yet on their way. */
+/** On disk, and not yet on their way. Oldest first. */
 export const selectHeld = createSelector([(state: RootState) => state.queue.held, selectStoreId], (held, storeId) =>
-  Object.values(held).filter(({ record }) => record.storeId === storeId),
+  Object.values(held)
+    .filter(({ record }) => record.storeId === storeId)
+    .sort((a, b) => a.queuedAt - b.queuedAt),
 );
 
 /** The ids of the visits whose check-out can still be undone. */

@@ -62,24 +62,27 @@ function saveWork(write: Write, key: string, name: string, first: TempCheck | Cl
  * would take the same id for a resend, so the action follows as an entry of its own. Past the deadline that entry has
  * the time at which it was finished, and is set aside.
  */
-export function logReading(input: ReadingInput): AppThunk {
+export function logReading(input: ReadingInput): AppThunk<{ first: TempCheck | undefined; isLate: boolean }> {
   return async (dispatch, getState, { deviceId, newId, now, rows }) => {
     const record = readingRecord(input, deviceId);
     const isLate = now() >= noteDeadline(input.slot);
     const submissionId = isLate || rows.isClosed(input.submissionId) ? newId() : input.submissionId;
     const loggedAt = isLate ? now() : input.loggedAt;
     const write: Write = { kind: 'check', record: { ...record, submissionId, loggedAt } };
-    const first = selectChecks(getState()).get(record.id);
-    const isOwn = first?.submissionId === input.submissionId;
-    await dispatch(saveWork(write, submissionId, input.staffName, isOwn ? undefined : first));
+    const standing = selectChecks(getState()).get(record.id);
+    const first = standing?.status === 'done' && standing.submissionId !== input.submissionId ? standing : undefined;
+    await dispatch(saveWork(write, submissionId, input.staffName, first));
+    return { first, isLate };
   };
 }
 
 /** Keeps a reading while its corrective action is typed. If that is never finished, the value is sent without it. */
-export function holdReading(input: ReadingInput): AppThunk {
-  return async (dispatch, _, { deviceId }) => {
-    const record = readingRecord({ ...input, correctiveAction: null }, deviceId);
-    await dispatch(enqueue({ kind: 'check', record }, input.submissionId, noteDeadline(input.slot)));
+export function holdReading(input: ReadingInput): AppThunk<ReadingInput> {
+  return async (dispatch, _, { deviceId, newId, rows }) => {
+    const reading = rows.isClosed(input.submissionId) ? { ...input, submissionId: newId() } : input;
+    const record = readingRecord({ ...reading, correctiveAction: null }, deviceId);
+    await dispatch(enqueue({ kind: 'check', record }, reading.submissionId, noteDeadline(reading.slot)));
+    return reading;
   };
 }
 
