@@ -13,7 +13,7 @@ Settings, from the environment:
   DATABASE_URL  use PostgreSQL instead: postgres://user:password@host/database
   SMTP_URL      mail server for visit emails: smtp://user:password@host:587
   MAIL_FROM     sender of visit emails (each store's notification address)
-  TRUST_PROXY   addresses of the TLS proxies in front of the server (none)`;
+  TRUST_PROXY   addresses of the TLS proxies in front of the server (loopback)`;
 
 const program = new Command('storelog')
   .description("The server of a retail chain's food safety log.")

@@ -3,6 +3,7 @@ import { Cron } from 'croner';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { assertZoneSupport, SECOND } from '@storelog/domain/time';
+import { lockIdleSessions } from './auth/adminLock';
 import { contextFor, type Context } from './context';
 import type { Database } from './database/tables';
 import { buildApp, type HttpOptions } from './http/app';
@@ -36,9 +37,10 @@ export interface Installation extends Pick<ServerOptions, 'database' | 'mail'> {
 export interface Timetable {
   sweep: string;
   mail: string;
+  lock: string;
 }
 
-export const TIMETABLE: Timetable = { sweep: '*/15 * * * *', mail: '*/15 * * * * *' };
+export const TIMETABLE: Timetable = { sweep: '*/15 * * * *', mail: '*/15 * * * * *', lock: '*/15 * * * * *' };
 
 export interface RunningServer {
   url: string;
@@ -79,6 +81,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const outbox = new Outbox(context, mail);
   const routes = apiRoutes(context, outbox);
   const app = await buildApp(context, routes, options);
+  await lockIdleSessions(context);
   if (mail) await outbox.bringForward();
   const url = await listen(app, options);
   if (!mail) context.log.warn('SMTP_URL is not set, so visit emails are kept and not sent');
@@ -100,6 +103,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         // In UTC, so that no run is lost when this machine's clocks change.
         new Cron(timetable.sweep, { utcOffset: 0 }, () => void sweep()),
         new Cron(timetable.mail, { utcOffset: 0 }, () => void outbox.deliver()),
+        new Cron(timetable.lock, { utcOffset: 0 }, () => void lockIdleSessions(context)),
       ]
     : [];
 

@@ -14,6 +14,8 @@ export type FailureCode =
   | 'already_logged'
   /** 401: the token is absent, unknown or ended. */
   | 'signed_out'
+  /** 401: an admin's sign-in needs `POST /auth/verify` before it can do anything else. */
+  | 'locked'
   /** 401: the password was checked and is wrong. */
   | 'wrong_password'
   | 'too_many_attempts'
@@ -22,6 +24,7 @@ export type FailureCode =
   | 'invalid'
   | 'too_large'
   | 'id_taken'
+  | 'name_taken'
   | 'unavailable';
 
 export interface Failure {

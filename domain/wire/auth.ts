@@ -1,6 +1,10 @@
 import { z } from 'zod/v3';
 import { readAddress } from '../typed';
+import { MINUTE } from '../time';
 import { asText, deviceIdRule, LIMITS, line } from './fields';
+
+/** How long an admin's sign-in may lie unused before it asks for the password again. */
+export const ADMIN_LOCK_AFTER = 15 * MINUTE;
 
 /** Store IDs and admin emails ignore case and outer spaces. */
 export function loginKey(login: string): string {

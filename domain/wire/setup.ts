@@ -4,7 +4,18 @@ import { FREQUENCIES, UNIT_TYPES, type SafeRange, type TaskSettings } from '../s
 import { knownTimeZone } from '../time';
 import { readCheckTime } from '../typed';
 import { loginKey } from './auth';
-import { asText, calendarDate, celsius, choice, emailAddress, LIMITS, line, paragraph, passwordRule } from './fields';
+import {
+  asText,
+  calendarDate,
+  celsius,
+  choice,
+  emailAddress,
+  idRule,
+  LIMITS,
+  line,
+  paragraph,
+  passwordRule,
+} from './fields';
 
 /** No `@`, so a store ID can never be mistaken for an admin's email. */
 export const storeIdRule = asText('Store ID')
@@ -21,6 +32,8 @@ const timeZoneRule = line('Time zone', LIMITS.name).transform((name, context) =>
   return zone ?? z.NEVER;
 });
 
+const submissionId = idRule.optional().describe('The same one again creates nothing, and gets the first answer');
+
 export const storeFields = z.object({
   name: line('Name', LIMITS.name),
   timeZone: timeZoneRule,
@@ -33,6 +46,7 @@ export const storeCreateBody = storeFields.extend({
   id: storeIdRule.optional(),
   active: z.boolean().default(true),
   copyFrom: storeIdRule.optional(),
+  submissionId,
 });
 export type StoreCreateBody = z.output<typeof storeCreateBody>;
 
@@ -73,7 +87,9 @@ export function requireOrderedRange(range: SafeRange, context: z.RefinementCtx):
 
 /** A whole unit. An edit is merged with the stored unit and then has to pass this. */
 export const wholeUnit = unitFields.extend({ archived: z.boolean() }).superRefine(requireOrderedRange);
-export const unitCreateBody = unitFields.extend({ storeId: storeIdRule }).superRefine(requireOrderedRange);
+export const unitCreateBody = unitFields
+  .extend({ storeId: storeIdRule, submissionId })
+  .superRefine(requireOrderedRange);
 export const unitEditBody = unitFields.extend({ archived: z.boolean() }).partial();
 export type UnitCreateBody = z.output<typeof unitCreateBody>;
 export type UnitEditBody = z.output<typeof unitEditBody>;
@@ -100,7 +116,7 @@ export function settleWeekday<Task extends Pick<TaskSettings, 'frequency' | 'wee
 
 /** A whole task. An edit is merged with the stored task and then has to pass this. */
 export const wholeTask = taskFields.extend({ archived: z.boolean() }).transform(settleWeekday);
-export const taskCreateBody = taskFields.extend({ storeId: storeIdRule }).transform(settleWeekday);
+export const taskCreateBody = taskFields.extend({ storeId: storeIdRule, submissionId }).transform(settleWeekday);
 export const taskEditBody = taskFields.extend({ archived: z.boolean() }).partial();
 export type TaskCreateBody = z.output<typeof taskCreateBody>;
 export type TaskEditBody = z.output<typeof taskEditBody>;

@@ -1,4 +1,4 @@
-import { MINUTE } from '@storelog/domain/time';
+import { MINUTE, SECOND } from '@storelog/domain/time';
 import { counted } from '@storelog/domain/wording';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
@@ -34,8 +34,9 @@ export class Throttle {
     const counts = await queries.selectFrom('wrong_passwords').selectAll().where('key', 'in', keys).execute();
     const full = counts.find((count) => count.failures >= MOST_FAILURES && now - count.last_at < PAUSE);
     if (full) {
-      const wait = counted(Math.ceil((full.last_at + PAUSE - now) / MINUTE), 'minute');
-      throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`);
+      const seconds = Math.ceil((full.last_at + PAUSE - now) / SECOND);
+      const message = `Too many wrong passwords. Try again in ${counted(Math.ceil(seconds / 60), 'minute')}.`;
+      throw new Refusal('too_many_attempts', message, { headers: { 'retry-after': seconds } });
     }
 
     const proof = await check();

@@ -3,8 +3,6 @@ import { test } from 'node:test';
 import { MINUTE } from '@storelog/domain/time';
 import { startTestStore, verdictOf, type TestStore } from '../testing/testStore';
 
-const BEHIND_PROXY = { trustProxy: '127.0.0.1' };
-
 /** Signs in through a proxy that reports this client address. Nothing is sent to the address itself. */
 function signIn({ chain }: TestStore, body: object, address = '192.0.2.1') {
   return chain.call('POST', '/auth/login', { body, headers: { 'x-forwarded-for': address } });
@@ -62,7 +60,7 @@ test('a new password ends every sign-in of the store, and a blank one changes no
 });
 
 test('ten wrong passwords from an address pause it for 15 minutes, even if they come at once', async (t) => {
-  const fremantle = await startTestStore(t, BEHIND_PROXY);
+  const fremantle = await startTestStore(t);
   const right = { login: fremantle.store.id, password: fremantle.password };
   assert.deepEqual(await guess(fremantle, 13, right), [...Array(10).fill(401), 429, 429, 429]);
   assert.equal(verdictOf(await signIn(fremantle, right)), '429 too_many_attempts');
@@ -72,7 +70,7 @@ test('ten wrong passwords from an address pause it for 15 minutes, even if they 
 });
 
 test("nobody's guesses lock out a store's tablets, not even from the store's own address", async (t) => {
-  const fremantle = await startTestStore(t, BEHIND_PROXY);
+  const fremantle = await startTestStore(t);
   const right = { login: fremantle.store.id, password: fremantle.password };
   await signIn(fremantle, { ...right, deviceId: 'our tablet' });
   await guess(fremantle, 10, { ...right, deviceId: 'a stranger' });
@@ -93,14 +91,25 @@ test("a right password clears its own account's count, and no other's", async (t
   assert.deepEqual(await guess(fremantle, 2, fremantle.chain.admin), [401, 429]);
 });
 
-test('a forwarded address is ignored unless the proxy is trusted', async (t) => {
+test('behind a loopback proxy, with no setting, only the client that guessed is paused, and is told how long', async (t) => {
   const fremantle = await startTestStore(t);
+  const right = { login: fremantle.store.id, password: fremantle.password };
+  await guess(fremantle, 10, right);
+  fremantle.clock.now += MINUTE;
+  // A proxy adds the address that it saw after whatever the client claimed.
+  const { status, headers } = await signIn(fremantle, right, '192.0.2.50, 192.0.2.1');
+  assert.deepEqual([status, headers['retry-after']], [429, '840']);
+  assert.equal((await signIn(fremantle, right, '192.0.2.2')).status, 200);
+});
+
+test('a forwarded address is ignored unless the proxy is trusted', async (t) => {
+  const fremantle = await startTestStore(t, { trustProxy: '192.0.2.200' });
   await guess(fremantle, 10, { login: fremantle.store.id });
   assert.deepEqual(await guess(fremantle, 1, { login: fremantle.store.id }, '192.0.2.99'), [429]);
 });
 
 test('an account that does not exist is refused and paused just as one that does', async (t) => {
-  const fremantle = await startTestStore(t, BEHIND_PROXY);
+  const fremantle = await startTestStore(t);
   const story = async (login: string, address: string) => {
     const answers = [];
     while (answers.length < 11) answers.push((await signIn(fremantle, { login, password: 'wrong' }, address)).body);

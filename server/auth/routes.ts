@@ -4,6 +4,7 @@ import type { Queries } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { route, type Route } from '../http/route';
 import { accountWith } from './accounts';
+import { lockSession, unlockSession } from './adminLock';
 import { endSession, startSession } from './sessions';
 import { Throttle } from './Throttle';
 
@@ -48,7 +49,7 @@ export function authRoutes(context: Context): Route[] {
     route({
       method: 'POST',
       url: '/auth/verify',
-      summary: "Check the signed-in account's password again",
+      summary: "Check the signed-in account's password again, which unlocks an admin's sign-in",
       access: 'signed_in',
       body: verifyBody,
       status: 204,
@@ -58,7 +59,16 @@ export function authRoutes(context: Context): Route[] {
           accountWith(database.queries, caller.login, body.password),
         );
         if (!account) throw new Refusal('wrong_password', 'The password is wrong.', { field: 'password' });
+        if (caller.role === 'admin') await unlockSession(context, caller);
       },
+    }),
+    route({
+      method: 'POST',
+      url: '/auth/lock',
+      summary: 'Lock this sign-in until its password is checked again',
+      access: 'admin',
+      status: 204,
+      handle: ({ caller }) => lockSession(context, caller),
     }),
     route({
       method: 'POST',

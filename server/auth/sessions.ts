@@ -13,6 +13,8 @@ export interface Caller {
   role: Grant['role'];
   /** Null for an admin. */
   store: StampedStore | null;
+  /** When an admin last called. Null if the sign-in is locked. */
+  lastCallAt: number | null;
 }
 
 export function digestOf(secret: string): string {
@@ -34,7 +36,12 @@ export function startSession({ database, now }: Context, account: Account, devic
     const token = randomBytes(32).toString('base64url');
     await transaction
       .insertInto('sessions')
-      .values({ token_hash: digestOf(token), login, created_at: now() })
+      .values({
+        token_hash: digestOf(token),
+        login,
+        created_at: now(),
+        last_call_at: account.role === 'admin' ? now() : null,
+      })
       .execute();
     if (deviceId) {
       await transaction
@@ -79,13 +86,14 @@ export function callerLookup(context: Context): (authorization: string | undefin
       .selectFrom('sessions')
       .innerJoin('accounts', 'accounts.login', 'sessions.login')
       .leftJoin('stores', 'stores.id', 'accounts.store_id')
-      .select(['token_hash', 'accounts.login', 'role', 'stores.id', 'setup_stamp'])
+      .select(['token_hash', 'last_call_at', 'accounts.login', 'role', 'stores.id', 'setup_stamp'])
       .where('token_hash', 'in', tokenHashes)
       .execute();
     await noteContact(rows.flatMap((row) => row.id ?? []));
     const callers = new Map<string, Caller>();
-    for (const { token_hash: tokenHash, login, role, id, setup_stamp } of rows) {
-      callers.set(tokenHash, { tokenHash, login, role, store: id && setup_stamp ? { id, setup_stamp } : null });
+    for (const { token_hash: tokenHash, last_call_at: lastCallAt, login, role, id, setup_stamp } of rows) {
+      const store = id && setup_stamp ? { id, setup_stamp } : null;
+      callers.set(tokenHash, { tokenHash, login, role, store, lastCallAt });
     }
     return tokenHashes.map((tokenHash) => callers.get(tokenHash));
   });

@@ -114,7 +114,7 @@ test('a clock that is over 5 minutes out is corrected, and one that is less out 
     [3 * HOUR, -3 * HOUR],
     [-6 * MINUTE, 6 * MINUTE],
   ]) {
-    const unit = await chain.createUnit(store.id);
+    const unit = await chain.createUnit(store.id, { name: `Fridge ${out}` });
     const headers = { 'x-device-time': clock.now + out };
     const { body } = await tablet('PUT', `/checks/${unit.id}_${MONDAY}_0900`, readingAt(clock.now + out), headers);
     assert.deepEqual([body.loggedAt, body.clockCorrectionMs], [clock.now + out + corrected, corrected]);
@@ -124,7 +124,7 @@ test('a clock that is over 5 minutes out is corrected, and one that is less out 
 test('a reading counts from 5 minutes before its window until 5 minutes after', async (t) => {
   const { tablet, chain, store, clock } = await startTestStore(t);
   const times = [perth('08:55') - 1, perth('08:55'), perth('10:05') - 1, perth('10:05')];
-  const units = await Promise.all(times.map(() => chain.createUnit(store.id)));
+  const units = await Promise.all(times.map((_, n) => chain.createUnit(store.id, { name: `Fridge ${n}` })));
   clock.now = perth('12:00', '2026-11-05');
   const answers = await Promise.all(
     units.map(({ id }, n) => tablet('PUT', `/checks/${id}_${MONDAY}_0900`, readingAt(times[n]))),

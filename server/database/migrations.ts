@@ -112,12 +112,29 @@ async function createVisits({ schema }: Kysely<unknown>): Promise<void> {
   await schema.createIndex('outbox_by_time').on('outbox').column('due_at').execute();
 }
 
+/** Nothing says when the admins who are signed in last called, so they start locked. */
+async function addAdminLock({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.alterTable('sessions').addColumn('last_call_at', 'bigint').execute();
+}
+
+async function createCreations({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('creations')
+    .addColumn('list', 'text', required)
+    .addColumn('submission_id', 'text', required)
+    .addColumn('record', 'text', required)
+    .addPrimaryKeyConstraint('creations_key', ['list', 'submission_id'])
+    .execute();
+}
+
 /** They run in order of name. One that has been released is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001_setup': { up: createSetup },
   '002_sign_ins': { up: createSignIns },
   '003_records': { up: createRecords },
   '004_visits': { up: createVisits },
+  '005_admin_lock': { up: addAdminLock },
+  '006_creations': { up: createCreations },
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */

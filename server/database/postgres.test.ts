@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test, type TestContext } from 'node:test';
 import { MINUTE } from '@storelog/domain/time';
 import { storeDueNow, storelog } from '../testing/built';
+import { tokenFor } from '../testing/client';
 import { POSTGRES_PROGRAMS, startCluster } from '../testing/cluster';
 import { startChain, type Chain } from '../testing/harness';
 import { freshDatabase, onPostgres, POSTGRES_URL } from '../testing/postgres';
@@ -68,6 +69,29 @@ describe('several servers on one PostgreSQL', { skip: !POSTGRES_URL && 'needs np
       const { body: again } = await one.call('POST', '/auth/login', { body: { login: store.id, password } });
       await two.call('PATCH', `/admin/stores/${store.id}`, { ...two.admin, body: { password: 'a new password' } });
       assert.equal(verdictOf(await one.call('GET', '/units', again)), '401 signed_out');
+    }),
+  );
+
+  test(
+    "an admin's calls, lock and submissions on one server count on another",
+    sharing(async (t, databaseUrl) => {
+      const { chain: one, clock } = await startTestStore(t, { databaseUrl });
+      const two = await startChain({ now: () => clock.now, databaseUrl });
+      t.after(two.close);
+      const { login, password } = two.admin;
+      const token = await tokenFor(one.call, login, password);
+      const read = async ({ call }: Chain) => verdictOf(await call('GET', '/admin/stores', { token }));
+      for (const server of [one, two, one]) {
+        clock.now += 10 * MINUTE;
+        assert.equal(await read(server), '200');
+      }
+      await one.call('POST', '/auth/lock', { token });
+      assert.equal(await read(two), '401 locked');
+      await two.call('POST', '/auth/verify', { token, body: { password } });
+
+      const body = { name: 'Albany', timeZone: 'UTC', notifyEmail: 'a@example.com', password, submissionId: 'once' };
+      await Promise.all([one, two, one, two].map(({ call }) => call('POST', '/admin/stores', { token, body })));
+      assert.equal((await one.call('GET', '/admin/stores', { token })).body.length, 2);
     }),
   );
 

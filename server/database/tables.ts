@@ -35,8 +35,16 @@ export interface Tables {
   };
   units: SetupRow;
   tasks: SetupRow;
+  /** The answer to each `submissionId` that created something in the list of stores, or in one store's units or tasks. */
+  creations: { list: string; submission_id: string; record: string };
   accounts: { login: string; role: Grant['role']; store_id: string | null; password_hash: string };
-  sessions: { token_hash: string; login: string; created_at: number };
+  sessions: {
+    token_hash: string;
+    login: string;
+    created_at: number;
+    /** Null once an admin's sign-in is locked, and for a store's, which never locks. */
+    last_call_at: number | null;
+  };
   known_devices: { login: string; device_id: string };
   wrong_passwords: { key: string; failures: number; last_at: number };
   last_seen: { store_id: string; at: number };

@@ -5,11 +5,13 @@ import type { Rule } from '@storelog/domain/wire/fields';
 export const STATUS_OF: Record<FailureCode, number> = {
   invalid: 400,
   signed_out: 401,
+  locked: 401,
   wrong_password: 401,
   forbidden: 403,
   not_found: 404,
   already_logged: 409,
   id_taken: 409,
+  name_taken: 409,
   too_large: 413,
   outside_window: 422,
   not_scheduled: 422,
@@ -19,13 +21,19 @@ export const STATUS_OF: Record<FailureCode, number> = {
   unavailable: 503,
 };
 
+interface Extras extends Omit<Failure, 'error'> {
+  field?: string;
+  headers?: Record<string, number>;
+}
+
 /** Thrown to answer a request with a failure. */
 export class Refusal extends Error {
   readonly failure: Failure;
+  readonly headers: Record<string, number>;
 
-  constructor(code: FailureCode, message: string, extras: { field?: string } & Omit<Failure, 'error'> = {}) {
+  constructor(code: FailureCode, message: string, { field, headers = {}, ...beside }: Extras = {}) {
     super(message);
-    const { field, ...beside } = extras;
+    this.headers = headers;
     this.failure = { error: { code, message, field }, ...beside };
   }
 }

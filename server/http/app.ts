@@ -12,6 +12,7 @@ import {
 import { MINUTE } from '@storelog/domain/time';
 import { SERVER_TIME_HEADER } from '@storelog/domain/wire/answers';
 import { LIMITS } from '@storelog/domain/wire/fields';
+import { admitAdmin } from '../auth/adminLock';
 import { callerLookup, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { parsed, Refusal, STATUS_OF } from './Refusal';
@@ -19,7 +20,7 @@ import type { Route } from './route';
 import { addSecurityHeaders, serveWebBuild } from './web';
 
 export interface HttpOptions {
-  /** The proxies whose `X-Forwarded-For` is believed: addresses or ranges, separated by commas. */
+  /** The proxies whose `X-Forwarded-For` is believed: addresses or ranges, separated by commas. Loopback if absent. */
   trustProxy?: string;
   /** The folder of the web build. */
   webRoot?: string;
@@ -65,8 +66,9 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
   function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
     const refusal = refusalFor(error);
     if (!refusal) context.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-    const { failure } = refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');
-    sendJson(reply.code(STATUS_OF[failure.error.code]).removeHeader('content-disposition'), failure);
+    const { failure, headers } =
+      refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');
+    sendJson(reply.code(STATUS_OF[failure.error.code]).headers(headers).removeHeader('content-disposition'), failure);
   }
 
   const app = fastify({
@@ -76,7 +78,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: MINUTE,
-    trustProxy: options.trustProxy,
+    trustProxy: options.trustProxy ?? 'loopback',
     return503OnClosing: false,
     exposeHeadRoutes: false,
     frameworkErrors: sendFailure,
@@ -103,6 +105,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
         if (access === 'anyone') return;
         const caller = await identify(request.headers.authorization);
         if (!caller) throw new Refusal('signed_out', 'Sign in again.');
+        if (caller.role === 'admin' && !url.startsWith('/auth/')) await admitAdmin(context, caller);
         if (access !== 'signed_in' && access !== caller.role) {
           throw new Refusal('forbidden', `Only ${access === 'admin' ? 'head office' : 'a store'} can do that.`);
         }

@@ -48,6 +48,7 @@ test('malformed and oversized input to any route gets a 4xx that names the cause
   const fremantle = await startTestStore(t);
   const examples = await everyRoute(fremantle);
   await fremantle.chain.sendMail();
+  await fremantle.office('POST', '/auth/verify', fremantle.chain.admin);
   const before = await everythingStored(fremantle);
 
   for (const { route, method, path, body, statuses } of examples) {

@@ -31,7 +31,7 @@ test('the web build is served with hashed files cached for good, and the page an
 
 test('a long answer is compressed for a client that asks', async (t) => {
   const { chain, store, tablet } = await startTestStore(t);
-  await chain.createTask(store.id, { method: 'Scrub. '.repeat(500) });
+  await chain.createTask(store.id, { name: 'Floors', method: 'Scrub. '.repeat(500) });
   const packed = await tablet('GET', '/tasks');
   const plain = await tablet('GET', '/tasks', undefined, { 'accept-encoding': 'identity' });
   assert.deepEqual([packed.headers['content-encoding'], plain.headers['content-encoding']], ['gzip', undefined]);

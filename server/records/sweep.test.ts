@@ -25,7 +25,7 @@ test('the sweep marks a slot missed when its window ends, and leaves a done one 
 test('a server that was down for two months catches up when it starts', async (t) => {
   const { chain, store, clock, day } = await startTestStore(t);
   const hourly = Array.from({ length: 24 }, (_, hour) => `${hour}:00`);
-  for (let units = 0; units < 25; units++) await chain.createUnit(store.id, { checkTimes: hourly });
+  for (let n = 0; n < 25; n++) await chain.createUnit(store.id, { name: `Fridge ${n}`, checkTimes: hourly });
   await chain.restart(() => (clock.now = perth('00:30', '2026-12-27')));
   for (const date of datesFrom('2026-10-27', '2026-12-26')) {
     const { checks, cleaning } = await day(date);
@@ -91,7 +91,7 @@ test("a unit made after the server's clock stepped back is still swept", async (
   clock.now = perth('18:00');
   await chain.sweep();
   clock.now = perth('11:00');
-  await chain.createUnit(store.id, { checkTimes: ['12:00'] });
+  await chain.createUnit(store.id, { name: 'Freezer', checkTimes: ['12:00'] });
   clock.now = perth('13:00');
   await chain.sweep();
   assert.deepEqual((await day()).checks.map((check) => check.checkTime).sort(), ['09:00', '12:00']);
@@ -99,7 +99,7 @@ test("a unit made after the server's clock stepped back is still swept", async (
 
 test('the sweep and the mail retries run by themselves', async (t) => {
   const { clock, day, chain, tablet } = await startTestStore(t, {
-    timetable: { sweep: '* * * * * *', mail: '* * * * * *' },
+    timetable: { sweep: '* * * * * *', mail: '* * * * * *', lock: '* * * * * *' },
   });
   chain.mail.refuse();
   await tablet('POST', '/visits', visitAt(clock.now));

@@ -67,7 +67,7 @@ test('edits made at the same moment are all kept, and one that changes nothing a
 
 test("the store list counts each store's own today, and says when a tablet last called", async (t) => {
   const { office, tablet, chain, store, slotPath, clock } = await startTestStore(t);
-  const [warm] = await Promise.all([chain.createUnit(store.id), chain.createUnit(store.id)]);
+  const [warm] = await Promise.all(['Meat', 'Drinks'].map((name) => chain.createUnit(store.id, { name })));
   await office('POST', '/admin/stores', { ...ALBANY, name: 'Anaheim', timeZone: 'America/Los_Angeles' });
   await tablet('PUT', slotPath, readingAt(clock.now));
   await tablet('PUT', slotPath, readingAt(clock.now));

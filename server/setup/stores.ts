@@ -2,8 +2,10 @@ import { revised, type Store } from '@storelog/domain/setup';
 import type { StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
 import { hashPassword, saveAccount, type Account } from '../auth/accounts';
 import type { Context } from '../context';
+import type { Queries } from '../database/tables';
 import { found, Refusal } from '../http/Refusal';
 import { randomCode, randomId } from '../ids';
+import { createOnce } from './createOnce';
 import { editSetup } from './editSetup';
 import { copyLists } from './unitsAndTasks';
 
@@ -13,29 +15,33 @@ function storeAccount(storeId: string, passwordHash: string): Account {
   return { login: storeId, role: 'store', store_id: storeId, password_hash: passwordHash };
 }
 
+async function insertStore(transaction: Queries, body: StoreCreateBody, now: number): Promise<Store> {
+  const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active } = body;
+  const history = revised([], { timeZone, active }, now);
+  const store: Store = { id, name, timeZone, notifyEmail, active, createdAt: now, history };
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('stores')
+    .values({ id, setup_stamp: randomId(), swept_until: now, record: JSON.stringify(store) })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows) return store;
+  if (body.id) throw new Refusal('id_taken', `Another store already has the ID ${id}`, { field: 'id' });
+  return insertStore(transaction, body, now);
+}
+
 export async function createStore(context: Context, body: StoreCreateBody): Promise<Store> {
-  const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active, copyFrom } = body;
+  const { copyFrom, submissionId } = body;
   const { queries } = context.database;
   const source = copyFrom && found(await context.setups.current(queries, copyFrom), 'store to copy', 'copyFrom');
   const passwordHash = await hashPassword(body.password);
-  const now = context.now();
-  const history = revised([], { timeZone, active }, now);
-  const store: Store = { id, name, timeZone, notifyEmail, active, createdAt: now, history };
-
-  const created = await queries.transaction().execute(async (transaction) => {
-    const { numInsertedOrUpdatedRows } = await transaction
-      .insertInto('stores')
-      .values({ id, setup_stamp: randomId(), swept_until: now, record: JSON.stringify(store) })
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
-    if (!numInsertedOrUpdatedRows) return false;
-    await saveAccount(transaction, storeAccount(id, passwordHash));
-    if (source) await copyLists(transaction, source, id, now);
-    return true;
-  });
-  if (created) return store;
-  if (body.id) throw new Refusal('id_taken', `Another store already has the ID ${id}`, { field: 'id' });
-  return createStore(context, body);
+  return queries.transaction().execute((transaction) =>
+    createOnce(transaction, 'stores', submissionId, async () => {
+      const store = await insertStore(transaction, body, context.now());
+      await saveAccount(transaction, storeAccount(store.id, passwordHash));
+      if (source) await copyLists(transaction, source, store.id, store.createdAt);
+      return store;
+    }),
+  );
 }
 
 export async function editStore(context: Context, id: string, { password, ...fields }: StoreEditBody): Promise<Store> {

@@ -6,6 +6,7 @@ import {
   type Unit,
   type UnitSettings,
 } from '@storelog/domain/setup';
+import { isNameTaken } from '@storelog/domain/twins';
 import {
   wholeTask,
   wholeUnit,
@@ -16,11 +17,14 @@ import {
 } from '@storelog/domain/wire/setup';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
-import { found, parsed } from '../http/Refusal';
+import { found, parsed, Refusal } from '../http/Refusal';
 import { randomId } from '../ids';
+import { createOnce } from './createOnce';
 import { editSetup } from './editSetup';
 
 type ListName = 'units' | 'tasks';
+
+const ITEM_NAMES: Record<ListName, string> = { units: 'unit', tasks: 'task' };
 
 /** What an edit leaves alone. */
 type Identity<Item extends Unit | CleaningTask> = Pick<Item, 'id' | 'storeId' | 'history'>;
@@ -45,20 +49,37 @@ function taskWith(
   return { id, storeId, ...settings, method, history: revised(history, settings, now) };
 }
 
-/** Adds the item at `position` in its store's list, or replaces it where it stands. */
+/** Puts the item in its place among `items`, its store's list, or at the end if it is new. */
 async function saveItem<Item extends Unit | CleaningTask>(
   transaction: Queries,
   list: ListName,
+  items: (Unit | CleaningTask)[],
   item: Item,
-  position: number,
 ): Promise<Item> {
+  if (isNameTaken(items, item)) {
+    const message = `This store already has a ${ITEM_NAMES[list]} named ${item.name}`;
+    throw new Refusal('name_taken', message, { field: 'name' });
+  }
   const record = JSON.stringify(item);
   await transaction
     .insertInto(list)
-    .values({ id: item.id, store_id: item.storeId, position, record })
+    .values({ id: item.id, store_id: item.storeId, position: items.length, record })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ record }))
     .execute();
   return item;
+}
+
+function createItem<Item extends Unit | CleaningTask>(
+  context: Context,
+  list: ListName,
+  { storeId, submissionId }: UnitCreateBody | TaskCreateBody,
+  made: (now: number) => Item,
+): Promise<Item> {
+  return editSetup(context, storeId, (transaction, setup, now) =>
+    createOnce(transaction, `${storeId}/${list}`, submissionId, () =>
+      saveItem(transaction, list, setup[list], made(now)),
+    ),
+  );
 }
 
 async function editItem<List extends ListName>(
@@ -73,20 +94,16 @@ async function editItem<List extends ListName>(
     .select('store_id')
     .where('id', '=', id)
     .executeTakeFirst();
-  return editSetup(context, found(row, list === 'units' ? 'unit' : 'task').store_id, (transaction, setup, now) => {
-    const position = setup[list].findIndex((item) => item.id === id);
-    return saveItem(transaction, list, edited(setup[list][position], now), position);
+  return editSetup(context, found(row, ITEM_NAMES[list]).store_id, (transaction, setup, now) => {
+    const items: StoreSetup[List][number][] = setup[list];
+    const stored = items.find((item) => item.id === id)!;
+    return saveItem(transaction, list, items, edited(stored, now));
   });
 }
 
 export function createUnit(context: Context, body: UnitCreateBody): Promise<Unit> {
-  return editSetup(context, body.storeId, (transaction, { units }, now) =>
-    saveItem(
-      transaction,
-      'units',
-      unitWith(newIdentity(body.storeId), { ...body, archived: false }, now),
-      units.length,
-    ),
+  return createItem(context, 'units', body, (now) =>
+    unitWith(newIdentity(body.storeId), { ...body, archived: false }, now),
   );
 }
 
@@ -95,13 +112,8 @@ export function editUnit(context: Context, id: string, body: UnitEditBody): Prom
 }
 
 export function createTask(context: Context, body: TaskCreateBody): Promise<CleaningTask> {
-  return editSetup(context, body.storeId, (transaction, { tasks }, now) =>
-    saveItem(
-      transaction,
-      'tasks',
-      taskWith(newIdentity(body.storeId), { ...body, archived: false }, now),
-      tasks.length,
-    ),
+  return createItem(context, 'tasks', body, (now) =>
+    taskWith(newIdentity(body.storeId), { ...body, archived: false }, now),
   );
 }
 
@@ -111,10 +123,18 @@ export function editTask(context: Context, id: string, body: TaskEditBody): Prom
 
 /** Gives a new store another's units and tasks as they stand, in their order and without their past. */
 export async function copyLists(transaction: Queries, source: StoreSetup, storeId: string, now: number): Promise<void> {
-  for (const [position, unit] of source.units.filter(({ archived }) => !archived).entries()) {
-    await saveItem(transaction, 'units', unitWith(newIdentity(storeId), unit, now), position);
-  }
-  for (const [position, task] of source.tasks.filter(({ archived }) => !archived).entries()) {
-    await saveItem(transaction, 'tasks', taskWith(newIdentity(storeId), task, now), position);
+  const copies = {
+    units: source.units.map((unit) => unitWith(newIdentity(storeId), unit, now)),
+    tasks: source.tasks.map((task) => taskWith(newIdentity(storeId), task, now)),
+  };
+  for (const list of ['units', 'tasks'] as const) {
+    const saved: (Unit | CleaningTask)[] = [];
+    for (const copy of copies[list].filter(({ archived }) => !archived)) {
+      if (isNameTaken(saved, copy)) {
+        const message = `${source.store.name} has two ${list} named ${copy.name}. Rename one before you copy it`;
+        throw new Refusal('name_taken', message, { field: 'copyFrom' });
+      }
+      saved.push(await saveItem(transaction, list, saved, copy));
+    }
   }
 }

@@ -36,7 +36,7 @@ export async function storeDueNow(call: Caller, units: number) {
   const [date, time] = new Date().toISOString().slice(0, 16).split('T');
   const slotIds: string[] = [];
   while (slotIds.length < units) {
-    const unit = await office.createUnit(fremantle.store.id, { checkTimes: [time] });
+    const unit = await office.createUnit(fremantle.store.id, { name: `Fridge ${slotIds.length}`, checkTimes: [time] });
     slotIds.push(`${unit.id}_${date}_${time.replace(':', '')}`);
   }
   return { ...fremantle, adminToken, date, slotIds };

@@ -55,6 +55,16 @@ export async function tokenFor(call: Caller, login: string, password: string): P
   return (await succeeded(call('POST', '/auth/login', { body: { login, password } }))).token;
 }
 
+/** Calls as a script of head office's would: when its token has locked, it gives the password and asks again. */
+export function unlocking(call: Caller, { token, password }: { token: string; password: string }): Caller {
+  return async (method, path, options) => {
+    const answer = await call(method, path, options);
+    if (options?.token !== token || answer.body?.error?.code !== 'locked') return answer;
+    await succeeded(call('POST', '/auth/verify', { token, body: { password } }));
+    return call(method, path, options);
+  };
+}
+
 /** Head office's set-up calls, with defaults that `overrides` replaces field by field. */
 export function headOffice(call: Caller, token: string) {
   const create = (list: string, body: object) => succeeded(call('POST', `/admin/${list}`, { token, body }));

@@ -3,7 +3,7 @@ import { saveAdmin } from '../auth/accounts';
 import { openDatabase, type DatabasePlace } from '../database/open';
 import { IN_MEMORY } from '../database/sqlite';
 import { startServer, type ServerOptions } from '../start';
-import { callerAt, headOffice, tokenFor, wireAnswer, wireRequest, type Caller } from './client';
+import { callerAt, headOffice, tokenFor, unlocking, wireAnswer, wireRequest, type Caller } from './client';
 import { startMailbox } from './mailbox';
 import { freshDatabase, POSTGRES_URL } from './postgres';
 
@@ -55,7 +55,7 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
   let server = await start(port);
   const { url } = server;
 
-  const inject: Caller = async (method, path, options = {}) => {
+  const injectOnce: Caller = async (method, path, options = {}) => {
     const answer = await server.app.inject({
       method: method as InjectOptions['method'],
       url: path,
@@ -66,13 +66,15 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
   };
 
   await saveAdmin(database.queries, ADMIN.login, ADMIN.password);
-  const admin = { ...ADMIN, token: await tokenFor(inject, ADMIN.login, ADMIN.password) };
+  const admin = { ...ADMIN, token: await tokenFor(injectOnce, ADMIN.login, ADMIN.password) };
+  const inject = unlocking(injectOnce, admin);
 
   return {
     url,
+    /** `call` and `inject` unlock this token when it has locked. To see the lock, sign in for another. */
     admin,
     /** `call(method, path, { token, body, headers })` gives `{ status, body, headers }`. */
-    call: callerAt(url),
+    call: unlocking(callerAt(url), admin),
     /** The same as `call`, without a socket. */
     inject,
     /** `createStore`, `createUnit` and `createTask`. */

@@ -47,11 +47,14 @@ export async function startTestTablets(t: TestContext, { fridges = 5, tasks = 1,
     await chain.createUnit(store.id, { name: `Fridge ${number}`, type: 'fridge', minC: 0, maxC: 5, checkTimes });
   }
   for (let count = 0; count < tasks; count++) {
-    await chain.createTask(store.id, { name: 'Sanitise slicer', method: 'Unplug it first.', frequency: 'daily' });
+    const name = count === 0 ? 'Sanitise slicer' : `Sanitise slicer ${count + 1}`;
+    await chain.createTask(store.id, { name, method: 'Unplug it first.', frequency: 'daily' });
   }
   clock.now = at('09:30');
 
   const office = axios.create({ baseURL: chain.url, headers: { Authorization: `Bearer ${chain.admin.token}` } });
+  // The chain's own call unlocks the token, should the clock have moved on.
+  office.interceptors.request.use((request) => chain.inject('GET', '/admin/stores', chain.admin).then(() => request));
   const list = async (path: string, params: object) =>
     (await office.get(path, { params: { storeId: store.id, ...params } })).data;
 
