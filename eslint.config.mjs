@@ -17,6 +17,17 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   except: ROUTE_TYPES,
 }));
 
+// Each of these would go round the guard against second taps, or round the one way that Back works.
+const RAW_CONTROLS = [
+  {
+    group: ['react-native', 'react-native-gesture-handler', '@gorhom/bottom-sheet'],
+    importNamePattern: '^(Pressable|Touchable.*|.*Button)$',
+    message: 'Use Tappable, or a control made of it.',
+  },
+  { group: ['react-native'], importNames: ['Modal'], message: 'Use Dialog.' },
+  { group: ['react-native'], importNames: ['BackHandler'], message: 'Use useBackStep.' },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   js.configs.recommended,
@@ -57,6 +68,11 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: RAW_CONTROLS }] },
   },
   { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['app/**/*.test.tsx', 'app/**/testing/**'], languageOptions: { globals: globals.jest } },

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/primitives/CrashGuard';
+import { TapGuard } from './src/components/primitives/TapGuard';
 import { Toasts } from './src/components/primitives/Toasts';
 import { TabletProvider } from './src/hooks/TabletProvider';
 import { RoleSwitch } from './src/navigation/RoleSwitch';
@@ -26,14 +27,16 @@ export default function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLOURS.page }}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <CrashGuard>
-          <TabletProvider>
-            {/* Inside the provider, so that records go on being sent while a screen is broken. */}
-            <CrashGuard>
-              <Toasts>{fontsLoaded || fontFault ? <RoleSwitch /> : null}</Toasts>
-            </CrashGuard>
-          </TabletProvider>
-        </CrashGuard>
+        <TapGuard>
+          <CrashGuard>
+            <TabletProvider>
+              {/* Inside the provider, so that records go on being sent while a screen is broken. */}
+              <CrashGuard>
+                <Toasts>{fontsLoaded || fontFault ? <RoleSwitch /> : null}</Toasts>
+              </CrashGuard>
+            </TabletProvider>
+          </CrashGuard>
+        </TapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { pauseAfterTap } from './fingers';
 
 const KEY_NAMES: Record<string, string> = { '.': 'Decimal point', '-': 'Minus' };
 
@@ -47,8 +48,6 @@ export async function logReading(page: Page, unit: string, keys: string, name = 
     await button(page, 'Save').last().tap();
   }
   await expect(button(page, 'Save')).toHaveCount(0);
-  // Today takes a tap that comes this soon for the second half of a double tap on Save.
-  await page.waitForTimeout(400);
 }
 
 export async function markDone(page: Page, task: string, name = 'Priya'): Promise<void> {
@@ -72,6 +71,7 @@ export const VISITOR = {
 export async function drawSignature(page: Page, strokes = 2): Promise<void> {
   const pad = page.getByTestId('signature-pad');
   await pad.hover();
+  await pauseAfterTap(page);
   const { x, y, width, height } = (await pad.boundingBox())!;
   for (let stroke = 1; stroke <= strokes; stroke++) {
     const level = y + (height * stroke) / (strokes + 2);

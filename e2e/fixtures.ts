@@ -3,8 +3,11 @@ import { test as base, expect, type BrowserContext, type BrowserContextOptions, 
 import { startChain } from '../server/testing/harness';
 import { signIn } from './actions';
 import { SharedClock } from './clock';
+import { keepSafeAreas, setSafeAreas } from './safeAreas';
 
 export * from './actions';
+export * from './fingers';
+export * from './safeAreas';
 export { perth, TODAY } from './clock';
 export { expect };
 
@@ -30,6 +33,11 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern
   clock: ({}, use) => use(new SharedClock()),
 
+  page: async ({ page }, use) => {
+    await setSafeAreas(page);
+    await use(page);
+  },
+
   chain: async ({ clock }, use) => {
     const chain = await startChain({ now: clock.now, webRoot: WEB_ROOT });
     await use(chain);
@@ -47,6 +55,8 @@ export const test = base.extend<Fixtures>({
       context.on('weberror', (fault) => uncaught.push(String(fault.error().stack)));
       await clock.attach(context);
       const page = await context.newPage();
+      await setSafeAreas(page);
+      keepSafeAreas(context);
       await page.goto(chain.url);
       return page;
     });

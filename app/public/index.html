@@ -26,6 +26,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* In a browser, a child can take back the touches that its parent gave up, and the toast library's do. */
+      #toasts * {
+        pointer-events: none;
+      }
     </style>
     <script src="/register-sw.js" defer></script>
   </head>

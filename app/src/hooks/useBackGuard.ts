@@ -10,21 +10,22 @@ export interface BackGuard {
 }
 
 /**
- * Asks before going back throws away typed input. The screen must have iOS's swipe turned off, as that cannot be
- * stopped from here. `usePreventRemove` could stop it, but redraws the whole navigator at the first key press.
+ * Asks before leaving the screen throws away typed input, and does not leave at all while `busy`. The screen must have
+ * iOS's swipe turned off, as that cannot be stopped from here. `usePreventRemove` could stop it, but redraws the whole
+ * navigator at the first key press.
  */
-export function useBackGuard(dirty: boolean): BackGuard {
+export function useBackGuard(dirty: boolean, busy = false): BackGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const allowed = useRef(false);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (!dirty || allowed.current) return;
+        if (!(dirty || busy) || allowed.current) return;
         event.preventDefault();
-        setHeld(event.data.action);
+        if (!busy) setHeld(event.data.action);
       }),
-    [navigation, dirty],
+    [navigation, dirty, busy],
   );
   const allowLeaving = useCallback(() => {
     allowed.current = true;

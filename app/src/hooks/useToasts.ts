@@ -1,19 +1,14 @@
-import { useToast } from 'react-native-toast-notifications';
+import { createContext, useContext } from 'react';
 
-interface Toasts {
+export interface Toaster {
   /** Replaces any toast that is showing. */
   show(message: string): void;
-  /** Keeps its identity from one render to the next. */
   clear(): void;
 }
 
-export function useToasts(): Toasts {
-  const { show, hideAll } = useToast();
-  return {
-    show(message) {
-      hideAll();
-      show(message);
-    },
-    clear: hideAll,
-  };
+export const ToasterContext = createContext<Toaster | null>(null);
+
+/** It keeps its identity from one render to the next. */
+export function useToasts(): Toaster {
+  return useContext(ToasterContext)!;
 }

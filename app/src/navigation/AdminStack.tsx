@@ -13,13 +13,22 @@ import { StoreFormScreen } from '../screens/admin/stores/StoreFormScreen';
 import { StoreScreen } from '../screens/admin/stores/StoreScreen';
 import { StoresScreen } from '../screens/admin/stores/StoresScreen';
 import type { AdminRoutes } from './adminRoutes';
+import { ScreenBack } from './ScreenBack';
 
 const Stack = createNativeStackNavigator<AdminRoutes>();
 
 export default function AdminStack(): ReactElement {
   return (
     <AdminLock>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <>
+            {route.name !== 'Stores' && <ScreenBack />}
+            {children}
+          </>
+        )}
+      >
         <Stack.Screen name="Stores" component={StoresScreen} />
         <Stack.Screen name="StoreForm" component={StoreFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Store" component={StoreScreen} />

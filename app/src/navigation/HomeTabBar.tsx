@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from '../components/primitives/Icon';
+import { Tappable } from '../components/primitives/Tappable';
 import { Txt } from '../components/primitives/Txt';
 import { useTodaysChecks } from '../hooks/useTodaysChecks';
 import { useWindowSize } from '../hooks/useWindowSize';
@@ -27,7 +28,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         const tone = selected ? 'action' : 'muted';
         const badge = name === 'Temperatures' && dueCount > 0;
         return (
-          <Pressable
+          <Tappable
             key={key}
             role="tab"
             aria-selected={selected}
@@ -48,7 +49,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             <Txt variant="small" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: 13 }}>
               {name}
             </Txt>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

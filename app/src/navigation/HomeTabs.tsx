@@ -7,6 +7,7 @@ import { TemperaturesScreen } from '../screens/temperatures/TemperaturesScreen';
 import { OnSiteScreen } from '../screens/visitors/OnSiteScreen';
 import { HomeTabBar } from './HomeTabBar';
 import type { HomeRoutes } from './routes';
+import { ScreenBack } from './ScreenBack';
 
 const Tabs = createBottomTabNavigator<HomeRoutes>();
 
@@ -18,7 +19,12 @@ export function HomeTabs(): ReactElement {
     <Tabs.Navigator
       tabBar={(props) => <HomeTabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-      screenLayout={({ route, children }) => <HomeFrame log={LOGS[route.name]}>{children}</HomeFrame>}
+      screenLayout={({ route, children }) => (
+        <HomeFrame log={LOGS[route.name]}>
+          <ScreenBack />
+          {children}
+        </HomeFrame>
+      )}
     >
       <Tabs.Screen name="Temperatures" component={TemperaturesScreen} />
       <Tabs.Screen name="Cleaning" component={CleaningScreen} />

@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide } from 'expo-splash-screen';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useApp';
@@ -29,13 +29,6 @@ const THEME: Theme = {
   },
 };
 
-/** Gives each of head office's screens a step in a browser's history, all at one address, so that its Back button works. */
-const BROWSER_HISTORY: LinkingOptions<object> = {
-  prefixes: [],
-  getPathFromState: () => '/',
-  getStateFromPath: () => undefined,
-};
-
 /** Sign-in, a store's tablet or head office, by who is signed in. */
 export function RoleSwitch(): ReactElement {
   const role = useAppSelector((state) => selectSession(state)?.role);
@@ -44,12 +37,7 @@ export function RoleSwitch(): ReactElement {
   }, []);
   if (!role) return <SignInScreen />;
   return (
-    <NavigationContainer
-      key={role}
-      theme={THEME}
-      linking={role === 'admin' ? BROWSER_HISTORY : undefined}
-      documentTitle={{ formatter: () => 'Storelog' }}
-    >
+    <NavigationContainer key={role} theme={THEME} documentTitle={{ formatter: () => 'Storelog' }}>
       <BottomSheetModalProvider>
         <Suspense>{role === 'admin' ? <AdminStack /> : <TabletStack />}</Suspense>
       </BottomSheetModalProvider>

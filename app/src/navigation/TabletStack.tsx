@@ -6,8 +6,10 @@ import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ReadingEntryScreen } from '../screens/temperatures/ReadingEntryScreen';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
+import { DURATIONS } from '../theme/motion';
 import { HomeTabs } from './HomeTabs';
 import type { TabletRoutes } from './routes';
+import { ScreenBack } from './ScreenBack';
 
 const Stack = createNativeStackNavigator<TabletRoutes>();
 
@@ -19,7 +21,15 @@ export function TabletStack(): ReactElement {
   }, []);
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, animationDuration: 200 }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation, animationDuration: DURATIONS.screen }}
+      screenLayout={({ children }) => (
+        <>
+          <ScreenBack />
+          {children}
+        </>
+      )}
+    >
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} options={GUARDED_SCREEN} />
       <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} options={GUARDED_SCREEN} />

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { deviceDate, deviceNoon } from '@storelog/domain/calendar';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { dayText } from '../../theme/format';
 import { Button } from '../primitives/Button';
 import type { DateFieldProps } from './DateFieldProps';
@@ -9,6 +9,7 @@ import { Dialog } from '../primitives/Dialog';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
+import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
 
 export function DateField({ label, value, onChange, error, max }: DateFieldProps): ReactElement {
@@ -38,8 +39,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
   return (
     <FieldFrame label={label} error={error}>
       <View className="flex-row items-center">
-        <Pressable
-          role="button"
+        <Tappable
           accessibilityLabel={label}
           accessibilityValue={{ text }}
           onPress={open}
@@ -49,7 +49,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
             {text}
           </Txt>
           <Icon name="calendar-today" size={24} tone="muted" />
-        </Pressable>
+        </Tappable>
         {value && !max ? <IconButton icon="close" label="Remove the date" onPress={() => onChange('')} /> : null}
       </View>
       {draft ? (

@@ -1,10 +1,11 @@
 import { addDays, datesFrom, mondayOf, WEEKDAYS } from '@storelog/domain/calendar';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { longDayText } from '../../theme/format';
 import { DateField } from './DateField';
 import { IconButton } from '../primitives/IconButton';
+import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
 
 interface DayChooserProps {
@@ -21,13 +22,14 @@ export function DayChooser({ date, today, onChange }: DayChooserProps): ReactEle
   return (
     <View className={wide ? 'flex-row items-end gap-4' : 'gap-4'}>
       <View className={`flex-row items-end gap-2 ${wide ? 'w-80' : ''}`}>
-        <IconButton icon="chevron-left" label="Previous day" onPress={() => onChange(addDays(date, -1))} />
+        <IconButton icon="chevron-left" label="Previous day" repeats onPress={() => onChange(addDays(date, -1))} />
         <View className="flex-1">
           <DateField label="Date" value={date} max={today} onChange={(picked) => picked && onChange(picked)} />
         </View>
         <IconButton
           icon="chevron-right"
           label="Next day"
+          repeats
           disabled={date >= today}
           onPress={() => onChange(addDays(date, 1))}
         />
@@ -41,9 +43,8 @@ export function DayChooser({ date, today, onChange }: DayChooserProps): ReactEle
               ? 'border-edge bg-card'
               : 'border-divider bg-card';
           return (
-            <Pressable
+            <Tappable
               key={day}
-              role="button"
               accessibilityLabel={`${longDayText(day)}${day === today ? ', today' : ''}${chosen ? ', shown' : ''}`}
               disabled={day > today}
               onPress={() => onChange(day)}
@@ -55,7 +56,7 @@ export function DayChooser({ date, today, onChange }: DayChooserProps): ReactEle
               <Txt variant="row" tone={chosen ? 'onaction' : 'ink'}>
                 {Number(day.slice(8))}
               </Txt>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

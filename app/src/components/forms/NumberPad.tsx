@@ -1,9 +1,10 @@
 import type { PadKey } from '@storelog/domain/keypad';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { tapFeedback } from '../../services/haptics';
 import { Icon } from '../primitives/Icon';
+import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
 
 const KEY_NAMES: Partial<Record<PadKey, string>> = { '.': 'Decimal point', '-': 'Minus', backspace: 'Backspace' };
@@ -22,9 +23,9 @@ export const NumberPad = memo(function NumberPad({ onKey }: NumberPadProps): Rea
     tapFeedback();
   };
   const drawKey = (key: PadKey): ReactElement => (
-    <Pressable
+    <Tappable
       key={key}
-      role="button"
+      repeats
       aria-label={KEY_NAMES[key] ?? key}
       onPress={() => press(key)}
       onLongPress={key === 'backspace' ? () => press('clear') : undefined}
@@ -38,7 +39,7 @@ export const NumberPad = memo(function NumberPad({ onKey }: NumberPadProps): Rea
           {key === '-' ? '−' : key}
         </Txt>
       )}
-    </Pressable>
+    </Tappable>
   );
   return (
     <View className="grow flex-row gap-2">

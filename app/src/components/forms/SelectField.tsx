@@ -1,9 +1,11 @@
 import { searchFor } from '@storelog/domain/typed';
-import { useContext, useMemo, type ReactElement } from 'react';
+import { useContext, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LockedContext } from '../../hooks/LockedContext';
+import { useBackStep } from '../../hooks/useBackStep';
+import { refuseSecondTap } from '../../services/secondTaps';
 import { COLOURS } from '../../theme/colours';
 import { RADII } from '../../theme/sizes';
 import { FONTS } from '../../theme/type';
@@ -43,6 +45,18 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const chosen = data.find((option) => option.value === value);
 
+  const list = useRef<IDropdownRef>(null);
+  const [open, setOpen] = useState(false);
+  if (open && locked) setOpen(false);
+  useBackStep(open ? () => list.current?.close() : null);
+
+  /** The library draws its own pressables, so it does here what a `Tappable` would. */
+  function toggled(isOpen: boolean): void {
+    refuseSecondTap();
+    if (isOpen) Keyboard.dismiss();
+    setOpen(isOpen);
+  }
+
   const width = Math.min(WIDEST, window.width - 2 * MARGIN);
   const top = Math.max(insets.top + MARGIN, search ? 0 : (window.height - (data.length + 1) * ROW_HEIGHT) / 2);
   const maxHeight = (search ? window.height * 0.55 : window.height - insets.bottom - MARGIN) - top;
@@ -52,13 +66,15 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
       <Dropdown
         // A new one starts closed.
         key={String(locked)}
+        ref={list}
         accessibilityLabel={chosen ? `${label}, ${chosen.label}` : label}
         data={data}
         labelField="label"
         valueField="value"
         value={chosen ?? null}
         onChange={(option: SelectOption<Value>) => onChange(option.value)}
-        onFocus={Keyboard.dismiss}
+        onFocus={() => toggled(true)}
+        onBlur={() => toggled(false)}
         placeholder="Choose"
         fontFamily={FONTS.regular}
         placeholderStyle={[styles.text, { color: COLOURS.hint }]}

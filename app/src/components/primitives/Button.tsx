@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { COLOURS } from '../../theme/colours';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 const KINDS = {
@@ -25,18 +26,17 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'main', icon, busy = false, disabled = false, className = '' } = props;
   const { box, tone } = KINDS[kind];
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-14 flex-row items-center justify-center gap-2 rounded-full px-6 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? <ActivityIndicator color={COLOURS[tone]} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
       <Txt variant="label" tone={tone} className="shrink text-center">
         {label}
       </Txt>
-    </Pressable>
+    </Tappable>
   );
 }

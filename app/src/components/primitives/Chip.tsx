@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 interface ChipProps {
@@ -17,17 +17,16 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       accessibilityState={{ selected }}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-14 max-w-full flex-row items-center gap-2 rounded-full border px-5 py-1 active:opacity-70 ${selected ? 'border-action bg-selected' : 'border-edge'}`}
     >
       {icon && <Icon name={icon} size={20} tone="ink" />}
       <Txt variant="label" className="shrink">
         {label}
       </Txt>
-    </Pressable>
+    </Tappable>
   );
 }

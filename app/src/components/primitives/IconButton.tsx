@@ -1,24 +1,26 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 
 interface IconButtonProps {
   icon: Glyph;
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Every tap counts, however quick. */
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled = false }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, disabled = false, repeats }: IconButtonProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-14 w-14 items-center justify-center rounded-full active:bg-selected ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} size={28} tone="ink" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 interface ListRowProps {
@@ -41,13 +42,8 @@ export function ListRow({
   );
   if (!onPress) return <View className={BOX}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className={`${BOX} active:bg-selected`}
-    >
+    <Tappable aria-label={accessibilityLabel} onPress={onPress} className={`${BOX} active:bg-selected`}>
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

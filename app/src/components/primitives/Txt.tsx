@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { COLOURS, type Colour } from '../../theme/colours';
 import { TEXT_STYLES } from '../../theme/type';
 
-interface TxtProps extends TextProps {
+interface TxtProps extends Omit<TextProps, 'onPress'> {
   variant?: keyof typeof TEXT_STYLES;
   tone?: Colour;
   className?: string;

@@ -4,7 +4,6 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Empty } from '../../components/primitives/Empty';
 import { useTodaysChecks } from '../../hooks/useTodaysChecks';
-import { useTapShield } from '../../hooks/useTapShield';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
 import { CheckList } from './CheckList';
@@ -15,13 +14,7 @@ export function TemperaturesScreen(): ReactElement | null {
   const checks = useTodaysChecks();
   const { hasTwoPanes } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
-  const shielded = useTapShield();
-  const open = useCallback(
-    (slot: Slot): void => {
-      if (!shielded()) navigation.navigate('ReadingEntry', { slot });
-    },
-    [navigation, shielded],
-  );
+  const open = useCallback((slot: Slot): void => navigation.navigate('ReadingEntry', { slot }), [navigation]);
   if (!checks) return null;
   const { setup, groups } = checks;
   const rest = restItems(groups);

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { COLOURS, type Colour } from '../../theme/colours';
+
+interface CardProps extends ViewProps {
+  edge?: Colour;
+  /** Its padding and layout. */
+  className?: string;
+}
+
+export function Card({ edge = 'divider', className = 'p-6', style, ...rest }: CardProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      className={`rounded-card border bg-card ${className}`}
+      style={[{ borderColor: COLOURS[edge] }, style]}
+    />
+  );
+}
