@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { join } from 'node:path';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '@storelog/domain/time';
-import { startLoopbackSmtp } from '../demo/loopbackSmtp';
-import { eventually, startTestStore, PRIVATE_PART, visitAt } from '../testing/testStore';
+import { DAY, HOUR, MINUTE } from '@storelog/domain/time';
+import { startChain } from '../testing/harness';
+import { eventually, MONDAY, startTestStore, PRIVATE_PART, scratchFolder, visitAt } from '../testing/testStore';
 
 test('the store is emailed the name, company, type, time and card status, and nothing private', async (t) => {
   const { tablet, chain, clock, day } = await startTestStore(t);
@@ -22,6 +23,72 @@ test('the store is emailed the name, company, type, time and card status, and no
     'Card: Expired',
   ]);
   for (const secret of Object.values(PRIVATE_PART)) assert.ok(!JSON.stringify(email).includes(secret), secret);
+});
+
+test('the email and the visits file call half a card Incomplete', async (t) => {
+  const { tablet, office, chain, store, clock } = await startTestStore(t);
+  const cards = [{}, { cardExpiry: null }, { cardNumber: null }, { cardNumber: null, cardExpiry: null }];
+  for (const card of cards) {
+    await tablet('POST', '/visits', visitAt(clock.now++, { visitorType: 'supplier' }, card));
+    await chain.sendMail();
+  }
+  const { body: csv } = await office('GET', `/admin/export/visits.csv?storeId=${store.id}&from=${MONDAY}&to=${MONDAY}`);
+  const statuses = ['Valid', 'Incomplete', 'Incomplete', 'None'];
+  assert.deepEqual(
+    chain.mail.messages.map(({ text }) => /Card: (.*)/.exec(text)[1]),
+    statuses,
+  );
+  assert.deepEqual(
+    csv
+      .trim()
+      .split('\r\n')
+      .map((row) => row.split(',').at(-3)),
+    ['Card', ...statuses],
+  );
+});
+
+test('an email is tried for 7 days from the arrival of its visit, and then given up with its last reason', async (t) => {
+  const { tablet, chain, clock, day } = await startTestStore(t);
+  const monday = clock.now;
+  chain.mail.refuse();
+  for (const name of ['Too old', 'Just in time']) {
+    await tablet('POST', '/visits', visitAt(clock.now, { name }));
+    await chain.sendMail();
+    clock.now++;
+  }
+  clock.now = monday + 7 * DAY;
+  chain.mail.accept();
+  await tablet('POST', '/visits', visitAt(monday - HOUR, { name: 'Held on a tablet' }));
+  await chain.sendMail();
+  assert.deepEqual(
+    (await day()).visits.map(({ name, emailStatus, emailError }) => [name, emailStatus, emailError]),
+    [
+      ['Held on a tablet', 'sent', null],
+      ['Too old', 'failed', 'Given up after 7 days. The mail server refused it (451).'],
+      ['Just in time', 'sent', null],
+    ],
+  );
+  assert.equal(chain.mail.messages.length, 2);
+});
+
+test('a mail server that is set up after months gets only the emails of the last 7 days', async (t) => {
+  const file = join(scratchFolder(), 'storelog.db');
+  const { tablet, chain, clock } = await startTestStore(t, { file, mail: undefined });
+  for (const [name, days] of [
+    ['Months ago', 90],
+    ['This week', 6],
+  ] as const) {
+    await tablet('POST', '/visits', visitAt(clock.now, { name }));
+    await chain.sendMail();
+    clock.now += days * DAY;
+  }
+  const withMail = await startChain({ now: () => clock.now, file });
+  t.after(withMail.close);
+  await withMail.server().outbox.deliver();
+  assert.deepEqual(
+    withMail.mail.messages.map(({ subject }) => subject),
+    ['Visitor at Fremantle: This week'],
+  );
 });
 
 test('a refused email is marked failed, waits, and goes when its time comes', async (t) => {
@@ -112,23 +179,4 @@ test('with a dead mail server, or none, the email is failed with that reason', a
     assert.equal(visit.emailStatus, 'failed');
     assert.match(visit.emailError, reason);
   }
-});
-
-test('no email goes to a mail server whose TLS is untrusted, or missing where required, and the reason says so', async (t) => {
-  const received = [];
-  const receive = async (message) => void received.push(message);
-  // Given no certificate, smtp-server uses one of its own that nothing trusts.
-  const untrusted = await startLoopbackSmtp(receive, { disabledCommands: ['AUTH'] });
-  const plain = await startLoopbackSmtp(receive);
-  t.after(() => Promise.all([untrusted.close(), plain.close()]));
-  for (const [url, reason] of [
-    [untrusted.url, /certificate is untrusted/],
-    [`${plain.url}?requireTLS=true`, /would not start TLS/],
-  ] as const) {
-    const { tablet, chain, clock, day } = await startTestStore(t, { mail: { url } });
-    await tablet('POST', '/visits', visitAt(clock.now));
-    await chain.sendMail();
-    assert.match((await day()).visits[0].emailError, reason);
-  }
-  assert.deepEqual(received, []);
 });

@@ -1,5 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { MINUTE, SECOND } from '@storelog/domain/time';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
+import { DAY, MINUTE, SECOND } from '@storelog/domain/time';
+import type { VisitPublic } from '@storelog/domain/visits';
+import type { VisitDetail } from '@storelog/domain/wire/answers';
 import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import { randomId } from '../ids';
@@ -10,6 +12,7 @@ const SENDERS = 4;
 const LEASE = MINUTE;
 const RENEWAL = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
+const RETRY_DAYS = 7;
 const NO_MAIL_SERVER = 'No mail server is set up (SMTP_URL).';
 
 type Leased = Pick<Tables['outbox'], 'visit_id' | 'store_id' | 'attempts'> & { lease: string };
@@ -38,12 +41,14 @@ export class Outbox {
 
   /** Makes failed emails due now, for one store or for all. */
   async bringForward(storeId?: string): Promise<void> {
-    await this.context.database.queries
-      .updateTable('outbox')
-      .set({ due_at: 0 })
-      .where('lease', 'is', null)
-      .$if(storeId !== undefined, (query) => query.where('store_id', '=', storeId!))
-      .execute();
+    await this.context.database.queries.transaction().execute((transaction) =>
+      transaction
+        .updateTable('outbox')
+        .set({ due_at: 0 })
+        .where('lease', 'is', null)
+        .$if(storeId !== undefined, (query) => query.where('store_id', '=', storeId!))
+        .execute(),
+    );
   }
 
   /** Breaks off a send that is under way. */
@@ -74,6 +79,8 @@ export class Outbox {
       if (email) {
         this.addSender();
         await this.sendLeased(email);
+        // An email that is not sent waits for nothing, so a backlog of them would hold up every request.
+        await nextTurn();
       } else if (calls === this.calls) return;
     }
   }
@@ -105,7 +112,14 @@ export class Outbox {
     this.sending.set(email.visit_id, send);
     const renewal = setInterval(() => this.renew(email).catch(() => {}), RENEWAL);
     try {
-      await this.recordOutcome(email, await this.attempt(email, send.signal));
+      const detail = await visitDetail(this.context.database.queries, email.visit_id);
+      const { receivedAt, emailError } = detail.public;
+      if (this.context.now() - receivedAt! < RETRY_DAYS * DAY) {
+        await this.recordOutcome(email, await this.attempt(detail, send.signal));
+      } else {
+        const reason = `Given up after ${RETRY_DAYS} days. ${emailError ?? ''}`.trim();
+        await this.finish(email, { emailStatus: 'failed', emailError: reason });
+      }
     } finally {
       clearInterval(renewal);
       this.sending.delete(email.visit_id);
@@ -123,14 +137,13 @@ export class Outbox {
   }
 
   /** Gives null if the email went, and otherwise why not. */
-  private async attempt(email: Leased, cutOff: AbortSignal): Promise<string | null> {
+  private async attempt(detail: VisitDetail, cutOff: AbortSignal): Promise<string | null> {
     if (!this.mail) return NO_MAIL_SERVER;
     const { database, setups, log } = this.context;
-    const setup = await setups.current(database.queries, email.store_id);
-    const detail = await visitDetail(database.queries, email.visit_id);
+    const setup = await setups.current(database.queries, detail.public.storeId);
     if (!setup || !detail.private) return 'The visitor has been erased.';
     const failure = await sendEmail(this.mail, visitEmail(setup.store, detail.public, detail.private), cutOff);
-    if (failure) log.warn({ visitId: email.visit_id, reason: failure }, 'An email was not sent');
+    if (failure) log.warn({ visitId: detail.public.id, reason: failure }, 'An email was not sent');
     return failure;
   }
 
@@ -138,7 +151,8 @@ export class Outbox {
   private async recordOutcome(email: Leased, failure: string | null): Promise<void> {
     for (;;) {
       try {
-        return await (failure === null ? this.markSent(email) : this.markFailed(email, failure));
+        if (failure !== null) return await this.markFailed(email, failure);
+        return await this.finish(email, { emailStatus: 'sent', emailError: null });
       } catch (error) {
         if (this.closing) throw error;
         await pause(SECOND);
@@ -146,10 +160,14 @@ export class Outbox {
     }
   }
 
-  private async markSent({ visit_id, store_id }: Leased): Promise<void> {
+  /** Takes the email out of the outbox for good. */
+  private async finish(
+    { visit_id, store_id }: Leased,
+    outcome: Pick<VisitPublic, 'emailStatus' | 'emailError'>,
+  ): Promise<void> {
     await amendVisit(this.context, { id: visit_id, storeId: store_id }, async (visit, transaction) => {
       await transaction.deleteFrom('outbox').where('visit_id', '=', visit_id).execute();
-      return { ...visit, emailStatus: 'sent', emailError: null };
+      return { ...visit, ...outcome };
     });
   }
 

@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { storeTimeAt, type Store } from '@storelog/domain/setup';
 import { MINUTE, SECOND } from '@storelog/domain/time';
@@ -41,12 +40,18 @@ export function visitEmail(store: Store, visit: VisitPublic, details: VisitPriva
 
 /** Tablets read this, so it is our own wording. A mail server's may name its hosts and users. */
 function failureText({ code, responseCode, message }: Error & { code?: string; responseCode?: number }): string {
+  const isPassing = responseCode !== undefined && responseCode < 500;
+  if (code === 'EAUTH' && isPassing) return `The mail server cannot take a sign-in just now (${responseCode}).`;
   if (code === 'EAUTH') return 'The mail server refused the user or password in SMTP_URL.';
-  if (code === 'ETLS') return 'The mail server would not start TLS.';
+  if (code === 'ETLS') return 'The mail server would not start TLS, and nothing is sent to it unencrypted.';
   if (responseCode) return `The mail server refused it (${responseCode}).`;
   // nodemailer gives every fault of the socket one code, which leaves only Node's wording to go by.
   if (/certificate/i.test(message)) return 'The mail server’s certificate is untrusted, expired or for another name.';
   return `The connection to the mail server failed (${code ?? 'no reason given'}).`;
+}
+
+function isLoopback(url: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
 }
 
 /** Gives null once the mail server has accepted the email, and otherwise why it has not. */
@@ -55,19 +60,15 @@ export async function sendEmail(
   email: VisitEmail,
   cutOff: AbortSignal,
 ): Promise<string | null> {
-  // The socket is ours, because nodemailer has no other way to break off a send.
-  const socket = new Socket().on('error', () => {});
-  const hangUp = (): void => void socket.destroy(new Error('The send was broken off'));
-  cutOff.addEventListener('abort', hangUp);
-  socket.on('connect', () => cutOff.aborted && hangUp());
   try {
     const transport = createTransport({
       url: settings.url,
-      socket,
+      // No option in the address can turn this off.
+      requireTLS: !isLoopback(settings.url),
       connectionTimeout: 30 * SECOND,
       socketTimeout: 5 * MINUTE,
     });
-    await transport.sendMail({ ...email, from: settings.from ?? email.to });
+    await transport.sendMail({ ...email, from: settings.from ?? email.to, signal: cutOff });
     return null;
   } catch (error) {
     return failureText(error as Error);
