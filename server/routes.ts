@@ -14,10 +14,10 @@ export function apiRoutes(context: Context, outbox: Outbox): Route[] {
     route({
       method: 'GET',
       url: '/health',
-      summary: 'Whether the database answers',
+      summary: 'Whether the database answers, and its disk takes writes',
       access: 'anyone',
       async handle() {
-        await context.database.queries.selectFrom('stores').select('id').limit(1).execute();
+        await context.database.checkHealth();
         return { status: 'ok' };
       },
     }),

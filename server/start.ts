@@ -81,8 +81,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const outbox = new Outbox(context, mail);
   const routes = apiRoutes(context, outbox);
   const app = await buildApp(context, routes, options);
+  // The last server may have stopped before it could finish an erasure.
+  await database.scrub();
   await lockIdleSessions(context);
-  if (mail) await outbox.bringForward();
+  // A full disk must not stop the start, as records can still be read.
+  if (mail) await outbox.bringForward().catch((err: unknown) => context.log.error({ err }, 'Failed emails will wait'));
   const url = await listen(app, options);
   if (!mail) context.log.warn('SMTP_URL is not set, so visit emails are kept and not sent');
 

@@ -1,11 +1,32 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import { counted } from '@storelog/domain/wording';
 import type { Context } from '../context';
+import type { Queries } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { digestOf } from './sessions';
 
 const MOST_FAILURES = 10;
 const PAUSE = 15 * MINUTE;
+
+async function countFailure(transaction: Queries, keys: string[], now: number): Promise<void> {
+  await transaction
+    .deleteFrom('wrong_passwords')
+    .where('last_at', '<=', now - PAUSE)
+    .execute();
+  await transaction
+    .insertInto('wrong_passwords')
+    .values(keys.map((key) => ({ key, failures: 1, last_at: now })))
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        .doUpdateSet((row) => ({ failures: row('wrong_passwords.failures', '+', 1), last_at: now })),
+    )
+    .execute();
+}
+
+async function clearCounts(transaction: Queries, keys: string[]): Promise<void> {
+  await transaction.deleteFrom('wrong_passwords').where('key', 'in', keys).execute();
+}
 
 /** Counts wrong passwords in a row, in the database, so that all servers share the count. */
 export class Throttle {
@@ -40,23 +61,8 @@ export class Throttle {
     }
 
     const proof = await check();
-    if (proof !== null) {
-      if (counts.length > 0) await queries.deleteFrom('wrong_passwords').where('key', 'in', keys).execute();
-      return proof;
-    }
-    await queries
-      .deleteFrom('wrong_passwords')
-      .where('last_at', '<=', now - PAUSE)
-      .execute();
-    await queries
-      .insertInto('wrong_passwords')
-      .values(keys.map((key) => ({ key, failures: 1, last_at: now })))
-      .onConflict((conflict) =>
-        conflict
-          .column('key')
-          .doUpdateSet((row) => ({ failures: row('wrong_passwords.failures', '+', 1), last_at: now })),
-      )
-      .execute();
-    return null;
+    if (proof === null) await queries.transaction().execute((transaction) => countFailure(transaction, keys, now));
+    else if (counts.length > 0) await queries.transaction().execute((transaction) => clearCounts(transaction, keys));
+    return proof;
   }
 }

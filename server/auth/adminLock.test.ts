@@ -6,9 +6,8 @@ import { HOUR, MINUTE } from '@storelog/domain/time';
 import { TIMETABLE } from '../start';
 import { tokenFor } from '../testing/client';
 import { everyRoute } from '../testing/everyRoute';
-import { startChain } from '../testing/harness';
 import { POSTGRES_URL } from '../testing/postgres';
-import { releasedDatabase } from '../testing/released';
+import { releasedDatabase, startUpgraded } from '../testing/released';
 import { eventually, perth, scratchFolder, startTestStore, verdictOf, type TestStore } from '../testing/testStore';
 import { hashPassword } from './accounts';
 import { digestOf } from './sessions';
@@ -115,8 +114,7 @@ test("an admin's sign-in from release 0.1.0 comes through locked, and a store's 
   addSession.run(digestOf('tablet'), 'fremantle', now);
   released.close();
 
-  const chain = await startChain({ now: () => now, file });
-  t.after(chain.close);
+  const chain = await startUpgraded(t, file, now);
   const read = async (token: string) => verdictOf(await chain.call('GET', '/store?storeId=fremantle', { token }));
   assert.deepEqual([await read('laptop'), await read('tablet')], ['401 locked', '200']);
   await chain.call('POST', '/auth/verify', { token: 'laptop', body: { password: 'old password' } });

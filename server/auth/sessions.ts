@@ -55,7 +55,9 @@ export function startSession({ database, now }: Context, account: Account, devic
 }
 
 export async function endSession({ database }: Context, caller: Caller): Promise<void> {
-  await database.queries.deleteFrom('sessions').where('token_hash', '=', caller.tokenHash).execute();
+  await database.queries
+    .transaction()
+    .execute((transaction) => transaction.deleteFrom('sessions').where('token_hash', '=', caller.tokenHash).execute());
 }
 
 /** Notes that these stores' tablets have called, at most once a minute for each. */

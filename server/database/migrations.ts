@@ -1,4 +1,4 @@
-import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
 import { OperatorError } from '../OperatorError';
 import type { Queries } from './tables';
 
@@ -127,14 +127,32 @@ async function createCreations({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function addVisitEnds(database: Kysely<unknown>): Promise<void> {
+  const { schema } = database;
+  await schema
+    .alterTable('visits')
+    .addColumn('out_at', 'bigint', (column) => column.notNull().defaultTo(Number.MAX_SAFE_INTEGER))
+    .execute();
+  await sql`update visits set out_at = cast(json(record) ->> 'outAt' as bigint) where on_site = 0`.execute(database);
+  await schema.createIndex('visits_by_end').on('visits').columns(['store_id', 'out_at', 'local_date']).execute();
+  await schema.dropIndex('visits_on_site').execute();
+  await schema.alterTable('visits').dropColumn('on_site').execute();
+}
+
+async function createTrialWrites({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.createTable('trial_writes').addColumn('filler', 'text', required).execute();
+}
+
 /** They run in order of name. One that has been released is never edited. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '001_setup': { up: createSetup },
   '002_sign_ins': { up: createSignIns },
   '003_records': { up: createRecords },
   '004_visits': { up: createVisits },
   '005_admin_lock': { up: addAdminLock },
   '006_creations': { up: createCreations },
+  '007_visit_ends': { up: addVisitEnds },
+  '008_trial_writes': { up: createTrialWrites },
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */

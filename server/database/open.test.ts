@@ -5,14 +5,12 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { tokenFor } from '../testing/client';
-import { startChain } from '../testing/harness';
-import { releasedDatabase } from '../testing/released';
+import { releasedDatabase, startUpgraded } from '../testing/released';
 import { MONDAY, perth, PRIVATE_PART, scratchFolder } from '../testing/testStore';
 import { openDatabase } from './open';
 
 test('a database from release 0.1.0 opens with its sign-ins, records and unsent email', async (t) => {
-  const chain = await startChain({ now: () => perth('12:00', '2026-10-27'), file: releasedDatabase() });
-  t.after(chain.close);
+  const chain = await startUpgraded(t, releasedDatabase(), perth('12:00', '2026-10-27'));
   const token = await tokenFor(chain.call, 'fremantle', 'store password');
   const { checks, cleaning, visits } = (await chain.call('GET', `/day?date=${MONDAY}`, { token })).body;
   assert.deepEqual(
@@ -36,6 +34,26 @@ test('a database from release 0.1.0 opens with its sign-ins, records and unsent 
   await chain.sendMail();
   assert.equal(chain.mail.messages.length, 1);
 });
+
+for (const [state, outAt, onSite, visitsByDay] of [
+  ['is still on site', null, 1, [1, 1, 1]],
+  ['left the next day', perth('07:00', '2026-10-27'), 0, [1, 1, 0]],
+] as const) {
+  test(`a visitor from release 0.1.0 who ${state} is on the page of each day of their stay`, async (t) => {
+    const file = releasedDatabase();
+    new Sqlite(file)
+      .exec(`update visits set on_site = ${onSite}, record = json_set(record, '$.outAt', ${outAt})`)
+      .close();
+    const chain = await startUpgraded(t, file, perth('12:00', '2026-10-28'));
+    const read = async (path: string) => (await chain.call('GET', `${path}&storeId=fremantle`, chain.admin)).body;
+    const days = await Promise.all([26, 27, 28].map((day) => read(`/day?date=2026-10-${day}`)));
+    assert.deepEqual(
+      days.map(({ visits }) => visits.length),
+      visitsByDay,
+    );
+    assert.equal((await read('/visits?onSite=true')).length, onSite);
+  });
+}
 
 test('a database from a newer release is refused, untouched', async () => {
   const file = releasedDatabase();

@@ -1,17 +1,18 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type Logger } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import { SECOND } from '@storelog/domain/time';
+import { DiskWatch } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
-function connect(connectionString: string, limits: PoolConfig): Queries {
+function connect(connectionString: string, limits: PoolConfig, log?: Logger): Queries {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 5 * SECOND, ...limits });
   // A lost connection fails the query that was using it, and the pool opens another. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), log });
 }
 
 export async function openPostgres(url: string): Promise<Database> {
@@ -22,12 +23,14 @@ export async function openPostgres(url: string): Promise<Database> {
   } finally {
     await patient.destroy();
   }
-  const queries = connect(url, {
+  const limits: PoolConfig = {
     keepAlive: true,
     query_timeout: 30 * SECOND,
     // A server that freezes or loses its network must not hold a store's lock against the others.
     idle_in_transaction_session_timeout: 10 * SECOND,
-  });
+  };
+  const disk = new DiskWatch();
+  const queries = connect(url, limits, disk.hear);
   // PostgreSQL clears old row versions in its own time.
-  return { engine: 'postgres', queries, scrub: async () => true };
+  return { engine: 'postgres', queries, scrub: async () => {}, checkHealth: () => disk.check(queries) };
 }

@@ -1,5 +1,6 @@
 import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -13,18 +14,36 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import { memoise } from '@storelog/domain/memoise';
+import { SECOND } from '@storelog/domain/time';
+import { DiskWatch, isBusy } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
-import type { Database, Tables } from './tables';
+import type { Database, Queries, Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
 /** Longer statements are bulk inserts, which come in too many sizes to be worth keeping. */
 const LONGEST_KEPT_SQL = 1500;
 
-/** Takes the write lock at the start, so that `storelog admin` writing alongside means a wait and not a failure. */
-class ImmediateDriver extends SqliteDriver {
+const LOCK_WAIT = 3 * SECOND;
+const LOCK_POLL = 20;
+
+/**
+ * A transaction takes the write lock at its start. While another process has it, the transaction waits and lends the
+ * connection to other queries. A write outside a transaction does not wait, which suits notes that can be made later.
+ */
+class PatientDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    for (const giveUpAt = performance.now() + LOCK_WAIT; ;) {
+      try {
+        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+        return;
+      } catch (error) {
+        if (!isBusy(error) || performance.now() > giveUpAt) throw error;
+      }
+      await this.releaseConnection();
+      await pause(LOCK_POLL);
+      await this.acquireConnection();
+    }
   }
 }
 
@@ -40,9 +59,13 @@ function dialectOf(handle: Sqlite.Database): Dialect {
   const database: SqliteDatabase = {
     prepare: (text) => (text.length <= LONGEST_KEPT_SQL ? kept(text) : handle.prepare(text)),
     close: () => handle.close(),
+    // Tells Kysely when SQLite has rolled back by itself. A second rollback would fail, and hide the cause.
+    get inTransaction() {
+      return handle.inTransaction;
+    },
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new PatientDriver({ database }),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
@@ -54,10 +77,24 @@ function createPrivately(file: string): void {
   chmodSync(file, 0o600);
 }
 
+/** A reader, such as a backup, keeps old pages alive. Nothing waits for it: the scrub is repeated until it has gone. */
+function scrubber(handle: Sqlite.Database, queries: Queries): Database['scrub'] {
+  let retry: NodeJS.Timeout | undefined;
+  return async function scrub() {
+    const isDone = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(queries).then(
+      ({ rows }) => rows[0].busy === 0,
+      () => false,
+    );
+    clearTimeout(retry);
+    if (!isDone && handle.open) retry = setTimeout(scrub, SECOND).unref();
+  };
+}
+
 export async function openSqlite(file: string): Promise<Database> {
   if (file !== IN_MEMORY) createPrivately(file);
   const handle = new Sqlite(file);
-  const queries = new Kysely<Tables>({ dialect: dialectOf(handle) });
+  const disk = new DiskWatch();
+  const queries = new Kysely<Tables>({ dialect: dialectOf(handle), log: disk.hear });
   try {
     await refuseNewerDatabase(queries);
     handle.pragma('journal_mode = WAL');
@@ -65,17 +102,12 @@ export async function openSqlite(file: string): Promise<Database> {
     handle.pragma('synchronous = FULL');
     handle.pragma('fullfsync = ON');
     handle.pragma('secure_delete = ON');
+    // SQLite's own wait for a lock would hold up the whole process.
+    handle.pragma('busy_timeout = 0');
     await migrate(queries);
   } catch (error) {
     handle.close();
     throw error;
   }
-  return {
-    engine: 'sqlite',
-    queries,
-    async scrub() {
-      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(queries);
-      return rows[0].busy === 0;
-    },
-  };
+  return { engine: 'sqlite', queries, scrub: scrubber(handle, queries), checkHealth: () => disk.check(queries) };
 }

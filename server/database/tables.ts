@@ -24,6 +24,9 @@ interface SetupRow {
   record: string;
 }
 
+/** Later than any check-out, so that one range of an index finds everyone who was on site after a given time. */
+export const STILL_ON_SITE = Number.MAX_SAFE_INTEGER;
+
 export interface Tables {
   stores: {
     id: string;
@@ -58,7 +61,8 @@ export interface Tables {
     received_at: number;
     record: string;
   };
-  visits: { id: string; store_id: string; local_date: string; in_at: number; on_site: 0 | 1; record: string };
+  /** `out_at` is `STILL_ON_SITE` until the check-out. */
+  visits: { id: string; store_id: string; local_date: string; in_at: number; out_at: number; record: string };
   /** All that is personal in a visit, as JSON: the name and company, and the private part. */
   visitors: { visit_id: string; shown: string; hidden: string };
   outbox: {
@@ -69,6 +73,8 @@ export interface Tables {
     due_at: number;
     lease: string | null;
   };
+  /** Always empty. A row is written and removed to see whether the disk has room. */
+  trial_writes: { filler: string };
 }
 
 /** The database, or a transaction on it. */
@@ -77,8 +83,10 @@ export type Queries = Kysely<Tables>;
 export interface Database {
   engine: 'sqlite' | 'postgres';
   queries: Queries;
-  /** Clears old versions of rows out of the database's files, where the engine can. False if a reader is in the way. */
-  scrub(): Promise<boolean>;
+  /** Clears old versions of rows out of the database's files, where the engine can. If it cannot yet, it does so later. */
+  scrub(): Promise<void>;
+  /** Rejects with the cause while the database cannot be read, or its disk takes no writes. */
+  checkHealth(): Promise<void>;
 }
 
 export function recordsOf<Kept>(rows: { record: string }[]): Kept[] {

@@ -15,6 +15,7 @@ import { LIMITS } from '@storelog/domain/wire/fields';
 import { admitAdmin } from '../auth/adminLock';
 import { callerLookup, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
+import { causeOf } from '../database/faults';
 import { parsed, Refusal, STATUS_OF } from './Refusal';
 import type { Route } from './route';
 import { addSecurityHeaders, serveWebBuild } from './web';
@@ -63,11 +64,14 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
     return compress ? reply.header('content-encoding', 'gzip').send(gzipSync(json, { level: 1 })) : reply.send(json);
   }
 
+  function unavailable(err: Error, request: FastifyRequest): Refusal {
+    const cause = causeOf(err);
+    context.log.error({ err, cause, route: request.routeOptions.url }, 'A request failed');
+    return new Refusal('unavailable', cause ?? 'The server could not do that just now. Try again.');
+  }
+
   function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
-    const refusal = refusalFor(error);
-    if (!refusal) context.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-    const { failure, headers } =
-      refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');
+    const { failure, headers } = refusalFor(error) ?? unavailable(error, request);
     sendJson(reply.code(STATUS_OF[failure.error.code]).headers(headers).removeHeader('content-disposition'), failure);
   }
 

@@ -3,7 +3,7 @@ import { storeIdRule } from '@storelog/domain/wire/setup';
 import type { Context } from '../context';
 import { csvRoute } from '../http/csvExport';
 import { dayQuery, route, setupFor, type Route } from '../http/route';
-import { visitsOn } from '../visits/visits';
+import { visitsDuring } from '../visits/visits';
 import { recordsJson } from './ledger';
 import { setAsideOn } from './setAside';
 import { SET_ASIDE_CSV } from './setAsideCsv';
@@ -15,7 +15,7 @@ export function recordRoutes(context: Context): Route[] {
     route({
       method: 'GET',
       url: '/day',
-      summary: "A day's checks, cleaning and visits",
+      summary: "A day's checks and cleaning, and everyone who was on site",
       access: 'signed_in',
       query: dayQuery,
       async handle({ caller, query: { storeId, date } }) {
@@ -23,7 +23,7 @@ export function recordRoutes(context: Context): Route[] {
         const [checks, cleaning, visits] = await Promise.all([
           recordsJson(queries, 'checks', store.id, [date]),
           recordsJson(queries, 'cleaning', store.id, periodKeysShownOn(date)),
-          visitsOn(queries, store.id, date),
+          visitsDuring(queries, store, date),
         ]);
         return `{"checks":${checks},"cleaning":${cleaning},"visits":${JSON.stringify(visits)}}`;
       },

@@ -1,13 +1,13 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { trueTime } from '@storelog/domain/acceptance';
-import type { Store } from '@storelog/domain/setup';
+import { storeMidnight, type Store } from '@storelog/domain/setup';
 import { cardStatus, checkedOut, newVisit, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
 import type { VisitBody } from '@storelog/domain/wire/visits';
 import type { Context } from '../context';
 import { withStoresLocked } from '../database/storeLock';
-import type { Queries, Tables } from '../database/tables';
-import { found, Refusal } from '../http/Refusal';
+import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
+import { found } from '../http/Refusal';
 
 // When rows grow, shrink or go, SQLite moves their neighbours and can leave copies behind, even with secure_delete.
 // So all that is personal is kept apart in `visitors`, whose rows are only ever added, or overwritten at the same size.
@@ -18,7 +18,7 @@ function visitRow(visit: VisitPublic): Tables['visits'] {
     store_id: visit.storeId,
     local_date: visit.localDate,
     in_at: visit.inAt,
-    on_site: visit.outAt === null ? 1 : 0,
+    out_at: visit.outAt ?? STILL_ON_SITE,
     record: JSON.stringify({ ...visit, name: '', company: '' }),
   };
 }
@@ -53,6 +53,15 @@ export function visitsOn(queries: Queries, storeId: string, date: string): Promi
   return visitsWhere(queries, { store_id: storeId, local_date: date });
 }
 
+/** Everyone who was on site on a date, whenever they came. */
+export async function visitsDuring(queries: Queries, store: Store, date: string): Promise<VisitPublic[]> {
+  const rows = await selectVisits(queries, { store_id: store.id })
+    .where('out_at', '>=', storeMidnight(store, date))
+    .where('local_date', '<=', date)
+    .execute();
+  return rows.map(visitFrom);
+}
+
 export interface VisitWithCard extends VisitPublic {
   /** Null once the visitor is erased, as the card's details are gone. */
   card: ReturnType<typeof cardStatus> | null;
@@ -68,7 +77,7 @@ export async function visitsWithCards(queries: Queries, storeId: string, date: s
 }
 
 export function visitsOnSite(queries: Queries, storeId: string): Promise<VisitPublic[]> {
-  return visitsWhere(queries, { store_id: storeId, on_site: 1 });
+  return visitsWhere(queries, { store_id: storeId, out_at: STILL_ON_SITE });
 }
 
 async function storesOwnVisit(queries: Queries, storeId: string, id: string): Promise<VisitPublic> {
@@ -120,8 +129,8 @@ export function amendVisit(
 ): Promise<VisitPublic> {
   return withStoresLocked(database, [storeId], async (transaction) => {
     const visit = await amended(await storesOwnVisit(transaction, storeId, id), transaction);
-    const { on_site, record } = visitRow(visit);
-    await transaction.updateTable('visits').set({ on_site, record }).where('id', '=', id).execute();
+    const { out_at, record } = visitRow(visit);
+    await transaction.updateTable('visits').set({ out_at, record }).where('id', '=', id).execute();
     return visit;
   });
 }
@@ -157,6 +166,5 @@ export async function eraseVisitor(context: Context, id: string): Promise<void> 
     if (visit.emailStatus === 'sent') return erased;
     return { ...erased, emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' };
   });
-  if (await context.database.scrub()) return;
-  throw new Refusal('unavailable', 'The visitor is erased, but a backup is running. Erase again when it has finished.');
+  await context.database.scrub();
 }
