@@ -25,8 +25,9 @@ export class ApiFault extends Error {
   }
 }
 
+/** One wording for a dead link and a slow one, since Android reports a timeout as a network error. */
 export function unreachable(): ApiFault {
-  return new ApiFault(0, 'This needs a connection. Check the Wi-Fi and try again.');
+  return new ApiFault(0, 'No answer from head office. This needs a connection. Check the Wi-Fi and try again.');
 }
 
 export interface ApiOptions {
@@ -57,15 +58,12 @@ export function createApi({ baseUrl, adapter, onContact }: ApiOptions): Api {
   return async <Body>(request: AxiosRequestConfig, token?: string): Promise<Body> => {
     const answersBefore = answers;
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-    let timedOut = false;
-    const response = await client.request<Body>({ ...request, headers }).catch((error: { code?: string }) => {
-      timedOut = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
-    });
+    const response = await client.request<Body>({ ...request, headers }).catch(() => null);
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !serverTime) {
       // One lost call says nothing about the connection if others were answered meanwhile.
       if (answers === answersBefore) onContact(null);
-      throw timedOut ? new ApiFault(0, 'Head office took too long to answer. Try again.') : unreachable();
+      throw unreachable();
     }
     answers++;
     onContact(serverTime);
