@@ -28,6 +28,9 @@ const RAW_CONTROLS = [
   { group: ['react-native'], importNames: ['BackHandler'], message: 'Use useBackStep.' },
 ];
 
+// Hermes has only these parts of Intl. `app/tsconfig.json` keeps out the rest of what it lacks.
+const HERMES_INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   js.configs.recommended,
@@ -73,6 +76,11 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: RAW_CONTROLS }] },
+  },
+  {
+    files: ['{app,domain}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', { object: 'Intl', allowProperties: HERMES_INTL }] },
   },
   { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['app/**/*.test.tsx', 'app/**/testing/**'], languageOptions: { globals: globals.jest } },
