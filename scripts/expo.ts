@@ -5,20 +5,17 @@ export const ROOT = path.resolve(__dirname, '..');
 export const APP_DIR = path.join(ROOT, 'app');
 export const EXPO_CLI = require.resolve('expo/bin/cli', { paths: [APP_DIR] });
 
-/** Storelog uses none of Expo's hosted services, so its tools need no network and no account. */
-export const EXPO_ENV = {
-  ...process.env,
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_DEPENDENCY_VALIDATION: '1',
-};
+export const EXPO_ENV = { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_NO_DEPENDENCY_VALIDATION: '1' };
+
+/** A build needs no network. The development server does: offline, it hides the account that Expo Go asks for. */
+export const BUILD_ENV = { ...EXPO_ENV, EXPO_OFFLINE: '1' };
 
 /** Returns the folder that holds the export. Expo writes only inside the app's own folder. */
 export function exportApp(name: string, options: string[]): string {
   const folder = path.join(APP_DIR, 'dist', name);
   execFileSync(process.execPath, [EXPO_CLI, 'export', '--output-dir', folder, ...options], {
     cwd: APP_DIR,
-    env: EXPO_ENV,
+    env: BUILD_ENV,
     stdio: 'inherit',
   });
   return folder;

@@ -1,3 +1,5 @@
 import { runNodeTests } from './nodeTests';
 
-void runNodeTests(['domain', 'server', 'app/src', 'simulation']).then((status) => (process.exitCode = status));
+void runNodeTests(['domain', 'server', 'app/src', 'simulation', 'scripts']).then(
+  (status) => (process.exitCode = status),
+);
