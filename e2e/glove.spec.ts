@@ -1,34 +1,73 @@
-import { button, expect, expectAccessible, field, logReading, row, shown, tapKeys, test } from './fixtures';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  logReading,
+  pauseAfterTap,
+  resize,
+  row,
+  shown,
+  tapKeys,
+  test,
+  TODAY,
+} from './fixtures';
 
-const SIZES = [
-  { width: 1280, height: 800 },
-  { width: 800, height: 1280 },
-  { width: 390, height: 844 },
+const LEAST_KEYS = [
+  { width: 1280, height: 800, keySize: 88 },
+  { width: 800, height: 1280, keySize: 88 },
+  { width: 960, height: 540, keySize: 88 },
+  { width: 600, height: 960, keySize: 88 },
+  { width: 390, height: 844, keySize: 64 },
+  { width: 844, height: 390, keySize: 64 },
+  { width: 360, height: 640, keySize: 64 },
 ];
 
-for (const viewport of SIZES) {
-  test(`at ${viewport.width}×${viewport.height} the pad fits without scrolling, with keys large enough for gloves`, async ({
-    chain,
-    fremantle,
-    openTablet,
-  }) => {
-    await chain.createUnit(fremantle.store.id, { name: 'Milk', checkTimes: ['09:00'] });
-    await chain.createUnit(fremantle.store.id, {
-      name: 'Delicatessen display refrigerator beside the loading dock 12',
-      checkTimes: ['09:00'],
-    });
-    const page = await openTablet({ viewport });
-    await logReading(page, 'Milk', '3');
-    await row(page, 'Delicatessen').tap();
-    await tapKeys(page, '8');
-    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
-    await expect(button(page, 'Back')).toBeInViewport({ ratio: 1 });
-    for (const key of ['1', '0', 'Minus', 'Decimal point', 'Backspace']) {
-      const { width, height } = (await button(page, key).boundingBox())!;
-      expect(Math.min(width, height)).toBeGreaterThanOrEqual(viewport.width >= 600 ? 88 : 64);
-    }
+test('the pad fits every screen without scrolling, with keys large enough for gloves', async ({
+  chain,
+  fremantle,
+  openTablet,
+}) => {
+  for (const name of ['Milk', 'Meat']) await chain.createUnit(fremantle.store.id, { name, checkTimes: ['09:00'] });
+  await chain.createUnit(fremantle.store.id, {
+    name: 'Delicatessen display refrigerator beside the loading dock 12',
+    type: 'freezer',
+    minC: -25.5,
+    maxC: -15.5,
+    checkTimes: ['09:00'],
   });
-}
+  const page = await openTablet();
+  await logReading(page, 'Milk', '3', 'Alexandria');
+  await logReading(page, 'Meat', '3', 'Tom');
+  await row(page, 'Delicatessen').tap();
+  await tapKeys(page, '-12.5');
+  for (const { keySize, ...viewport } of LEAST_KEYS) {
+    await test.step(`${viewport.width}×${viewport.height}`, async () => {
+      await resize(page, viewport);
+      for (const name of ['Back', 'Save', 'Tom']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+      for (const key of ['1', '0', 'Minus', 'Decimal point', 'Backspace']) {
+        await expect(button(page, key)).toBeInViewport({ ratio: 1 });
+        const { width, height } = (await button(page, key).boundingBox())!;
+        expect(Math.min(width, height)).toBeGreaterThanOrEqual(keySize);
+      }
+    });
+  }
+});
+
+test('on a phone with safe areas, 0.5 is saved as 0.5', async ({ chain, fremantle, openTablet }) => {
+  await chain.createUnit(fremantle.store.id, { name: 'Meat', checkTimes: ['09:00'] });
+  const phone = await openTablet({ viewport: { width: 390, height: 844 } });
+  await row(phone, 'Meat').tap();
+  await field(phone, 'Staff name').fill('Priya');
+  await pauseAfterTap(phone);
+  for (const name of ['0', 'Decimal point', '5', 'Save']) {
+    const { x, y, width, height } = (await button(phone, name).boundingBox())!;
+    await phone.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+  await expect
+    .poll(async () => (await chain.call('GET', `/checks?date=${TODAY}`, { token: fremantle.token })).body)
+    .toContainEqual(expect.objectContaining({ unitName: 'Meat', valueC: 0.5 }));
+});
 
 test('18 on a freezer is questioned but not changed, and going back to the pad sends nothing', async ({
   chain,

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { BREAKPOINTS } from '../theme/sizes';
+import { BREAKPOINTS, SHORT_WINDOW } from '../theme/sizes';
 
 interface WindowSize {
   width: number;
@@ -7,6 +7,7 @@ interface WindowSize {
   fontScale: number;
   isTablet: boolean;
   hasTwoPanes: boolean;
+  isShort: boolean;
 }
 
 export function useWindowSize(): WindowSize {
@@ -17,5 +18,6 @@ export function useWindowSize(): WindowSize {
     fontScale,
     isTablet: width >= BREAKPOINTS.tablet,
     hasTwoPanes: width >= BREAKPOINTS.twoPanes,
+    isShort: height < SHORT_WINDOW,
   };
 }

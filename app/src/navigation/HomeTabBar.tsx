@@ -20,7 +20,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
       style={
         isTablet
           ? { width: RAIL_WIDTH * Math.max(1, fontScale) + insets.left, paddingLeft: insets.left }
-          : { paddingBottom: insets.bottom }
+          : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }
       }
     >
       {state.routes.map(({ key, name }, index) => {

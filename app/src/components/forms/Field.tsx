@@ -9,13 +9,15 @@ export interface FieldProps extends TextInputProps {
   label: string;
   error?: string | null;
   hint?: string;
+  /** Where there is no room above the field, the placeholder has to say what it is. */
+  hideLabel?: boolean;
   ref?: Ref<TextInput>;
   /** A sheet needs its own kind of input to stay above the keyboard. */
   Input?: ElementType;
 }
 
 /** Autofill is off unless asked for, as the tablet is shared. */
-export function Field({ label, error, hint, Input = TextInput, style, ...input }: FieldProps): ReactElement {
+export function Field({ label, error, hint, hideLabel, Input = TextInput, style, ...input }: FieldProps): ReactElement {
   const box = {
     minHeight: input.multiline ? 102 : 54,
     paddingHorizontal: 16,
@@ -26,7 +28,7 @@ export function Field({ label, error, hint, Input = TextInput, style, ...input }
     fontSize: 18,
   };
   return (
-    <FieldFrame label={label} error={error} hint={hint}>
+    <FieldFrame label={hideLabel ? null : label} error={error} hint={hint}>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}

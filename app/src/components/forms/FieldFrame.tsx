@@ -4,7 +4,7 @@ import { Problem } from '../primitives/Problem';
 import { Txt } from '../primitives/Txt';
 
 interface FieldFrameProps {
-  label: string;
+  label: string | null;
   error?: string | null;
   hint?: string;
   children: ReactNode;
@@ -14,9 +14,11 @@ interface FieldFrameProps {
 export function FieldFrame({ label, error, hint, children }: FieldFrameProps): ReactElement {
   return (
     <View className="gap-2">
-      <Txt variant="label" tone="muted">
-        {label}
-      </Txt>
+      {label ? (
+        <Txt variant="label" tone="muted">
+          {label}
+        </Txt>
+      ) : null}
       <View
         className={`min-h-14 justify-center rounded-field border bg-field ${error ? 'border-fault' : 'border-edge'}`}
       >

@@ -11,10 +11,18 @@ interface NamePickerProps {
   onChange: (name: string) => void;
   error?: string | null;
   Input?: ElementType;
+  /** The field and the chips share one line. */
+  compact?: boolean;
 }
 
 /** The name field, with the names used on this tablet as one-tap chips. */
-export const NamePicker = memo(function NamePicker({ value, onChange, error, Input }: NamePickerProps): ReactElement {
+export const NamePicker = memo(function NamePicker({
+  value,
+  onChange,
+  error,
+  Input,
+  compact,
+}: NamePickerProps): ReactElement {
   const { recent } = useAppSelector(selectNames);
   const dispatch = useAppDispatch();
   const [removing, setRemoving] = useState(false);
@@ -22,20 +30,30 @@ export const NamePicker = memo(function NamePicker({ value, onChange, error, Inp
     dispatch(nameRemoved(name));
     if (name === value) onChange('');
   };
+  const edit = (
+    <IconButton
+      icon={removing ? 'check' : 'edit'}
+      label={removing ? 'Finish editing names' : 'Edit names'}
+      onPress={() => setRemoving(!removing)}
+    />
+  );
   return (
-    <View className="gap-2">
-      <Field
-        label="Staff name"
-        placeholder="Your name"
-        value={value}
-        onChangeText={onChange}
-        error={error}
-        Input={Input}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+    <View className={compact ? 'flex-row gap-2' : 'gap-2'}>
+      <View className={compact ? 'flex-[2]' : ''}>
+        <Field
+          label="Staff name"
+          hideLabel={compact}
+          placeholder="Your name"
+          value={value}
+          onChangeText={onChange}
+          error={error}
+          Input={Input}
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      </View>
       {recent.length > 0 && (
-        <View className="flex-row items-center gap-1">
+        <View className={`flex-row items-center gap-1 ${compact ? 'flex-[3]' : ''}`}>
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -49,12 +67,9 @@ export const NamePicker = memo(function NamePicker({ value, onChange, error, Inp
                 <Chip key={name} label={name} selected={name === value.trim()} onPress={() => onChange(name)} />
               ),
             )}
+            {compact && edit}
           </ScrollView>
-          <IconButton
-            icon={removing ? 'check' : 'edit'}
-            label={removing ? 'Finish editing names' : 'Edit names'}
-            onPress={() => setRemoving(!removing)}
-          />
+          {!compact && edit}
         </View>
       )}
     </View>

@@ -1,56 +1,38 @@
 import type { PadKey } from '@storelog/domain/keypad';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWindowSize } from '../../hooks/useWindowSize';
-import { tapFeedback } from '../../services/haptics';
-import { Icon } from '../primitives/Icon';
-import { Tappable } from '../primitives/Tappable';
-import { Txt } from '../primitives/Txt';
+import { NumberKey } from './NumberKey';
 
-const KEY_NAMES: Partial<Record<PadKey, string>> = { '.': 'Decimal point', '-': 'Minus', backspace: 'Backspace' };
-
-const DIGIT_ROWS: PadKey[][] = [['1', '2', '3'], ['4', '5', '6'], ['7', '8', '9'], ['0']];
+const DIGIT_ROWS: PadKey[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
 const SIDE_KEYS: PadKey[] = ['backspace', '-', '.'];
 
 interface NumberPadProps {
+  keySize: number;
   onKey: (key: PadKey) => void;
+  /** Shares the last row with 0. */
+  corner?: ReactNode;
 }
 
-export const NumberPad = memo(function NumberPad({ onKey }: NumberPadProps): ReactElement {
-  const minHeight = useWindowSize().isTablet ? 88 : 64;
-  const press = (key: PadKey): void => {
-    onKey(key);
-    tapFeedback();
-  };
-  const drawKey = (key: PadKey): ReactElement => (
-    <Tappable
-      key={key}
-      repeats
-      aria-label={KEY_NAMES[key] ?? key}
-      onPress={() => press(key)}
-      onLongPress={key === 'backspace' ? () => press('clear') : undefined}
-      style={{ minHeight }}
-      className={`flex-1 select-none items-center justify-center rounded-row active:bg-edge ${KEY_NAMES[key] ? 'bg-selected' : 'bg-field'}`}
-    >
-      {key === 'backspace' ? (
-        <Icon name="backspace" size={32} tone="ink" />
-      ) : (
-        <Txt variant="title" maxFontSizeMultiplier={1.3}>
-          {key === '-' ? '−' : key}
-        </Txt>
-      )}
-    </Tappable>
-  );
+export const NumberPad = memo(function NumberPad({ keySize, onKey, corner }: NumberPadProps): ReactElement {
+  const drawKey = (key: PadKey): ReactElement => <NumberKey key={key} value={key} minHeight={keySize} onKey={onKey} />;
   return (
     <View className="grow flex-row gap-2">
       <View className="flex-[3] gap-2">
-        {DIGIT_ROWS.map((row) => (
+        {DIGIT_ROWS.map((row, index) => (
           <View key={row[0]} className="grow flex-row gap-2">
-            {row.map(drawKey)}
+            {(corner ? [...row, SIDE_KEYS[index]] : row).map(drawKey)}
           </View>
         ))}
+        <View className="grow flex-row gap-2">
+          {drawKey('0')}
+          {corner ? <View className="flex-1">{corner}</View> : null}
+        </View>
       </View>
-      <View className="flex-1 gap-2">{SIDE_KEYS.map(drawKey)}</View>
+      {corner ? null : <View className="flex-1 gap-2">{SIDE_KEYS.map(drawKey)}</View>}
     </View>
   );
 });

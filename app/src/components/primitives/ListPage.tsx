@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { IconButton } from './IconButton';
 import { Problem } from './Problem';
+import { SafePage } from './SafePage';
 import { Txt } from './Txt';
 import { COLOURS } from '../../theme/colours';
 
@@ -21,14 +22,11 @@ interface ListPageProps {
 /** A full screen with a title and a way back. Its children bring their own scrolling. */
 export function ListPage({ title, subtitle, first, action, problem, children }: ListPageProps): ReactElement {
   const navigation = useNavigation();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isShort } = useWindowSize();
   return (
-    <View
-      className="flex-1 bg-page"
-      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
-    >
+    <SafePage>
       <View className="w-full max-w-list flex-1 gap-2 self-center px-4">
-        <View className="min-h-20 flex-row items-center gap-2 py-2">
+        <View className={`flex-row items-center gap-2 ${isShort ? 'pt-2' : 'min-h-20 py-2'}`}>
           {!first && <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />}
           <View className="flex-1">
             <Txt variant="heading" role="heading" numberOfLines={2}>
@@ -45,6 +43,6 @@ export function ListPage({ title, subtitle, first, action, problem, children }: 
         <Problem message={problem} />
         {children || (!problem && <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />)}
       </View>
-    </View>
+    </SafePage>
   );
 }

@@ -27,19 +27,19 @@ interface HomeFrameProps {
 export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
   const store = useAppSelector(selectSetup)?.store;
   const now = useNow(MINUTE);
-  const { isTablet } = useWindowSize();
+  const { isTablet, isShort } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const focused = useIsFocused();
   const openHistory = (): void => navigation.navigate('History', { log });
   return (
-    <SafeAreaView edges={['top', 'right']} style={{ flex: 1 }}>
-      <View className="w-full max-w-today gap-2 self-center px-4 pb-2 pt-4">
+    <SafeAreaView edges={['top', 'right', isTablet ? 'bottom' : 'left']} style={{ flex: 1 }}>
+      <View className={`w-full max-w-today gap-2 self-center px-4 ${isShort ? 'pt-2' : 'pb-2 pt-4'}`}>
         <View className="flex-row items-center gap-2">
           <View className="min-w-0 flex-1 px-1">
             <Txt variant="label" tone="muted">
               {store ? `${dayText(storeDateAt(store, now))} · ${storeTimeAt(store, now)}` : ''}
             </Txt>
-            <Txt variant={titleVariantFor(store?.name ?? '', isTablet)} role="heading">
+            <Txt variant={titleVariantFor(store?.name ?? '', isTablet && !isShort)} role="heading">
               {store?.name ?? 'Storelog'}
             </Txt>
           </View>

@@ -1,19 +1,21 @@
 import type { Slot } from '@storelog/domain/schedule';
-import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
-import { IconButton } from '../../components/primitives/IconButton';
 import { NamePicker } from '../../components/forms/NamePicker';
 import { NumberPad } from '../../components/forms/NumberPad';
 import { Problem } from '../../components/primitives/Problem';
-import { Txt } from '../../components/primitives/Txt';
-import { useWindowSize } from '../../hooks/useWindowSize';
-import { titleVariantFor } from '../../theme/type';
-import { Countdown } from './Countdown';
+import { SafePage } from '../../components/primitives/SafePage';
 import { ReadingFigure } from './ReadingFigure';
+import { UnitHeading } from './UnitHeading';
+import { usePadLayout } from './usePadLayout';
 import type { ReadingEntry } from './useReadingEntry';
+
+const SPACING = {
+  roomy: { page: 'gap-6 p-6', panes: 'gap-6', pane: 'gap-4', save: 'h-20' },
+  snug: { page: 'gap-2 px-4 py-2', panes: 'gap-x-4 gap-y-2', pane: 'gap-2', save: 'h-16' },
+  tight: { page: 'gap-1 px-4 py-1', panes: 'gap-x-4 gap-y-2', pane: 'gap-2', save: 'grow' },
+};
 
 interface PadStepProps {
   slot: Slot;
@@ -23,49 +25,48 @@ interface PadStepProps {
 
 /** Fills the screen. It scrolls only when a keyboard or very large text leaves too little room. */
 export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
-  const { width, height, isTablet } = useWindowSize();
-  const sideBySide = isTablet && width > height;
+  const layout = usePadLayout();
+  const { sideBySide, fit, keySize } = layout;
+  const { problems } = entry;
+  const spacing = SPACING[fit];
+  const tight = fit === 'tight';
+  const headingInPane = sideBySide && fit !== 'roomy';
+  const pane = `${spacing.pane} ${sideBySide ? 'flex-1' : 'grow'}`;
+  const heading = <UnitHeading slot={slot} layout={layout} onBack={onBack} />;
+  const save = <Button label="Save" onPress={entry.save} className={spacing.save} />;
   return (
-    <SafeAreaView style={{ flex: 1 }}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={`w-full grow self-center ${isTablet ? 'gap-6 p-6' : 'gap-2 px-4 py-2'} ${sideBySide ? 'max-w-today' : 'max-w-form'}`}
-        >
-          <View className="flex-row items-center gap-2">
-            <IconButton icon="arrow-back" label="Back" onPress={onBack} />
-            <View className="flex-1">
-              <Txt variant={titleVariantFor(slot.unitName, isTablet)} role="heading">
-                {slot.unitName}
-              </Txt>
-              <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-                <Txt
-                  variant={isTablet ? 'row' : 'body'}
-                  tone="muted"
-                >{`${UNIT_TYPE_NAMES[slot.unitType]} · safe ${rangeText(slot)}`}</Txt>
-                <Countdown until={slot.windowEndsAt} variant="label" />
-              </View>
-            </View>
+    <SafePage>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`w-full grow self-center ${spacing.page} ${sideBySide ? 'max-w-today' : 'max-w-form'}`}
+      >
+        {!headingInPane && heading}
+        <View className={`grow ${spacing.panes} ${sideBySide ? 'flex-row' : ''}`}>
+          <View className={pane}>
+            {headingInPane && heading}
+            <ReadingFigure
+              text={entry.text}
+              range={slot}
+              layout={layout}
+              problem={problems.value ?? (tight ? problems.name : undefined)}
+              onKey={entry.pressKey}
+              onEnter={entry.save}
+            />
+            <NamePicker
+              value={entry.name}
+              onChange={entry.setName}
+              error={tight ? null : problems.name}
+              compact={tight}
+            />
+            {headingInPane && <Problem message={problems.save} />}
           </View>
-          <View className={`grow ${isTablet ? 'gap-6' : 'gap-2'} ${sideBySide ? 'flex-row' : ''}`}>
-            <View className={`${isTablet ? 'gap-4' : 'gap-2'} ${sideBySide ? 'flex-1' : 'grow'}`}>
-              <ReadingFigure
-                text={entry.text}
-                range={slot}
-                problem={entry.problems.value}
-                onKey={entry.pressKey}
-                onEnter={entry.save}
-              />
-              <NamePicker value={entry.name} onChange={entry.setName} error={entry.problems.name} />
-            </View>
-            <View className={`${isTablet ? 'gap-4' : 'gap-2'} ${sideBySide ? 'flex-1' : 'grow'}`}>
-              <NumberPad onKey={entry.pressKey} />
-              <Problem message={entry.problems.save} />
-              <Button label="Save" onPress={entry.save} className={isTablet ? 'h-20' : 'h-16'} />
-            </View>
+          <View className={pane}>
+            {!headingInPane && <Problem message={problems.save} />}
+            <NumberPad keySize={keySize} onKey={entry.pressKey} corner={tight && save} />
+            {!tight && save}
           </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+        </View>
+      </ScrollView>
+    </SafePage>
   );
 }

@@ -6,22 +6,25 @@ import { withMinusSign } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { EXCURSION_WORDS } from '../../components/records/CheckRow';
+import { Card } from '../../components/primitives/Card';
 import { Pill } from '../../components/primitives/Pill';
 import { Problem } from '../../components/primitives/Problem';
 import { Txt } from '../../components/primitives/Txt';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
-import { useWindowSize } from '../../hooks/useWindowSize';
+import type { PadLayout } from './usePadLayout';
 
 interface ReadingFigureProps {
   text: string;
   range: SafeRange;
+  layout: PadLayout;
   problem: string | undefined;
   onKey: (key: PadKey) => void;
   onEnter: () => void;
 }
 
-export function ReadingFigure({ text, range, problem, onKey, onEnter }: ReadingFigureProps): ReactElement {
-  const fontSize = useWindowSize().isTablet ? 96 : 56;
+export function ReadingFigure({ text, range, layout, problem, onKey, onEnter }: ReadingFigureProps): ReactElement {
+  const oneLine = layout.fit === 'tight' && !layout.sideBySide;
+  const fontSize = oneLine ? 44 : layout.large ? 96 : 56;
   const valueC = readNumber(text);
   const excursion = valueC === null ? null : excursionOf(valueC, range);
   const keyCatcher = useHardwareKeys((name) => {
@@ -30,8 +33,9 @@ export function ReadingFigure({ text, range, problem, onKey, onEnter }: ReadingF
     else if (name === 'Enter') onEnter();
   });
   return (
-    <View
-      className={`grow items-center justify-center rounded-card border bg-card px-4 py-1 ${excursion ? 'border-range' : 'border-divider'}`}
+    <Card
+      edge={excursion ? 'range' : 'divider'}
+      className={`grow items-center px-4 py-1 ${oneLine ? 'flex-row justify-between gap-2' : 'justify-center'}`}
     >
       {keyCatcher && <TextInput {...keyCatcher} aria-hidden className="absolute h-px w-px opacity-0" />}
       <View className="flex-row items-baseline gap-2">
@@ -47,15 +51,15 @@ export function ReadingFigure({ text, range, problem, onKey, onEnter }: ReadingF
         >
           {withMinusSign(text) || ' '}
         </Txt>
-        <Txt variant="title" tone={excursion ? 'range' : 'muted'} allowFontScaling={false}>
+        <Txt variant={oneLine ? 'heading' : 'title'} tone={excursion ? 'range' : 'muted'} allowFontScaling={false}>
           °C
         </Txt>
       </View>
-      <View className="min-h-8 justify-center">
+      <View className="min-h-8 shrink justify-center">
         <Problem message={problem} />
         {!problem && excursion && <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />}
         {!problem && text === '' && <Txt tone="hint">Type the temperature</Txt>}
       </View>
-    </View>
+    </Card>
   );
 }
