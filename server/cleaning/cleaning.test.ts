@@ -48,7 +48,7 @@ test('work is recorded even if its period turns out not to be owed, but a miss i
 test('a weekly task done on 2027-01-01 belongs to 2026-W53', async (t) => {
   const { tablet, chain, store, clock } = await startTestStore(t);
   clock.now = perth('10:00', '2027-01-01');
-  const task = await chain.createTask(store.id, { frequency: 'weekly', weekday: 2 });
+  const task = await chain.createTask(store.id, { name: 'Filters', frequency: 'weekly', weekday: 2 });
   const { body: record } = await tablet('PUT', `/cleaning/${task.id}_2026-W53`, completionAt(clock.now));
   assert.deepEqual((await tablet('GET', '/cleaning?period=2026-W53')).body, [record]);
   assert.equal(verdictOf(await tablet('PUT', `/cleaning/${task.id}_2027-W53`, completionAt(clock.now))), '400 invalid');
@@ -56,7 +56,7 @@ test('a weekly task done on 2027-01-01 belongs to 2026-W53', async (t) => {
 
 test("a weekly task is missed only after Sunday, and shows on the next Monday's page", async (t) => {
   const { chain, store, clock, day } = await startTestStore(t);
-  await chain.createTask(store.id, { frequency: 'weekly', weekday: 2 });
+  await chain.createTask(store.id, { name: 'Filters', frequency: 'weekly', weekday: 2 });
   const weekly = async (date: string) =>
     (await day(date)).cleaning
       .filter((record) => record.frequency === 'weekly')

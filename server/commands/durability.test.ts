@@ -5,7 +5,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { ADMIN, storeDueNow, storelog } from '../testing/built';
-import { succeeded, type Caller } from '../testing/client';
+import { succeeded, tokenFor, type Caller } from '../testing/client';
 import { freshDatabase, POSTGRES_URL } from '../testing/postgres';
 import { eventually, readingAt, scratchFolder, visitAt } from '../testing/testStore';
 
@@ -106,4 +106,11 @@ test('a server that is told to stop finishes the request that it has begun, and 
   const [answer] = await once(begun.end(JSON.stringify(readingAt(Date.now()))), 'response');
   assert.deepEqual([answer.statusCode, (await stopped).status], [200, 0]);
   assert.deepEqual(readdirSync(join(folder, 'storelog-data')), ['storelog.db']);
+});
+
+test('a server whose log cannot be written goes on serving', async (t) => {
+  const { server } = await runningStore(t, 0);
+  server.closeLog();
+  for (let lines = 0; lines < 3; lines++) await tokenFor(server.call, ADMIN.login, ADMIN.password);
+  assert.equal((await server.stop()).status, 0);
 });

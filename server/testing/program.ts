@@ -37,7 +37,7 @@ export function storelogIn(bundle: string, cwd: string, settings: Record<string,
       const [url] = /http:\S+/.exec(output.stdout) ?? [];
       if (!url) throw new Error(`The server did not start: ${output.stderr}`);
       const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
-      return { url, call: callerAt(url), pid: child.pid!, output, stop };
+      return { url, call: callerAt(url), pid: child.pid!, output, stop, closeLog: () => child.stderr.destroy() };
     },
 
     killAll: () => children.forEach((child) => child.kill('SIGKILL')),
