@@ -7,7 +7,6 @@ import { TapCover } from './TapCover';
 export function TapGuard({ children }: PropsWithChildren): ReactElement {
   return (
     <View
-      testID="tap-guard"
       className="flex-1"
       onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY, timestamp } }) =>
         touchBegan({ x: pageX, y: pageY, at: timestamp })

@@ -1,6 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import { touchBegan, touchEnded } from '../../services/secondTaps';
+import { allowSecondTap, touchBegan, touchEnded } from '../../services/secondTaps';
 import { TapCover } from './TapCover';
 
 function keepSecondTaps(): () => void {
@@ -28,13 +28,26 @@ function keepSecondTaps(): () => void {
   return () => listening.abort();
 }
 
+/** A scroll that began on the cover would stay with it to the end, and move nothing. */
+function giveWayToWheel(holder: HTMLElement | null): void {
+  holder?.addEventListener('wheel', (event) => {
+    event.preventDefault();
+    allowSecondTap();
+  });
+}
+
 /** A browser's dialogs and lists lie outside the app's element, so this listens to the window and covers the body. */
 export function TapGuard({ children }: PropsWithChildren): ReactElement {
   useEffect(keepSecondTaps, []);
   return (
     <>
       {children}
-      {createPortal(<TapCover />, document.body)}
+      {createPortal(
+        <div ref={giveWayToWheel}>
+          <TapCover />
+        </div>,
+        document.body,
+      )}
     </>
   );
 }
