@@ -5,10 +5,11 @@ import { useAppSelector } from './useApp';
 
 const NAME_STAYS_FOR = 5 * MINUTE;
 
-/** Starts as the last name used, but only while that person is likely still to be holding the tablet. */
-export function useStaffName(): [string, (name: string) => void] {
+/** Starts as `given`, or else as the last name used, while that person is likely still to be holding the tablet. */
+export function useStaffName(given?: string): [string, (name: string) => void] {
   const { recent, lastUsedAt } = useAppSelector(selectNames);
   return useState(() => {
+    if (given) return given;
     const age = Date.now() - (lastUsedAt ?? -Infinity);
     return age >= 0 && age < NAME_STAYS_FOR ? (recent[0] ?? '') : '';
   });

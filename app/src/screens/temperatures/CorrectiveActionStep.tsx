@@ -1,4 +1,6 @@
+import { noteDeadline } from '@storelog/domain/acceptance';
 import { excursionOf, fitsWithSignFlipped } from '@storelog/domain/readings';
+import { noteRule } from '@storelog/domain/wire/records';
 import { celsiusText, rangeText } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,28 +11,37 @@ import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
 import { Problem } from '../../components/primitives/Problem';
 import { Txt } from '../../components/primitives/Txt';
-import { COMMON_ACTIONS } from './commonActions';
-import type { ReadingEntry, TakenReading } from './useReadingEntry';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import type { ReadingInput } from '../../state/queue/entries';
+import { noteTyped, selectNoteDraft } from '../../state/queue/noteDraft';
+import { COMMON_ACTIONS, hasAction, toggleAction } from './commonActions';
+import { Countdown } from './Countdown';
+import type { ReadingEntry } from './useReadingEntry';
 
 interface CorrectiveActionStepProps {
-  reading: TakenReading;
+  reading: ReadingInput;
   entry: ReadingEntry;
+  windowOpen: boolean;
+  onBack: () => void;
 }
 
-export function CorrectiveActionStep({ reading: { slot, valueC }, entry }: CorrectiveActionStepProps): ReactElement {
-  const [note, setNote] = useState('');
+export function CorrectiveActionStep({ reading, entry, windowOpen, onBack }: CorrectiveActionStepProps): ReactElement {
+  const { slot, valueC } = reading;
+  const dispatch = useAppDispatch();
+  const note = useAppSelector((state) => selectNoteDraft(state, slot.id));
+  const setNote = (text: string): void => void dispatch(noteTyped({ slotId: slot.id, text }));
+  const [tried, setTried] = useState(false);
+  const checked = noteRule.safeParse(note);
   const excursion = excursionOf(valueC, slot);
-  const parts = note.split('. ').filter(Boolean);
-  const toggle = (action: string): void =>
-    setNote((parts.includes(action) ? parts.filter((part) => part !== action) : [...parts, action]).join('. '));
   const footer = (
     <>
-      <Problem message={entry.problems.save ?? entry.problems.note} />
-      <Button label="Save" onPress={() => entry.saveNote(note)} />
+      <Problem message={(tried && checked.error?.issues[0].message) || entry.problems.save} />
+      <Button label="Save" onPress={() => (checked.success ? entry.saveAction(checked.data) : setTried(true))} />
     </>
   );
+  const countdown = <Countdown until={noteDeadline(slot)} variant="label" />;
   return (
-    <FormPage title={slot.unitName} onBack={entry.backToPad} footer={footer}>
+    <FormPage title={slot.unitName} onBack={onBack} action={countdown} footer={footer}>
       <View className="flex-row flex-wrap items-center justify-between gap-4 rounded-card border border-range bg-card p-6">
         <View className="shrink gap-1">
           <Txt variant="title" tone="range">
@@ -40,16 +51,26 @@ export function CorrectiveActionStep({ reading: { slot, valueC }, entry }: Corre
             variant="label"
             tone="range"
           >{`${excursion && EXCURSION_WORDS[excursion]}. Safe is ${rangeText(slot)}.`}</Txt>
-          {fitsWithSignFlipped(valueC, slot) && <Txt variant="row">{`Did you mean ${celsiusText(-valueC)}?`}</Txt>}
+          {windowOpen && fitsWithSignFlipped(valueC, slot) && (
+            <Txt variant="row">{`Did you mean ${celsiusText(-valueC)}?`}</Txt>
+          )}
+          {!windowOpen && (
+            <Txt tone="muted">The hour has ended, so this reading cannot be changed. If it is wrong, say so below.</Txt>
+          )}
         </View>
-        <Button label="Change the reading" kind="plain" icon="dialpad" onPress={entry.backToPad} />
+        {windowOpen && <Button label="Change the reading" kind="plain" icon="dialpad" onPress={onBack} />}
       </View>
       <Txt variant="heading" role="heading">
         What did you do about it?
       </Txt>
       <View className="flex-row flex-wrap gap-2">
         {COMMON_ACTIONS[slot.unitType].map((action) => (
-          <Chip key={action} label={action} selected={parts.includes(action)} onPress={() => toggle(action)} />
+          <Chip
+            key={action}
+            label={action}
+            selected={hasAction(note, action)}
+            onPress={() => setNote(toggleAction(note, action))}
+          />
         ))}
       </View>
       <Field

@@ -1,52 +1,51 @@
-import { noteDeadline } from '@storelog/domain/acceptance';
 import { afterKey, type PadKey } from '@storelog/domain/keypad';
 import { isOutOfRange } from '@storelog/domain/readings';
 import { alreadyLogged } from '@storelog/domain/records';
 import { isOpen, type Slot } from '@storelog/domain/schedule';
 import { readNumber } from '@storelog/domain/typed';
-import { noteRule, readingValueRule, staffNameRule } from '@storelog/domain/wire/records';
+import { readingValueRule, staffNameRule } from '@storelog/domain/wire/records';
 import { useCallback, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
 import { newId } from '../../services/ids';
-import { holdReading, logReading, withdrawReading } from '../../state/queue/entries';
+import {
+  holdReading,
+  logReading,
+  selectHeldReadings,
+  withdrawReading,
+  type ReadingInput,
+} from '../../state/queue/entries';
 import { selectChecks } from '../../state/selectors';
-
-/** A reading as it stood at the Save tap, which is the moment of logging. */
-export interface TakenReading {
-  slot: Slot;
-  valueC: number;
-  staffName: string;
-  loggedAt: number;
-  submissionId: string;
-  correctiveAction: string | null;
-}
 
 export interface ReadingEntry {
   text: string;
   pressKey: (key: PadKey) => void;
   name: string;
   setName: (name: string) => void;
-  problems: { value?: string; name?: string; note?: string; save?: string };
-  /** Set while an out-of-range reading waits for its corrective action. */
-  held: TakenReading | null;
+  problems: { value?: string; name?: string; save?: string };
+  step: 'pad' | 'action';
+  /** An out-of-range reading that has been saved. It stays on disk until it is finished, replaced or discarded. */
+  held: ReadingInput | undefined;
   /** Set when the reading has gone to head office, but cannot be the record. */
   verdict: string | null;
   save: () => void;
-  saveNote: (note: string) => void;
-  backToPad: () => void;
+  saveAction: (correctiveAction: string) => void;
+  goTo: (step: ReadingEntry['step']) => void;
+  discard: (onDiscarded: () => void) => void;
 }
 
 const WINDOW_CLOSED = 'Too late: the hour for this check has ended. The reading was not saved.';
-const NOTE_TOO_LATE = 'Too late for the corrective action. Head office gets the reading without it.';
+const ACTION_TOO_LATE = 'Too late to count as done. Head office gets your reading and what you did.';
 
 export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
   const dispatch = useAppDispatch();
-  const record = useAppSelector((state) => selectChecks(state).get(slot.id));
-  const [text, setText] = useState('');
-  const [name, setName] = useStaffName();
+  const isMissed = useAppSelector((state) => selectChecks(state).get(slot.id)?.status === 'missed');
+  const unfinished = useAppSelector((state) => selectHeldReadings(state).find((each) => each.slot.id === slot.id));
+  const [held, setHeld] = useState(unfinished);
+  const [step, goTo] = useState<ReadingEntry['step']>(unfinished ? 'action' : 'pad');
+  const [text, setText] = useState(String(unfinished?.valueC ?? ''));
+  const [name, setName] = useStaffName(unfinished?.staffName);
   const [problems, setProblems] = useState<ReadingEntry['problems']>({});
-  const [held, setHeld] = useState<TakenReading | null>(null);
   const [verdict, setVerdict] = useState<string | null>(null);
   const busy = useRef(false);
 
@@ -69,61 +68,49 @@ export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
     );
   };
 
-  const log = (reading: TakenReading): void =>
+  const log = (reading: ReadingInput): void =>
     write(async () => {
-      await dispatch(logReading(reading));
-      if (record?.status === 'done') setVerdict(`${alreadyLogged(record)}. Head office gets your reading too.`);
+      const { first, isLate } = await dispatch(logReading(reading));
+      if (first) setVerdict(`${alreadyLogged(first)}. Head office gets your reading too.`);
+      else if (isLate) setVerdict(ACTION_TOO_LATE);
       else onSaved();
       return 'finished';
     });
 
+  const hold = (reading: ReadingInput): void =>
+    write(async () => {
+      setHeld(await dispatch(holdReading(reading)));
+      goTo('action');
+      return 'more';
+    });
+
   const save = (): void => {
     const loggedAt = Date.now();
+    if (isMissed || !isOpen(slot, loggedAt)) return held ? goTo('action') : setProblems({ save: WINDOW_CLOSED });
     const value = readingValueRule.safeParse(readNumber(text) ?? undefined);
     const staffName = staffNameRule.safeParse(name);
     if (!value.success || !staffName.success) {
       return setProblems({ value: value.error?.issues[0].message, name: staffName.error?.issues[0].message });
     }
-    const isDone = record?.status === 'done';
-    if (!isDone && (record || !isOpen(slot, loggedAt))) return setProblems({ save: WINDOW_CLOSED });
-    const reading = {
-      slot,
-      valueC: value.data,
-      staffName: staffName.data,
-      loggedAt,
-      submissionId: newId(),
-      correctiveAction: null,
-    };
-    if (isDone || !isOutOfRange(value.data, slot)) return log(reading);
+    const submissionId = held?.submissionId ?? newId();
+    const reading = { slot, valueC: value.data, staffName: staffName.data, loggedAt, submissionId };
+    if (isOutOfRange(value.data, slot)) hold(reading);
+    else log(reading);
+  };
+
+  const saveAction = (correctiveAction: string): void => held && log({ ...held, correctiveAction });
+
+  const discard = (onDiscarded: () => void): void =>
     write(async () => {
-      await dispatch(holdReading(reading));
-      setHeld(reading);
-      return 'more';
-    });
-  };
-
-  /** Past the deadline the held reading is already on its way, and can be neither finished nor withdrawn. */
-  const whileHeld = (act: (reading: TakenReading) => void): void => {
-    if (!held) return;
-    if (Date.now() < noteDeadline(slot)) act(held);
-    else setVerdict(NOTE_TOO_LATE);
-  };
-
-  const saveNote = (typed: string): void =>
-    whileHeld((reading) => {
-      const note = noteRule.safeParse(typed);
-      if (note.success) log({ ...reading, correctiveAction: note.data });
-      else setProblems({ note: note.error.issues[0].message });
+      if (held) await dispatch(withdrawReading(held));
+      onDiscarded();
+      return 'finished';
     });
 
-  const backToPad = (): void =>
-    whileHeld((reading) =>
-      write(async () => {
-        await dispatch(withdrawReading(reading));
-        setHeld(null);
-        return 'more';
-      }),
-    );
+  const changeName = (typed: string): void => {
+    setName(typed);
+    setProblems((before) => (before.name ? { value: before.value } : before));
+  };
 
-  return { text, pressKey, name, setName, problems, held, verdict, save, saveNote, backToPad };
+  return { text, pressKey, name, setName: changeName, problems, step, held, verdict, save, saveAction, goTo, discard };
 }
