@@ -11,7 +11,7 @@ export * from './safeAreas';
 export { perth, TODAY } from './clock';
 export { expect };
 
-const WEB_ROOT = path.resolve(process.env.WEB_ROOT ?? path.join(__dirname, '..', 'dist', 'web'));
+export const WEB_ROOT = path.resolve(process.env.WEB_ROOT ?? path.join(__dirname, '..', 'dist', 'web'));
 
 type Chain = Awaited<ReturnType<typeof startChain>>;
 type Opener = (options?: BrowserContextOptions) => Promise<Page>;

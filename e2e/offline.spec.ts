@@ -12,6 +12,7 @@ import {
   TODAY,
   VISITOR,
 } from './fixtures';
+import { storedText } from './storage';
 
 test.beforeEach(async ({ chain, fremantle }) => {
   await chain.createUnit(fremantle.store.id, { name: 'Dairy fridge', minC: 0, maxC: 5, checkTimes: ['09:00'] });
@@ -27,7 +28,7 @@ test('a record of each kind made offline survives a reload and reaches head offi
   const readDay = async () =>
     (await chain.call('GET', `/day?storeId=${fremantle.store.id}&date=${TODAY}`, { token: chain.admin.token })).body;
   const tablet = await openTablet();
-  const stored = () => tablet.evaluate(() => JSON.stringify({ ...localStorage }));
+  const stored = () => storedText(tablet);
   await expect(row(tablet, 'Dairy fridge')).toBeVisible();
   await tablet.waitForFunction(() => navigator.serviceWorker.controller);
   await tablet.context().setOffline(true);

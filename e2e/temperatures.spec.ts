@@ -191,3 +191,16 @@ test('the next reading of a round takes three taps: the unit, a digit and Save',
     .poll(() => readAsAdmin({ chain, fremantle }, '/checks'))
     .toContainEqual(expect.objectContaining({ unitName: 'Meat fridge', valueC: 3, staffName: 'Priya' }));
 });
+
+test('a 23:30 check that nobody logged shows under Missed the next morning', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await chain.createUnit(fremantle.store.id, { ...FRIDGE, name: 'Night fridge', checkTimes: ['23:30'] });
+  await clock.set('06:00', '2026-10-29');
+  const tablet = await openTablet();
+  await expect(heading(tablet, 'Missed')).toBeVisible();
+  await expect(shown(tablet, '23:30 yesterday')).toBeVisible();
+});
