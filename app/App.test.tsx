@@ -8,7 +8,6 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 const TODAY = '2026-10-28';
 const PHONE = '0412 555 019';
@@ -83,8 +82,10 @@ async function drawStroke(y) {
   const pad = screen
     .UNSAFE_getAllByType(GestureDetector)
     .findLast(({ props }) => props.children.props.testID === 'signature-pad');
-  const points = [40, 90, 160, 240].map((x) => ({ x, y: y + x / 10 }));
-  await act(async () => fireGestureHandler(pad.props.gesture, points));
+  // The library's own test helper sends no touch events.
+  const { onTouchesDown, onTouchesMove, onTouchesUp } = pad.props.gesture.handlers;
+  const steps = [onTouchesDown, onTouchesMove, onTouchesMove, onTouchesUp];
+  await act(async () => steps.forEach((send, step) => send({ changedTouches: [{ id: 0, x: 40 + 60 * step, y }] })));
   await pause(50);
 }
 

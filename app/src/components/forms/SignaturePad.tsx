@@ -1,7 +1,8 @@
+import { isPen, touchLanded, touchMoved, type PadTouch } from '@storelog/domain/padTouches';
 import { SIGNATURE_BOX, signaturePath, strokePath, type Point, type Stroke } from '@storelog/domain/signature';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { Line, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,9 +20,6 @@ const LivePath = Animated.createAnimatedComponent(Path);
 const { width, height } = SIGNATURE_BOX;
 const BASELINE = { x1: width * 0.08, x2: width * 0.92, y1: height * 0.75, y2: height * 0.75 };
 
-/** Samples closer than this, in the box's units, are a finger's tremor. */
-const SHORTEST_STEP = 2;
-
 function inBox({ x, y }: { x: number; y: number }, padWidth: number): Point {
   'worklet';
   const scale = width / padWidth;
@@ -31,39 +29,48 @@ function inBox({ x, y }: { x: number; y: number }, padWidth: number): Point {
 /** The stroke under the finger is drawn on the UI thread. React hears of it only when the finger lifts. */
 export function SignaturePad({ strokes, onStroke }: SignaturePadProps): ReactElement {
   const padWidth = useSharedValue<number>(width);
-  const live = useSharedValue<Stroke>([]);
-  const drawing = useSharedValue(false);
+  const touches = useSharedValue<PadTouch[]>([]);
+  // A finished stroke stays live until React has drawn it, so that it never blinks.
+  const finished = useSharedValue('');
   const path = useMemo(() => signaturePath(strokes), [strokes]);
 
-  // A finished stroke stays live until React has drawn it, so that it never blinks.
-  useEffect(() => {
-    if (!drawing.get()) live.set([]);
-  }, [strokes, drawing, live]);
+  useEffect(() => finished.set(''), [strokes, finished]);
 
-  const pen = useMemo(
-    () =>
+  // The pan keeps the page from scrolling. Its own position is an average of all touches, so each is followed by its id.
+  const pen = useMemo(() => {
+    const lift = ({ changedTouches }: GestureTouchEvent, now: number): void => {
+      'worklet';
+      for (const { id } of changedTouches) {
+        const lifted = touches.get().find((touch) => touch.id === id);
+        touches.set(touches.get().filter((touch) => touch.id !== id));
+        if (!lifted || !isPen(lifted, now)) continue;
+        finished.set(finished.get() + strokePath(lifted.stroke));
+        scheduleOnRN(onStroke, lifted.stroke);
+      }
+    };
+    return (
       Gesture.Pan()
         .minDistance(0)
-        .maxPointers(1)
-        .onBegin((touch) => {
-          drawing.set(true);
-          live.set([inBox(touch, padWidth.get())]);
+        .onTouchesDown(({ changedTouches }) => {
+          for (const touch of changedTouches) {
+            touches.set(touchLanded(touches.get(), touch.id, inBox(touch, padWidth.get()), Date.now()));
+          }
         })
-        .onUpdate((touch) => {
-          const stroke = live.get();
-          const [lastX, lastY] = stroke[stroke.length - 1];
-          const point = inBox(touch, padWidth.get());
-          if (Math.hypot(point[0] - lastX, point[1] - lastY) >= SHORTEST_STEP) live.set([...stroke, point]);
+        .onTouchesMove(({ changedTouches }) => {
+          for (const touch of changedTouches) {
+            touches.set(touchMoved(touches.get(), touch.id, inBox(touch, padWidth.get())));
+          }
         })
-        // Unlike onEnd, this also follows a touch that never moved: a dot.
-        .onFinalize(() => {
-          if (drawing.get()) scheduleOnRN(onStroke, live.get());
-          drawing.set(false);
-        }),
-    [drawing, live, onStroke, padWidth],
-  );
+        .onTouchesUp((event) => lift(event, Date.now()))
+        // A touch that the system took away keeps its line, but was no tap.
+        .onTouchesCancelled((event) => lift(event, Infinity))
+    );
+  }, [finished, onStroke, padWidth, touches]);
 
-  const liveProps = useAnimatedProps(() => ({ d: live.get().length > 0 ? strokePath(live.get()) : 'M0 0' }));
+  const liveProps = useAnimatedProps(() => {
+    const pens = touches.get().filter((touch) => isPen(touch, Date.now()));
+    return { d: finished.get() + pens.map((touch) => strokePath(touch.stroke)).join('') || 'M0 0' };
+  });
 
   return (
     <GestureDetector gesture={pen}>
