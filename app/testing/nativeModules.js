@@ -31,7 +31,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  dismiss: async () => false,
+}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { deviceDate, deviceNoon } from '@storelog/domain/calendar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { dayText } from '../../theme/format';
 import { Button } from '../primitives/Button';
@@ -17,6 +17,11 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
   const [draft, setDraft] = useState<Date | null>(null);
   const maximumDate = max ? deviceNoon(max) : undefined;
   const text = value ? `${dayText(value)} ${value.slice(0, 4)}` : 'Choose a date';
+
+  // Android's dialog belongs to the system, and would stay over whatever took this field's place.
+  useEffect(() => {
+    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+  }, []);
 
   function pick(date: Date): void {
     setDraft(null);

@@ -1,8 +1,12 @@
 import { isDate } from '@storelog/domain/calendar';
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { readDate, UNFINISHED_DATE } from '@storelog/domain/typed';
+import { useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { COLOURS } from '../../theme/colours';
+import { longDayText } from '../../theme/format';
 import { RADII } from '../../theme/sizes';
 import { FONTS } from '../../theme/type';
+import { IconButton } from '../primitives/IconButton';
 import type { DateFieldProps } from './DateFieldProps';
 import { FieldFrame } from './FieldFrame';
 
@@ -10,7 +14,8 @@ const LAST_DATE = '2999-12-31';
 
 const INPUT_STYLE: CSSProperties = {
   boxSizing: 'border-box',
-  width: '100%',
+  flex: 1,
+  minWidth: 0,
   minHeight: 56,
   padding: '0 16px',
   border: 0,
@@ -22,29 +27,55 @@ const INPUT_STYLE: CSSProperties = {
   fontSize: 18,
 };
 
-export function DateField({ label, value, onChange, error, max = LAST_DATE }: DateFieldProps): ReactElement {
-  // A year is typed through 0002, 0020 and 0202. Those stay in the field, and count as no date.
-  const [typing, setTyping] = useState<string | null>(null);
+function inWords(date: string, max: string): string {
+  if (date === '') return 'No date yet';
+  if (!isDate(date)) return 'Not a date yet: check the day, month and year';
+  return date > max ? `${longDayText(date)} is after today` : longDayText(date);
+}
 
-  function change(text: string): void {
-    const usable = isDate(text) && text <= max;
-    setTyping(usable ? null : text);
-    onChange(usable ? text : '');
+/** The browser orders day and month by its own language, so the date is also given in words. */
+export function DateField({ label, value, onChange, error, max }: DateFieldProps): ReactElement {
+  // A year is typed through 0002, 0020 and 0202. Those stay in the field as they are, whatever they are read as.
+  const [typing, setTyping] = useState<{ text: string; date: string } | null>(null);
+  const input = useRef<HTMLInputElement>(null);
+  const date = typing?.date ?? value ?? '';
+
+  // A half-typed date has no value and raises no change, so the field is also read after each key and as it is left.
+  function read(): void {
+    const { value: text, validity } = input.current!;
+    const understood = readDate(text) ?? (text || validity.badInput ? UNFINISHED_DATE : '');
+    setTyping({ text, date: understood });
+    if (understood !== date) onChange(understood);
+  }
+
+  function settle(): void {
+    read();
+    setTyping(null);
+  }
+
+  function remove(): void {
+    input.current!.value = '';
+    settle();
   }
 
   return (
-    <FieldFrame label={label} error={error}>
-      <input
-        type="date"
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        autoComplete="off"
-        max={max}
-        value={typing ?? value ?? ''}
-        onChange={(event) => change(event.target.value)}
-        onBlur={() => setTyping(null)}
-        style={INPUT_STYLE}
-      />
+    <FieldFrame label={label} error={error} hint={inWords(date, max ?? LAST_DATE)}>
+      <View className="flex-row items-center">
+        <input
+          ref={input}
+          type="date"
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoComplete="off"
+          max={max ?? LAST_DATE}
+          value={typing?.text ?? (isDate(date) ? date : '')}
+          onChange={read}
+          onKeyUp={read}
+          onBlur={settle}
+          style={INPUT_STYLE}
+        />
+        {date && !max ? <IconButton icon="close" label="Remove the date" onPress={remove} /> : null}
+      </View>
     </FieldFrame>
   );
 }

@@ -2,9 +2,12 @@
 export interface DateFieldProps {
   label: string;
   value: string | null | undefined;
-  /** Given `''` when the field is emptied. */
+  /** Given `''` when the field is emptied, and `UNFINISHED_DATE` while what is typed in it is no date. */
   onChange: (date: string) => void;
   error?: string;
-  /** The last day that can be picked. Without one the date may be years away, so the picker starts on the year. */
+  /**
+   * Today, for a field that looks back. A later day cannot be picked, but one that is typed is handed on.
+   * Without it the date may be years away, so the picker starts on the year.
+   */
   max?: string;
 }

@@ -1,9 +1,10 @@
-import { addDays, datesFrom, mondayOf, WEEKDAYS } from '@storelog/domain/calendar';
+import { addDays, datesFrom, isDate, mondayOf, WEEKDAYS } from '@storelog/domain/calendar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { longDayText } from '../../theme/format';
 import { DateField } from './DateField';
+import { labelHeight } from './FieldFrame';
 import { IconButton } from '../primitives/IconButton';
 import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
@@ -17,24 +18,34 @@ interface DayChooserProps {
 
 /** A date picker, a step either way, and the chosen day's week. */
 export function DayChooser({ date, today, onChange }: DayChooserProps): ReactElement {
-  const wide = useWindowSize().hasTwoPanes;
+  const { hasTwoPanes: wide, fontScale } = useWindowSize();
+  const besideField = { paddingTop: labelHeight(fontScale) };
   const monday = mondayOf(date);
   return (
-    <View className={wide ? 'flex-row items-end gap-4' : 'gap-4'}>
-      <View className={`flex-row items-end gap-2 ${wide ? 'w-80' : ''}`}>
-        <IconButton icon="chevron-left" label="Previous day" repeats onPress={() => onChange(addDays(date, -1))} />
-        <View className="flex-1">
-          <DateField label="Date" value={date} max={today} onChange={(picked) => picked && onChange(picked)} />
+    <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
+      <View className={`flex-row gap-2 ${wide ? 'w-96' : ''}`}>
+        <View style={besideField}>
+          <IconButton icon="chevron-left" label="Previous day" repeats onPress={() => onChange(addDays(date, -1))} />
         </View>
-        <IconButton
-          icon="chevron-right"
-          label="Next day"
-          repeats
-          disabled={date >= today}
-          onPress={() => onChange(addDays(date, 1))}
-        />
+        <View className="flex-1">
+          <DateField
+            label="Date"
+            value={date}
+            max={today}
+            onChange={(day) => isDate(day) && day <= today && onChange(day)}
+          />
+        </View>
+        <View style={besideField}>
+          <IconButton
+            icon="chevron-right"
+            label="Next day"
+            repeats
+            disabled={date >= today}
+            onPress={() => onChange(addDays(date, 1))}
+          />
+        </View>
       </View>
-      <View className={`flex-row gap-1 ${wide ? 'flex-1' : ''}`}>
+      <View className={`flex-row gap-1 ${wide ? 'flex-1' : ''}`} style={wide && besideField}>
         {datesFrom(monday, addDays(monday, 6)).map((day, index) => {
           const chosen = day === date;
           const ground = chosen
