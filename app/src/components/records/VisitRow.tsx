@@ -1,4 +1,4 @@
-import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
+import { storeDateAt, type StoreTimeline } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
 import { visitorName } from '@storelog/domain/wording';
@@ -14,6 +14,8 @@ import { Txt } from '../primitives/Txt';
 interface VisitRowProps {
   visit: VisitPublic;
   store: StoreTimeline;
+  /** The day that the list is about. A time on any other day is given with its date. */
+  date?: string;
   /** For a list of people who are all on site, perhaps since an earlier day. */
   arrivalOnly?: boolean;
   onPress?: () => void;
@@ -21,12 +23,20 @@ interface VisitRowProps {
   children?: ReactNode;
 }
 
-function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline): string {
-  const end = outAt === null ? 'Still on site' : `Out ${momentText(store, outAt, localDate)}`;
-  return `In ${storeTimeAt(store, inAt)} · ${end}`;
+function stayText({ inAt, outAt, localDate }: VisitPublic, store: StoreTimeline, date = localDate): string {
+  const end = outAt === null ? 'Still on site' : `Out ${momentText(store, outAt, date)}`;
+  return `In ${momentText(store, inAt, date)} · ${end}`;
 }
 
-export function VisitRow({ visit, store, arrivalOnly, onPress, trailing, children }: VisitRowProps): ReactElement {
+export function VisitRow({
+  visit,
+  store,
+  date,
+  arrivalOnly,
+  onPress,
+  trailing,
+  children,
+}: VisitRowProps): ReactElement {
   const { isTablet } = useWindowSize();
   const now = useNow(MINUTE);
   return (
@@ -39,7 +49,7 @@ export function VisitRow({ visit, store, arrivalOnly, onPress, trailing, childre
     >
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <Txt variant="small" tone="muted" className="shrink">
-          {arrivalOnly ? `In ${momentText(store, visit.inAt, storeDateAt(store, now))}` : stayText(visit, store)}
+          {arrivalOnly ? `In ${momentText(store, visit.inAt, storeDateAt(store, now))}` : stayText(visit, store, date)}
         </Txt>
         {visit.cardExpired && <Pill tone="fault" icon="warning" label="Card expired" />}
       </View>

@@ -22,6 +22,6 @@ export function DayRow({ item, store, showArrival }: DayRowProps): ReactElement 
     case 'cleaning':
       return <CleaningRow line={item.line} store={store} showArrival={showArrival} />;
     case 'visit':
-      return <VisitRow visit={item.visit} store={store} />;
+      return <VisitRow visit={item.visit} store={store} date={item.date} />;
   }
 }

@@ -3,7 +3,7 @@ import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cl
 import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
 import { slotsOn } from '@storelog/domain/schedule';
 import { storeTimeAt, type StoreSetup } from '@storelog/domain/setup';
-import type { VisitPublic } from '@storelog/domain/visits';
+import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
 import { counted } from '@storelog/domain/wording';
 import { dayText } from '../../theme/format';
 
@@ -12,7 +12,7 @@ export type DayItem = { key: string } & (
   | { kind: 'title'; title: string; aside: string }
   | { kind: 'check'; line: CheckLine }
   | { kind: 'cleaning'; line: CleaningLine }
-  | { kind: 'visit'; visit: VisitPublic }
+  | { kind: 'visit'; visit: VisitPublic; date: string }
 );
 
 function progressTitle(title: string, lines: { status: string }[]): DayItem {
@@ -59,11 +59,17 @@ export function cleaningItems(
   });
 }
 
-export function visitItems(date: string, visits: VisitPublic[]): DayItem[] {
-  const rows = visits
-    .filter((visit) => visit.localDate === date)
-    .map((visit): DayItem => ({ kind: 'visit', key: visit.id, visit }));
-  return rows.length === 0
-    ? []
-    : [{ kind: 'title', key: 'visits', title: 'Signed in', aside: counted(rows.length, 'visitor') }, ...rows];
+/** Everyone who was on site that day, including those who had signed in before it. */
+export function visitItems({ store }: StoreSetup, date: string, visits: VisitPublic[]): DayItem[] {
+  const present = visits.filter((visit) => wasOnSiteOn(store, visit, date));
+  const groups = {
+    'Signed in': present.filter((visit) => visit.localDate === date),
+    'From an earlier day': present.filter((visit) => visit.localDate < date),
+  };
+  return Object.entries(groups)
+    .filter(([, group]) => group.length > 0)
+    .flatMap(([title, group]): DayItem[] => [
+      { kind: 'title', key: title, title, aside: counted(group.length, 'visitor') },
+      ...group.map((visit): DayItem => ({ kind: 'visit', key: visit.id, visit, date })),
+    ]);
 }

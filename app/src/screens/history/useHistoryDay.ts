@@ -38,7 +38,7 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   const items = useMemo(() => {
     if (!known) return null;
     if (log === 'temperatures') return checkItems(setup, date, checks, now);
-    return log === 'cleaning' ? cleaningItems(setup, date, cleaning, now) : visitItems(date, visits);
+    return log === 'cleaning' ? cleaningItems(setup, date, cleaning, now) : visitItems(setup, date, visits);
   }, [known, log, setup, date, now, checks, cleaning, visits]);
 
   return { items, loading: loading && !offline, retry: () => setAttempt(attempt + 1) };

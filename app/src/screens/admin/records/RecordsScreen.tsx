@@ -42,6 +42,7 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
       <VisitRow
         visit={visit}
         store={store}
+        date={item.date}
         onPress={() => navigation.navigate('VisitDetail', { store, visitId: visit.id })}
       >
         <EmailPill visit={visit} />

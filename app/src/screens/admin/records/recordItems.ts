@@ -51,7 +51,7 @@ export function recordItems(
 ): Record<RecordView, RecordItem[]> {
   const checks = checkItems(setup, date, standingRecords(day.checks), now);
   const taskPeriods = cleaningItems(setup, date, standingRecords(day.cleaning), now);
-  const visits = visitItems(date, day.visits);
+  const visits = visitItems(setup, date, day.visits);
   const all = [...setAsideItems(setAside), ...checks, ...taskPeriods, ...visits];
   return {
     All: all,
