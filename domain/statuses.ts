@@ -1,3 +1,4 @@
+import { addDays } from './calendar';
 import { taskPeriodOf, isOwed, type TaskPeriod, type Period } from './cleaning';
 import type { CleaningRecord, TempCheck } from './records';
 import { isOpen, type Slot } from './schedule';
@@ -98,4 +99,9 @@ export function cleaningLines(
     if (record) return [{ taskPeriod: { ...taskPeriod, taskName: record.taskName }, status: record.status, record }];
     return isOwed(store, task, period) ? [{ taskPeriod, status: now < period.endsAt ? 'todo' : 'missed', record }] : [];
   });
+}
+
+/** A weekly task still to do after the day that it was planned for. It can be done until the week ends. */
+export function isLate({ status, taskPeriod: { firstDate, weekday } }: CleaningLine, today: string): boolean {
+  return status === 'todo' && weekday !== null && addDays(firstDate, weekday - 1) < today;
 }

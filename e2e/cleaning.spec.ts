@@ -100,6 +100,8 @@ test.describe('with tasks', () => {
     await button(second, 'Mark done').tap();
 
     await expect(shown(second, 'Already logged by Priya')).toBeVisible();
+    // Sooner than the toast would go by itself.
+    await expect(second.getByText('marked done')).toHaveCount(0, { timeout: 1500 });
     expect(await recordsOf(chain, fremantle)).toMatchObject([{ doneBy: 'Priya' }]);
   });
 
@@ -115,5 +117,66 @@ test.describe('with tasks', () => {
 
     await expect(row(tablet, 'Mop floors')).toContainText('To do');
     await expect(row(tablet, 'Degrease hood')).toContainText('Priya on Wed 28 Oct');
+  });
+
+  test('a task opened at 23:58 and marked done at 00:01 counts for the day that was on screen', async ({
+    chain,
+    fremantle,
+    clock,
+    openTablet,
+  }) => {
+    await clock.set('23:58');
+    const tablet = await openTablet();
+    await openTab(tablet, 'Cleaning');
+    await row(tablet, 'Mop floors').tap();
+    await field(tablet, 'Staff name').fill('Priya');
+    await clock.set('00:01', '2026-10-29');
+    await chain.sweep();
+    await expect(shown(tablet, 'Daily, for Wed 28 Oct')).toBeVisible();
+
+    await button(tablet, 'Mark done').tap();
+
+    await expect(shown(tablet, 'Mop floors marked done for Wed 28 Oct')).toBeVisible();
+    await expect
+      .poll(() => recordsOf(chain, fremantle))
+      .toContainEqual(expect.objectContaining({ taskName: 'Mop floors', status: 'done', doneBy: 'Priya' }));
+    expect(await recordsOf(chain, fremantle, '2026-10-29')).toEqual([]);
+    await expect(row(tablet, 'Mop floors')).toContainText('To do');
+  });
+
+  test('a weekly task is late after its planned day, and can still be done', async ({ clock, openTablet }) => {
+    await clock.set('23:00', '2026-10-30');
+    const tablet = await openTablet();
+    await openTab(tablet, 'Cleaning');
+    await expect(row(tablet, 'Degrease hood')).toContainText('To do');
+    await clock.set('00:00', '2026-10-31');
+    await expect(row(tablet, 'Degrease hood')).toContainText('Late');
+    await markDone(tablet, 'Degrease hood');
+    await expect(row(tablet, 'Degrease hood')).toContainText('Done');
+  });
+
+  test('a task done on another tablet shows as done in its place before it moves down', async ({ openTablet }) => {
+    const [first, second] = [await openTablet(), await openTablet()];
+    await openTab(second, 'Cleaning');
+    const daily = second.getByRole('button', { name: /^(Mop|Sanitise)/ });
+    const [top] = (await daily.first().getAttribute('aria-label'))!.split(',');
+    await markDone(first, top);
+
+    await shown(second, '1 of 2 done').waitFor({ timeout: 15_000 });
+    expect(await daily.first().getAttribute('aria-label')).toContain(`${top}, Done`);
+    await expect(daily.last()).toContainText(top, { timeout: 15_000 });
+  });
+
+  test('typing replaces the remembered name, and a typed name can be mended', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    await markDone(tablet, 'Mop floors');
+    await row(tablet, 'Sanitise slicer').tap();
+    await expect(field(tablet, 'Staff name')).toHaveValue('Priya');
+    for (const keys of ['Tom', ' Ng']) {
+      await field(tablet, 'Staff name').tap();
+      await tablet.keyboard.type(keys);
+      await field(tablet, 'Staff name').blur();
+    }
+    await expect(field(tablet, 'Staff name')).toHaveValue('Tom Ng');
   });
 });

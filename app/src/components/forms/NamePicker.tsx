@@ -1,3 +1,4 @@
+import { nameKey } from '@storelog/domain/typed';
 import { memo, useState, type ElementType, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
@@ -26,6 +27,11 @@ export const NamePicker = memo(function NamePicker({
   const { recent } = useAppSelector(selectNames);
   const dispatch = useAppDispatch();
   const [removing, setRemoving] = useState(false);
+  const [typed, setTyped] = useState('');
+  const type = (text: string): void => {
+    setTyped(text);
+    onChange(text);
+  };
   const remove = (name: string): void => {
     dispatch(nameRemoved(name));
     if (name === value) onChange('');
@@ -45,7 +51,9 @@ export const NamePicker = memo(function NamePicker({
           hideLabel={compact}
           placeholder="Your name"
           value={value}
-          onChangeText={onChange}
+          onChangeText={type}
+          // A name that was offered makes way, or typing would run two together.
+          onFocus={() => value !== typed && recent.includes(value) && onChange('')}
           error={error}
           Input={Input}
           autoCapitalize="words"
@@ -64,7 +72,12 @@ export const NamePicker = memo(function NamePicker({
               removing ? (
                 <Chip key={name} label={`Remove ${name}`} icon="close" onPress={() => remove(name)} />
               ) : (
-                <Chip key={name} label={name} selected={name === value.trim()} onPress={() => onChange(name)} />
+                <Chip
+                  key={name}
+                  label={name}
+                  selected={nameKey(name) === nameKey(value)}
+                  onPress={() => onChange(name)}
+                />
               ),
             )}
             {compact && edit}

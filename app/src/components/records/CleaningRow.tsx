@@ -1,10 +1,11 @@
-import type { CleaningLine } from '@storelog/domain/statuses';
+import { isLate, type CleaningLine } from '@storelog/domain/statuses';
 import { WEEKDAYS } from '@storelog/domain/calendar';
-import type { StoreTimeline } from '@storelog/domain/setup';
+import { storeDateAt, type StoreTimeline } from '@storelog/domain/setup';
+import { MINUTE } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
 import { useIsUnsent } from '../../hooks/useIsUnsent';
+import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
-
 import { whenText } from '../../theme/format';
 import { ListRow } from '../primitives/ListRow';
 import { Pill } from '../primitives/Pill';
@@ -20,6 +21,7 @@ interface CleaningRowProps {
 
 const STATUS_LOOKS = {
   todo: { label: 'To do', tone: 'due', icon: 'radio-button-unchecked' },
+  late: { label: 'Late', tone: 'fault', icon: 'schedule' },
   done: { label: 'Done', tone: 'done', icon: 'check' },
   missed: { label: 'Missed', tone: 'fault', icon: 'close' },
 } as const;
@@ -36,7 +38,8 @@ export function CleaningRow({ line, store, onPress, showArrival }: CleaningRowPr
   const { isTablet } = useWindowSize();
   const unsent = useIsUnsent(record);
   const icon = taskPeriod.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
-  const look = STATUS_LOOKS[status];
+  const today = storeDateAt(store, useNow(MINUTE));
+  const look = STATUS_LOOKS[isLate(line, today) ? 'late' : status];
   const detail = cleaningDetail(line, store);
   return (
     <ListRow

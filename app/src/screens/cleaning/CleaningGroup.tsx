@@ -4,11 +4,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CleaningRow } from '../../components/records/CleaningRow';
 import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 
 interface CleaningGroupProps {
   title: string;
   lines: CleaningLine[];
   store: StoreTimeline;
+  /** Nothing covers the rows, so a finger may be on its way to one. */
+  inReach: boolean;
   onOpen: (line: CleaningLine) => void;
   className?: string;
 }
@@ -17,9 +20,12 @@ export function CleaningGroup({
   title,
   lines,
   store,
+  inReach,
   onOpen,
   className = '',
 }: CleaningGroupProps): ReactElement | null {
+  const byId = new Map(lines.map((line) => [line.taskPeriod.taskId, line]));
+  const rows = useSteadyOrder([...byId.keys()], inReach).ids.flatMap((id) => byId.get(id) ?? []);
   const { done, total } = progressOf(lines);
   if (total === 0) return null;
   return (
@@ -28,7 +34,7 @@ export function CleaningGroup({
       <View aria-hidden className="mb-2 h-2 overflow-hidden rounded-full bg-field">
         <View className="h-2 rounded-full bg-done" style={{ width: `${(100 * done) / total}%` }} />
       </View>
-      {lines.map((line) => (
+      {rows.map((line) => (
         <CleaningRow key={line.taskPeriod.id} line={line} store={store} onPress={() => onOpen(line)} />
       ))}
     </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { CleaningLine } from '@storelog/domain/statuses';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,13 +8,16 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import { CleaningGroup } from './CleaningGroup';
 import { TaskSheet } from './TaskSheet';
 import { useCleaningToday } from './useCleaningToday';
+import { useDoneToast } from './useDoneToast';
 
 export function CleaningScreen(): ReactElement | null {
   const today = useCleaningToday();
   const toasts = useToasts();
+  const announceDone = useDoneToast();
   const { hasTwoPanes } = useWindowSize();
   // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
   const [opened, setOpened] = useState<CleaningLine | null>(null);
+  const inReach = useIsFocused() && !opened;
 
   function open(line: CleaningLine): void {
     // The last task's toast would cover the names.
@@ -24,7 +28,7 @@ export function CleaningScreen(): ReactElement | null {
   if (!today) return null;
 
   const { setup, daily, weekly } = today;
-  const group = { store: setup.store, onOpen: open, className: hasTwoPanes ? 'flex-1' : '' };
+  const group = { store: setup.store, inReach, onOpen: open, className: hasTwoPanes ? 'flex-1' : '' };
   const whyNone = setup.store.active
     ? 'Head office sets up the cleaning tasks.'
     : 'Head office has marked this store as closed.';
@@ -46,6 +50,7 @@ export function CleaningScreen(): ReactElement | null {
           line={opened}
           method={setup.tasks.find((task) => task.id === opened.taskPeriod.taskId)?.method ?? ''}
           store={setup.store}
+          onDone={announceDone}
           onClosed={() => setOpened((line) => (line === opened ? null : line))}
         />
       ) : null}

@@ -6,15 +6,20 @@ import {
 } from '@gorhom/bottom-sheet';
 import type { CleaningLine } from '@storelog/domain/statuses';
 import type { StoreTimeline } from '@storelog/domain/setup';
+import { SECOND } from '@storelog/domain/time';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cleaningDetail } from '../../components/records/CleaningRow';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Txt } from '../../components/primitives/Txt';
-import { useToasts } from '../../hooks/useToasts';
+import { useBackStep } from '../../hooks/useBackStep';
+import { useNow } from '../../hooks/useNow';
+import { refuseSecondTap } from '../../services/secondTaps';
 import { COLOURS } from '../../theme/colours';
+import { dayText } from '../../theme/format';
+import { DURATIONS } from '../../theme/motion';
 import { MAX_WIDTHS, RADII } from '../../theme/sizes';
 import { MarkDoneForm } from './MarkDoneForm';
 
@@ -22,10 +27,10 @@ interface TaskSheetProps {
   line: CleaningLine;
   method: string;
   store: StoreTimeline;
+  onDone: (message: string) => void;
   onClosed: () => void;
 }
 
-/** Taps on it do nothing, so that a double tap on a row does not close the sheet that it opened. */
 function Scrim(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
@@ -33,7 +38,7 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      pressBehavior="none"
+      onPress={refuseSecondTap}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -42,27 +47,22 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** Opens when mounted. A long method scrolls by itself, so Mark done stays in reach. */
-export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): ReactElement {
+export function TaskSheet({ line, method, store, onDone, onClosed }: TaskSheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
-  const toasts = useToasts();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { taskPeriod, status } = line;
   const detail = cleaningDetail(line, store);
+  // A sheet that is open at midnight still belongs to the day before, though the list behind it has moved on.
+  const forDay = useNow(5 * SECOND) < taskPeriod.endsAt ? '' : ` for ${dayText(taskPeriod.lastDate)}`;
+  const close = (): void => sheet.current?.dismiss();
 
-  useEffect(() => {
-    sheet.current?.present();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useEffect(() => sheet.current?.present(), []);
+  useBackStep(close);
 
   function finish(first: boolean): void {
-    sheet.current?.dismiss();
-    if (first) toasts.show(`${taskPeriod.taskName} marked done`);
+    close();
+    if (first) onDone(`${taskPeriod.taskName} marked done${forDay}`);
   }
 
   return (
@@ -78,7 +78,7 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
-      animationConfigs={{ duration: 250 }}
+      animationConfigs={{ duration: DURATIONS.sheet }}
       style={{
         marginHorizontal: Math.max(0, (window.width - MAX_WIDTHS.form) / 2),
         overflow: 'hidden',
@@ -102,9 +102,10 @@ export function TaskSheet({ line, method, store, onClosed }: TaskSheetProps): Re
               </Txt>
               <Txt tone={status === 'done' ? 'done' : 'muted'}>
                 {status === 'done' ? `Done by ${detail}` : (detail ?? FREQUENCY_NAMES[taskPeriod.frequency])}
+                {forDay && `,${forDay}`}
               </Txt>
             </View>
-            <IconButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
+            <IconButton icon="close" label="Close" onPress={close} />
           </View>
           <ScrollView
             tabIndex={0}

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { nameKey } from '@storelog/domain/typed';
 import { signedOut } from './session';
 
 const MOST_NAMES = 8;
@@ -17,7 +18,7 @@ export const namesSlice = createSlice({
   initialState,
   reducers: {
     nameUsed(state, { payload: { name, at } }: PayloadAction<{ name: string; at: number }>) {
-      const others = state.recent.filter((other) => other.toLowerCase() !== name.toLowerCase());
+      const others = state.recent.filter((other) => nameKey(other) !== nameKey(name));
       return { recent: [name, ...others].slice(0, MOST_NAMES), lastUsedAt: at };
     },
     nameRemoved(state, { payload: name }: PayloadAction<string>) {
