@@ -2,18 +2,19 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
+import { Card } from '../../components/primitives/Card';
 import { Txt } from '../../components/primitives/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
 
 export function SignInInvitation(): ReactElement {
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
-  const { isTablet, hasTwoPanes } = useWindowSize();
+  const { isTablet, isShort, hasTwoPanes } = useWindowSize();
 
   const button = <Button icon="login" label="Sign in" onPress={() => navigation.navigate('VisitorSignIn')} />;
-  if (!isTablet) return button;
+  if (!isTablet || isShort) return button;
   return (
-    <View className={`gap-6 rounded-card bg-card p-6 ${hasTwoPanes ? '' : 'flex-row items-center justify-between'}`}>
+    <Card className={`gap-6 p-6 ${hasTwoPanes ? '' : 'flex-row items-center justify-between'}`}>
       <View className="shrink gap-2">
         <Txt variant={hasTwoPanes ? 'title' : 'heading'} role="heading">
           Visiting today?
@@ -21,6 +22,6 @@ export function SignInInvitation(): ReactElement {
         <Txt tone="muted">Sign in when you arrive. Check out when you leave.</Txt>
       </View>
       {button}
-    </View>
+    </Card>
   );
 }

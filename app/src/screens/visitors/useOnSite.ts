@@ -1,53 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Store } from '@storelog/domain/setup';
 import type { VisitPublic } from '@storelog/domain/visits';
-import { visitorName } from '@storelog/domain/wording';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
-import { useToasts } from '../../hooks/useToasts';
-import { checkOutVisitor } from '../../state/queue/entries';
-import { selectSetup, selectVisits } from '../../state/selectors';
+import { useSteadyOrder } from '../../hooks/useSteadyOrder';
+import { checkOutVisitor, undoCheckOut } from '../../state/queue/entries';
+import { selectSetup, selectUndoableCheckOuts, selectVisits } from '../../state/selectors';
+import type { AppThunk } from '../../state/store';
 
-/** Longer than a double tap, and shorter than it takes to find another name. */
-const SETTLE_MS = 600;
+export interface OnSiteLine {
+  visit: VisitPublic;
+  canUndo: boolean;
+  justMoved: boolean;
+}
 
 interface OnSite {
   store: Store | undefined;
-  visits: VisitPublic[];
-  /** Rows have just moved or appeared, so a tap now was meant for whatever was there before. */
-  settling: boolean;
+  /** Everyone on site, and anyone who has only just left. */
+  lines: OnSiteLine[];
+  count: number;
   problem: string | null;
-  checkOut: (visit: VisitPublic) => Promise<void>;
+  checkOut: (visit: VisitPublic) => void;
+  undo: (visit: VisitPublic) => void;
 }
 
 export function useOnSite(): OnSite {
   const dispatch = useAppDispatch();
-  const toasts = useToasts();
   const store = useAppSelector(selectSetup)?.store;
-  const known = useAppSelector(selectVisits);
-  const visits = useMemo(() => known.filter((visit) => visit.outAt === null), [known]);
-  const [saving, setSaving] = useState(false);
+  const visits = useAppSelector(selectVisits);
+  const undoable = useAppSelector(selectUndoableCheckOuts);
   const [problem, setProblem] = useState<string | null>(null);
 
-  const shown = useIsFocused() ? visits.map((visit) => visit.id).join() : null;
-  const [settled, setSettled] = useState(shown);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(shown), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
+  const byId = useMemo(() => new Map(visits.map((visit) => [visit.id, visit])), [visits]);
+  const onSite = visits.filter((visit) => visit.outAt === null).map((visit) => visit.id);
+  const { ids, moved } = useSteadyOrder(onSite, useIsFocused() || undoable.length > 0);
+  const lines = ids
+    .flatMap((id) => byId.get(id) ?? [])
+    .map((visit) => ({ visit, canUndo: undoable.includes(visit.id), justMoved: moved.includes(visit.id) }));
 
-  async function checkOut(visit: VisitPublic): Promise<void> {
-    setSaving(true);
+  function run(change: AppThunk): void {
     setProblem(null);
-    try {
-      await dispatch(checkOutVisitor(visit));
-      toasts.show(`${visitorName(visit)} checked out`);
-    } catch (error) {
-      setProblem((error as Error).message);
-    } finally {
-      setSaving(false);
-    }
+    dispatch(change).catch((error: Error) => setProblem(error.message));
   }
 
-  return { store, visits, settling: saving || shown !== settled, problem, checkOut };
+  return {
+    store,
+    lines,
+    count: onSite.length,
+    problem,
+    checkOut: (visit) => run(checkOutVisitor(visit)),
+    undo: (visit) => run(undoCheckOut(visit.id)),
+  };
 }
