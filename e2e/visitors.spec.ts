@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { storeTimeAt } from '@storelog/domain/setup';
 import { SIGNATURE_BOX, strokeCount } from '@storelog/domain/signature';
-import type { VisitPrivate, VisitPublic } from '@storelog/domain/visits';
-import { succeeded } from '../server/testing/client';
+import { doubleTapOn, pauseAfterTap } from './fingers';
 import {
   button,
   drawSignature,
@@ -13,65 +12,10 @@ import {
   perth,
   shown,
   signVisitorIn,
-  test as base,
   TODAY,
   VISITOR,
 } from './fixtures';
-
-interface Office {
-  visits: () => Promise<VisitPublic[]>;
-  /** Waits for the store's only visit to arrive, and reads it as head office. */
-  onlyVisit: () => Promise<{ public: VisitPublic; private: VisitPrivate }>;
-  addVisit: (name: string, inAt: number) => Promise<void>;
-}
-
-const test = base.extend<{ office: Office }>({
-  office: async ({ chain, fremantle }, use) => {
-    const visits = () => succeeded(chain.call('GET', `/visits?date=${TODAY}`, { token: fremantle.token }));
-    await use({
-      visits,
-      onlyVisit: async () => {
-        await expect.poll(visits).toHaveLength(1);
-        const [{ id }] = await visits();
-        return succeeded(chain.call('GET', `/admin/visits/${id}`, { token: chain.admin.token }));
-      },
-      addVisit: async (name, inAt) => {
-        const body = {
-          public: { id: crypto.randomUUID(), name, company: VISITOR.company, visitorType: 'supplier', inAt },
-          private: { phone: VISITOR.phone, email: VISITOR.email, signatureSvg: 'M1 1l9 9M9 1l-8 8' },
-        };
-        await succeeded(chain.call('POST', '/visits', { token: fremantle.token, body }));
-      },
-    });
-  },
-});
-
-async function startSignIn(tablet: Page) {
-  await openTab(tablet, 'Visitors');
-  await button(tablet, 'Sign in').tap();
-}
-
-async function typeDetails(tablet: Page, phone = VISITOR.phone) {
-  await field(tablet, 'Name').fill(VISITOR.name);
-  await field(tablet, 'Company').fill(VISITOR.company);
-  await field(tablet, 'Phone').fill(phone);
-  await field(tablet, 'Email').fill(VISITOR.email);
-}
-
-async function fillDetails(tablet: Page, type = 'Supplier', phone?: string) {
-  await typeDetails(tablet, phone);
-  await field(tablet, 'Visitor type').tap();
-  await tablet.getByText(type, { exact: true }).last().tap();
-  await button(tablet, 'Continue').tap();
-  await expect(shown(tablet, 'Step 2 of 3')).toBeVisible();
-}
-
-async function reachSignature(tablet: Page) {
-  await startSignIn(tablet);
-  await fillDetails(tablet);
-  await button(tablet, 'Continue').tap();
-  await expect(shown(tablet, 'Step 3 of 3')).toBeVisible();
-}
+import { fillDetails, reachSignature, startSignIn, test, typeDetails } from './visitorFixtures';
 
 /** Taps at a fraction of the pad's width and height. */
 async function dot(tablet: Page, across: number, down: number) {
@@ -79,16 +23,6 @@ async function dot(tablet: Page, across: number, down: number) {
   await pad.hover();
   const { width, height } = (await pad.boundingBox())!;
   await pad.click({ position: { x: width * across, y: height * down } });
-}
-
-/** Two taps on one spot, far enough apart for the screen to have changed between them. */
-async function doubleTap(tablet: Page, name: string) {
-  await button(tablet, name).hover();
-  for (let tap = 0; tap < 2; tap++) {
-    await tablet.mouse.down();
-    await tablet.mouse.up();
-    await tablet.waitForTimeout(120);
-  }
 }
 
 async function expectNoTrace(tablet: Page, secrets: string[]) {
@@ -256,7 +190,10 @@ test('rotation keeps a signature, undistorted', async ({ openTablet, office }) =
 });
 
 const WAYS_OUT: Record<string, (tablet: Page, setClock: (time: string) => Promise<void>) => Promise<void>> = {
-  Cancel: (tablet) => button(tablet, 'Cancel').tap(),
+  Cancel: async (tablet) => {
+    await button(tablet, 'Cancel').tap();
+    await button(tablet, 'Discard').tap();
+  },
   'leaving the app': (tablet) =>
     tablet.evaluate(`for (const value of ['hidden', 'visible']) {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -297,7 +234,7 @@ test('a double tap on Submit makes one visit and leaves the confirmation up', as
   const tablet = await openTablet();
   await reachSignature(tablet);
   await drawSignature(tablet);
-  await doubleTap(tablet, 'Submit');
+  await doubleTapOn(button(tablet, 'Submit'), 120);
   await button(tablet, 'Done').tap();
   await expect(tablet.getByRole('button', { name: /^Check out/ })).toHaveCount(1);
   await office.onlyVisit();
@@ -311,9 +248,11 @@ test('among 40 visitors, a double tap on Check out takes only that one off the l
   const tablet = await openTablet();
   await openTab(tablet, 'Visitors');
   await expect(button(tablet, 'Check out Guest 1')).toBeEnabled();
-  await doubleTap(tablet, 'Check out Guest 1');
+  await doubleTapOn(button(tablet, 'Check out Guest 1'), 120);
   await expect(button(tablet, 'Check out Guest 2')).toBeEnabled();
   await expect(shown(tablet, '39 visitors')).toBeVisible();
+  await pauseAfterTap(tablet);
+  await button(tablet, 'Check out Guest 2').hover();
   await tablet.mouse.wheel(0, 10_000);
   await expect(button(tablet, 'Check out Guest 39')).toBeEnabled();
   const gone = async () => (await office.visits()).filter((visit) => visit.outAt !== null).map((visit) => visit.name);

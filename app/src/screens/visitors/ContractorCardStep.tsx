@@ -6,7 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormField } from '../../components/forms/FormField';
 import { Txt } from '../../components/primitives/Txt';
 import { FORGETFUL_INPUT } from './forgetfulInput';
-import type { DraftForm } from './useSignInSteps';
+import type { DraftForm } from './visitorDraft';
 
 interface ContractorCardStepProps {
   form: DraftForm;

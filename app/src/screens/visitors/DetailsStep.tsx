@@ -8,7 +8,7 @@ import { FormSelect } from '../../components/forms/FormSelect';
 import { Txt } from '../../components/primitives/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { FORGETFUL_INPUT } from './forgetfulInput';
-import type { DraftForm, VisitorDraft } from './useSignInSteps';
+import type { DraftForm, VisitorDraft } from './visitorDraft';
 
 interface DetailsStepProps {
   form: DraftForm;

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { SignaturePad } from '../../components/forms/SignaturePad';
 import { Txt } from '../../components/primitives/Txt';
+import { useWindowSize } from '../../hooks/useWindowSize';
 
 interface SignatureStepProps {
+  heading: ReactElement;
   strokes: Stroke[];
   onStroke: (stroke: Stroke) => void;
   onClear: () => void;
@@ -17,13 +19,22 @@ function nextMove(drawn: number): string {
   return 'When you have finished, tap Submit.';
 }
 
-/** Whatever changes size is below the pad, so that the pad never moves between strokes. */
-export function SignatureStep({ strokes, onStroke, onClear }: SignatureStepProps): ReactElement {
+/** A touch on the pad cannot scroll the page. In a window lower than this, the words go beside it so that it all fits. */
+const STACKED_HEIGHT = 720;
+
+/** Whatever changes size is below or beside the pad, so that the pad never moves between strokes. */
+export function SignatureStep({ heading, strokes, onStroke, onClear }: SignatureStepProps): ReactElement {
+  const { width, height } = useWindowSize();
+  const beside = width > height && height < STACKED_HEIGHT;
   return (
-    <View className="gap-4">
-      <SignaturePad strokes={strokes} onStroke={onStroke} />
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1" aria-live="polite">
+    <View className={beside ? 'flex-row gap-6' : 'gap-4'}>
+      {!beside && heading}
+      <View style={beside && { width: height, maxWidth: '64%' }}>
+        <SignaturePad strokes={strokes} onStroke={onStroke} />
+      </View>
+      <View className={beside ? 'flex-1 gap-2' : 'flex-row items-center gap-4'}>
+        {beside && heading}
+        <View className={beside ? 'grow' : 'flex-1'} aria-live="polite">
           <Txt tone="muted">{nextMove(strokes.length)}</Txt>
         </View>
         <Button kind="plain" label="Clear" disabled={strokes.length === 0} onPress={onClear} />

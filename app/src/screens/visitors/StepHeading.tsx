@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Txt } from '../../components/primitives/Txt';
-import { SIGN_IN_STEPS } from './useSignInSteps';
+import { SIGN_IN_STEPS } from './visitorDraft';
 
 interface StepHeadingProps {
   step: number;

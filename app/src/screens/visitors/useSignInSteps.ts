@@ -1,44 +1,39 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FEWEST_STROKES, signaturePath, type Stroke } from '@storelog/domain/signature';
-import type { VisitPublic } from '@storelog/domain/visits';
+import { readLine } from '@storelog/domain/typed';
+import { missingHalfOf, openVisitOf, type Card, type VisitPublic } from '@storelog/domain/visits';
 import { visitorForm, type VisitorForm } from '@storelog/domain/wire/visits';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useAppDispatch } from '../../hooks/useApp';
+import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { signInVisitor } from '../../state/queue/entries';
-
-/** The form as typed, before it is checked. */
-export type VisitorDraft = Record<keyof VisitorForm, string>;
-export type DraftForm = UseFormReturn<VisitorDraft, unknown, VisitorForm>;
-
-const BLANK: VisitorDraft = {
-  name: '',
-  company: '',
-  phone: '',
-  email: '',
-  visitorType: '',
-  cardNumber: '',
-  cardExpiry: '',
-};
-
-export const SIGN_IN_STEPS: { heading: string; fields: (keyof VisitorDraft)[] }[] = [
-  { heading: 'Your details', fields: ['name', 'company', 'phone', 'email', 'visitorType'] },
-  { heading: 'Your contractor card', fields: ['cardNumber', 'cardExpiry'] },
-  { heading: 'Your signature', fields: [] },
-];
+import { selectVisits } from '../../state/selectors';
+import { BLANK_DRAFT, SIGN_IN_STEPS, type DraftForm, type VisitorDraft } from './visitorDraft';
 
 const PICKER_PROMPTS: Partial<VisitorDraft> = {
   visitorType: 'Choose a visitor type to continue.',
   cardExpiry: 'Enter the expiry date to continue.',
 };
 
-interface SignInSteps {
+const HALF_CARD_PROMPTS: Record<keyof Card, string> = {
+  cardNumber: 'Add the card number too, or tap Continue to leave it out.',
+  cardExpiry: 'Add the expiry date too, or tap Continue to leave it out.',
+};
+
+export interface SignInSteps {
   form: DraftForm;
   step: number;
   strokes: Stroke[];
+  filled: boolean;
   saving: boolean;
   problem: string | null;
+  /** An open visit under the typed name and company, while the form asks about it. */
+  namesake: VisitPublic | null;
+  passNamesake: () => void;
+  closeNamesake: () => void;
+  /** Keeps only what the tablet shows to everyone, and returns to the first step. */
+  forgetPrivate: () => void;
   next: () => Promise<void>;
   previous: () => void;
   addStroke: (stroke: Stroke) => void;
@@ -50,18 +45,24 @@ interface SignInSteps {
 export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPublic) => void): SignInSteps {
   const dispatch = useAppDispatch();
   const form = useForm<VisitorDraft, unknown, VisitorForm>({
-    defaultValues: BLANK,
+    defaultValues: BLANK_DRAFT,
     resolver: standardSchemaResolver(visitorForm) as Resolver<VisitorDraft, unknown, VisitorForm>,
   });
   const [step, setStep] = useState(0);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [saving, setSaving] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
+  const [namesake, setNamesake] = useState<VisitPublic | null>(null);
+  const visits = useAppSelector(selectVisits);
   const submitted = useRef(false);
+  // Namesakes and halves of a card, each of which is asked about only once.
+  const asked = useRef(new Set<string>());
 
   // A field is first checked at Continue, and from then on as it is corrected.
   useEffect(() => {
-    const typing = form.watch((_, { name }) => {
+    const typing = form.watch((_, { name, type }) => {
+      // Clearing the form is no sign that someone is there.
+      if (type !== 'change') return;
       onActivity();
       setProblem(null);
       if (name === 'visitorType') form.clearErrors(SIGN_IN_STEPS[1].fields);
@@ -85,12 +86,42 @@ export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPub
     setStep(index);
   }
 
+  const forgetPrivate = useCallback((): void => {
+    const { name, company, visitorType } = form.getValues();
+    form.reset({ ...BLANK_DRAFT, name, company, visitorType }, { keepDefaultValues: true });
+    asked.current.clear();
+    setStrokes([]);
+    setNamesake(null);
+    setProblem(null);
+    setStep(0);
+  }, [form]);
+
   async function next(): Promise<void> {
     const { fields } = SIGN_IN_STEPS[step];
-    if (await form.trigger(fields, { shouldFocus: true })) return show(step + 1);
-    // A text field scrolls into view as it takes the focus. A picker cannot, so its error may be out of sight.
-    const firstWrong = fields.find((name) => form.getFieldState(name).invalid);
-    setProblem((firstWrong && PICKER_PROMPTS[firstWrong]) ?? null);
+    const draft = form.getValues();
+
+    const open = fields.includes('name') && openVisitOf(draft, visits);
+    if (open && !asked.current.has(open.id)) {
+      Keyboard.dismiss();
+      return setNamesake(open);
+    }
+
+    if (!(await form.trigger(fields, { shouldFocus: true }))) {
+      // A text field scrolls into view as it takes the focus. A picker cannot, so its error may be out of sight.
+      const firstWrong = fields.find((name) => form.getFieldState(name).invalid);
+      return setProblem((firstWrong && PICKER_PROMPTS[firstWrong]) ?? null);
+    }
+
+    const half = missingHalfOf({ cardNumber: readLine(draft.cardNumber), cardExpiry: draft.cardExpiry });
+    if (!half || !fields.includes(half) || asked.current.has(half)) return show(step + 1);
+    asked.current.add(half);
+    setProblem(HALF_CARD_PROMPTS[half]);
+  }
+
+  function passNamesake(): void {
+    if (namesake) asked.current.add(namesake.id);
+    setNamesake(null);
+    void next();
   }
 
   async function submit(): Promise<void> {
@@ -114,8 +145,13 @@ export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPub
     form,
     step,
     strokes,
+    filled: form.formState.isDirty,
     saving,
     problem,
+    namesake,
+    passNamesake,
+    closeNamesake: () => setNamesake(null),
+    forgetPrivate,
     next,
     previous: () => show(step - 1),
     addStroke,
