@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { MINUTE } from '@storelog/domain/time';
@@ -32,15 +33,18 @@ async function storeOnDisk(t: TestContext) {
 }
 
 test('while another program holds the write lock, reads are served and a write waits for it', async (t) => {
-  const { tablet, office, other, store, slotPath, clock } = await storeOnDisk(t);
-  await office('GET', '/admin/stores');
-  // Far enough that each caller's next call is due to be noted.
+  const { chain, tablet, office, other, store, token, slotPath, clock } = await storeOnDisk(t);
+  const albany = await chain.createStore();
+  // Far enough that the readers' next calls are due to be noted, which is a write too.
   clock.now += 2 * MINUTE;
+  await tablet('GET', '/store');
   other.exec('begin immediate');
-  const writing = tablet('PUT', slotPath, readingAt(clock.now));
+  const writing = chain.inject('PUT', slotPath, { token, body: readingAt(clock.now) });
+  // Time for the write to meet the lock, in turns so that a slow machine makes no difference.
+  for (let turns = 0; turns < 100; turns++) await nextTurn();
   const reads = await Promise.all([
-    tablet('GET', '/health'),
-    tablet('GET', `/day?date=${MONDAY}`),
+    chain.call('GET', '/health'),
+    chain.call('GET', `/day?date=${MONDAY}`, albany),
     office('GET', `/admin/export/checks.csv?storeId=${store.id}&from=${MONDAY}&to=${MONDAY}`),
   ]);
   other.exec('commit');
