@@ -144,7 +144,9 @@ test('a reading, a cleaning task and a visit entered on the native screens reach
     });
     return day;
   });
-  expect((await atHeadOffice(`/admin/visits/${visits[0].id}`)).private).toMatchObject({
+  // The app's clock ticks on meanwhile, which React expects only inside `act` or `waitFor`.
+  const detail = await waitFor(() => atHeadOffice(`/admin/visits/${visits[0].id}`));
+  expect(detail.private).toMatchObject({
     phone: PHONE,
     cardExpiry: '2026-10-27',
     signatureSvg: expect.stringMatching(/^M.+M/),

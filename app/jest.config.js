@@ -20,7 +20,7 @@ function project(platform) {
     displayName: platform,
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/testing/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/failOnWarnings.js', '<rootDir>/testing/nativeModules.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -48,3 +48,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The dropdown opens its list only once it has been measured.
 require('react-native').View.prototype.measureInWindow = (report) => report(0, 0, 750, 56);
+
+// A device gives each view a number, by which a sheet keeps track of its scroll view.
+require('react-native').ScrollView.prototype._nativeTag = 1;
