@@ -27,8 +27,8 @@ export function createDevice(world: World, number: number) {
   let launch = { alive: false };
   let clockOffset = 0;
   let drift = 0;
-  let flushed: [string, string][] = [];
-  const firstWrittenSinceFlush = new Map<string, string>();
+  let committed: [string, string][] = [];
+  const firstWrittenSinceCommit = new Map<string, string>();
   const deliveredSinceFlush = new Map<string, string>();
 
   const now = () => world.clock.now + clockOffset + drift;
@@ -58,7 +58,7 @@ export function createDevice(world: World, number: number) {
         world.count('disk error');
         fail();
       }
-      if (copy === disk && value && !firstWrittenSinceFlush.has(key)) firstWrittenSinceFlush.set(key, value);
+      if (copy === disk && value && !firstWrittenSinceCommit.has(key)) firstWrittenSinceCommit.set(key, value);
     };
   }
 
@@ -80,22 +80,22 @@ export function createDevice(world: World, number: number) {
     device.app?.stop();
   }
 
-  /** The spare copy goes back to its last flush, or to part of the way since, or is lost whole. */
+  /** The spare copy goes back to its last commit, or to part of the way since, or is lost whole. */
   function loseWhatLags() {
     const fate = dice.pick(['behind', 'behind', 'stale', 'stale', 'lost']);
     world.count(`spare copy ${fate}`);
     disk.rows.clear();
-    for (const [key, row] of fate === 'lost' ? [] : flushed) disk.rows.set(key, row);
-    for (const [key, row] of fate === 'stale' ? firstWrittenSinceFlush : []) disk.rows.set(key, row);
+    for (const [key, row] of fate === 'lost' ? [] : committed) disk.rows.set(key, row);
+    for (const [key, row] of fate === 'stale' ? firstWrittenSinceCommit : []) disk.rows.set(key, row);
     // Delivered rows are removed on a real timer. So that a seed repeats, a kill beats it.
     for (const [key, row] of deliveredSinceFlush) durable.rows.set(key, row);
-    noteFlush();
+    deliveredSinceFlush.clear();
+    commitSpare();
   }
 
-  function noteFlush() {
-    flushed = [...disk.rows];
-    firstWrittenSinceFlush.clear();
-    deliveredSinceFlush.clear();
+  function commitSpare() {
+    committed = [...disk.rows];
+    firstWrittenSinceCommit.clear();
   }
 
   /** Whatever the old launch still had in hand reaches neither disk nor network. */
@@ -160,7 +160,8 @@ export function createDevice(world: World, number: number) {
     if (!world.calm && dice.chance(0.01)) kill();
     await device.app.persistor.flush();
     if (launch.alive) {
-      noteFlush();
+      deliveredSinceFlush.clear();
+      if (dice.chance(0.2)) commitSpare();
     } else {
       world.count('tablet restart');
       await restart();
