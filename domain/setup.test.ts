@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import cases from './fixtures/due-times.json';
 import { slotsEndingBetween, slotsOn } from './schedule';
-import { revised, storeDateAt, storeMidnight, storeTimeAt, withZoneOffsets } from './setup';
+import { revised, storeDateAt, storeMidnight, storeTimeAt, storeZonesOn, withZoneOffsets } from './setup';
 import { perth, sampleFridge, sampleStore, SEEDED } from './testing/samples';
 import { DAY, HOUR, MINUTE, offsetsAround } from './time';
 
@@ -73,4 +73,15 @@ test('an edit adds a revision only if a setting differs, however alike the two p
   assert.equal(revisions({ opens: '07:00' }, { opens: '08:00' }), 2);
   assert.equal(revisions([], [null]), 2);
   assert.equal(revisions(null, 'null'), 2);
+});
+
+test('a date has the zone that the store had on it, and the day of a change has both', () => {
+  const store = sampleStore('Australia/Perth', [
+    [perth('2027-01-15 12:00'), { timeZone: 'Australia/Sydney' }],
+    [perth('2027-01-16 12:00'), { active: false }],
+  ]);
+  assert.deepEqual(
+    ['2027-01-14', '2027-01-15', '2027-01-16'].map((date) => storeZonesOn(store, date)),
+    [['Australia/Perth'], ['Australia/Perth', 'Australia/Sydney'], ['Australia/Sydney']],
+  );
 });

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { addDays } from './calendar';
 import { instantOf, localDateAt, localTimeAt, offsetsAround, type Zone, type ZoneOffsets } from './time';
 
 export const UNIT_TYPES = ['fridge', 'freezer', 'coolroom', 'bain_marie', 'hot_cabinet'] as const;
@@ -122,4 +123,11 @@ export function storeMidnight(store: StoreTimeline, date: string): number {
       return index === 0 ? midnight : Math.max(midnight, history[index].from);
     }
   }
+}
+
+/** The zones that the store's clock kept on a date, in order. There is more than one only on the day of a change. */
+export function storeZonesOn(store: StoreTimeline, date: string): string[] {
+  const [start, end] = [storeMidnight(store, date), storeMidnight(store, addDays(date, 1))];
+  const changes = store.history.filter(({ from }) => start < from && from < end);
+  return [...new Set([asAt(store.history, start + 1), ...changes].map(({ timeZone }) => timeZone))];
 }
