@@ -14,23 +14,7 @@ import {
   TODAY,
   VISITOR,
 } from './fixtures';
-
-async function choose(page: Page, label: string, option: string, search?: string) {
-  await page
-    .getByLabel(new RegExp(`^${label}`))
-    .filter({ visible: true })
-    .tap();
-  if (search) await field(page, 'Search').fill(search);
-  await page.getByLabel('Options').getByText(option).tap();
-}
-
-async function fillStore(page: Page, name: string, city: string) {
-  await button(page, 'New store').tap();
-  await field(page, 'Name').fill(name);
-  await choose(page, 'Time zone', city, city.toLowerCase());
-  await field(page, 'Notification email').fill('manager@chain.example');
-  await field(page, 'Store password').fill('cold chain 42');
-}
+import { choose, fillStore } from './officeActions';
 
 /** From a store's page, and back to it. */
 async function addFridge(page: Page, name: string) {

@@ -7,6 +7,6 @@ function everySecond(onTick: () => void): () => void {
 }
 
 /** The time, rounded down to a step. It is read afresh twice a second, so it is right after sleep or a clock change. */
-export function useNow(stepMs: number): number {
-  return useSyncExternalStore(everySecond, () => Math.floor(Date.now() / stepMs) * stepMs);
+export function useNow(stepMs: number, clock: () => number = Date.now): number {
+  return useSyncExternalStore(everySecond, () => Math.floor(clock() / stepMs) * stepMs);
 }

@@ -32,12 +32,13 @@ const THEME: Theme = {
 /** Sign-in, a store's tablet or head office, by who is signed in. */
 export function RoleSwitch(): ReactElement {
   const role = useAppSelector((state) => selectSession(state)?.role);
+  const login = useAppSelector((state) => selectSession(state)?.login);
   useEffect(() => {
     hide();
   }, []);
   if (!role) return <SignInScreen />;
   return (
-    <NavigationContainer key={role} theme={THEME} documentTitle={{ formatter: () => 'Storelog' }}>
+    <NavigationContainer key={login} theme={THEME} documentTitle={{ formatter: () => 'Storelog' }}>
       <BottomSheetModalProvider>
         <Suspense>{role === 'admin' ? <AdminStack /> : <TabletStack />}</Suspense>
       </BottomSheetModalProvider>

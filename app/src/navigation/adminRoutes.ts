@@ -10,9 +10,9 @@ export type AdminRoutes = {
   UnitForm: { storeId: string; unit?: Unit };
   Tasks: { storeId: string };
   TaskForm: { storeId: string; task?: CleaningTask };
-  Records: { store: Store };
-  VisitDetail: { store: Store; visitId: string };
-  Export: { store: Store };
+  Records: { storeId: string };
+  VisitDetail: { storeId: string; visitId: string };
+  Export: { storeId: string };
 };
 
 export type AdminScreenProps<Name extends keyof AdminRoutes> = NativeStackScreenProps<AdminRoutes, Name>;

@@ -1,49 +1,90 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { credentials } from '@storelog/domain/wire/auth';
+import { credentials, loginKey } from '@storelog/domain/wire/auth';
+import { counted } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Button } from '../components/primitives/Button';
+import { useForm, useWatch } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
 import { FormField } from '../components/forms/FormField';
+import { SignOutButton } from '../components/forms/SignOutButton';
+import { Button } from '../components/primitives/Button';
+import { Card } from '../components/primitives/Card';
 import { Icon } from '../components/primitives/Icon';
 import { Problem } from '../components/primitives/Problem';
+import { SafePage } from '../components/primitives/SafePage';
 import { Txt } from '../components/primitives/Txt';
-import { useAppDispatch } from '../hooks/useApp';
-import { signIn } from '../state/session/signIn';
+import { useAppDispatch, useAppSelector } from '../hooks/useApp';
+import { useWindowSize } from '../hooks/useWindowSize';
+import { confirmPassword, signIn } from '../state/session/signIn';
+import { selectWaitingStores, type WaitingStore } from '../state/session/waiting';
+import { Banner } from './home/Banner';
 
-export function SignInScreen(): ReactElement {
+const SIGNED_OUT = {
+  icon: 'thermostat',
+  title: 'Storelog',
+  advice: 'Use the details that head office gave you.',
+} as const;
+
+const LOCKED = {
+  icon: 'lock',
+  title: 'Head office is locked',
+  advice: 'Enter the password to go on. Store staff can sign in here with the store’s ID and password.',
+} as const;
+
+function waitingText({ id, name, count }: WaitingStore): string {
+  return `${counted(count, 'record')} waiting to send for ${name ?? 'a store'}. Sign in with store ID ${id}.`;
+}
+
+interface SignInScreenProps {
+  /** The admin whose lock this is. Their password unlocks, and any other account takes their place. */
+  lockedLogin?: string;
+}
+
+export function SignInScreen({ lockedLogin }: SignInScreenProps): ReactElement {
   const dispatch = useAppDispatch();
-  const form = useForm({ resolver: standardSchemaResolver(credentials), defaultValues: { login: '', password: '' } });
+  const waiting = useAppSelector(selectWaitingStores);
+  const { isShort } = useWindowSize();
+  const form = useForm({
+    resolver: standardSchemaResolver(credentials),
+    defaultValues: { login: lockedLogin ?? '', password: '' },
+  });
+  const unlocking = loginKey(String(useWatch({ control: form.control, name: 'login' }))) === lockedLogin;
   const [problem, setProblem] = useState<string | null>(null);
+  const { icon, title, advice } = lockedLogin ? LOCKED : SIGNED_OUT;
+
   const submit = form.handleSubmit((typed) => {
     setProblem(null);
-    return dispatch(signIn(typed)).catch((error: Error) => setProblem(error.message));
+    const attempt = typed.login === lockedLogin ? confirmPassword(typed.password) : signIn(typed);
+    return dispatch(attempt).catch((error: Error) => setProblem(error.message));
   });
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow items-center justify-center px-4 py-16"
-      >
-        <View className="w-full max-w-md gap-6">
-          <View className="items-center gap-2">
-            <View className="mb-2 h-20 w-20 items-center justify-center rounded-card bg-action">
-              <Icon name="thermostat" size={48} tone="onaction" />
-            </View>
-            <Txt variant="title" role="heading">
-              Storelog
+    <SafePage>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center p-4">
+        <View className="w-full max-w-md gap-4">
+          <View className="items-center gap-2 pb-2">
+            {!isShort && (
+              <View className="mb-2 h-20 w-20 items-center justify-center rounded-card bg-action">
+                <Icon name={icon} size={48} tone="onaction" />
+              </View>
+            )}
+            <Txt variant={lockedLogin ? 'heading' : 'title'} role="heading">
+              {title}
             </Txt>
             <Txt tone="muted" className="text-center">
-              Use the details that head office gave you.
+              {advice}
             </Txt>
           </View>
-          <View className="gap-4 rounded-card border border-divider bg-card p-6">
+          {waiting.map((store) => (
+            <Banner key={store.id} tone="waiting" icon="cloud-upload" text={waitingText(store)} />
+          ))}
+          <Card className="gap-4 p-6">
             <FormField
               control={form.control}
               name="login"
               label="Store ID or email"
               autoCapitalize="none"
               inputMode="email"
+              selectTextOnFocus={unlocking}
               returnKeyType="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('password')}
@@ -54,14 +95,20 @@ export function SignInScreen(): ReactElement {
               label="Password"
               secureTextEntry
               autoCapitalize="none"
+              autoFocus={unlocking}
               returnKeyType="go"
               onSubmitEditing={() => submit()}
             />
             <Problem message={problem} />
-            <Button label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
-          </View>
+            <Button label={unlocking ? 'Unlock' : 'Sign in'} busy={form.formState.isSubmitting} onPress={submit} />
+          </Card>
         </View>
+        {lockedLogin && (
+          <View className="absolute right-4 top-4">
+            <SignOutButton />
+          </View>
+        )}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </SafePage>
   );
 }

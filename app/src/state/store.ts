@@ -1,6 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
+import { persistReducer, type PersistConfig, type PersistedState, type Storage } from 'redux-persist';
 import type { Api } from '../services/api';
 import type { TextStore } from '../services/disk';
 import { daysSlice, setupSlice } from './cache/cache';
@@ -11,7 +11,8 @@ import { noteDraftSlice } from './queue/noteDraft';
 import { noticesSlice } from './queue/notices';
 import { queueSlice } from './queue/queue';
 import type { QueueRows } from './queue/queueRows';
-import { sessionSlice } from './session/session';
+import { selectStoreId, sessionSlice } from './session/session';
+import { createStoreRows } from './session/storeRows';
 
 const reducers = {
   session: sessionSlice.reducer,
@@ -34,6 +35,8 @@ export interface TabletContext {
   launchId: string;
   now(): number;
   uptime(): number;
+  /** The server's clock, counted on from its last answer. */
+  serverNow(): number;
   newId(): string;
   /** Writes pending state to disk. */
   flush(): Promise<unknown>;
@@ -66,13 +69,16 @@ interface Places {
 }
 
 export function createAppStore({ secureStore, dayRows, disk }: Places, context: TabletContext): AppStore {
-  return configureStore({
+  const storeRows = createStoreRows(disk);
+  const store: AppStore = configureStore({
     reducer: combineReducers({
-      session: persisted('session', reducers.session, createPatientRow(secureStore), { whitelist: ['current'] }),
-      setup: persisted('setup', reducers.setup, createPatientRow(disk)),
+      session: persisted('session', reducers.session, createPatientRow(secureStore), {
+        whitelist: ['current', 'storeNames'],
+      }),
+      setup: persisted('setup', reducers.setup, createPatientRow(storeRows)),
       days: persisted('days', reducers.days, dayRows, UNSERIALISED),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
-      names: persisted('names', reducers.names, createPatientRow(disk)),
+      names: persisted('names', reducers.names, createPatientRow(storeRows)),
       noteDraft: persisted('noteDraft', reducers.noteDraft, createPatientRow(disk)),
       queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['entries'] }),
       connection: reducers.connection,
@@ -82,4 +88,9 @@ export function createAppStore({ secureStore, dayRows, disk }: Places, context: 
       defaults({ thunk: { extraArgument: context }, serializableCheck: false, immutableCheck: false }),
     devTools: false,
   });
+  store.subscribe(() => {
+    const { session } = store.getState() as RootState & { session: PersistedState };
+    if (session._persist.rehydrated) storeRows.follow(selectStoreId({ session }));
+  });
+  return store;
 }

@@ -74,6 +74,7 @@ export function createTablet({
     launchId: newId(),
     now,
     uptime,
+    serverNow: () => serverClockBase + uptime(),
     newId,
     flush: () => persistor.flush(),
     revisions: new Map(),
@@ -82,6 +83,7 @@ export function createTablet({
   const poller = createPoller(store, now);
   const inHand = new Set<Promise<unknown>>();
   const busy = { poll: 0, scan: 0, sweep: 0 };
+  let serverClockBase = now() - uptime();
   let stopped = false;
   let ticks = 0;
   let waitingTicks = 0;
@@ -118,6 +120,7 @@ export function createTablet({
   }
 
   function onContact(serverTime: number | null): void {
+    if (serverTime !== null) serverClockBase = serverTime - uptime();
     report(serverTime === null ? { offline: true } : { offline: false, clockWrong: isClockWrong(serverTime - now()) });
   }
 

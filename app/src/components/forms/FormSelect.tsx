@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { SelectField } from './SelectField';
+import { SelectField, type SelectOption } from './SelectField';
 
 interface FormSelectProps<Typed extends FieldValues, Body> {
   control: Control<Typed, unknown, Body>;
   name: Path<Typed>;
   label: string;
-  options: { value: string; label: string }[];
+  options: SelectOption<string>[];
   search?: boolean;
+  disabled?: boolean;
   onPicked?: (value: string) => void;
 }
 

@@ -17,6 +17,10 @@ import { Txt } from '../primitives/Txt';
 export interface SelectOption<Value> {
   value: Value;
   label: string;
+  /** A second line in the list. */
+  detail?: string;
+  /** More words that a search finds it by. */
+  keywords?: string;
 }
 
 interface SelectFieldProps<Value> {
@@ -26,6 +30,7 @@ interface SelectFieldProps<Value> {
   onChange: (value: Value) => void;
   error?: string;
   search?: boolean;
+  disabled?: boolean;
 }
 
 const ROW_HEIGHT = 56;
@@ -37,12 +42,15 @@ const MARGIN = 16;
  * One that can be searched keeps to the top half, above the keyboard that it needs.
  */
 export function SelectField<Value extends string | number>(props: SelectFieldProps<Value>): ReactElement {
-  const { label, value, options, onChange, error, search = false } = props;
+  const { label, value, options, onChange, error, search = false, disabled } = props;
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const locked = useContext(LockedContext);
   // The library writes into the options that it is given.
-  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  const data = useMemo(
+    () => options.map((option) => ({ ...option, words: [option.label, option.detail, option.keywords].join(' ') })),
+    [options],
+  );
   const chosen = data.find((option) => option.value === value);
 
   const list = useRef<IDropdownRef>(null);
@@ -69,6 +77,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         ref={list}
         accessibilityLabel={chosen ? `${label}, ${chosen.label}` : label}
         data={data}
+        disable={disabled}
         labelField="label"
         valueField="value"
         value={chosen ?? null}
@@ -86,6 +95,11 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         autoScroll={false}
         flatListProps={{
           accessibilityLabel: 'Options',
+          ListEmptyComponent: (
+            <Txt tone="muted" role="status" className="px-6 pb-6">
+              No match. Try another word.
+            </Txt>
+          ),
           ListHeaderComponent: search ? null : (
             <Txt variant="heading" className="px-6 pb-2 pt-5">
               {label}
@@ -93,7 +107,8 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
           ),
         }}
         search={search}
-        searchQuery={(typed, name) => searchFor(typed)(name)}
+        searchField="words"
+        searchQuery={(typed, words) => searchFor(typed)(words)}
         // Without a listener the library forgets the search at the next render.
         onChangeText={() => undefined}
         renderInputSearch={(onSearch) => (
@@ -108,7 +123,14 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         )}
         renderItem={(option: SelectOption<Value>, selected) => (
           <View className="min-h-14 flex-row items-center gap-4 px-6 py-2">
-            <Txt className="flex-1">{option.label}</Txt>
+            <View className="flex-1">
+              <Txt>{option.label}</Txt>
+              {option.detail ? (
+                <Txt variant="small" tone="muted">
+                  {option.detail}
+                </Txt>
+              ) : null}
+            </View>
             {selected ? <Icon name="check" size={24} tone="ink" /> : null}
           </View>
         )}

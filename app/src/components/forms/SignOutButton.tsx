@@ -3,11 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { selectWaitingCount } from '../../state/selectors';
 import { signOut } from '../../state/session/signIn';
-import { Button } from '../primitives/Button';
-import { Dialog } from '../primitives/Dialog';
 import { IconButton } from '../primitives/IconButton';
-import { PasswordForm } from './PasswordForm';
 import { Txt } from '../primitives/Txt';
+import { PasswordDialog } from './PasswordDialog';
 
 export function SignOutButton(): ReactElement {
   const [asking, setAsking] = useState(false);
@@ -16,13 +14,18 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       <IconButton icon="logout" label="Sign out" onPress={() => setAsking(true)} />
-      <Dialog visible={asking} title="Sign out?" onClose={() => setAsking(false)}>
-        {waiting > 0 && (
-          <Txt tone="waiting">{`${counted(waiting, 'record')} not sent yet. Nothing is erased: sending goes on when this store signs in here again.`}</Txt>
-        )}
-        <PasswordForm action="Sign out" onSubmit={(password) => dispatch(signOut(password))} />
-        <Button label="Cancel" kind="plain" onPress={() => setAsking(false)} />
-      </Dialog>
+      {asking && (
+        <PasswordDialog
+          title="Sign out?"
+          action="Sign out"
+          onSubmit={(password) => dispatch(signOut(password))}
+          onClose={() => setAsking(false)}
+        >
+          {waiting > 0 && (
+            <Txt tone="waiting">{`${counted(waiting, 'record')} not sent yet. Nothing is erased: sending goes on when this store signs in here again.`}</Txt>
+          )}
+        </PasswordDialog>
+      )}
     </>
   );
 }

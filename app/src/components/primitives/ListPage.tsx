@@ -16,7 +16,7 @@ interface ListPageProps {
   action?: ReactNode;
   problem?: string;
   /** Falsy until the page's data has come. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A full screen with a title and a way back. Its children bring their own scrolling. */

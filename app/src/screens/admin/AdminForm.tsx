@@ -8,31 +8,18 @@ import { FormPage } from '../../components/forms/FormPage';
 import { Problem } from '../../components/primitives/Problem';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import type { ApiFault } from '../../services/api';
-import { ConfirmDialog } from './ConfirmDialog';
-import { useAdminCall } from './useAdminCall';
-
-interface Saved {
-  id: string;
-}
-
-export interface SaveWarning {
-  title: string;
-  consequence: string;
-  action: string;
-}
+import type { SetupItem } from '../../state/office/officeApi';
+import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
+import type { Saver } from './useSave';
 
 interface AdminFormProps<Typed extends FieldValues, Body> {
   title: string;
   form: UseFormReturn<Typed, unknown, Body>;
-  list: 'stores' | 'units' | 'tasks';
-  /** The id of what is being edited. Without one, Save creates. */
-  editing: string | undefined;
-  /** The store that a new unit or task is for. */
-  storeId?: string;
+  save: Saver<Body>['save'];
   /** What to ask before saving this body, if anything. */
-  warningFor?: (body: Body) => SaveWarning | undefined;
+  confirmationFor?: (body: Body) => Confirmation | undefined;
   /** Where to go once saved, if not back. */
-  onSaved?: (saved: Saved) => void;
+  onSaved?: (saved: SetupItem) => void;
   children: ReactNode;
 }
 
@@ -40,35 +27,28 @@ interface AdminFormProps<Typed extends FieldValues, Body> {
 export function AdminForm<Typed extends FieldValues, Body extends object>(
   props: AdminFormProps<Typed, Body>,
 ): ReactElement {
-  const { title, form, list, editing, storeId, warningFor, onSaved, children } = props;
+  const { title, form, save, confirmationFor, onSaved, children } = props;
   const navigation = useNavigation();
-  const call = useAdminCall();
   const { isDirty, dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
-  const guard = useBackGuard(isDirty);
-  const [asking, setAsking] = useState<{ warning: SaveWarning; body: Body }>();
-
-  /** An edit sends only what was changed, so that it does not undo what another admin has saved meanwhile. */
-  function save(body: Body): Promise<Saved> {
-    if (editing === undefined) return call({ method: 'POST', url: `/admin/${list}`, data: { ...body, storeId } });
-    const changes = Object.entries(body).filter(([field]) => field in dirtyFields);
-    return call({ method: 'PATCH', url: `/admin/${list}/${editing}`, data: Object.fromEntries(changes) });
-  }
+  const guard = useBackGuard(isDirty, isSubmitting);
+  const [asking, setAsking] = useState<{ confirmation: Confirmation; body: Body }>();
 
   async function send(body: Body): Promise<void> {
     try {
-      const saved = await save(body);
+      const saved = await save(body, Object.keys(dirtyFields));
       guard.allowLeaving();
       if (onSaved) onSaved(saved);
       else navigation.goBack();
     } catch (error) {
       const { field, message } = error as ApiFault;
-      form.setError(field && field in form.getValues() ? (field as Path<Typed>) : 'root', { message });
+      const place = field && field in form.getValues() ? (field as Path<Typed>) : 'root';
+      form.setError(place, { message }, { shouldFocus: true });
     }
   }
 
   const submit = form.handleSubmit(async (body) => {
-    const warning = warningFor?.(body);
-    if (warning) setAsking({ warning, body });
+    const confirmation = confirmationFor?.(body);
+    if (confirmation) setAsking({ confirmation, body });
     else await send(body);
   });
 
@@ -81,10 +61,17 @@ export function AdminForm<Typed extends FieldValues, Body extends object>(
 
   return (
     <FormPage title={title} onBack={() => navigation.goBack()} footer={footer}>
-      {children}
+      {/* What is typed while a save is on its way would not be in it. */}
+      <View className="gap-4" pointerEvents={isSubmitting ? 'none' : 'auto'}>
+        {children}
+      </View>
       <DiscardDialog guard={guard} />
       {asking && (
-        <ConfirmDialog {...asking.warning} onConfirm={() => send(asking.body)} onClose={() => setAsking(undefined)} />
+        <ConfirmDialog
+          {...asking.confirmation}
+          onConfirm={() => send(asking.body)}
+          onClose={() => setAsking(undefined)}
+        />
       )}
     </FormPage>
   );

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { readNumber, splitCheckTimes } from '@storelog/domain/typed';
+import { amOrPm, readNumber, splitCheckTimes } from '@storelog/domain/typed';
 import { celsius, line, LIMITS, optional } from '@storelog/domain/wire/fields';
 import {
   checkTimesRule,
@@ -21,11 +21,18 @@ function typedCelsius(label: string): z.ZodType<number, z.ZodTypeDef, string> {
     .pipe(celsius(label));
 }
 
+/** The API reads a bare `5` as 05:00. A person may well mean 17:00, so the form asks. */
+export const typedCheckTimes = z
+  .string()
+  .transform(splitCheckTimes)
+  .refine((times) => !times.some(amOrPm), 'Choose am or pm')
+  .pipe(checkTimesRule);
+
 export const unitFormRule = unitFields
   .extend({
     minC: typedCelsius('Minimum'),
     maxC: typedCelsius('Maximum'),
-    checkTimes: z.string().transform(splitCheckTimes).pipe(checkTimesRule),
+    checkTimes: typedCheckTimes,
   })
   .superRefine(requireOrderedRange);
 

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { DayChooser } from '../../components/forms/DayChooser';
+import { StorePasswordButton } from '../../components/forms/StorePasswordButton';
 import { Empty } from '../../components/primitives/Empty';
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
@@ -22,46 +23,46 @@ const EMPTY_DAYS = {
   visitors: { icon: 'badge', title: 'No visitors on this day' },
 } as const;
 
+const NOT_HELD = 'This day is not on the tablet';
+
 export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   const now = useNow(MINUTE);
   const today = storeDateAt(setup.store, now);
   const [date, setDate] = useState(today);
-  const { items, loading, retry } = useHistoryDay(setup, log, date, now);
+  const { items, loading, needsPassword, retry } = useHistoryDay(setup, log, date, now);
+
+  function inPlaceOfRows(): ReactElement {
+    if (items) return <Empty {...EMPTY_DAYS[log]} />;
+    if (needsPassword) {
+      const detail = 'Its records are safe at head office. Enter the store’s password to see them.';
+      return <Empty icon="lock" title={NOT_HELD} detail={detail} action={<StorePasswordButton />} />;
+    }
+    if (loading) {
+      return (
+        <ActivityIndicator accessibilityLabel="Loading this day" size="large" color={COLOURS.muted} className="p-8" />
+      );
+    }
+    const detail = 'Its records are safe at head office. Connect to the internet to see them.';
+    const action = <Button label="Try again" kind="plain" onPress={retry} />;
+    return <Empty icon="cloud-off" title={NOT_HELD} detail={detail} action={action} />;
+  }
 
   return (
-    <View className="flex-1 gap-2">
-      <DayChooser date={date} today={today} onChange={setDate} />
-      {items === null && loading ? (
-        <ActivityIndicator
-          accessibilityLabel="Loading this day"
-          size="large"
-          color={COLOURS.muted}
-          className="flex-1"
-        />
-      ) : items === null ? (
-        <Empty
-          icon="cloud-off"
-          title="This day is not on the tablet"
-          detail="Its records are safe at head office. Connect to the internet to see them."
-          action={<Button label="Try again" kind="plain" onPress={retry} />}
-        />
-      ) : items.length === 0 ? (
-        <Empty {...EMPTY_DAYS[log]} />
-      ) : (
-        <FlashList
-          key={date}
-          tabIndex={0}
-          data={items}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.kind}
-          contentContainerStyle={{ paddingBottom: 24 }}
-          renderItem={({ item }) => (
-            <View className="pb-2">
-              <DayRow item={item} store={setup.store} />
-            </View>
-          )}
-        />
+    <FlashList
+      tabIndex={0}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: 24 }}
+      ListHeaderComponent={<DayChooser date={date} today={today} onChange={setDate} />}
+      ListEmptyComponent={inPlaceOfRows()}
+      renderItem={({ item }) => (
+        <View className="pb-2">
+          <DayRow item={item} store={setup.store} />
+        </View>
       )}
-    </View>
+    />
   );
 }

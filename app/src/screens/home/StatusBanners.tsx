@@ -1,15 +1,12 @@
 import { counted } from '@storelog/domain/wording';
-import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/primitives/Button';
-import { Dialog } from '../../components/primitives/Dialog';
+import type { ReactElement } from 'react';
 import { IconButton } from '../../components/primitives/IconButton';
-import { PasswordForm } from '../../components/forms/PasswordForm';
+import { StorePasswordButton } from '../../components/forms/StorePasswordButton';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { noticeDismissed } from '../../state/queue/notices';
 import { selectConnection, selectNotices, selectWaitingCount } from '../../state/selectors';
 import { selectSession } from '../../state/session/session';
-import { confirmPassword } from '../../state/session/signIn';
 import { Banner } from './Banner';
 
 /** Where things stand: the connection, the sign-in, the clock and any refusals. */
@@ -20,22 +17,18 @@ export function StatusBanners(): ReactElement {
   const ended = useAppSelector((state) => selectSession(state)?.ended);
   const { isTablet } = useWindowSize();
   const dispatch = useAppDispatch();
-  const [asking, setAsking] = useState(false);
   const waitingText =
     waiting > 0 ? `${counted(waiting, 'record')} waiting to send.` : 'Records are kept here and sent later.';
   // One at a time, so that refusals never push the checks off the screen. Those that can be dismissed come first.
   const notice = notices.find(({ dismissable }) => dismissable) ?? notices.at(0);
   return (
     <>
-      {offline && <Banner tone="waiting" icon="cloud-off" text={`Offline. Keep logging. ${waitingText}`} />}
+      {/* With the sign-in ended the tablet makes no calls, so it cannot tell whether it is offline. */}
+      {offline && !ended && <Banner tone="waiting" icon="cloud-off" text={`Offline. Keep logging. ${waitingText}`} />}
       {!offline && !ended && slow && waiting > 0 && <Banner tone="waiting" icon="cloud-upload" text={waitingText} />}
       {ended && (
         <Banner tone="fault" icon="lock" text={`The store’s password is needed again. ${waitingText}`}>
-          {isTablet ? (
-            <Button label="Enter password" kind="plain" onPress={() => setAsking(true)} />
-          ) : (
-            <IconButton label="Enter password" icon="login" onPress={() => setAsking(true)} />
-          )}
+          <StorePasswordButton iconOnly={!isTablet} />
         </Banner>
       )}
       {clockWrong && (
@@ -63,13 +56,6 @@ export function StatusBanners(): ReactElement {
           )}
         </Banner>
       )}
-      <Dialog visible={asking} title="Store password" onClose={() => setAsking(false)}>
-        <PasswordForm
-          action="Continue"
-          onSubmit={(password) => dispatch(confirmPassword(password)).then(() => setAsking(false))}
-        />
-        <Button label="Cancel" kind="plain" onPress={() => setAsking(false)} />
-      </Dialog>
     </>
   );
 }

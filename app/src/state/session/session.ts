@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Store } from '@storelog/domain/setup';
 import type { Grant } from '@storelog/domain/wire/auth';
 
 export interface Session extends Pick<Grant, 'role' | 'storeId' | 'token'> {
@@ -9,23 +10,39 @@ export interface Session extends Pick<Grant, 'role' | 'storeId' | 'token'> {
 
 interface SessionState {
   current: Session | null;
-  /** The sign-in was made since the app started, and not restored from storage. */
-  fresh: boolean;
+  /** Counts for an admin only. It is not stored, so each start is locked. */
+  locked: boolean;
+  /** By ID, the stores that have signed out here, to say whose entries are waiting. */
+  storeNames: Record<string, string>;
 }
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { current: null, fresh: false } as SessionState,
+  initialState: { current: null, locked: true, storeNames: {} } as SessionState,
   reducers: {
-    signedIn: (_, { payload }: PayloadAction<Session>) => ({ current: payload, fresh: true }),
-    signedOut: () => ({ current: null, fresh: false }),
+    signedIn(state, { payload }: PayloadAction<Session>) {
+      state.current = payload;
+      state.locked = false;
+    },
+    /** A store's sign-out, which also empties the cache. */
+    signedOut(state, { payload: store }: PayloadAction<Store | undefined>) {
+      state.current = null;
+      if (store) state.storeNames[store.id] = store.name;
+    },
+    /** Leaves the cache alone, as a store may be using it in another tab. */
+    adminSignedOut(state) {
+      state.current = null;
+    },
     tokenRefused(state, { payload: token }: PayloadAction<string>) {
       if (state.current?.token === token) state.current.ended = true;
+    },
+    lockChanged(state, { payload: { token, locked } }: PayloadAction<{ token: string; locked: boolean }>) {
+      if (state.current?.token === token) state.locked = locked;
     },
   },
 });
 
-export const { signedIn, signedOut, tokenRefused } = sessionSlice.actions;
+export const { signedIn, signedOut, adminSignedOut, tokenRefused, lockChanged } = sessionSlice.actions;
 
 export function selectSession(state: { session: SessionState }): Session | null {
   return state.session.current;
@@ -38,4 +55,9 @@ export function selectStoreId(state: { session: SessionState }): string | null {
 /** Whether there is a store's sign-in that the server still takes. */
 export function selectCanSync(state: { session: SessionState }): boolean {
   return selectStoreId(state) !== null && !state.session.current?.ended;
+}
+
+/** Whether an admin is signed in and has given the password since the last lock. */
+export function selectOfficeOpen({ session: { current, locked } }: { session: SessionState }): boolean {
+  return current?.role === 'admin' && !current.ended && !locked;
 }

@@ -1,65 +1,95 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { addDays } from '@storelog/domain/calendar';
+import { addDays, isDate } from '@storelog/domain/calendar';
 import { storeDateAt } from '@storelog/domain/setup';
-import { MINUTE } from '@storelog/domain/time';
 import { exportQuery } from '@storelog/domain/wire/setup';
 import { Button } from '../../../components/primitives/Button';
 import { DateField } from '../../../components/forms/DateField';
 import { Txt } from '../../../components/primitives/Txt';
-import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { saveFile } from '../../../services/saveFile';
 import { ListPage } from '../../../components/primitives/ListPage';
-import { useAdminCall } from '../useAdminCall';
+import { useExportFileMutation, useStoreQuery, type ExportName } from '../../../state/office/officeApi';
+import { ClockNotice } from '../ClockNotice';
+import { useServerNow } from '../useServerNow';
 
-const FILES = { checks: 'checks', cleaning: 'cleaning', visits: 'visits', 'set-aside': 'set-aside entries' };
+const FILES: [ExportName, string][] = [
+  ['checks', 'checks'],
+  ['cleaning', 'cleaning'],
+  ['visits', 'visits'],
+  ['set-aside', 'set-aside entries'],
+];
 
 /** The longest three months, which is what an inspector asks for. */
 const USUAL_DAYS = 92;
 
-export function ExportScreen({ route }: AdminScreenProps<'Export'>): ReactElement {
-  const { store } = route.params;
-  const call = useAdminCall();
-  const today = storeDateAt(store, useNow(MINUTE));
-  const [from, setFrom] = useState(addDays(today, -USUAL_DAYS));
-  const [to, setTo] = useState(today);
-  const [fetching, setFetching] = useState<string>();
-  const [problem, setProblem] = useState<string>();
-  const query = exportQuery.safeParse({ storeId: store.id, from, to });
-  const errors = query.error?.flatten().fieldErrors;
+interface DateRange {
+  from: string;
+  to: string;
+}
 
-  async function download(log: string): Promise<void> {
-    setFetching(log);
+export function ExportScreen({ route }: AdminScreenProps<'Export'>): ReactElement {
+  const { storeId } = route.params;
+  const { data: store, error } = useStoreQuery({ storeId });
+  const now = useServerNow();
+  const [exportFile, exporting] = useExportFileMutation();
+  const [picked, setPicked] = useState<Partial<DateRange>>({});
+  const [problem, setProblem] = useState<string>();
+  if (!store) return <ListPage title="Export" problem={error?.message} />;
+
+  const today = storeDateAt(store, now);
+  const { from = addDays(today, -USUAL_DAYS), to = today } = picked;
+  const query = { storeId, from, to: isDate(to) && to > today ? today : to };
+  const errors: { from?: string[]; to?: string[] } | undefined =
+    isDate(from) && from > today
+      ? { from: ['The first day cannot be after today'] }
+      : exportQuery.safeParse(query).error?.flatten().fieldErrors;
+
+  async function download(name: ExportName): Promise<void> {
     setProblem(undefined);
+    const request = exportFile({ name, ...query });
     try {
-      const csv = await call<string>({ url: `/admin/export/${log}.csv`, params: query.data, timeout: 2 * MINUTE });
+      const csv = await request.unwrap();
       // Decoding can drop the byte order mark, and without it Excel misreads names in other scripts.
-      await saveFile(`${store.id}-${log}-${from}-to-${to}.csv`, csv.replace(/^\ufeff?/, '\ufeff'));
-    } catch (error) {
-      setProblem((error as Error).message);
+      await saveFile(`${storeId}-${name}-${from}-to-${query.to}.csv`, csv.replace(/^\ufeff?/, '\ufeff'));
+    } catch (fault) {
+      setProblem((fault as Error).message);
     }
-    setFetching(undefined);
+    request.reset();
   }
 
   return (
     <ListPage title="Export" subtitle={store.name} problem={problem}>
       <ScrollView contentContainerClassName="gap-4 pb-8">
-        <DateField label="From" value={from} onChange={setFrom} max={today} error={errors?.from?.[0]} />
-        <DateField label="To" value={to} onChange={setTo} max={today} error={errors?.to?.[0]} />
+        <ClockNotice />
+        <DateField
+          label="From"
+          value={from}
+          onChange={(date) => setPicked({ from: date, to })}
+          max={today}
+          error={errors?.from?.[0]}
+        />
+        <DateField
+          label="To"
+          value={to}
+          onChange={(date) => setPicked({ from, to: date })}
+          max={today}
+          error={errors?.to?.[0]}
+        />
         <Txt tone="muted">
-          Each file opens in a spreadsheet, with times on the store’s clock. The visits file has no contact details or
-          signatures. Set-aside entries are those that could not be the record, such as a second reading of one check.
+          Each file opens in a spreadsheet, with times on the store’s clock, and stops at today. The visits file has no
+          contact details or signatures. Set-aside entries are those that could not be the record, such as a second
+          reading of one check.
         </Txt>
-        {Object.entries(FILES).map(([log, contents]) => (
+        {FILES.map(([name, contents]) => (
           <Button
-            key={log}
+            key={name}
             kind="plain"
             icon="file-download"
             label={`Export ${contents}`}
-            busy={fetching === log}
-            disabled={!query.success || fetching !== undefined}
-            onPress={() => void download(log)}
+            busy={exporting.isLoading && exporting.originalArgs?.name === name}
+            disabled={errors !== undefined || exporting.isLoading}
+            onPress={() => void download(name)}
           />
         ))}
       </ScrollView>

@@ -1,26 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Store } from '@storelog/domain/setup';
+import { storeDateAt, storeTimeAt, type Store } from '@storelog/domain/setup';
 import { cardStatus } from '@storelog/domain/visits';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
 import { VISITOR_TYPE_NAMES, visitorName } from '@storelog/domain/wording';
 import { Button } from '../../../components/primitives/Button';
+import { Card } from '../../../components/primitives/Card';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
 import { Pill } from '../../../components/primitives/Pill';
 import { SignatureImage } from '../../../components/forms/SignatureImage';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
+import { useEraseVisitorMutation, useStoreQuery, useVisitQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { useAdminCall } from '../useAdminCall';
-import { useAdminRead } from '../useAdminRead';
 import { EmailPill } from './EmailPill';
-import { momentText } from '../../../theme/format';
+import { longDayText } from '../../../theme/format';
 
 /** Labels and values, without those that the visit does not have. */
 function factsOf({ public: visit, private: details }: VisitDetail, store: Store): [string, string][] {
-  const moment = (instant: number | null, correctionMs = 0): string | null =>
-    instant === null ? null : momentText(store, instant) + (correctionMs ? ' (tablet clock corrected)' : '');
+  const moment = (instant: number | null, correctionMs = 0): string | null => {
+    if (instant === null) return null;
+    const remark = correctionMs ? ' (tablet clock corrected)' : '';
+    return `${longDayText(storeDateAt(store, instant))}, ${storeTimeAt(store, instant)}${remark}`;
+  };
   return Object.entries({
     Company: visit.company,
     'Visitor type': VISITOR_TYPE_NAMES[visit.visitorType],
@@ -30,32 +33,28 @@ function factsOf({ public: visit, private: details }: VisitDetail, store: Store)
     Email: details?.email,
     Card: details && cardStatus(details, visit.cardExpired),
     'Card number': details?.cardNumber,
-    'Card expiry': details?.cardExpiry,
+    'Card expiry': details?.cardExpiry && longDayText(details.cardExpiry),
     'Record arrived': moment(visit.receivedAt),
     'Email problem': visit.emailError,
   }).filter((fact): fact is [string, string] => Boolean(fact[1]));
 }
 
 export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): ReactElement {
-  const { store, visitId } = route.params;
-  const call = useAdminCall();
-  const { data: visit, problem, reload } = useAdminRead<VisitDetail>(`/admin/visits/${visitId}`);
+  const { storeId, visitId } = route.params;
+  const { data: store } = useStoreQuery({ storeId });
+  const { data: visit, error } = useVisitQuery({ storeId, visitId });
+  const [erase] = useEraseVisitorMutation();
   const [asking, setAsking] = useState(false);
 
-  async function erase(): Promise<void> {
-    await call({ method: 'DELETE', url: `/admin/visits/${visitId}/personal-data` });
-    reload();
-  }
-
   return (
-    <ListPage title={visit ? visitorName(visit.public) : 'Visit'} subtitle={store.name} problem={problem}>
-      {visit && (
+    <ListPage title={visit ? visitorName(visit.public) : 'Visit'} subtitle={store?.name} problem={error?.message}>
+      {visit && store && (
         <ScrollView contentContainerClassName="gap-4 pb-8">
           <View className="flex-row flex-wrap gap-2">
             {visit.public.cardExpired && <Pill tone="fault" label="Card expired" />}
             <EmailPill visit={visit.public} />
           </View>
-          <View className="gap-4 rounded-card bg-card p-4">
+          <Card className="gap-4 p-4">
             {factsOf(visit, store).map(([label, value]) => (
               <View key={label} className="flex-row gap-4">
                 <Txt tone="muted" className="w-1/3">
@@ -66,7 +65,7 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
                 </Txt>
               </View>
             ))}
-          </View>
+          </Card>
           {visit.private ? (
             <>
               <GroupTitle title="Signature" />
@@ -81,7 +80,7 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
               title="Erase this visitor’s data?"
               consequence="The name, company, contact details, card and signature are removed for good. The times are kept."
               action="Erase for good"
-              onConfirm={erase}
+              onConfirm={() => erase({ storeId, visitId }).unwrap()}
               onClose={() => setAsking(false)}
             />
           )}

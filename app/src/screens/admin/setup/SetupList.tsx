@@ -1,19 +1,19 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Store } from '@storelog/domain/setup';
 import { Button } from '../../../components/primitives/Button';
 import { Empty } from '../../../components/primitives/Empty';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
 import { IconButton } from '../../../components/primitives/IconButton';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { ListPage } from '../../../components/primitives/ListPage';
+import { useEditMutation, useStoreQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { useAdminCall } from '../useAdminCall';
-import { useAdminRead } from '../useAdminRead';
 
 interface SetupListProps<Item> {
   storeId: string;
   noun: 'unit' | 'task';
+  items: Item[] | undefined;
+  problem: string | undefined;
   title: string;
   icon: ComponentProps<typeof Empty>['icon'];
   describe: (item: Item) => string;
@@ -25,19 +25,16 @@ interface SetupListProps<Item> {
 export function SetupList<Item extends { id: string; name: string; archived: boolean }>(
   props: SetupListProps<Item>,
 ): ReactElement {
-  const { storeId, noun, title, icon, describe, onEdit } = props;
-  const call = useAdminCall();
-  const store = useAdminRead<Store>(`/store?storeId=${storeId}`);
-  const { data: items, problem, reload } = useAdminRead<Item[]>(`/${noun}s?storeId=${storeId}`);
+  const { storeId, noun, items, problem, title, icon, describe, onEdit } = props;
+  const store = useStoreQuery({ storeId });
+  const [edit] = useEditMutation();
   const [moving, setMoving] = useState<Item>();
   const inUse = items?.filter((item) => !item.archived) ?? [];
   const archived = items?.filter((item) => item.archived) ?? [];
   const verbFor = (item: Item): string => (item.archived ? 'Restore' : 'Archive');
 
-  async function move(item: Item): Promise<void> {
-    await call({ method: 'PATCH', url: `/admin/${noun}s/${item.id}`, data: { archived: !item.archived } });
-    reload();
-  }
+  const move = ({ id, archived }: Item): Promise<unknown> =>
+    edit({ list: `${noun}s`, id, changes: { archived: !archived } }).unwrap();
 
   const rowOf = (item: Item): ReactElement => (
     <View key={item.id} className="flex-row items-center gap-2">

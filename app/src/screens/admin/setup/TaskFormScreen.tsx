@@ -8,6 +8,7 @@ import { FormField } from '../../../components/forms/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { taskFormRule } from '../formRules';
+import { useSave } from '../useSave';
 import { FormSelect } from '../../../components/forms/FormSelect';
 
 const HOW_OFTEN = FREQUENCIES.map((frequency) => ({ value: frequency, label: FREQUENCY_NAMES[frequency] }));
@@ -15,6 +16,7 @@ const PLANNED_DAYS = WEEKDAYS.map((label, index) => ({ value: String(index + 1),
 
 export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactElement {
   const { storeId, task } = route.params;
+  const { save } = useSave({ list: 'tasks', id: task?.id, storeId });
 
   const form = useForm({
     resolver: standardSchemaResolver(taskFormRule),
@@ -29,7 +31,7 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
   const weekly = useWatch({ control, name: 'frequency' }) === 'weekly';
 
   return (
-    <AdminForm title={task ? 'Edit task' : 'New task'} form={form} list="tasks" editing={task?.id} storeId={storeId}>
+    <AdminForm title={task ? 'Edit task' : 'New task'} form={form} save={save}>
       <FormField control={control} name="name" label="Name" />
       <FormField
         control={control}

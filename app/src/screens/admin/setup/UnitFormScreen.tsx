@@ -10,6 +10,8 @@ import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { unitFormRule } from '../formRules';
+import { useSave } from '../useSave';
+import { CheckTimesField } from './CheckTimesField';
 import { FormSelect } from '../../../components/forms/FormSelect';
 
 const TYPES = UNIT_TYPES.map((type) => ({ value: type, label: UNIT_TYPE_NAMES[type] }));
@@ -23,6 +25,7 @@ const SIGNED_KEYPAD = Platform.select({
 
 export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactElement {
   const { storeId, unit } = route.params;
+  const { save } = useSave({ list: 'units', id: unit?.id, storeId });
 
   const range = unit ?? USUAL_RANGES.fridge;
   const form = useForm({
@@ -47,8 +50,9 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
   }
 
   return (
-    <AdminForm title={unit ? 'Edit unit' : 'New unit'} form={form} list="units" editing={unit?.id} storeId={storeId}>
+    <AdminForm title={unit ? 'Edit unit' : 'New unit'} form={form} save={save}>
       <FormField control={control} name="name" label="Name" />
+      <CheckTimesField control={control} name="checkTimes" />
       <FormSelect control={control} name="type" label="Type" options={TYPES} onPicked={offerUsualRange} />
       <FormField control={control} name="minC" label="Minimum °C" keyboardType={SIGNED_KEYPAD} />
       <FormField
@@ -57,14 +61,6 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
         label="Maximum °C"
         keyboardType={SIGNED_KEYPAD}
         hint={`The usual range for this type is ${rangeText(usual)}.`}
-      />
-      <FormField
-        control={control}
-        name="checkTimes"
-        label="Check times"
-        hint="In the store’s time, like 9am, 13:00, 17:30."
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       {unit && (
         <Txt tone="muted">Changes apply from the next check. Earlier checks keep their own times and range.</Txt>

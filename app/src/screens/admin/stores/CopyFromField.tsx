@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { Problem } from '../../../components/primitives/Problem';
 import { FormSelect } from '../../../components/forms/FormSelect';
-import { useAdminRead } from '../useAdminRead';
+import { useStoresQuery } from '../../../state/office/officeApi';
 
 interface CopyFromFieldProps<Typed extends FieldValues, Body> {
   control: Control<Typed, unknown, Body>;
   name: Path<Typed>;
+  disabled: boolean;
 }
 
 export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFieldProps<Typed, Body>): ReactElement {
-  const { data: stores, problem } = useAdminRead<StoreSummary[]>('/admin/stores');
+  const { data: stores, error } = useStoresQuery();
   const options = useMemo(
     () => [
       { value: '', label: 'Do not copy' },
@@ -22,7 +22,7 @@ export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFi
   return (
     <>
       <FormSelect {...props} label="Copy units and tasks from" options={options} search />
-      <Problem message={problem} />
+      {!stores && <Problem message={error?.message} />}
     </>
   );
 }

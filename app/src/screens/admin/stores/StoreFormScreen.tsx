@@ -1,52 +1,56 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import ZONE_NAMES from '@vvo/tzdb/time-zones-names.json';
 import { useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { LIMITS } from '@storelog/domain/wire/fields';
 import { FormField } from '../../../components/forms/FormField';
+import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
-import { AdminForm, type SaveWarning } from '../AdminForm';
+import { useStoresQuery } from '../../../state/office/officeApi';
+import { AdminForm } from '../AdminForm';
 import { editedStoreFormRule, newStoreFormRule } from '../formRules';
 import { FormSelect } from '../../../components/forms/FormSelect';
-
+import { useSave } from '../useSave';
 import { CopyFromField } from './CopyFromField';
+import { storeConfirmation } from './storeConfirmation';
+import { timeZoneOptions } from './timeZones';
 
 const STATUSES = [
   { value: 'open', label: 'Open' },
   { value: 'closed', label: 'Closed for now' },
 ];
 
-const NEW_PASSWORD: SaveWarning = {
-  title: 'Change the password?',
-  consequence: 'Every tablet in this store is signed out until staff enter the new password. No entry is lost.',
-  action: 'Change password',
-};
+interface StoreBody {
+  name: string;
+  password?: string;
+}
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
 export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreForm'>): ReactElement {
   const { store } = route.params;
+  const { data: stores = [] } = useStoresQuery();
+  const { save, maybeSaved } = useSave<StoreBody>({ list: 'stores', id: store?.id });
+  const ownNames = [...maybeSaved, ...(store ? [store] : [])].map(({ name }) => name);
+  const maybeMade = maybeSaved.length > 0;
 
-  const form = useForm<Record<string, string>, unknown, { password?: string }>({
+  const form = useForm<Record<string, string>, unknown, StoreBody>({
     resolver: standardSchemaResolver((store ? editedStoreFormRule : newStoreFormRule) as never),
     defaultValues: store
       ? { name: store.name, timeZone: store.timeZone, notifyEmail: store.notifyEmail, password: '' }
       : { name: '', timeZone: '', notifyEmail: '', password: '', id: '', copyFrom: '', active: 'open' },
   });
   const { control } = form;
-  const zones = useMemo(() => {
-    const names = new Set(store ? [...ZONE_NAMES, store.timeZone] : ZONE_NAMES);
-    return [...names].map((name) => ({ value: name, label: name.replaceAll('_', ' ') }));
-  }, [store]);
+  const zones = useMemo(() => timeZoneOptions(store?.timeZone), [store]);
 
   return (
     <AdminForm
       title={store ? 'Edit store' : 'New store'}
       form={form}
-      warningFor={({ password }) => (store && password ? NEW_PASSWORD : undefined)}
-      list="stores"
-      editing={store?.id}
+      save={save}
+      confirmationFor={({ name, password }) =>
+        storeConfirmation({ name, ownNames, stores, changesPassword: Boolean(store && password) })
+      }
       onSaved={({ id }) => (store ? navigation.goBack() : navigation.replace('Store', { storeId: id }))}
     >
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />
@@ -72,8 +76,20 @@ export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreFo
       />
       {!store && (
         <>
-          <FormField control={control} name="id" label="Store ID" hint="Leave blank to have one made." {...VERBATIM} />
-          <CopyFromField control={control} name="copyFrom" />
+          <FormField
+            control={control}
+            name="id"
+            label="Store ID"
+            hint="Leave blank to have one made."
+            readOnly={maybeMade}
+            {...VERBATIM}
+          />
+          <CopyFromField control={control} name="copyFrom" disabled={maybeMade} />
+          {maybeMade && (
+            <Txt tone="muted">
+              The store may already be made, so its ID and what it copies cannot change. Save again to finish.
+            </Txt>
+          )}
           <FormSelect control={control} name="active" label="Status" options={STATUSES} />
         </>
       )}

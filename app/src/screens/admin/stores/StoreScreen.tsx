@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { counted } from '@storelog/domain/wording';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
+import { useEditMutation, useStoreQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { useAdminCall } from '../useAdminCall';
-import { useAdminRead } from '../useAdminRead';
 
 const CLOSING = {
   title: 'Close this store?',
@@ -29,19 +27,17 @@ function inUseText(items: { archived: boolean }[] | undefined, noun: string): st
 
 export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): ReactElement {
   const { storeId } = route.params;
-  const call = useAdminCall();
-  const { data: store, problem, reload } = useAdminRead<Store>(`/store?storeId=${storeId}`);
-  const units = useAdminRead<Unit[]>(`/units?storeId=${storeId}`);
-  const tasks = useAdminRead<CleaningTask[]>(`/tasks?storeId=${storeId}`);
+  const { data: store, error } = useStoreQuery({ storeId });
+  const units = useUnitsQuery({ storeId });
+  const tasks = useTasksQuery({ storeId });
+  const [edit] = useEditMutation();
   const [asking, setAsking] = useState<typeof CLOSING>();
 
-  async function setActive(active: boolean): Promise<void> {
-    await call({ method: 'PATCH', url: `/admin/stores/${storeId}`, data: { active } });
-    reload();
-  }
+  const setActive = (active: boolean): Promise<unknown> =>
+    edit({ list: 'stores', id: storeId, changes: { active } }).unwrap();
 
   return (
-    <ListPage title={store?.name ?? 'Store'} problem={problem}>
+    <ListPage title={store?.name ?? 'Store'} problem={error?.message}>
       {store && (
         <ScrollView contentContainerClassName="gap-2 pb-8">
           <ListRow icon="badge" title="Store ID" detail="Staff sign in with this and the store password.">
@@ -54,13 +50,13 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
             icon="fact-check"
             title="Records"
             detail="Checks, cleaning and visits by day"
-            onPress={() => navigation.navigate('Records', { store })}
+            onPress={() => navigation.navigate('Records', { storeId })}
           />
           <ListRow
             icon="file-download"
             title="Export"
             detail="CSV files for a range of dates"
-            onPress={() => navigation.navigate('Export', { store })}
+            onPress={() => navigation.navigate('Export', { storeId })}
           />
           <GroupTitle title="Set-up" />
           <ListRow

@@ -1,29 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { MINUTE, SECOND } from '@storelog/domain/time';
 import { searchFor } from '@storelog/domain/typed';
-import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { counted } from '@storelog/domain/wording';
 import { Button } from '../../../components/primitives/Button';
 import { Chip } from '../../../components/primitives/Chip';
 import { Empty } from '../../../components/primitives/Empty';
 import { Field } from '../../../components/forms/Field';
 import { SignOutButton } from '../../../components/forms/SignOutButton';
-import { useNow } from '../../../hooks/useNow';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
-import { useAdminRead } from '../useAdminRead';
+import { useStoresQuery } from '../../../state/office/officeApi';
+import { ClockNotice } from '../ClockNotice';
+import { useServerNow } from '../useServerNow';
 import { needsAttention } from './attention';
 import { StoreRow } from './StoreRow';
 
 export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactElement {
-  const { data: stores, problem } = useAdminRead<StoreSummary[]>('/admin/stores', 15 * SECOND);
-  const now = useNow(MINUTE);
+  const { data: stores, error } = useStoresQuery();
+  const now = useServerNow();
   const [search, setSearch] = useState('');
   const [narrowed, setNarrowed] = useState(false);
-  const list = useRef<FlashListRef<StoreSummary>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [search, narrowed]);
 
   const found = useMemo(() => {
     const isFound = searchFor(search);
@@ -33,13 +30,34 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
 
   const newStore = <Button label="New store" onPress={() => navigation.navigate('StoreForm', {})} />;
 
+  const header = (
+    <View className="gap-2 pb-4">
+      <ClockNotice />
+      <Field
+        label="Search stores"
+        placeholder="Name or ID"
+        value={search}
+        onChangeText={setSearch}
+        autoCapitalize="none"
+      />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Chip
+          label={`Needs attention (${wanting.length})`}
+          selected={narrowed}
+          onPress={() => setNarrowed(!narrowed)}
+        />
+        {newStore}
+      </View>
+    </View>
+  );
+
   return (
     <ListPage
       first
       title="Head office"
       subtitle={stores && counted(stores.length, 'store')}
       action={<SignOutButton />}
-      problem={problem}
+      problem={error?.message}
     >
       {stores?.length === 0 ? (
         <Empty
@@ -50,36 +68,19 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
         />
       ) : (
         stores && (
-          <>
-            <Field
-              label="Search stores"
-              placeholder="Name or ID"
-              value={search}
-              onChangeText={setSearch}
-              autoCapitalize="none"
-            />
-            <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
-              <Chip
-                label={`Needs attention (${wanting.length})`}
-                selected={narrowed}
-                onPress={() => setNarrowed(!narrowed)}
-              />
-              {newStore}
-            </View>
-            <FlashList
-              ref={list}
-              data={narrowed ? wanting : found}
-              keyExtractor={(store) => store.id}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListEmptyComponent={
-                <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
-              }
-              renderItem={({ item }) => (
-                <StoreRow store={item} now={now} onPress={() => navigation.navigate('Store', { storeId: item.id })} />
-              )}
-            />
-          </>
+          <FlashList
+            ListHeaderComponent={header}
+            data={narrowed ? wanting : found}
+            keyExtractor={(store) => store.id}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+              <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
+            }
+            renderItem={({ item }) => (
+              <StoreRow store={item} now={now} onPress={() => navigation.navigate('Store', { storeId: item.id })} />
+            )}
+          />
         )
       )}
     </ListPage>
