@@ -74,7 +74,7 @@ test('release builds refuse plain HTTP across the internet', () => {
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
 
-test('the apps fill a tablet either way up, and do not restart when it turns or gains a keyboard', () => {
+test('the apps fill a tablet in any orientation, and do not restart when it turns or gains a keyboard', () => {
   const [{ $: activity }] = application.activity;
   assert.equal(activity['android:screenOrientation'], 'unspecified');
   const handled = activity['android:configChanges'].split('|');
