@@ -38,9 +38,9 @@ export function digitCount(text: string): number {
 
 /** An email address or a store ID, the same from any keyboard: `＠` is `@`, and `ë` is one character. */
 export function readAddress(text: string): string {
-  return readLine(text)
-    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-    .normalize('NFC');
+  const narrow = readLine(text).replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+  // In pieces longer than any address, because one huge run of accents takes seconds to normalise.
+  return narrow.replace(/.{1,1000}/gu, (piece) => piece.normalize('NFC'));
 }
 
 /** `−18`, `-18`, `4,5`, `.5`, `4.` and `5 °C`. */

@@ -135,7 +135,7 @@ test('with a palm resting on the pad, the moving finger signs', async ({ openTab
 
 test('whoever answers the idle warning finds no phone, email, card or signature', async ({ openTablet }) => {
   const tablet = await openTablet();
-  await fillVisitorForm(tablet);
+  await fillVisitorForm(tablet, { type: 'Supplier' });
   await drawSignature(tablet);
   await tablet.evaluate('clockChange.shiftMs += 72_000');
   await expect(shown(tablet, 'Are you still there?')).toBeVisible();
