@@ -148,6 +148,27 @@ test('two tablets agree within 5 seconds, even on a visitor from weeks ago', asy
   assert.equal(second.read(selectChecks).get(second.slots()[0].id)?.status, 'done');
 });
 
+test('a visitor who stayed for days is checked out on every cached day, on both tablets', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 0, tasks: 0 });
+  const tablets = [await fremantle.newTablet(), await fremantle.newTablet()];
+  const visit = await tablets[0].admit();
+  for (const days of [0, 1, 2]) {
+    fremantle.clock.now = at('09:30', addDays(TODAY, days));
+    for (const tablet of tablets) await tablet.run(5);
+  }
+  await tablets[0].dispatch(checkOutVisitor(visit));
+  const outAt = fremantle.clock.now;
+  fremantle.clock.now += 5000;
+  for (const tablet of tablets) {
+    await tablet.run(5);
+    const copies = tablet.read(({ days }) => Object.values(days.byDate).flatMap(({ visits }) => visits));
+    assert.deepEqual(
+      copies.map((copy) => copy.outAt),
+      [outAt, outAt, outAt],
+    );
+  }
+});
+
 test('an edit by head office arrives within 30 seconds, and a poll that brings no news changes nothing', async (t) => {
   const fremantle = await startTestTablets(t);
   const tablet = await fremantle.newTablet();

@@ -1,7 +1,9 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { mondayOfWeek } from '@storelog/domain/calendar';
 import type { StoreSetup } from '@storelog/domain/setup';
+import type { VisitPublic } from '@storelog/domain/visits';
 import type { DayRecords } from '@storelog/domain/wire/answers';
+import isEqual from 'fast-deep-equal';
 import type { Write } from '../queue/queueEntry';
 import { signedOut } from '../session/session';
 
@@ -42,16 +44,27 @@ function withReceipt(byDate: DaysState['byDate'], { kind, record }: Receipt): Da
   return { ...byDate, [date]: { ...day, [LISTS[kind]]: [...others, record] } };
 }
 
+/** A visit is listed on every day of its stay, so a check-out or an erasure has to reach them all. */
+function withVisits(byDate: DaysState['byDate'], visits: VisitPublic[]): DaysState['byDate'] {
+  const latest = new Map(visits.map((visit) => [visit.id, visit]));
+  const days = Object.entries(byDate).map(([date, day]) => {
+    const updated = day.visits.map((visit) => latest.get(visit.id) ?? visit);
+    return [date, isEqual(updated, day.visits) ? day : { ...day, visits: updated }] as const;
+  });
+  return Object.fromEntries(days);
+}
+
 export const daysSlice = createSlice({
   name: 'days',
   initialState: { byDate: {}, keepFrom: '' } as DaysState,
   reducers: {
     dayFetched(state, { payload }: PayloadAction<{ date: string; day: CachedDay }>) {
-      state.byDate[payload.date] = payload.day;
+      state.byDate = withVisits({ ...original(state)!.byDate, [payload.date]: payload.day }, payload.day.visits);
     },
     recordsReceived(state, { payload }: PayloadAction<Receipt[]>) {
+      const visits = payload.flatMap(({ kind, record }) => (kind === 'visit' || kind === 'checkOut' ? [record] : []));
       // Searching the draft itself would make a proxy of every record on the way.
-      state.byDate = payload.reduce(withReceipt, original(state)!.byDate);
+      state.byDate = withVisits(payload.reduce(withReceipt, original(state)!.byDate), visits);
     },
     daysAged(state, { payload: keepFrom }: PayloadAction<string>) {
       if (state.keepFrom === keepFrom) return;
