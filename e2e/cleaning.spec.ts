@@ -89,6 +89,15 @@ test.describe('with tasks', () => {
     await expect(button(phone, 'Mark done')).toBeInViewport({ ratio: 1 });
   });
 
+  test('on a phone on its side, the method, the names and Mark done are all in view', async ({ openTablet }) => {
+    const phone = await openTablet({ viewport: { width: 844, height: 390 } });
+    await markDone(phone, 'Mop floors');
+    await row(phone, 'Sanitise slicer').tap();
+    for (const part of [shown(phone, 'Unplug the slicer'), button(phone, 'Priya'), button(phone, 'Mark done')]) {
+      await expect(part).toBeInViewport({ ratio: 1 });
+    }
+  });
+
   test('the second tablet to mark a task is told who was first', async ({ chain, fremantle, openTablet }) => {
     const [first, second] = [await openTablet(), await openTablet()];
     await openTab(second, 'Cleaning');

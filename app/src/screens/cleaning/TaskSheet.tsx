@@ -9,13 +9,14 @@ import type { StoreTimeline } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cleaningDetail } from '../../components/records/CleaningRow';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Txt } from '../../components/primitives/Txt';
 import { useBackStep } from '../../hooks/useBackStep';
 import { useNow } from '../../hooks/useNow';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { refuseSecondTap } from '../../services/secondTaps';
 import { COLOURS } from '../../theme/colours';
 import { dayText } from '../../theme/format';
@@ -49,7 +50,8 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
 /** Opens when mounted. A long method scrolls by itself, so Mark done stays in reach. */
 export function TaskSheet({ line, method, store, onDone, onClosed }: TaskSheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
-  const window = useWindowDimensions();
+  const window = useWindowSize();
+  const sideBySide = window.isTablet && window.isShort;
   const insets = useSafeAreaInsets();
   const { taskPeriod, status } = line;
   const detail = cleaningDetail(line, store);
@@ -107,20 +109,26 @@ export function TaskSheet({ line, method, store, onDone, onClosed }: TaskSheetPr
             </View>
             <IconButton icon="close" label="Close" onPress={close} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            nestedScrollEnabled
-            persistentScrollbar
-            className="grow-0 rounded-row bg-page"
-            contentContainerClassName="gap-2 p-4"
-            style={{ maxHeight: window.height * (status === 'todo' ? 0.38 : 0.65) }}
-          >
-            <Txt variant="label" tone="muted">
-              Method
-            </Txt>
-            <Txt style={{ fontSize: 18, lineHeight: 28 }}>{method}</Txt>
-          </ScrollView>
-          {status === 'todo' ? <MarkDoneForm taskPeriod={taskPeriod} onSaved={finish} /> : null}
+          <View className={sideBySide ? 'flex-row items-start gap-4' : 'gap-4'}>
+            <ScrollView
+              tabIndex={0}
+              nestedScrollEnabled
+              persistentScrollbar
+              className={`rounded-row bg-page ${sideBySide ? 'flex-1' : 'grow-0'}`}
+              contentContainerClassName="gap-2 p-4"
+              style={{ maxHeight: window.height * (status === 'todo' && !sideBySide ? 0.38 : 0.6) }}
+            >
+              <Txt variant="label" tone="muted">
+                Method
+              </Txt>
+              <Txt style={{ fontSize: 18, lineHeight: 28 }}>{method}</Txt>
+            </ScrollView>
+            {status === 'todo' && (
+              <View className={sideBySide ? 'flex-1' : ''}>
+                <MarkDoneForm taskPeriod={taskPeriod} onSaved={finish} />
+              </View>
+            )}
+          </View>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
