@@ -8,12 +8,16 @@ export interface Touch {
 /** Longer than a gloved double tap, and shorter than it takes to read a new screen and aim. */
 export const SECOND_TAP_MS = 500;
 
+/** Whoever is still tapping after this long has seen the new screen, and means it. */
+const LONGEST_BURST_MS = 1000;
+
 /** How far a finger strays between the halves of a double tap. Any further is aimed at something else. */
 export const SECOND_TAP_REACH = 32;
 
 /** The last touch that was let through, until it is too old to be the cause of anything. */
 let latest: Touch | null = null;
 let guarded: Touch | null = null;
+let burstBeganAt = 0;
 let latestExpiry: ReturnType<typeof setTimeout> | undefined;
 let guardExpiry: ReturnType<typeof setTimeout> | undefined;
 const watchers = new Set<() => void>();
@@ -33,7 +37,8 @@ export function touchBegan(touch: Touch): boolean {
     Math.max(Math.abs(touch.x - guarded.x), Math.abs(touch.y - guarded.y)) < SECOND_TAP_REACH;
   latest = isSecond ? guarded : touch;
   clearTimeout(latestExpiry);
-  if (isSecond) guard(guarded);
+  if (isSecond && touch.at - burstBeganAt >= LONGEST_BURST_MS) allowSecondTap();
+  else if (isSecond) guard(guarded);
   return isSecond;
 }
 
@@ -46,6 +51,7 @@ export function touchEnded(at: number): void {
 
 /** Call as a control acts. After a key or a screen reader's action there is no touch, and so nothing to guard. */
 export function refuseSecondTap(): void {
+  burstBeganAt = latest?.at ?? 0;
   guard(latest);
 }
 

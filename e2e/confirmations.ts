@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+/** What a person watching the tablet would say had been recorded. */
+export interface Confirmed {
+  checks: { unitName: string; valueC: number; staffName: string; correctiveAction: string | null }[];
+  cleaning: { taskName: string; doneBy: string }[];
+  visits: { name: string; checkedOut: boolean }[];
+  crashed: boolean;
+}
+
+/** Runs in the page, and reads only what is on screen: the form at each Save, and the words that follow it. */
+function watchScreen(): Confirmed {
+  const confirmed: Confirmed = { checks: [], cleaning: [], visits: [], crashed: false };
+  const form = { valueC: NaN, staffName: '', correctiveAction: null as string | null };
+  const labelled = (label: string) => document.querySelector<HTMLInputElement>(`[aria-label="${label}"]`);
+  const heard = new WeakSet<Element>();
+
+  function readForm({ target }: Event): void {
+    if (!(target as Element).closest('[aria-label=Save], [aria-label="Mark done"]')) return;
+    const figure = labelled('Reading');
+    if (figure) form.valueC = Number(figure.textContent.replace('−', '-')) + 0;
+    form.staffName = labelled('Staff name')?.value ?? form.staffName;
+    form.correctiveAction = labelled('Corrective action')?.value ?? null;
+  }
+
+  function readMessages(): void {
+    if (labelled('Back to the start')) confirmed.crashed = true;
+    for (const message of document.querySelectorAll('[role=status], [role=alert]')) {
+      const said = (words: RegExp) => words.exec(message.textContent)?.[1];
+      const left = confirmed.visits.find(({ name }) => name === said(/^(Guest \d+).*Checked out$/));
+      if (left) left.checkedOut = true;
+      if (heard.has(message)) continue;
+      heard.add(message);
+      const unitName = said(/^Saved: (.+)/);
+      const taskName = said(/^(.+) marked done$/);
+      const name = said(/^You are signed in(Guest \d+)/);
+      if (unitName) confirmed.checks.push({ unitName, ...form });
+      if (taskName) confirmed.cleaning.push({ taskName, doneBy: form.staffName });
+      if (name) confirmed.visits.push({ name, checkedOut: false });
+    }
+    for (const visit of confirmed.visits) if (labelled(`Check out ${visit.name}`)) visit.checkedOut = false;
+  }
+
+  document.addEventListener('click', readForm, true);
+  new MutationObserver(readMessages).observe(document.body, { subtree: true, childList: true });
+  return confirmed;
+}
+
+export async function watchConfirmations(tablet: Page): Promise<() => Promise<Confirmed>> {
+  const confirmed = await tablet.evaluateHandle(watchScreen);
+  return () => confirmed.jsonValue();
+}

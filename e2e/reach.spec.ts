@@ -1,0 +1,123 @@
+import {
+  button,
+  drawSignature,
+  expect,
+  field,
+  logReading,
+  perth,
+  resize,
+  row,
+  shown,
+  signIn,
+  tapKeys,
+  VISITOR,
+} from './fixtures';
+import { expectInReach, expectInReachAtEverySize, SCREEN_SIZES } from './reach';
+import { test, typeDetails } from './visitorFixtures';
+
+/** Gives a step of a tour: tap something, wait for the words of the screen that it opens, and check that screen. */
+const tourOf = (page) => async (opener, words: string) => {
+  await opener.tap();
+  await expect(shown(page, words)).toBeVisible();
+  await expectInReachAtEverySize(page, words);
+};
+
+test.beforeEach(async ({ chain, fremantle, office }) => {
+  const { id } = fremantle.store;
+  for (let number = 1; number <= 6; number++) {
+    await chain.createUnit(id, { name: `Fridge ${number}`, checkTimes: ['09:00', '13:00'] });
+    await chain.createTask(id, { name: `Task ${number}`, frequency: 'daily', method: 'Scrub and rinse.\n'.repeat(12) });
+    await office.addVisit(number === 1 ? VISITOR.name : `Guest ${number}`, perth('09:00') + number);
+  }
+});
+
+test.describe('at every size, each control is in reach and nothing covers it', () => {
+  test('for staff', async ({ openDevice, fremantle }) => {
+    const tablet = await openDevice();
+    const visit = tourOf(tablet);
+    await visit(button(tablet, 'Sign in'), 'is required');
+    await signIn(tablet, fremantle.store.id, fremantle.password);
+
+    for (const [index, size] of SCREEN_SIZES.entries()) {
+      await resize(tablet, size);
+      await logReading(tablet, `Fridge ${index + 1}`, '3', ['Priya', 'Tom', 'Alexandria', '美玲'][index]);
+      await expect(shown(tablet, `Saved: Fridge ${index + 1}`)).toBeVisible();
+      await expectInReach(tablet, 'Today with a toast');
+    }
+    await tablet.context().setOffline(true);
+    await visit(row(tablet, 'Fridge 5'), 'Type the temperature');
+    await tapKeys(tablet, '9');
+    await visit(button(tablet, 'Back'), 'Leave without saving?');
+    await button(tablet, 'Keep editing').tap();
+    await visit(button(tablet, 'Save'), 'What did you do about it?');
+    await button(tablet, 'Closed the door').tap();
+    await visit(button(tablet, 'Save'), 'Offline');
+
+    await visit(tablet.getByRole('tab', { name: 'Cleaning' }), 'Daily');
+    await visit(row(tablet, 'Task 1'), 'Method');
+    await button(tablet, 'Mark done').tap();
+    await visit(button(tablet, 'History'), 'Cleaning history');
+    await button(tablet, 'Back').tap();
+    await visit(button(tablet, 'Sign out'), 'Sign out?');
+  });
+
+  test('for visitors', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    const visit = tourOf(tablet);
+    await visit(tablet.getByRole('tab', { name: 'Visitors' }), 'On site');
+    await button(tablet, 'Sign in').tap();
+    await tablet.evaluate('clockChange.shiftMs += 70_000');
+    await expect(shown(tablet, 'Are you still there?')).toBeVisible();
+    await expectInReachAtEverySize(tablet, 'The idle warning');
+    await button(tablet, 'I am still here').tap();
+
+    await visit(button(tablet, 'Continue'), 'Name is required');
+    await typeDetails(tablet);
+    await visit(field(tablet, 'Visitor type'), 'Auditor');
+    await shown(tablet, 'Auditor').tap();
+    await visit(button(tablet, 'Continue'), 'Already signed in');
+    await visit(button(tablet, 'Not me, sign in anyway'), 'Step 2 of 3');
+    await field(tablet, 'Card number').fill(VISITOR.cardNumber);
+    await field(tablet, 'Card expiry').fill('2026-01-31');
+    await button(tablet, 'Continue').tap();
+    await drawSignature(tablet);
+    await expectInReachAtEverySize(tablet, 'The signature');
+    await visit(button(tablet, 'Submit'), 'Card expired');
+  });
+
+  test('at head office', async ({ openAdmin }) => {
+    const admin = await openAdmin();
+    const visit = tourOf(admin);
+    const back = async (steps = 1) => {
+      while (steps--) await button(admin, 'Back').tap();
+    };
+    await expect(row(admin, 'Fremantle')).toBeVisible();
+    await expectInReachAtEverySize(admin, 'Stores');
+    await visit(button(admin, 'New store'), 'Notification email');
+    await field(admin, 'Time zone').tap();
+    await field(admin, 'Search').fill('australia');
+    await expectInReachAtEverySize(admin, 'Time zones');
+    await admin.goBack();
+    await back();
+
+    await visit(row(admin, 'Fremantle'), 'Set-up');
+    await visit(row(admin, 'Export'), 'Export checks');
+    await back();
+    await visit(row(admin, 'Units'), 'New unit');
+    await visit(button(admin, 'Archive Fridge 1'), 'Archive Fridge 1?');
+    await button(admin, 'Cancel').tap();
+    await visit(row(admin, 'Fridge 1'), 'Edit unit');
+    await back(2);
+    await visit(row(admin, 'Cleaning tasks'), 'New task');
+    await visit(row(admin, 'Task 1'), 'Edit task');
+    await back(2);
+    await visit(row(admin, 'Records'), 'Needs attention');
+    await button(admin, 'Visits').tap();
+    await visit(row(admin, VISITOR.name), 'Signature');
+    await visit(button(admin, 'Erase personal data'), 'Erase for good');
+
+    await admin.reload();
+    await expect(shown(admin, 'Head office is locked')).toBeVisible();
+    await expectInReachAtEverySize(admin, 'The lock');
+  });
+});
