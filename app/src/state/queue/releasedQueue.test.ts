@@ -44,7 +44,7 @@ test('a queue stored by release 0.1.0 is delivered whole', async (t) => {
     ],
   );
   assert.deepEqual([cleaning[0].doneBy, cleaning[0].doneAt], ['Sam', at('10:15', TUESDAY)]);
-  const visit = await read(`/admin/visits/${visits[0].id}`);
+  const visit = await read(`/admin/visits/${visits.find(({ name }) => name === VISITOR.name).id}`);
   assert.deepEqual(
     [visit.public.name, visit.public.inAt, visit.public.outAt, visit.private.phone, visit.private.signatureSvg],
     [VISITOR.name, at('11:00', TUESDAY), at('11:45', TUESDAY), VISITOR.phone, SIGNATURE],
