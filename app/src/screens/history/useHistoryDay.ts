@@ -37,7 +37,8 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
     return () => {
       wanted = false;
     };
-  }, [dispatch, date, offline, canSync, attempt]);
+    // The cache can let an old day go while it is on screen.
+  }, [dispatch, date, known, offline, canSync, attempt]);
 
   const items = useMemo(() => {
     if (!known) return null;
