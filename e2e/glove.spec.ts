@@ -4,6 +4,7 @@ import {
   expectAccessible,
   field,
   logReading,
+  openTab,
   pauseAfterTap,
   resize,
   row,
@@ -153,4 +154,21 @@ test('a screen that crashes shows a way back, and the queue is still delivered',
   expect(await (await delivered).json()).toMatchObject({ unitName: 'Milk', valueC: 3 });
   await button(page, 'Back to the start').tap();
   await expect(row(page, 'Meat')).toBeVisible();
+});
+
+test('turning the tablet while a sheet slides away does not leave it in the way', async ({
+  chain,
+  fremantle,
+  openTablet,
+}) => {
+  await chain.createTask(fremantle.store.id, { name: 'Mop floors', frequency: 'daily' });
+  const phone = await openTablet({ viewport: { width: 390, height: 844 } });
+  await openTab(phone, 'Cleaning');
+  for (let turn = 0; turn < 4; turn++) {
+    const { width, height } = phone.viewportSize()!;
+    await row(phone, 'Mop floors').tap();
+    await button(phone, 'Close').tap();
+    await resize(phone, { width: height, height: width });
+    await expect(phone.getByRole('dialog')).toHaveCount(0);
+  }
 });

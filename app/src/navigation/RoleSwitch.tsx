@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide } from 'expo-splash-screen';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
@@ -39,9 +39,9 @@ export function RoleSwitch(): ReactElement {
   if (!role) return <SignInScreen />;
   return (
     <NavigationContainer key={login} theme={THEME} documentTitle={{ formatter: () => 'Storelog' }}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Suspense>{role === 'admin' ? <AdminStack /> : <TabletStack />}</Suspense>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

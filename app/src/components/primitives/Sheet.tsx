@@ -1,0 +1,97 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackStep } from '../../hooks/useBackStep';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { refuseSecondTap } from '../../services/secondTaps';
+import { COLOURS } from '../../theme/colours';
+import { DURATIONS } from '../../theme/motion';
+import { MAX_WIDTHS, RADII } from '../../theme/sizes';
+
+const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null } as const;
+
+interface SheetProps {
+  label: string;
+  /** Called once it has slid away. */
+  onClosed: () => void;
+  children: (close: () => void) => ReactNode;
+}
+
+/**
+ * Opens when mounted, and is gone when unmounted. The library's own modal goes only when its slide reports the end,
+ * which never comes if the window changes size on the way. Its scrim then blocks the app for good.
+ */
+export function Sheet({ label, onClosed, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const { width } = useWindowSize();
+  const insets = useSafeAreaInsets();
+  const [closing, setClosing] = useState(false);
+  const close = (): void => setClosing(true);
+  const finish = useEffectEvent(onClosed);
+  useBackStep(close);
+
+  useEffect(() => {
+    if (!closing) return;
+    sheet.current?.forceClose();
+    const sliding = setTimeout(() => finish(), DURATIONS.sheet);
+    return () => clearTimeout(sliding);
+  }, [closing]);
+
+  const drawScrim = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        {...UNANNOUNCED}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        onPress={() => {
+          refuseSecondTap();
+          setClosing(true);
+        }}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <Portal>
+      <BottomSheet
+        {...UNANNOUNCED}
+        ref={sheet}
+        backdropComponent={drawScrim}
+        backgroundComponent={null}
+        handleComponent={null}
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        animationConfigs={{ duration: DURATIONS.sheet }}
+        style={{
+          marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2),
+          overflow: 'hidden',
+          borderTopLeftRadius: RADII.sheet,
+          borderTopRightRadius: RADII.sheet,
+          backgroundColor: COLOURS.card,
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            className="gap-4 p-6"
+            style={{ paddingBottom: insets.bottom + 24 }}
+          >
+            {children(close)}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
+  );
+}
