@@ -1,10 +1,7 @@
-import { asAt, type SafeRange, type Unit, type UnitType } from './setup';
-import { DAY } from './time';
+import { recentRevisions, type SafeRange, type Unit, type UnitType } from './setup';
 
 export const COLDEST_C = -40;
 export const HOTTEST_C = 120;
-
-const LONGEST_OUTAGE = 14 * DAY;
 
 /** What head office is offered for a new unit. Hot food has only a lower limit, so its range runs to the top. */
 export const USUAL_RANGES: Record<UnitType, SafeRange> = {
@@ -33,6 +30,5 @@ export function fitsWithSignFlipped(valueC: number, range: SafeRange): boolean {
 
 /** A tablet that was offline during an edit judged the value by an earlier range, and so asked for no note. */
 export function needsNote(valueC: number, { history }: Unit, dueAt: number): boolean {
-  const [first, last] = [dueAt - LONGEST_OUTAGE, dueAt].map((instant) => history.indexOf(asAt(history, instant)));
-  return history.slice(first, last + 1).every((range) => isOutOfRange(valueC, range));
+  return recentRevisions(history, dueAt).every((range) => isOutOfRange(valueC, range));
 }

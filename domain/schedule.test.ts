@@ -50,6 +50,12 @@ test('a move to a zone further west does not ask for the same check twice', () =
   assert.deepEqual(dueAts, [at('06:00'), at('14:00')]);
 });
 
+test('a check that a move to a zone further east jumps over is due at once', () => {
+  const store = sampleStore('Australia/Perth', [[at('12:00') + 20_000, { timeZone: 'Australia/Sydney' }]]);
+  const dueAts = slotsOn(store, [sampleFridge(['09:00', '13:00', '17:00'])], DATE).map((slot) => slot.dueAt);
+  assert.deepEqual(dueAts, [at('09:00'), at('12:01'), at('14:00')]);
+});
+
 const anyTimes = fc.subarray(['00:00', '02:30', '09:00', '09:30', '15:00', '23:30'], { minLength: 1 });
 const anyZone = fc.constantFrom('Australia/Perth', 'Australia/Sydney', 'America/Los_Angeles');
 const anyInstant = fc.nat(3 * 48).map((halfHours) => at('00:00') + halfHours * 30 * MINUTE);

@@ -1,8 +1,8 @@
 import { addDays, datesFrom, isDate } from './calendar';
-import { asAt, storeDateAt, zoneOf, type SafeRange, type StoreTimeline, type Unit, type UnitType } from './setup';
-import { HOUR, instantOf, localDateAt } from './time';
+import { asAt, storeInstant, zoneOf, type SafeRange, type StoreTimeline, type Unit, type UnitType } from './setup';
+import { HOUR, localDateAt, MINUTE } from './time';
 
-const CHECK_WINDOW = HOUR;
+export const CHECK_WINDOW = HOUR;
 
 /** One check that a store owes, with the unit as it was at the due time. */
 export interface Slot extends SafeRange {
@@ -35,32 +35,27 @@ export function parseSlotId(id: string): Pick<Slot, 'unitId' | 'localDate' | 'ch
 /** A unit's slots on one of the store's dates. Each follows the set-up that was in force at its own due time. */
 export function unitSlotsOn(store: StoreTimeline, unit: Unit, localDate: string): Slot[] {
   const slots: Slot[] = [];
-  for (const storeThen of store.history) {
-    if (!storeThen.active) continue;
-    const zone = zoneOf(store, storeThen);
-    for (const unitThen of unit.history) {
-      if (unitThen.archived) continue;
-      for (const checkTime of unitThen.checkTimes) {
-        const dueAt = instantOf(zone, localDate, checkTime);
-        const windowEndsAt = dueAt + CHECK_WINDOW;
-        if (windowEndsAt <= unit.history[0].from) continue;
-        if (asAt(store.history, dueAt) !== storeThen || asAt(unit.history, dueAt) !== unitThen) continue;
-        // A move to a zone further west brings the same clock time round again. Only its first turn is owed.
-        if (slots.some((slot) => slot.checkTime === checkTime)) continue;
-        slots.push({
-          id: slotId(unit.id, localDate, checkTime),
-          storeId: store.id,
-          unitId: unit.id,
-          unitName: unitThen.name,
-          unitType: unitThen.type,
-          localDate,
-          checkTime,
-          dueAt,
-          windowEndsAt,
-          minC: unitThen.minC,
-          maxC: unitThen.maxC,
-        });
-      }
+  for (const unitThen of unit.history) {
+    if (unitThen.archived) continue;
+    for (const checkTime of unitThen.checkTimes) {
+      // Windows open on whole minutes, also that of a check which a change of zone has jumped over.
+      const dueAt = Math.ceil(storeInstant(store, localDate, checkTime) / MINUTE) * MINUTE;
+      const windowEndsAt = dueAt + CHECK_WINDOW;
+      if (windowEndsAt <= unit.history[0].from) continue;
+      if (!asAt(store.history, dueAt).active || asAt(unit.history, dueAt) !== unitThen) continue;
+      slots.push({
+        id: slotId(unit.id, localDate, checkTime),
+        storeId: store.id,
+        unitId: unit.id,
+        unitName: unitThen.name,
+        unitType: unitThen.type,
+        localDate,
+        checkTime,
+        dueAt,
+        windowEndsAt,
+        minC: unitThen.minC,
+        maxC: unitThen.maxC,
+      });
     }
   }
   return slots;
@@ -89,9 +84,4 @@ export function slotsEndingBetween(store: StoreTimeline, units: Unit[], after: n
 /** Yesterday's, today's and tomorrow's slots, which hold every open window and the next check. */
 export function slotsAround(store: StoreTimeline, units: Unit[], today: string): Slot[] {
   return [-1, 0, 1].flatMap((days) => slotsOn(store, units, addDays(today, days)));
-}
-
-/** The dates whose records can still change. A 23:30 check keeps yesterday live until 00:30, and a little after. */
-export function liveDates(store: StoreTimeline, now: number): string[] {
-  return [...new Set([storeDateAt(store, now), storeDateAt(store, now - 2 * CHECK_WINDOW)])];
 }

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { addDays } from './calendar';
-import { instantOf, localDateAt, localTimeAt, offsetsAround, type Zone, type ZoneOffsets } from './time';
+import { DAY, instantOf, localDateAt, localTimeAt, offsetsAround, type Zone, type ZoneOffsets } from './time';
 
 export const UNIT_TYPES = ['fridge', 'freezer', 'coolroom', 'bain_marie', 'hot_cabinet'] as const;
 export type UnitType = (typeof UNIT_TYPES)[number];
@@ -83,6 +83,15 @@ export function asAt<Settings>(history: SetupHistory<Settings>, instant: number)
   return history[index];
 }
 
+/** How long a tablet is expected to manage without a connection. */
+export const OFFLINE_DAYS = 14;
+
+/** The revisions that a tablet may be going by at an instant, if it has been offline since one of them was in force. */
+export function recentRevisions<Settings>(history: SetupHistory<Settings>, instant: number): Revision<Settings>[] {
+  const [first, last] = [instant - OFFLINE_DAYS * DAY, instant].map((at) => history.indexOf(asAt(history, at)));
+  return history.slice(first, last + 1);
+}
+
 /** The history after an edit. It keeps its order even if the server's clock has stepped back. */
 export function revised<Settings extends object>(
   history: SetupHistory<Settings>,
@@ -114,15 +123,19 @@ export function storeTimeAt(store: StoreTimeline, instant: number): string {
   return localTimeAt(zoneOf(store, asAt(store.history, instant)), instant);
 }
 
-/** When the store's clock first reached a date. A change of zone that jumps over midnight starts the day there. */
-export function storeMidnight(store: StoreTimeline, date: string): number {
+/** When the store's clock first read this time or later. If a change of zone jumps over it, that is just after it. */
+export function storeInstant(store: StoreTimeline, date: string, time: string): number {
   const { history } = store;
   for (let index = 0; ; index++) {
-    const midnight = instantOf(zoneOf(store, history[index]), date, '00:00');
-    if (midnight <= (history[index + 1]?.from ?? Infinity)) {
-      return index === 0 ? midnight : Math.max(midnight, history[index].from);
+    const instant = instantOf(zoneOf(store, history[index]), date, time);
+    if (instant <= (history[index + 1]?.from ?? Infinity)) {
+      return index === 0 ? instant : Math.max(instant, history[index].from + 1);
     }
   }
+}
+
+export function storeMidnight(store: StoreTimeline, date: string): number {
+  return storeInstant(store, date, '00:00');
 }
 
 /** The zones that the store's clock kept on a date, in order. There is more than one only on the day of a change. */

@@ -1,18 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkGroups } from './statuses';
-import { doneCheck, missedCheck, NOT_ARRIVED, standingRecords } from './records';
+import { slotFiling } from './entries/filing';
+import { missedMarkFor } from './entries/missed';
+import { checksIn } from './entries/story';
+import { asQueued } from './entries/verdict';
 import { slotsAround, slotsOn } from './schedule';
-import { perth, sampleFridge, sampleReading, sampleStore } from './testing/samples';
+import { perth, sampleFridge, sampleReading, sampleSetup, sampleStore } from './testing/samples';
 
 const units = [sampleFridge(['09:00', '23:30'])];
 const [morning] = slotsOn(sampleStore(), units, '2027-01-15');
-const missed = missedCheck(morning, 'server', null);
-const done = (valueC) => doneCheck(morning, sampleReading(valueC, morning.dueAt), NOT_ARRIVED);
+const missed = missedMarkFor(slotFiling(morning), 'server', null);
+const done = (valueC, slot = morning) =>
+  asQueued(sampleReading(valueC, slot.dueAt, { slotId: slot.id }), sampleSetup(units));
 
 function groupsAt(time, records = [], fridges = units) {
   const slots = slotsAround(sampleStore(), fridges, '2027-01-15');
-  return checkGroups(sampleStore(), slots, standingRecords(records), perth(`2027-01-15 ${time}`));
+  return checkGroups(sampleStore(), slots, checksIn(records), perth(`2027-01-15 ${time}`));
 }
 
 test("a 23:30 check stays due until 00:30, under the earlier day's date", () => {
@@ -30,7 +34,7 @@ test('a check that is missed at midnight or after shows under Missed that day, u
   assert.deepEqual(missedAt('00:29'), ['23:00']);
   assert.deepEqual(missedAt('07:00'), ['23:00', '23:30']);
   const last = slotsOn(sampleStore(), fridges, '2027-01-14')[2];
-  assert.deepEqual(missedAt('07:00', [doneCheck(last, sampleReading(4, last.dueAt), NOT_ARRIVED)]), ['23:00']);
+  assert.deepEqual(missedAt('07:00', [done(4, last)]), ['23:00']);
 });
 
 test('a slot marked missed is not reopened by an earlier clock', () => {

@@ -17,7 +17,7 @@ import {
 } from './typed';
 import { credentials } from './wire/auth';
 import { emailAddress } from './wire/fields';
-import { noteRule, staffNameRule } from './wire/records';
+import { noteRule, staffNameRule } from './wire/entries';
 import { checkTimesRule, storeIdRule, taskFields } from './wire/setup';
 
 const faultOf = (rule, text) => rule.safeParse(text).error?.issues[0].message;

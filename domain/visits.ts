@@ -27,6 +27,8 @@ export interface VisitPublic extends Visitor, Arrival {
   emailError: string | null;
   /** Head office has removed the personal data. Name and company are then empty. */
   erased: boolean;
+  /** A tablet sent it back after the database was restored from a backup, so it has no private part. */
+  restored?: true;
 }
 
 /** The part that only head office may read. */
@@ -42,7 +44,7 @@ export interface VisitPrivate extends VisitorDetails {
   visitId: string;
 }
 
-export type Card = Pick<VisitorDetails, 'cardNumber' | 'cardExpiry'>;
+export type CardDetails = Pick<VisitorDetails, 'cardNumber' | 'cardExpiry'>;
 
 export function needsCard(visitorType: VisitorType): boolean {
   return visitorType === 'contractor';
@@ -54,12 +56,12 @@ function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
 }
 
 /** What is missing from a card of which only half was given. */
-export function missingHalfOf({ cardNumber, cardExpiry }: Card): keyof Card | null {
+export function missingHalfOf({ cardNumber, cardExpiry }: CardDetails): keyof CardDetails | null {
   if (cardNumber) return cardExpiry ? null : 'cardExpiry';
   return cardExpiry ? 'cardNumber' : null;
 }
 
-export function cardStatus(card: Card, expired: boolean): 'Valid' | 'Expired' | 'Incomplete' | 'None' {
+export function cardStatus(card: CardDetails, expired: boolean): 'Valid' | 'Expired' | 'Incomplete' | 'None' {
   if (expired) return 'Expired';
   if (missingHalfOf(card)) return 'Incomplete';
   return card.cardNumber ? 'Valid' : 'None';

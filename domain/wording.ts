@@ -1,7 +1,6 @@
 import { HOTTEST_C } from './readings';
 import type { Frequency, SafeRange, UnitType } from './setup';
 import type { VisitorType, VisitPublic } from './visits';
-import type { SetAsideEntry } from './wire/answers';
 
 // Words that the app, the email and the exports share.
 
@@ -21,13 +20,6 @@ export const VISITOR_TYPE_NAMES: Record<VisitorType, string> = {
 };
 
 export const FREQUENCY_NAMES: Record<Frequency, string> = { daily: 'Daily', weekly: 'Weekly' };
-
-export const SET_ASIDE_REASONS: Record<SetAsideEntry['reason'], string> = {
-  already_logged: 'Already logged',
-  outside_window: 'Outside its time',
-  not_scheduled: 'Not scheduled',
-  note_required: 'No corrective action',
-};
 
 /** A true minus sign, which is as wide as a digit and hard to overlook. */
 export function withMinusSign(figure: string | number): string {

@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { chromium, type BrowserContext, type Page } from '@playwright/test';
+import { recentPages } from '@storelog/domain/entries/pages';
 import { test as base, button, expect, field, logReading, row, shown, signIn, tapKeys, TODAY } from './fixtures';
 import { setSafeAreas } from './safeAreas';
 
@@ -84,7 +85,7 @@ test('with localStorage full, cached days give way to a Save', async ({ chain, f
   const tablet = await openTablet();
   const countOf = (prefix) =>
     tablet.evaluate((start) => Object.keys(localStorage).filter((key) => key.startsWith(start)).length, prefix);
-  await expect.poll(() => countOf('storelog.day.'), { timeout: 20_000 }).toBe(15);
+  await expect.poll(() => countOf('storelog.day.'), { timeout: 20_000 }).toBe(recentPages(TODAY).length);
   await tablet.context().setOffline(true);
   await tablet.evaluate(() => {
     for (let size = 2 ** 23; size >= 1; size /= 2) {

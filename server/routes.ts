@@ -1,15 +1,17 @@
 import { authRoutes } from './auth/routes';
-import { checkRoutes } from './checks/routes';
-import { cleaningRoutes } from './cleaning/routes';
 import type { Context } from './context';
+import { entryReadRoutes } from './entries/readRoutes';
+import { entryWriteRoutes } from './entries/writeRoutes';
 import { route, type Route } from './http/route';
-import { recordRoutes } from './records/routes';
+import { reportRoutes } from './reports/routes';
 import { setupRoutes } from './setup/routes';
+import { syncRoutes } from './sync/routes';
+import type { StampWatch } from './sync/StampWatch';
 import type { Outbox } from './visits/Outbox';
 import { visitRoutes } from './visits/routes';
 
 /** The whole API. */
-export function apiRoutes(context: Context, outbox: Outbox): Route[] {
+export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): Route[] {
   return [
     route({
       method: 'GET',
@@ -23,9 +25,10 @@ export function apiRoutes(context: Context, outbox: Outbox): Route[] {
     }),
     ...authRoutes(context),
     ...setupRoutes(context),
-    ...checkRoutes(context),
-    ...cleaningRoutes(context),
+    ...entryReadRoutes(context),
+    ...entryWriteRoutes(context),
     ...visitRoutes(context, outbox),
-    ...recordRoutes(context),
+    ...syncRoutes(context, watch),
+    ...reportRoutes(context),
   ];
 }

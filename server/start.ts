@@ -6,11 +6,12 @@ import { assertZoneSupport, SECOND } from '@storelog/domain/time';
 import { lockIdleSessions } from './auth/adminLock';
 import { contextFor, type Context } from './context';
 import type { Database } from './database/tables';
+import { sweepMissed } from './entries/sweep';
 import { buildApp, type HttpOptions } from './http/app';
 import type { Route } from './http/route';
 import { explained } from './OperatorError';
-import { sweepMissed } from './records/sweep';
 import { apiRoutes } from './routes';
+import { StampWatch } from './sync/StampWatch';
 import type { MailSettings } from './visits/email';
 import { Outbox } from './visits/Outbox';
 
@@ -79,7 +80,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   assertZoneSupport();
   const context = contextFor(database, options.now, options.logTo);
   const outbox = new Outbox(context, mail);
-  const routes = apiRoutes(context, outbox);
+  const watch = new StampWatch(database.queries);
+  const routes = apiRoutes(context, outbox, watch);
   const app = await buildApp(context, routes, options);
   // The last server may have stopped before it could finish an erasure.
   await database.scrub();
@@ -113,6 +115,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   async function close(): Promise<void> {
     for (const job of jobs) job.stop();
     stopping.abort();
+    watch.close();
     await Promise.all([stopListening(app, graceMs), outbox.close(graceMs), lastSweep]);
   }
 

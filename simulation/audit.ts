@@ -84,7 +84,7 @@ export async function audit(world: World, plan: Plan, devices: Device[]) {
     const waiting = Math.max(
       disk.queueKeys().length,
       durable.queueKeys().length,
-      Object.keys(state.queue.entries).length,
+      Object.keys(state.queue.writes).length,
     );
     if (waiting > 0) broken.push(`Queue not empty: tablet ${index + 1} has ${waiting}`);
     return [`tablet ${index + 1}`, disk.text() + durable.text() + secureStore.text() + JSON.stringify(state)];

@@ -3,8 +3,8 @@ import { ApiFault } from '../app/src/services/api';
 import { QUEUE_ROW } from '../app/src/state/queue/queueRows';
 import { selectCanSync } from '../app/src/state/session/session';
 import { signIn } from '../app/src/state/session/signIn';
-import { createTablet, type Tablet } from '../app/src/state/tablet';
 import { fail, memoryDisk } from '../app/src/state/testing/memoryDisk';
+import { steppedTablet, type SteppedTablet } from '../app/src/state/testing/steppedTablet';
 import { createDice } from './dice';
 import { createNetwork } from './network';
 import type { World } from './world';
@@ -33,7 +33,7 @@ export function createDevice(world: World, number: number) {
 
   const now = () => world.clock.now + clockOffset + drift;
   const device = {
-    app: undefined as unknown as Tablet,
+    app: undefined as unknown as SteppedTablet,
     disk,
     durable,
     secureStore,
@@ -109,7 +109,7 @@ export function createDevice(world: World, number: number) {
       setItem: async (key: string, value: string) => (own.alive ? storage.setItem(key, value) : fail()),
       removeItem: async (key: string) => (own.alive ? storage.removeItem(key) : fail()),
     });
-    device.app = createTablet({
+    device.app = steppedTablet({
       disk: fenced(disk),
       copies: { durable: fenced(durable), spare: fenced(disk) },
       secureStore: fenced(secureStore),

@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { Dice } from './dice';
 import type { World } from './world';
 
@@ -21,7 +21,7 @@ export function createNetwork(world: World, dice: Dice, kill: () => void) {
   const network = { state: 'good' as 'good' | 'flaky' | 'offline' | 'login page', carry, landStragglers };
 
   async function pass(config: Request) {
-    const { status, headers, body } = await world.chain.inject(config.method!.toUpperCase(), config.url!, {
+    const { status, headers, body } = await world.chain.inject(config.method!.toUpperCase(), axios.getUri(config), {
       headers: (config.data ? config.headers : config.headers.concat().setContentType(false)).toJSON(true) as never,
       body: config.data,
     });

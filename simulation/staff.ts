@@ -1,10 +1,13 @@
 import { cleaningDateAt, taskPeriodOf, isOwed, periodOf } from '@storelog/domain/cleaning';
 import { isOutOfRange } from '@storelog/domain/readings';
-import { isOpen, slotsOn, liveDates, type Slot } from '@storelog/domain/schedule';
+import { isOpen, slotsAround, type Slot } from '@storelog/domain/schedule';
+import { storeDateAt } from '@storelog/domain/setup';
 import { VISITOR_TYPES } from '@storelog/domain/visits';
 import * as entries from '../app/src/state/queue/entries';
 import { noticeDismissed } from '../app/src/state/queue/notices';
-import { selectChecks, selectCleaning, selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
+import { checkOutVisitor, signInVisitor, undoCheckOut } from '../app/src/state/queue/visits';
+import { selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
+import { selectChecks, selectCleaning } from '../app/src/state/testing/steppedTablet';
 import type { AppThunk } from '../app/src/state/store';
 import type { Device } from './device';
 import type { Dice } from './dice';
@@ -49,7 +52,7 @@ export async function attend(world: World, device: Device, dice: Dice) {
 
   const checks = selectChecks(getState());
   const diligence = dice.pick([0.7, 0.95, 1, 1]);
-  for (const slot of liveDates(store, device.now()).flatMap((date) => slotsOn(store, units, date))) {
+  for (const slot of slotsAround(store, units, storeDateAt(store, device.now()))) {
     if (isOpen(slot, device.now()) && dice.chance(checks.has(slot.id) ? 0.01 : diligence)) await takeReading(slot);
   }
 
@@ -77,13 +80,13 @@ export async function attend(world: World, device: Device, dice: Dice) {
     };
     const name = `Visitor${dice.uuid().slice(0, 8)}`;
     const form = { ...details, name, company: 'Coldline', visitorType: dice.pick(VISITOR_TYPES) };
-    const visit = await save(entries.signInVisitor({ form, signatureSvg: details.signatureSvg }));
+    const visit = await save(signInVisitor({ form, signatureSvg: details.signatureSvg }));
     if (visit !== REFUSED) world.visits.set(visit.id, { name, details });
   }
   for (const visit of selectVisits(getState())) {
     if (visit.outAt !== null || !dice.chance(0.3)) continue;
-    if ((await save(entries.checkOutVisitor(visit))) === REFUSED) continue;
-    const undone = dice.chance(0.2) && (await save(entries.undoCheckOut(visit.id))) !== REFUSED;
+    if ((await save(checkOutVisitor(visit))) === REFUSED) continue;
+    const undone = dice.chance(0.2) && (await save(undoCheckOut(visit.id))) !== REFUSED;
     if (!undone) world.checkOuts.add(visit.id);
   }
   for (const { key, dismissable } of selectNotices(getState())) if (dismissable) dispatch(noticeDismissed(key));

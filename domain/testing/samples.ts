@@ -6,6 +6,7 @@ import {
   type Unit,
   type UnitSettings,
 } from '../setup';
+import type { EntryOf } from '../wire/entries';
 
 export const SEEDED = { seed: 20270115, numRuns: 200 };
 
@@ -44,6 +45,27 @@ export function sampleTask(
   return { id: 'slicer', storeId: 'hay', method: 'Strip, wash and sanitise.', ...edited(first, createdAt, edits) };
 }
 
-export function sampleReading(valueC: number, loggedAt: number, correctiveAction: string | null = null) {
-  return { submissionId: 'first', valueC, correctiveAction, staffName: 'Mei', loggedAt, deviceId: 'tablet' };
+export function sampleSetup(units = [sampleFridge(['09:00'])], tasks = [sampleTask(null)], store = sampleStore()) {
+  return { store: { name: 'Hay Street', notifyEmail: 'hay@example.com', createdAt: LONG_AGO, ...store }, units, tasks };
+}
+
+let entriesMade = 0;
+
+function signed(at: number) {
+  return { submissionId: `entry-${++entriesMade}`, deviceId: 'tablet', staffName: 'Mei', at };
+}
+
+export function sampleReading(valueC: number, at: number, overrides = {}): EntryOf<'reading'> {
+  return {
+    kind: 'reading',
+    ...signed(at),
+    slotId: 'dairy_2027-01-15_0900',
+    valueC,
+    correctiveAction: null,
+    ...overrides,
+  };
+}
+
+export function sampleCleaning(periodKey: string, at: number): EntryOf<'cleaning'> {
+  return { kind: 'cleaning', ...signed(at), recordId: `slicer_${periodKey}` };
 }

@@ -1,7 +1,8 @@
-import type { RefusalCode } from '../acceptance';
-import type { Arrival, CleaningRecord, Completion, Reading, TempCheck } from '../records';
+import type { Count } from '../entries/counts';
+import type { Arrival, CleaningRecord, TempCheck } from '../records';
 import type { Store } from '../setup';
 import type { VisitPrivate, VisitPublic } from '../visits';
+import type { LogItem, SetAsideReason } from './log';
 
 /** The tablet's clock at sending, in UTC ms. */
 export const DEVICE_TIME_HEADER = 'x-device-time';
@@ -10,8 +11,8 @@ export const DEVICE_TIME_HEADER = 'x-device-time';
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 export type FailureCode =
-  | RefusalCode
-  | 'already_logged'
+  | SetAsideReason
+  | 'too_early'
   /** 401: the token is absent, unknown or ended. */
   | 'signed_out'
   /** 401: an admin's sign-in needs `POST /auth/verify` before it can do anything else. */
@@ -34,6 +35,8 @@ export interface Failure {
   record?: TempCheck | CleaningRecord;
   /** The write is not the record, but head office has kept it. */
   setAside?: boolean;
+  /** If the write asked for it: all that the log has about its record. */
+  story?: LogItem[];
 }
 
 /** `GET /day`: all that a day's page shows. Cleaning covers `periodKeysShownOn(date)`. */
@@ -50,23 +53,28 @@ interface SetAsideBase extends Arrival {
   /** The unit's or task's name. */
   subject: string;
   localDate: string;
-  reason: Exclude<RefusalCode, 'too_early'> | 'already_logged';
+  reason: SetAsideReason;
 }
 
-/** A person's entry that could not be the record. `sent` is as the tablet sent it, before any clock correction. */
-export type SetAsideEntry =
-  | (SetAsideBase & { kind: 'check'; sent: Reading; outOfRange: boolean })
-  | (SetAsideBase & { kind: 'cleaning'; sent: Completion });
-
-/** Who made an entry that was set aside, and when by the server's clock. */
-export function enteredBy({ kind, sent, clockCorrectionMs }: SetAsideEntry): { name: string; at: number } {
-  const [name, claimed] = kind === 'check' ? [sent.staffName, sent.loggedAt] : [sent.doneBy, sent.doneAt];
-  return { name, at: claimed + clockCorrectionMs };
+interface Submission {
+  submissionId: string;
+  deviceId: string;
 }
+
+/** A row of `GET /admin/set-aside`. `sent` is as the tablet sent it, before any clock correction. */
+export type SetAsideEntry = SetAsideBase &
+  (
+    | {
+        kind: 'check';
+        sent: Submission & { valueC: number; correctiveAction: string | null; staffName: string; loggedAt: number };
+        outOfRange: boolean;
+      }
+    | { kind: 'cleaning'; sent: Submission & { doneBy: string; doneAt: number } }
+  );
 
 /** A row of `GET /admin/stores`. The counts are of the checks on the store's own today. */
 export interface StoreSummary extends Store {
-  today: { date: string; done: number; missed: number; outOfRange: number; setAside: number };
+  today: { date: string } & Record<Count, number>;
   /** When a tablet of this store last called, to within a minute. */
   lastSeenAt: number | null;
 }

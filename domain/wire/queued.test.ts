@@ -6,7 +6,7 @@ import { z } from 'zod/v3';
 import { pastedText } from '../testing/pastedText';
 import { SEEDED } from '../testing/samples';
 import { isBlank } from '../typed';
-import { checkBody, cleaningBody, noteRule, staffNameRule } from './records';
+import { checkBody, cleaningBody, noteRule, staffNameRule } from './entries';
 import { visitBody, visitorForm } from './visits';
 
 const RUNS = { ...SEEDED, numRuns: 1000 };

@@ -104,7 +104,7 @@ export const taskFields = z.object({
 });
 
 /** A weekly task needs its planned day, and a daily one has none. */
-export function settleWeekday<Task extends Pick<TaskSettings, 'frequency' | 'weekday'>>(
+export function requireWeekday<Task extends Pick<TaskSettings, 'frequency' | 'weekday'>>(
   task: Task,
   context: z.RefinementCtx,
 ): Task {
@@ -115,8 +115,8 @@ export function settleWeekday<Task extends Pick<TaskSettings, 'frequency' | 'wee
 }
 
 /** A whole task. An edit is merged with the stored task and then has to pass this. */
-export const wholeTask = taskFields.extend({ archived: z.boolean() }).transform(settleWeekday);
-export const taskCreateBody = taskFields.extend({ storeId: storeIdRule, submissionId }).transform(settleWeekday);
+export const wholeTask = taskFields.extend({ archived: z.boolean() }).transform(requireWeekday);
+export const taskCreateBody = taskFields.extend({ storeId: storeIdRule, submissionId }).transform(requireWeekday);
 export const taskEditBody = taskFields.extend({ archived: z.boolean() }).partial();
 export type TaskCreateBody = z.output<typeof taskCreateBody>;
 export type TaskEditBody = z.output<typeof taskEditBody>;

@@ -2,7 +2,7 @@ import { parseDigits } from 'libphonenumber-js/core';
 import { z } from 'zod/v3';
 import { FEWEST_STROKES, strokeCount } from '../signature';
 import { digitCount, readLine } from '../typed';
-import { needsCard, VISITOR_TYPES, type Card, type VisitorType } from '../visits';
+import { needsCard, VISITOR_TYPES, type CardDetails, type VisitorType } from '../visits';
 import {
   asText,
   calendarDate,
@@ -34,7 +34,7 @@ const signatureRule = asText('Signature')
 const visitorTypeRule = choice('Visitor type', VISITOR_TYPES);
 const cardExpiryRule = optional(calendarDate('Card expiry'));
 
-function requireCard(visitorType: VisitorType, card: Card, context: z.RefinementCtx, path: string[]): void {
+function requireCard(visitorType: VisitorType, card: CardDetails, context: z.RefinementCtx, path: string[]): void {
   if (!needsCard(visitorType)) return;
   const refuse = (field: string, label: string): void =>
     context.addIssue({ code: 'custom', path: [...path, field], message: `${label} is required for contractors` });
@@ -78,5 +78,18 @@ export const visitBody = z
   // A card number with nothing visible in it gets its visit in, but makes no card valid.
   .transform((body) => ({ ...body, private: { ...body.private, cardNumber: body.private.cardNumber || null } }));
 export type VisitBody = z.output<typeof visitBody>;
+
+/** What a tablet still holds of a visit that the server has lost. An erased one has no name or company. */
+export const restoredVisitBody = z.object({
+  id: idRule,
+  name: typedText('Name', LIMITS.name, readLine),
+  company: typedText('Company', LIMITS.name, readLine),
+  visitorType: visitorTypeRule,
+  inAt: instantRule,
+  cardExpired: z.boolean(),
+  erased: z.boolean(),
+  emailStatus: z.enum(['pending', 'sent', 'failed']),
+});
+export type RestoredVisitBody = z.output<typeof restoredVisitBody>;
 
 export const checkOutBody = z.object({ outAt: instantRule });

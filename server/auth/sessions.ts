@@ -3,6 +3,7 @@ import { MINUTE } from '@storelog/domain/time';
 import type { Grant } from '@storelog/domain/wire/auth';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
+import { randomId } from '../ids';
 import type { StampedStore } from '../setup/SetupCache';
 import type { Account } from './accounts';
 
@@ -54,10 +55,12 @@ export function startSession({ database, now }: Context, account: Account, devic
   });
 }
 
-export async function endSession({ database }: Context, caller: Caller): Promise<void> {
-  await database.queries
-    .transaction()
-    .execute((transaction) => transaction.deleteFrom('sessions').where('token_hash', '=', caller.tokenHash).execute());
+export function endSession({ database }: Context, { tokenHash, store }: Caller): Promise<void> {
+  return database.queries.transaction().execute(async (transaction) => {
+    // Another tab may be waiting on the stamp with this token. The store comes first, as when its password is changed.
+    if (store) await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', store.id).execute();
+    await transaction.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+  });
 }
 
 /** Notes that these stores' tablets have called, at most once a minute for each. */

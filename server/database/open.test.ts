@@ -46,7 +46,7 @@ for (const [state, outAt, onSite, visitsByDay] of [
       .close();
     const chain = await startUpgraded(t, file, perth('12:00', '2026-10-28'));
     const read = async (path: string) => (await chain.call('GET', `${path}&storeId=fremantle`, chain.admin)).body;
-    const days = await Promise.all([26, 27, 28].map((day) => read(`/day?date=2026-10-${day}`)));
+    const days = await Promise.all([26, 27, 28].map((day) => read(`/log?period=2026-10-${day}`)));
     assert.deepEqual(
       days.map(({ visits }) => visits.length),
       visitsByDay,

@@ -1,11 +1,12 @@
-import { Kysely, PostgresDialect, type Logger } from 'kysely';
+import { Kysely, PostgresDialect, type LogConfig } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import type { Logger } from 'pino';
 import { SECOND } from '@storelog/domain/time';
 import { DiskWatch } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
-function connect(connectionString: string, limits: PoolConfig, log?: Logger): Queries {
+function connect(connectionString: string, limits: PoolConfig, log?: LogConfig): Queries {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 5 * SECOND, ...limits });
@@ -15,11 +16,11 @@ function connect(connectionString: string, limits: PoolConfig, log?: Logger): Qu
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), log });
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const patient = connect(url, {});
   try {
     await refuseNewerDatabase(patient);
-    await migrate(patient);
+    await migrate(patient, { engine: 'postgres', log });
   } finally {
     await patient.destroy();
   }

@@ -13,6 +13,7 @@ import {
   type Dialect,
   type SqliteDatabase,
 } from 'kysely';
+import type { Logger } from 'pino';
 import { memoise } from '@storelog/domain/memoise';
 import { SECOND } from '@storelog/domain/time';
 import { DiskWatch, isBusy } from './faults';
@@ -90,7 +91,7 @@ function scrubber(handle: Sqlite.Database, queries: Queries): Database['scrub'] 
   };
 }
 
-export async function openSqlite(file: string): Promise<Database> {
+export async function openSqlite(file: string, log: Logger): Promise<Database> {
   if (file !== IN_MEMORY) createPrivately(file);
   const handle = new Sqlite(file);
   const disk = new DiskWatch();
@@ -101,10 +102,11 @@ export async function openSqlite(file: string): Promise<Database> {
     // A WAL database reopens at NORMAL, which can lose commits in a power cut.
     handle.pragma('synchronous = FULL');
     handle.pragma('fullfsync = ON');
-    handle.pragma('secure_delete = ON');
     // SQLite's own wait for a lock would hold up the whole process.
     handle.pragma('busy_timeout = 0');
-    await migrate(queries);
+    await migrate(queries, { engine: 'sqlite', log });
+    // Not before: a migration that drops a large table would write all of it again, as zeros.
+    handle.pragma('secure_delete = ON');
   } catch (error) {
     handle.close();
     throw error;

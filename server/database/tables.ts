@@ -1,21 +1,8 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
+import type { Count } from '@storelog/domain/entries/counts';
 import type { Grant } from '@storelog/domain/wire/auth';
 
-// A `record` column holds the JSON that the API answers with, so a day is read without being taken apart.
-// The other columns are what queries look rows up by.
-
-export type Outcome = 'missed' | 'done' | 'out_of_range';
-
-/** A row of `checks` or `cleaning`. */
-export interface LedgerRow {
-  /** Period first, so that today's writes fall in one corner of the index however long the history is. */
-  key: string;
-  /** A date, or an ISO week. */
-  period: string;
-  store_id: string;
-  outcome: Outcome;
-  record: string;
-}
+// A `record` column holds the thing itself, as JSON. The other columns are what queries look rows up by.
 
 interface SetupRow {
   id: string;
@@ -32,6 +19,10 @@ export interface Tables {
     id: string;
     /** Changes with every edit of the store, its units or its tasks. */
     setup_stamp: string;
+    /** Changes with the set-up's stamp, and with any page's. */
+    stamp: string;
+    /** When an entry or a visit last arrived, or else when the store was made. */
+    last_arrival_at: number;
     /** Every slot and period that ended by this time has a record. */
     swept_until: number;
     record: string;
@@ -51,16 +42,21 @@ export interface Tables {
   known_devices: { login: string; device_id: string };
   wrong_passwords: { key: string; failures: number; last_at: number };
   last_seen: { store_id: string; at: number };
-  checks: LedgerRow;
-  cleaning: LedgerRow;
-  set_aside: {
-    record_id: string;
-    submission_id: string;
+  /** The log: people's entries with their verdicts, and missed marks. */
+  entries: {
+    arrival: Generated<number>;
+    /** First in its index, so that today's writes fall in one corner of it however long the history is. */
+    period: string;
     store_id: string;
-    local_date: string;
-    received_at: number;
+    record_id: string;
+    /** Null for a missed mark. */
+    submission_id: string | null;
+    /** The date that an entry is listed under, where that is not its period. */
+    other_date: string | null;
     record: string;
   };
+  /** A store's day or week. Its counts follow from the log. */
+  pages: { period: string; store_id: string; stamp: string } & Record<Count, number>;
   /** `out_at` is `STILL_ON_SITE` until the check-out. */
   visits: { id: string; store_id: string; local_date: string; in_at: number; out_at: number; record: string };
   /** All that is personal in a visit, as JSON: the name and company, and the private part. */

@@ -58,7 +58,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
   }
 
   function sendJson(reply: FastifyReply, answer: unknown): FastifyReply {
-    const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
+    const json = JSON.stringify(answer);
     stamped(reply).type('application/json; charset=utf-8');
     const compress = json.length >= SMALLEST_COMPRESSED && reply.request.headers['accept-encoding']?.includes('gzip');
     return compress ? reply.header('content-encoding', 'gzip').send(gzipSync(json, { level: 1 })) : reply.send(json);
@@ -78,7 +78,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     childLoggerFactory: (logger) => logger,
-    // Tablets poll every few seconds, so a line for each request would bury everything else.
+    // Tablets call all day, so a line for each request would bury everything else.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: MINUTE,

@@ -1,8 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod/v3';
+import { isPeriodKey } from '@storelog/domain/cleaning';
+import type { Clocks } from '@storelog/domain/clocks';
 import type { StoreSetup } from '@storelog/domain/setup';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
-import { calendarDate, idRule, type Rule } from '@storelog/domain/wire/fields';
+import { asText, calendarDate, idRule, type Rule } from '@storelog/domain/wire/fields';
 import { storeIdRule } from '@storelog/domain/wire/setup';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
@@ -32,7 +34,7 @@ export interface Route<Params = unknown, Query = unknown, Body = unknown> {
   body?: Rule<Body>;
   /** The status of success, where it has no body. */
   status?: 202 | 204;
-  /** Gives a value to send as JSON, a string that is JSON already, or a stream. */
+  /** Gives a value to send as JSON, or a stream. */
   handle(call: Call<Params, Query, Body>): Promise<unknown>;
 }
 
@@ -43,6 +45,11 @@ export function route<Params, Query, Body>(definition: Route<Params, Query, Body
 export const idParams = z.object({ id: idRule });
 export const storeQuery = z.object({ storeId: storeIdRule.optional().describe('Required of an admin') });
 export const dayQuery = storeQuery.extend({ date: calendarDate('date') });
+export const periodQuery = storeQuery.extend({
+  period: asText('period')
+    .describe('YYYY-MM-DD, or an ISO week such as 2026-W44')
+    .refine(isPeriodKey, 'period must be a date like 2026-10-26 or a week like 2026-W44'),
+});
 
 /** The set-up of the store that a call is about: a tablet's own, or the one that an admin names. */
 export async function setupFor(context: Context, { store }: Caller, storeId?: string): Promise<StoreSetup> {
@@ -63,8 +70,7 @@ const deviceTimeRule = z.object({
     .optional(),
 });
 
-/** The tablet's clock at sending, if it vouches for it. */
-export function deviceTimeOf(request: FastifyRequest): number | null {
+export function clocksOf({ now }: Context, request: FastifyRequest): Clocks {
   const text = parsed(deviceTimeRule, request.headers)[DEVICE_TIME_HEADER];
-  return text === undefined ? null : Math.round(Number(text));
+  return { now: now(), deviceTime: text === undefined ? null : Math.round(Number(text)) };
 }

@@ -11,6 +11,7 @@ import type {
   VisitDetail,
 } from '@storelog/domain/wire/answers';
 import type { Grant } from '@storelog/domain/wire/auth';
+import { listedEntry, logItem, setAsideReason, stamps } from '@storelog/domain/wire/log';
 import { STATUS_OF } from '../http/Refusal';
 
 // The domain's answer types as schemas. The compiler holds each to its type, and a test holds the server to them.
@@ -113,6 +114,7 @@ const visit = exactly({
   emailStatus: z.enum(['pending', 'sent', 'failed']),
   emailError: text.nullable(),
   erased: flag,
+  restored: z.literal(true).optional(),
   ...arrival,
 }) satisfies z.ZodType<VisitPublic>;
 
@@ -133,7 +135,7 @@ const aside = {
   storeId: text,
   subject: text,
   localDate: date,
-  reason: z.enum(['already_logged', 'outside_window', 'not_scheduled', 'note_required']),
+  reason: setAsideReason,
   ...arrival,
 };
 const submission = { submissionId: text, deviceId: text };
@@ -161,7 +163,8 @@ const failure = exactly({
   error: exactly({ code: z.enum(Object.keys(STATUS_OF) as [FailureCode]), message: text, field: text.optional() }),
   record: z.union([check, cleaning]).optional(),
   setAside: flag.optional(),
-}) satisfies z.ZodType<Failure>;
+  story: logItem.array().optional(),
+}) satisfies z.ZodType<Failure, z.ZodTypeDef, unknown>;
 
 export const NAMED_ANSWERS = {
   Store: store,
@@ -173,6 +176,8 @@ export const NAMED_ANSWERS = {
   VisitPublic: visit,
   VisitDetail: visitDetail,
   SetAsideEntry: setAsideEntry,
+  Entry: listedEntry,
+  LogItem: logItem,
   Grant: grant,
   Failure: failure,
 };
@@ -195,6 +200,12 @@ export const JSON_ANSWERS: Record<string, z.ZodTypeAny> = {
   'PUT /checks/:id': check,
   'GET /cleaning': cleaning.array(),
   'PUT /cleaning/:id': cleaning,
+  'GET /entries': listedEntry.array(),
+  'POST /entries': listedEntry,
+  'GET /log': exactly({ items: logItem.array(), visits: visit.array() }),
+  'GET /stamps': stamps.nullable(),
+  'GET /admin/stamp': stamps.pick({ stamp: true }).nullable(),
+  'POST /visits/restored': visit,
   'GET /visits': visit.array(),
   'POST /visits': visit,
   'PATCH /visits/:id/checkout': visit,

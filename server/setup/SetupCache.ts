@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Queries, Tables } from '../database/tables';
 
@@ -39,11 +38,12 @@ export class SetupCache {
     for (const table of ['units', 'tasks'] as const) {
       const rows = await queries
         .selectFrom(table)
-        .select(['store_id', sql<string>`string_agg(record, ',' order by position)`.as('records')])
+        .select(['store_id', 'record'])
         .where('store_id', 'in', storeIds)
-        .groupBy('store_id')
+        .orderBy('store_id')
+        .orderBy('position')
         .execute();
-      for (const row of rows) loaded.get(row.store_id)!.setup[table] = JSON.parse(`[${row.records}]`);
+      for (const row of rows) loaded.get(row.store_id)!.setup[table].push(JSON.parse(row.record));
     }
     for (const [id, entry] of loaded) this.kept.set(id, entry);
     return [...loaded.values()].map((entry) => entry.setup);

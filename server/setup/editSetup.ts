@@ -19,7 +19,7 @@ export function editSetup<Result>(
     // The edit can change what is owed from this instant on, even if a sweep by a faster clock has been past it.
     await transaction
       .updateTable('stores')
-      .set({ setup_stamp: randomId(), swept_until: Math.min(store.swept_until, now - 1) })
+      .set({ setup_stamp: randomId(), stamp: randomId(), swept_until: Math.min(store.swept_until, now - 1) })
       .where('id', '=', storeId)
       .execute();
     return result;

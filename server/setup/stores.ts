@@ -21,7 +21,14 @@ async function insertStore(transaction: Queries, body: StoreCreateBody, now: num
   const store: Store = { id, name, timeZone, notifyEmail, active, createdAt: now, history };
   const { numInsertedOrUpdatedRows } = await transaction
     .insertInto('stores')
-    .values({ id, setup_stamp: randomId(), swept_until: now, record: JSON.stringify(store) })
+    .values({
+      id,
+      setup_stamp: randomId(),
+      stamp: randomId(),
+      last_arrival_at: now,
+      swept_until: now,
+      record: JSON.stringify(store),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows) return store;

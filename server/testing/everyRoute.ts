@@ -29,6 +29,8 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
   await tablet('PUT', cleaningPath, completionAt(clock.now));
 
   const storeId = store.id;
+  const { status, loggedAt, ...rest } = reading;
+  const entered = { ...rest, at: loggedAt };
   const day = `?storeId=${storeId}&date=${MONDAY}`;
   const range = `?storeId=${storeId}&from=${MONDAY}&to=${MONDAY}`;
   const newStore = { name: 'Albany', timeZone: 'Australia/Perth', notifyEmail: 'albany@example.com', password };
@@ -48,6 +50,17 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['GET /visits', day, OWN_STORE_OR_ADMIN],
     ['PUT /checks/:id', `${unit.id}_${MONDAY}_0900`, OWN_STORE_ONLY, reading],
     ['PUT /cleaning/:id', `${task.id}_${MONDAY}`, OWN_STORE_ONLY, completion],
+    ['POST /entries', '', OWN_STORE_ONLY, { kind: 'reading', slotId: `${unit.id}_${MONDAY}_0900`, ...entered }],
+    ['GET /entries', day, OWN_STORE_OR_ADMIN],
+    ['GET /log', `?storeId=${storeId}&period=${MONDAY}`, OWN_STORE_OR_ADMIN],
+    ['GET /stamps', `?storeId=${storeId}`, OWN_STORE_OR_ADMIN],
+    ['GET /admin/stamp', '', ADMIN_ONLY],
+    [
+      'POST /visits/restored',
+      '',
+      OWN_STORE_ONLY,
+      { ...visit.public, inAt: store.createdAt, cardExpired: false, erased: false, emailStatus: 'sent' },
+    ],
     ['POST /visits', '', OWN_STORE_ONLY, visit],
     ['PATCH /visits/:id/checkout', visit.public.id, OWN_STORE_ONLY, { outAt: clock.now }],
     ['POST /visits/retry-emails', '', [401, 202, 202, 202]],

@@ -6,6 +6,7 @@ import { startServer, type ServerOptions } from '../start';
 import { callerAt, headOffice, tokenFor, unlocking, wireAnswer, wireRequest, type Caller } from './client';
 import { startMailbox } from './mailbox';
 import { freshDatabase, POSTGRES_URL } from './postgres';
+import { snapshotOf } from './snapshot';
 
 export interface ChainOptions extends Partial<
   Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable'>
@@ -32,9 +33,10 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
   const fresh = POSTGRES_URL && !file && !databaseUrl ? await freshDatabase() : undefined;
   const postgresUrl = databaseUrl ?? fresh?.url;
   const place: DatabasePlace = postgresUrl ? { url: postgresUrl } : { file: file ?? IN_MEMORY };
-  let database = await openDatabase(place);
-  const mail = await startMailbox();
   const logs: string[] = [];
+  const logTo = { write: (line: string) => logs.push(line) };
+  let database = await openDatabase(place, logTo);
+  const mail = await startMailbox();
 
   async function start(port: number) {
     const started = await startServer({
@@ -43,7 +45,7 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
       port,
       mail: { url: mail.url },
       now: () => Math.floor(now()),
-      logTo: { write: (line) => logs.push(line) },
+      logTo,
       timetable: null,
       graceMs: 500,
       ...options,
@@ -99,8 +101,18 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
       await server.close();
       if (file || postgresUrl) await database.queries.destroy();
       await whileDown?.();
-      if (file || postgresUrl) database = await openDatabase(place);
+      if (file || postgresUrl) database = await openDatabase(place, logTo);
       server = await start(Number(new URL(url).port));
+    },
+
+    /** Gives a function that stops the server, puts the data back as they are now, and starts a new server. */
+    async backUp() {
+      const putBack = await snapshotOf(database.queries);
+      return async () => {
+        await server.close();
+        await putBack(database.queries);
+        server = await start(Number(new URL(url).port));
+      };
     },
 
     async close() {

@@ -23,6 +23,8 @@ export function storelogIn(bundle: string, cwd: string, settings: Record<string,
   }
 
   return {
+    launch,
+
     /** Runs a command to its end. */
     run(args: string[], input = '') {
       const { child, ended } = launch(args);

@@ -6,7 +6,8 @@ import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import { randomId } from '../ids';
 import { sendEmail, visitEmail, type MailSettings } from './email';
-import { amendVisit, visitDetail } from './visits';
+import { visitDetail } from './read';
+import { amendVisit } from './write';
 
 const SENDERS = 4;
 const LEASE = MINUTE;

@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
-import { checkOutBody, visitBody } from '@storelog/domain/wire/visits';
+import { CLOCK_SKEW } from '@storelog/domain/clocks';
+import { checkOutBody, restoredVisitBody, visitBody } from '@storelog/domain/wire/visits';
 import type { Context } from '../context';
-import { csvRoute } from '../http/csvExport';
-import { dayQuery, deviceTimeOf, idParams, route, setupFor, type Route } from '../http/route';
-import { VISITS_CSV } from './csv';
+import { Refusal } from '../http/Refusal';
+import { clocksOf, dayQuery, idParams, route, setupFor, type Route } from '../http/route';
 import type { Outbox } from './Outbox';
-import { checkVisitorOut, eraseVisitor, signVisitorIn, visitDetail, visitsOn, visitsOnSite } from './visits';
+import { visitDetail, visitsOn, visitsOnSite } from './read';
+import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn } from './write';
 
 const visitsQuery = dayQuery
   .partial()
@@ -14,6 +15,7 @@ const visitsQuery = dayQuery
 
 export function visitRoutes(context: Context, outbox: Outbox): Route[] {
   const { queries } = context.database;
+  const startedAt = context.now();
   return [
     route({
       method: 'GET',
@@ -34,9 +36,23 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
       body: visitBody,
       async handle({ caller, body, request }) {
         const { store } = await setupFor(context, caller);
-        const visit = await signVisitorIn(context, store, body, deviceTimeOf(request));
+        const visit = await signVisitorIn(context, store, body, clocksOf(context, request));
         void outbox.deliver();
         return visit;
+      },
+    }),
+    route({
+      method: 'POST',
+      url: '/visits/restored',
+      summary: 'Give back a visit that a restored backup lacks',
+      access: 'store',
+      body: restoredVisitBody,
+      async handle({ caller, body }) {
+        // A restore takes a restart. Without this, a store could sign anybody in with no details and no email.
+        if (body.inAt > startedAt + CLOCK_SKEW) {
+          throw new Refusal('forbidden', 'Only a visit from before the server last started can be restored.');
+        }
+        return restoreVisit(context, (await setupFor(context, caller)).store, body);
       },
     }),
     route({
@@ -48,7 +64,7 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
       body: checkOutBody,
       async handle({ caller, params: { id }, body, request }) {
         const { store } = await setupFor(context, caller);
-        return checkVisitorOut(context, { storeId: store.id, id }, body.outAt, deviceTimeOf(request));
+        return checkVisitorOut(context, store, id, body.outAt, clocksOf(context, request));
       },
     }),
     route({
@@ -82,6 +98,5 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
         context.log.info({ visitId: params.id, login: caller.login }, 'Erased a visitor');
       },
     }),
-    csvRoute(context, VISITS_CSV),
   ];
 }

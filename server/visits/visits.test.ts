@@ -67,18 +67,19 @@ test('a visitor stays on site past midnight, and the first check-out wins', asyn
   const { body } = await tablet('PATCH', `/visits/${visit.id}/checkout`, { outAt: perth('18:00') });
   assert.deepEqual([body.outAt, body.outCorrectionMs], [clock.now, HOUR]);
   assert.deepEqual((await tablet('GET', '/visits?onSite=true')).body, []);
-  assert.equal((await day()).visits[0].outAt, clock.now);
+  assert.deepEqual([(await day()).visits[0].outAt, (await day('2026-10-27')).visits], [clock.now, []]);
 });
 
 test("a day's page has everyone who was on site that day, and the list of visits has each under its first day", async (t) => {
-  const { tablet, clock, day } = await startTestStore(t);
+  const { tablet, clock } = await startTestStore(t);
   clock.now = perth('12:00', '2026-10-29');
   const stays = { Evening: perth('00:00', '2026-10-27') - 1, Midnight: perth('00:00', '2026-10-28'), Staying: null };
   for (const [n, [name, outAt]] of Object.entries(stays).entries()) {
     const { body } = await tablet('POST', '/visits', visitAt(perth('09:00') + n, { name }));
     if (outAt) await tablet('PATCH', `/visits/${body.id}/checkout`, { outAt });
   }
-  const names = async (date: string) => (await day(date)).visits.map(({ name }) => name).join();
+  const names = async (date: string) =>
+    (await tablet('GET', `/log?period=${date}`)).body.visits.map(({ name }) => name).join();
   assert.deepEqual(await Promise.all(datesFrom('2026-10-25', '2026-10-29').map(names)), [
     '',
     'Evening,Midnight,Staying',

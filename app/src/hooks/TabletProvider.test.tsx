@@ -8,7 +8,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { useStore } from 'react-redux';
 import { copies } from '../services/copies';
-import { logReading, signInVisitor } from '../state/queue/entries';
+import { logReading } from '../state/queue/entries';
+import { signInVisitor } from '../state/queue/visits';
 import { selectSetup, selectWaitingCount } from '../state/selectors';
 import { signIn } from '../state/session/signIn';
 

@@ -45,9 +45,9 @@ export function TabletProvider({ children }: TabletProviderProps): ReactElement 
     if (!tablet || tablet instanceof Error) return;
     const timer = setInterval(tablet.tick, SECOND);
     // The network flag can be wrong either way, so any change only prompts a call to the API.
-    const network = onNetworkChange(() => void tablet.wake());
-    const foreground = AppState.addEventListener('change', (status) => status === 'active' && void tablet.wake());
-    void tablet.tick();
+    const network = onNetworkChange(tablet.wake);
+    const foreground = AppState.addEventListener('change', (status) => status === 'active' && tablet.wake());
+    tablet.tick();
     return () => {
       clearInterval(timer);
       network.remove();

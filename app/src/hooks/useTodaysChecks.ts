@@ -1,12 +1,13 @@
 import { checkGroups, type CheckGroups } from '@storelog/domain/statuses';
-import { standingRecords } from '@storelog/domain/records';
+import { addDays } from '@storelog/domain/calendar';
+import { checksIn } from '@storelog/domain/entries/story';
 import { slotsAround } from '@storelog/domain/schedule';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
-import { selectChecks, selectSetup } from '../state/selectors';
+import { selectSetup } from '../state/selectors';
 import { useAppSelector } from './useApp';
+import { useLogItems } from './useLogItems';
 import { useNow } from './useNow';
 
 export interface ChecksToday {
@@ -22,11 +23,9 @@ export function useTodaysChecks(): ChecksToday | null {
   const now = useNow(MINUTE);
   const today = setup && storeDateAt(setup.store, now);
   const slots = useMemo(() => (setup && today ? slotsAround(setup.store, setup.units, today) : []), [setup, today]);
-  // Only these slots' records, so that sending an earlier day's does not redraw Today.
-  const records = useAppSelector((state) => slots.flatMap(({ id }) => selectChecks(state).get(id) ?? []), shallowEqual);
+  const items = useLogItems(today ? [-1, 0, 1].map((days) => addDays(today, days)) : []);
   return useMemo(
-    () =>
-      setup && today ? { setup, today, groups: checkGroups(setup.store, slots, standingRecords(records), now) } : null,
-    [setup, today, slots, records, now],
+    () => (setup && today ? { setup, today, groups: checkGroups(setup.store, slots, checksIn(items), now) } : null),
+    [setup, today, slots, items, now],
   );
 }

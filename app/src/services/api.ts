@@ -1,5 +1,6 @@
 import { SECOND } from '@storelog/domain/time';
 import { SERVER_TIME_HEADER, type Failure, type FailureCode } from '@storelog/domain/wire/answers';
+import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 
 const TIMEOUT = 15 * SECOND;
@@ -11,8 +12,7 @@ export class ApiFault extends Error {
   readonly field: string | undefined;
   /** 0 if unreachable. */
   readonly status: number;
-  readonly record: Failure['record'];
-  readonly setAside: boolean;
+  readonly story: Failure['story'];
 
   constructor(status: number, failure: Failure | string) {
     const answer = typeof failure === 'string' ? undefined : failure;
@@ -20,8 +20,7 @@ export class ApiFault extends Error {
     this.status = status;
     this.code = answer?.error.code ?? 'unreachable';
     this.field = answer?.error.field;
-    this.record = answer?.record;
-    this.setAside = answer?.setAside === true;
+    this.story = answer?.story;
   }
 }
 
@@ -38,8 +37,13 @@ export interface ApiOptions {
   onContact(serverTime: number | null): void;
 }
 
+export interface ApiRequest extends AxiosRequestConfig {
+  /** The server will hold it until something changes. */
+  held?: boolean;
+}
+
 /** Resolves with the body of a 2xx answer from the API, and rejects with an `ApiFault` otherwise. */
-export type Api = <Body>(request: AxiosRequestConfig, token?: string) => Promise<Body>;
+export type Api = <Body>(request: ApiRequest, token?: string) => Promise<Body>;
 
 /** A call that asks for text gets its failure as text too. */
 function failureIn(body: unknown): Failure | null {
@@ -52,17 +56,19 @@ function failureIn(body: unknown): Failure | null {
 }
 
 export function createApi({ baseUrl, adapter, onContact }: ApiOptions): Api {
-  const client = axios.create({ baseURL: baseUrl, timeout: TIMEOUT, adapter, validateStatus: null });
+  const client = axios.create({ baseURL: baseUrl, adapter, validateStatus: null });
   let answers = 0;
 
-  return async <Body>(request: AxiosRequestConfig, token?: string): Promise<Body> => {
+  return async <Body>({ held, ...request }: ApiRequest, token?: string): Promise<Body> => {
     const answersBefore = answers;
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await client.request<Body>({ ...request, headers }).catch(() => null);
+    const timeout = TIMEOUT + (held ? STAMP_HOLD_SECONDS * SECOND : 0);
+    const response = await client.request<Body>({ timeout, ...request, headers }).catch(() => null);
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !serverTime) {
-      // One lost call says nothing about the connection if others were answered meanwhile.
-      if (answers === answersBefore) onContact(null);
+      // One lost call says nothing about the connection if others were answered meanwhile, if it was dropped on
+      // purpose, or if it was held, since a proxy may cut those.
+      if (answers === answersBefore && !held && !request.signal?.aborted) onContact(null);
       throw unreachable();
     }
     answers++;

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface ConnectionStatus {
   /** The API is not answering, whatever the device's network flag says. */
   offline: boolean;
+  /** The cache has all that the server had at its last answer. */
+  inStep: boolean;
   /** Entries have waited long enough to be worth a mention. */
   slow: boolean;
   clockWrong: boolean;
@@ -12,7 +14,13 @@ export interface ConnectionStatus {
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { offline: false, slow: false, clockWrong: false, unreadable: false } as ConnectionStatus,
+  initialState: {
+    offline: false,
+    inStep: false,
+    slow: false,
+    clockWrong: false,
+    unreadable: false,
+  } as ConnectionStatus,
   reducers: {
     connectionChanged(state, { payload }: PayloadAction<Partial<ConnectionStatus>>) {
       Object.assign(state, payload);

@@ -2,16 +2,10 @@ import { addDays } from '@storelog/domain/calendar';
 import { SERVER_TIME_HEADER } from '@storelog/domain/wire/answers';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkOutVisitor } from './queue/entries';
-import { refreshDay } from './cache/refresh';
-import {
-  selectChecks,
-  selectConnection,
-  selectNotices,
-  selectSetup,
-  selectVisits,
-  selectWaitingCount,
-} from './selectors';
+import { setTimeout as pause } from 'node:timers/promises';
+import { checkOutVisitor } from './queue/visits';
+import { selectConnection, selectNotices, selectSetup, selectVisits, selectWaitingCount } from './selectors';
+import { selectChecks } from './testing/steppedTablet';
 import { at, offline, online, startTestTablets, TODAY, VISITOR } from './testing/testTablets';
 
 const failure = (status, code, message) => ({
@@ -27,13 +21,20 @@ test('the queue and the banner follow the API, whatever the network flag does', 
   await tablet.log();
   await tablet.app.wake();
   await tablet.run(120);
-  assert.deepEqual(tablet.read(selectConnection), { offline: true, slow: true, clockWrong: false, unreadable: false });
+  assert.deepEqual(tablet.read(selectConnection), {
+    offline: true,
+    inStep: false,
+    slow: true,
+    clockWrong: false,
+    unreadable: false,
+  });
 
   tablet.network = online;
   await tablet.run(10);
   assert.equal((await fremantle.checks()).length, 1);
   assert.deepEqual(tablet.read(selectConnection), {
     offline: false,
+    inStep: true,
     slow: false,
     clockWrong: false,
     unreadable: false,
@@ -130,7 +131,7 @@ test('the second tablet to log a slot is told who was first, and its reading is 
   assert.equal((await fremantle.setAside())[0].sent.valueC, 3);
 });
 
-test('two tablets agree within 5 seconds, even on a visitor from weeks ago', async (t) => {
+test('two tablets agree, even on a visitor from weeks ago', async (t) => {
   const fremantle = await startTestTablets(t, { fridges: 1 });
   const first = await fremantle.newTablet();
   const visit = await first.admit();
@@ -143,7 +144,7 @@ test('two tablets agree within 5 seconds, even on a visitor from weeks ago', asy
   await first.dispatch(checkOutVisitor(visit));
   fremantle.clock.now += 5000;
   await first.run();
-  await second.run(5);
+  await second.run();
   assert.equal(second.read(selectVisits)[0].outAt, fremantle.clock.now - 5000);
   assert.equal(second.read(selectChecks).get(second.slots()[0].id)?.status, 'done');
 });
@@ -161,7 +162,7 @@ test('a visitor who stayed for days is checked out on every cached day, on both 
   fremantle.clock.now += 5000;
   for (const tablet of tablets) {
     await tablet.run(5);
-    const copies = tablet.read(({ days }) => Object.values(days.byDate).flatMap(({ visits }) => visits));
+    const copies = tablet.read(({ pages }) => Object.values(pages.byPeriod).flatMap(({ visits }) => visits));
     assert.deepEqual(
       copies.map((copy) => copy.outAt),
       [outAt, outAt, outAt],
@@ -169,7 +170,7 @@ test('a visitor who stayed for days is checked out on every cached day, on both 
   }
 });
 
-test('an edit by head office arrives within 30 seconds, and a poll that brings no news changes nothing', async (t) => {
+test('an edit by head office arrives at once, and an answer that brings no news changes nothing', async (t) => {
   const fremantle = await startTestTablets(t);
   const tablet = await fremantle.newTablet();
   const before = tablet.read((state) => state);
@@ -179,20 +180,42 @@ test('an edit by head office arrives within 30 seconds, and a poll that brings n
     before,
   );
   await fremantle.office.patch(`/admin/units/${tablet.slots()[0].unitId}`, { name: 'Dairy' });
-  await tablet.run(30);
+  await tablet.run();
   assert.ok(tablet.read(selectSetup)?.units.some(({ name }) => name === 'Dairy'));
 });
 
-test('a slow poll does not undo a reading that was delivered meanwhile', async (t) => {
+test('a slow answer neither undoes nor sends again what was delivered meanwhile', async (t) => {
   const fremantle = await startTestTablets(t);
-  const tablet = await fremantle.newTablet();
-  tablet.network = async (_, pass) => {
-    tablet.network = online;
+  const [tablet, other] = [await fremantle.newTablet(), await fremantle.newTablet()];
+  await other.log(1);
+  await other.run();
+  tablet.network = async (request, pass) => {
     const stale = await pass();
-    await tablet.log();
-    await tablet.run();
+    if (request.url !== '/log') return stale;
+    tablet.network = online;
+    await Promise.all([tablet.log(), tablet.admit()]);
+    while (tablet.read(selectWaitingCount) > 0) await pause(5);
     return stale;
   };
-  await tablet.dispatch(refreshDay(TODAY));
-  assert.equal(tablet.read(selectChecks).size, 1);
+  await tablet.run();
+  assert.deepEqual([tablet.read(selectChecks).size, tablet.read(selectVisits).length, tablet.writes.length], [2, 1, 2]);
+});
+
+test('a failed email is tried again when the tablet next starts, and not before', async (t) => {
+  const fremantle = await startTestTablets(t);
+  const { mail, server } = fremantle.chain;
+  const tablet = await fremantle.newTablet();
+  await tablet.run();
+  mail.refuse();
+  await tablet.admit();
+  const sentAfter = async (ticks) => {
+    await tablet.run(ticks);
+    await server().outbox.deliver();
+    return mail.messages.length;
+  };
+  await sentAfter(1);
+  mail.accept();
+  assert.equal(await sentAfter(5), 0);
+  await tablet.restart();
+  assert.equal(await sentAfter(2), 1);
 });

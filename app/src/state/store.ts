@@ -3,9 +3,9 @@ import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '
 import { persistReducer, type PersistConfig, type PersistedState, type Storage } from 'redux-persist';
 import type { Api } from '../services/api';
 import type { TextStore } from '../services/disk';
-import { daysSlice, setupSlice } from './cache/cache';
-import { createPatientRow } from './cache/cacheRows';
+import { pagesSlice, setupSlice } from './cache/cache';
 import { connectionSlice } from './connection';
+import { createPatientRow } from './patientRow';
 import { namesSlice } from './session/names';
 import { noteDraftSlice } from './queue/noteDraft';
 import { noticesSlice } from './queue/notices';
@@ -17,7 +17,7 @@ import { createStoreRows } from './session/storeRows';
 const reducers = {
   session: sessionSlice.reducer,
   setup: setupSlice.reducer,
-  days: daysSlice.reducer,
+  pages: pagesSlice.reducer,
   notices: noticesSlice.reducer,
   names: namesSlice.reducer,
   noteDraft: noteDraftSlice.reducer,
@@ -40,8 +40,6 @@ export interface TabletContext {
   newId(): string;
   /** Writes pending state to disk. */
   flush(): Promise<unknown>;
-  /** Counts changes to the cached records, so that a poll can tell that its answer is already out of date. */
-  revisions: Map<string, number>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, TabletContext, UnknownAction>;
@@ -64,11 +62,11 @@ function persisted<State>(
 /** Where each part of the state is kept, the queue aside. */
 interface Places {
   secureStore: TextStore;
-  dayRows: Storage;
+  pageRows: Storage;
   disk: TextStore;
 }
 
-export function createAppStore({ secureStore, dayRows, disk }: Places, context: TabletContext): AppStore {
+export function createAppStore({ secureStore, pageRows, disk }: Places, context: TabletContext): AppStore {
   const storeRows = createStoreRows(disk);
   const store: AppStore = configureStore({
     reducer: combineReducers({
@@ -76,11 +74,11 @@ export function createAppStore({ secureStore, dayRows, disk }: Places, context: 
         whitelist: ['current', 'storeNames'],
       }),
       setup: persisted('setup', reducers.setup, createPatientRow(storeRows)),
-      days: persisted('days', reducers.days, dayRows, UNSERIALISED),
+      pages: persisted('pages', reducers.pages, pageRows, UNSERIALISED),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
       names: persisted('names', reducers.names, createPatientRow(storeRows)),
       noteDraft: persisted('noteDraft', reducers.noteDraft, createPatientRow(disk)),
-      queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['entries'] }),
+      queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['writes'] }),
       connection: reducers.connection,
     }),
     // The checks would walk thousands of records at each action, and the queue is too private for developer tools.

@@ -1,24 +1,24 @@
-import { isClockWrong } from '@storelog/domain/acceptance';
+import { isClockWrong } from '@storelog/domain/clocks';
 import { assertZoneSupport } from '@storelog/domain/time';
 import type { AxiosAdapter } from 'axios';
 import { persistStore, type Persistor } from 'redux-persist';
 import { createApi } from '../services/api';
 import type { Copies, Disk, TextStore } from '../services/disk';
 import { keptTwice } from '../services/keptTwice';
-import { createDayRows } from './cache/cacheRows';
+import { createPageRows } from './cache/cacheRows';
 import { createSender } from './queue/sender';
 import { connectionChanged, type ConnectionStatus } from './connection';
-import { createPoller } from './cache/poller';
-import { entriesQueued, entriesWithdrawn } from './queue/queue';
-import { isHeld } from './queue/queueEntry';
+import { createFollower } from './cache/follower';
+import { sweepMissed } from './cache/sweep';
+import { writesQueued, writesWithdrawn } from './queue/queue';
+import { isHeld } from './queue/writes';
 import { createQueueRows } from './queue/queueRows';
 import { selectHeld, selectWaitingCount } from './selectors';
-import { selectSession } from './session/session';
+import { selectCanSync, selectSession } from './session/session';
+import { signedCall } from './session/signedCall';
 import { createAppStore, type AppStore } from './store';
-import { sweepMissed } from './queue/sweep';
 
 // In ticks.
-const POLL_EVERY = 5;
 const SCAN_EVERY = 5;
 const SWEEP_EVERY = 60;
 const SLOW_AFTER = 3;
@@ -38,20 +38,22 @@ export interface TabletDeps {
   adapter?: AxiosAdapter;
 }
 
-/** `tick` and `wake` resolve once the tablet has no work in hand. Nobody has to wait for that. */
+/** Nothing but `stop` may be called before `ready` has resolved. */
 export interface Tablet {
   store: AppStore;
   persistor: Persistor;
   /** Resolves once stored state is back. */
   ready: Promise<void>;
   /** To be called each second. The tablet has no timers of its own. */
-  tick(): Promise<void>;
+  tick(): void;
   /** To be called when the network changes or the app returns to the foreground. */
-  wake(): Promise<void>;
+  wake(): void;
+  /** Resolves once the tablet has no work in hand, which is never while a request is held. */
+  idle(): Promise<void>;
   stop(): void;
 }
 
-/** The app without its screens: state, queue, polling and sweep. */
+/** The app without its screens: state, queue, cache and sweep. */
 export function createTablet({
   disk,
   copies,
@@ -64,9 +66,9 @@ export function createTablet({
   newId,
 }: TabletDeps): Tablet {
   assertZoneSupport();
-  const dayRows = createDayRows(disk);
-  const rows = createQueueRows(copies, now, dayRows.dropOldest);
-  const places = { secureStore, dayRows, disk: keptTwice(copies) };
+  const pageRows = createPageRows(disk);
+  const rows = createQueueRows(copies, now, pageRows.dropOldest);
+  const places = { secureStore, pageRows, disk: keptTwice(copies) };
   const store = createAppStore(places, {
     api: createApi({ baseUrl, adapter, onContact }),
     rows,
@@ -77,17 +79,17 @@ export function createTablet({
     serverNow: () => serverClockBase + uptime(),
     newId,
     flush: () => persistor.flush(),
-    revisions: new Map(),
   });
   const sender = createSender(store, run);
-  const poller = createPoller(store, now);
+  const follower = createFollower(store, run, sender.hasBacklog);
   const inHand = new Set<Promise<unknown>>();
-  const busy = { poll: 0, scan: 0, sweep: 0 };
   let serverClockBase = now() - uptime();
+  const running = new Set<() => Promise<unknown>>();
   let stopped = false;
   let ticks = 0;
   let waitingTicks = 0;
   let sweepDue = true;
+  let emailsRetried = false;
 
   const persistor = persistStore(store);
   const ready = new Promise<void>((resolve) => {
@@ -100,11 +102,10 @@ export function createTablet({
     inHand.add(task);
   }
 
-  /** `limit` is how many of its kind may be under way, this one included. */
-  function runJob(job: keyof typeof busy, work: () => Promise<unknown>, limit = 1): void {
-    if (busy[job] >= limit) return;
-    busy[job]++;
-    run(() => work().finally(() => busy[job]--));
+  function runAlone(job: () => Promise<unknown>): void {
+    if (running.has(job)) return;
+    running.add(job);
+    run(() => job().finally(() => running.delete(job)));
   }
 
   async function idle(): Promise<void> {
@@ -126,26 +127,26 @@ export function createTablet({
 
   async function scan(): Promise<void> {
     const { found, gone, unreadable } = await rows.scan();
-    if (found.length > 0) store.dispatch(entriesQueued(found));
-    if (gone.length > 0) store.dispatch(entriesWithdrawn(gone));
+    if (found.length > 0) store.dispatch(writesQueued(found));
+    if (gone.length > 0) store.dispatch(writesWithdrawn(gone));
     report({ unreadable });
   }
 
-  /** The sweep follows a poll, failed or not, so that it does not mark what another tablet has logged. */
-  async function pollThenSweep(): Promise<void> {
-    await poller.poll();
-    if (!sweepDue) return;
+  function sweep(): Promise<void> {
     sweepDue = false;
-    runJob('sweep', () => store.dispatch(sweepMissed()));
+    return store.dispatch(sweepMissed());
   }
 
-  function catchUp(): void {
+  async function retryEmails(): Promise<void> {
+    const call = store.dispatch(signedCall({ method: 'POST', url: '/visits/retry-emails' }));
+    emailsRetried = await call.then(() => true).catch(() => false);
+  }
+
+  function wake(): void {
     sweepDue = true;
-    poller.expireSetup();
     sender.hurry();
-    runJob('scan', scan);
-    // A poll from before may be hanging on a dead connection, so this one does not wait for it.
-    runJob('poll', pollThenSweep, 2);
+    follower.restart();
+    runAlone(scan);
   }
 
   function watchState(): void {
@@ -153,42 +154,33 @@ export function createTablet({
     store.subscribe(() => {
       const before = seen;
       const state = (seen = store.getState());
-      if (selectSession(state)?.token !== selectSession(before)?.token) {
-        poller.expireAll();
-        catchUp();
-      } else if (before.connection.offline && !state.connection.offline) {
-        poller.expireAll();
-        sender.hurry();
-      } else if (state.queue.entries !== before.queue.entries) {
+      if (selectSession(state)?.token !== selectSession(before)?.token) wake();
+      else if (before.connection.offline && !state.connection.offline) sender.hurry();
+      else if (state.queue.writes !== before.queue.writes) {
         if (selectWaitingCount(state) > selectWaitingCount(before)) sender.hurry();
         else sender.send();
       }
     });
   }
 
-  return {
-    store,
-    persistor,
-    ready,
-    async tick() {
-      await ready;
-      waitingTicks = selectWaitingCount(store.getState()) > 0 ? waitingTicks + 1 : 0;
-      report({ slow: waitingTicks >= SLOW_AFTER });
-      if (ticks % SWEEP_EVERY === 0) sweepDue = true;
-      sender.tick();
-      const holdEnded = selectHeld(store.getState()).some((entry) => !isHeld(entry, now()));
-      if (holdEnded || ticks % SCAN_EVERY === 0) runJob('scan', scan);
-      if (ticks % POLL_EVERY === 0) runJob('poll', pollThenSweep);
-      ticks++;
-      await idle();
-    },
-    async wake() {
-      await ready;
-      catchUp();
-      await idle();
-    },
-    stop() {
-      stopped = true;
-    },
-  };
+  function tick(): void {
+    waitingTicks = selectWaitingCount(store.getState()) > 0 ? waitingTicks + 1 : 0;
+    report({ slow: waitingTicks >= SLOW_AFTER });
+    sender.tick();
+    follower.tick();
+    const holdEnded = selectHeld(store.getState()).some((write) => !isHeld(write, now()));
+    if (holdEnded || ticks % SCAN_EVERY === 0) runAlone(scan);
+    if (ticks++ % SWEEP_EVERY === 0) sweepDue = true;
+    // Only a tablet that is in step knows that nobody else has logged a check.
+    if (!store.getState().connection.inStep || !selectCanSync(store.getState())) return;
+    if (sweepDue) runAlone(sweep);
+    if (!emailsRetried) runAlone(retryEmails);
+  }
+
+  function stop(): void {
+    stopped = true;
+    follower.stop();
+  }
+
+  return { store, persistor, ready, tick, wake, idle, stop };
 }

@@ -4,7 +4,7 @@ import { celsius, line, LIMITS, optional } from '@storelog/domain/wire/fields';
 import {
   checkTimesRule,
   requireOrderedRange,
-  settleWeekday,
+  requireWeekday,
   storeEditBody,
   storeFields,
   storeIdRule,
@@ -38,7 +38,7 @@ export const unitFormRule = unitFields
 
 export const taskFormRule = taskFields
   .extend({ weekday: z.string().transform((day) => (day === '' ? null : Number(day))) })
-  .transform(settleWeekday);
+  .transform(requireWeekday);
 
 /** Blank is left out of the request, where the API has a default. */
 const storeIdIfGiven = optional(storeIdRule).transform((id) => id ?? undefined);

@@ -1,14 +1,13 @@
 import type { TaskPeriod } from '@storelog/domain/cleaning';
-import { staffNameRule } from '@storelog/domain/wire/records';
+import { staffNameRule } from '@storelog/domain/wire/entries';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { NamePicker } from '../../components/forms/NamePicker';
 import { Problem } from '../../components/primitives/Problem';
-import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useAppDispatch } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
 import { markDone } from '../../state/queue/entries';
-import { selectCleaning } from '../../state/selectors';
 import { SheetInput } from './SheetInput';
 
 interface MarkDoneFormProps {
@@ -19,7 +18,6 @@ interface MarkDoneFormProps {
 
 export function MarkDoneForm({ taskPeriod, onSaved }: MarkDoneFormProps): ReactElement {
   const dispatch = useAppDispatch();
-  const taken = useAppSelector((state) => selectCleaning(state).get(taskPeriod.id)?.status === 'done');
   const [name, setName] = useStaffName();
   const [tried, setTried] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -32,8 +30,7 @@ export function MarkDoneForm({ taskPeriod, onSaved }: MarkDoneFormProps): ReactE
     if (!doneBy.success || saving.current) return;
     saving.current = true;
     try {
-      await dispatch(markDone({ taskPeriod, doneBy: doneBy.data }));
-      onSaved(!taken);
+      onSaved(await dispatch(markDone({ taskPeriod, doneBy: doneBy.data })));
     } catch (error) {
       saving.current = false;
       setProblem((error as Error).message);

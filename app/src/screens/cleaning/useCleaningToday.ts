@@ -1,10 +1,12 @@
 import { cleaningLines, type CleaningLine } from '@storelog/domain/statuses';
-import { cleaningDateAt, periodOf } from '@storelog/domain/cleaning';
+import { cleaningDateAt, periodKeysShownOn, periodOf } from '@storelog/domain/cleaning';
+import { cleaningIn } from '@storelog/domain/entries/story';
 import type { Frequency, StoreSetup } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { useAppSelector } from '../../hooks/useApp';
+import { useLogItems } from '../../hooks/useLogItems';
 import { useNow } from '../../hooks/useNow';
-import { selectCleaning, selectSetup } from '../../state/selectors';
+import { selectSetup } from '../../state/selectors';
 
 interface CleaningToday extends Record<Frequency, CleaningLine[]> {
   setup: StoreSetup;
@@ -13,12 +15,12 @@ interface CleaningToday extends Record<Frequency, CleaningLine[]> {
 /** Today's and this week's tasks, to do before done. Null until the store's set-up has arrived. */
 export function useCleaningToday(): CleaningToday | null {
   const setup = useAppSelector(selectSetup);
-  const records = useAppSelector(selectCleaning);
   const now = useNow(5 * SECOND);
-  if (!setup) return null;
+  const today = setup && cleaningDateAt(setup.store, now);
+  const records = cleaningIn(useLogItems(today ? periodKeysShownOn(today) : []));
+  if (!setup || !today) return null;
 
   const { store, tasks } = setup;
-  const today = cleaningDateAt(store, now);
   const linesOf = (frequency: Frequency): CleaningLine[] =>
     cleaningLines(store, tasks, periodOf(store, frequency, today), records, now).sort(
       (a, b) => Number(a.status === 'done') - Number(b.status === 'done'),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CheckRow } from '../../components/records/CheckRow';
 import { CleaningRow } from '../../components/records/CleaningRow';
 import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { SetAsideRow } from '../../components/records/SetAsideRow';
 import { VisitRow } from '../../components/records/VisitRow';
 import type { DayItem } from './dayItems';
 
@@ -21,6 +22,8 @@ export function DayRow({ item, store, showArrival }: DayRowProps): ReactElement 
       return <CheckRow line={item.line} store={store} showArrival={showArrival} />;
     case 'cleaning':
       return <CleaningRow line={item.line} store={store} showArrival={showArrival} />;
+    case 'setAside':
+      return <SetAsideRow entry={item.entry} store={store} showArrival={showArrival} />;
     case 'visit':
       return <VisitRow visit={item.visit} store={store} date={item.date} />;
   }

@@ -9,6 +9,7 @@ import { StorePasswordButton } from '../../components/forms/StorePasswordButton'
 import { Empty } from '../../components/primitives/Empty';
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
+import { Banner } from '../home/Banner';
 import { DayRow } from './DayRow';
 import { useHistoryDay, type LogName } from './useHistoryDay';
 
@@ -24,12 +25,13 @@ const EMPTY_DAYS = {
 } as const;
 
 const NOT_HELD = 'This day is not on the tablet';
+const OWN_KNOWLEDGE = 'Not connected. This is only what this tablet knows. Head office may have more.';
 
 export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   const now = useNow(MINUTE);
   const today = storeDateAt(setup.store, now);
   const [date, setDate] = useState(today);
-  const { items, loading, needsPassword, retry } = useHistoryDay(setup, log, date, now);
+  const { items, loading, isOwnKnowledge, needsPassword, retry } = useHistoryDay(setup, log, date, now);
 
   function inPlaceOfRows(): ReactElement {
     if (items) return <Empty {...EMPTY_DAYS[log]} />;
@@ -56,7 +58,12 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 24 }}
-      ListHeaderComponent={<DayChooser date={date} today={today} onChange={setDate} />}
+      ListHeaderComponent={
+        <View className="gap-2">
+          <DayChooser date={date} today={today} onChange={setDate} />
+          {items && isOwnKnowledge && <Banner tone="waiting" icon="cloud-off" text={OWN_KNOWLEDGE} />}
+        </View>
+      }
       ListEmptyComponent={inPlaceOfRows()}
       renderItem={({ item }) => (
         <View className="pb-2">

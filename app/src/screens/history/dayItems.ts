@@ -1,9 +1,10 @@
 import { checkLinesOn, cleaningLines, progressOf, type CheckLine, type CleaningLine } from '@storelog/domain/statuses';
 import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
-import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
+import { checksIn, cleaningIn, entriesIn } from '@storelog/domain/entries/story';
 import { slotsOn } from '@storelog/domain/schedule';
 import { storeTimeAt, type StoreSetup } from '@storelog/domain/setup';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
+import type { ListedEntry, LogItem } from '@storelog/domain/wire/log';
 import { counted } from '@storelog/domain/wording';
 import { dayText } from '../../theme/format';
 
@@ -12,6 +13,7 @@ export type DayItem = { key: string } & (
   | { kind: 'title'; title: string; aside: string }
   | { kind: 'check'; line: CheckLine }
   | { kind: 'cleaning'; line: CleaningLine }
+  | { kind: 'setAside'; entry: ListedEntry }
   | { kind: 'visit'; visit: VisitPublic; date: string }
 );
 
@@ -20,21 +22,26 @@ function progressTitle(title: string, lines: { status: string }[]): DayItem {
   return { kind: 'title', key: title, title, aside: `${done} of ${total} done` };
 }
 
+/** These lead their list, so that an unsafe reading among them is not overlooked. */
+function setAsideItems(title: string, entries: ListedEntry[]): DayItem[] {
+  const rows = entries
+    .filter(({ setAside }) => setAside)
+    .map((entry): DayItem => ({ kind: 'setAside', key: `${entry.recordId} ${entry.submissionId}`, entry }));
+  return rows.length === 0 ? [] : [{ kind: 'title', key: title, title, aside: String(rows.length) }, ...rows];
+}
+
 /** A day's checks, a round at a time. */
-export function checkItems(
-  { store, units }: StoreSetup,
-  date: string,
-  records: Map<string, TempCheck>,
-  now: number,
-): DayItem[] {
-  const lines = checkLinesOn(date, slotsOn(store, units, date), records, now);
-  return [...new Set(lines.map((line) => line.slot.dueAt))].flatMap((dueAt): DayItem[] => {
+export function checkItems({ store, units }: StoreSetup, date: string, items: LogItem[], now: number): DayItem[] {
+  const lines = checkLinesOn(date, slotsOn(store, units, date), checksIn(items), now);
+  const rounds = [...new Set(lines.map((line) => line.slot.dueAt))].flatMap((dueAt): DayItem[] => {
     const round = lines.filter((line) => line.slot.dueAt === dueAt);
     return [
       { ...progressTitle(`${storeTimeAt(store, dueAt)} checks`, round), key: String(dueAt) },
       ...round.map((line): DayItem => ({ kind: 'check', key: line.slot.id, line })),
     ];
   });
+  const readings = entriesIn(items).filter((entry) => 'valueC' in entry);
+  return [...setAsideItems('Set aside', readings), ...rounds];
 }
 
 function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): string {
@@ -42,13 +49,9 @@ function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): 
   return lastDate < date ? `Week ended ${dayText(lastDate)}` : `Week of ${dayText(firstDate)}`;
 }
 
-export function cleaningItems(
-  { store, tasks }: StoreSetup,
-  date: string,
-  records: Map<string, CleaningRecord>,
-  now: number,
-): DayItem[] {
-  return periodKeysShownOn(date).flatMap((periodKey): DayItem[] => {
+export function cleaningItems({ store, tasks }: StoreSetup, date: string, items: LogItem[], now: number): DayItem[] {
+  const records = cleaningIn(items);
+  const periods = periodKeysShownOn(date).flatMap((periodKey): DayItem[] => {
     const period = periodByKey(store, periodKey);
     const lines = cleaningLines(store, tasks, period, records, now);
     if (lines.length === 0) return [];
@@ -57,6 +60,8 @@ export function cleaningItems(
       ...lines.map((line): DayItem => ({ kind: 'cleaning', key: line.taskPeriod.id, line })),
     ];
   });
+  const entries = entriesIn(items).filter((entry) => !('valueC' in entry));
+  return [...setAsideItems('Cleaning set aside', entries), ...periods];
 }
 
 /** Everyone who was on site that day, including those who had signed in before it. */

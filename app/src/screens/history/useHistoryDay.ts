@@ -1,31 +1,34 @@
-import type { StoreSetup } from '@storelog/domain/setup';
+import { periodKeysShownOn } from '@storelog/domain/cleaning';
+import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useLogItems } from '../../hooks/useLogItems';
 import type { TabletRoutes } from '../../navigation/routes';
-import { refreshDay } from '../../state/cache/refresh';
-import { selectChecks, selectCleaning, selectDayKnown, selectConnection, selectVisits } from '../../state/selectors';
+import { fetchOlderDay } from '../../state/cache/refresh';
+import { selectDayKnown, selectConnection, selectVisits } from '../../state/selectors';
 import { selectCanSync } from '../../state/session/session';
 import { checkItems, cleaningItems, visitItems, type DayItem } from './dayItems';
 
 export type LogName = TabletRoutes['History']['log'];
 
 interface HistoryDay {
-  /** Null while the tablet does not hold the day: its schedule alone would show every check as missed. */
+  /** Null while the tablet does not hold a past day: its schedule alone would show every check as missed. */
   items: DayItem[] | null;
   loading: boolean;
+  /** The tablet is out of touch, so other tablets may have logged what it shows as missed. */
+  isOwnKnowledge: boolean;
   /** The sign-in has ended, so no day can be fetched. */
   needsPassword: boolean;
   retry: () => void;
 }
 
-/** What the tablet holds of a day, fetched afresh on arriving at it and whenever the connection or sign-in returns. */
+/** What the tablet holds of a day. An older one is fetched on arriving at it, and whenever the connection or sign-in returns. */
 export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now: number): HistoryDay {
   const dispatch = useAppDispatch();
   const known = useAppSelector((state) => selectDayKnown(state, date));
-  const { offline } = useAppSelector(selectConnection);
+  const { offline, inStep } = useAppSelector(selectConnection);
   const canSync = useAppSelector(selectCanSync);
-  const checks = useAppSelector(selectChecks);
-  const cleaning = useAppSelector(selectCleaning);
+  const logged = useLogItems(periodKeysShownOn(date));
   const visits = useAppSelector(selectVisits);
   const [attempt, setAttempt] = useState(0);
   const [loading, setLoading] = useState(true);
@@ -33,7 +36,7 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   useEffect(() => {
     let wanted = true;
     setLoading(true);
-    void dispatch(refreshDay(date)).then(() => wanted && setLoading(false));
+    void dispatch(fetchOlderDay(date)).then(() => wanted && setLoading(false));
     return () => {
       wanted = false;
     };
@@ -41,10 +44,16 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   }, [dispatch, date, known, offline, canSync, attempt]);
 
   const items = useMemo(() => {
-    if (!known) return null;
-    if (log === 'temperatures') return checkItems(setup, date, checks, now);
-    return log === 'cleaning' ? cleaningItems(setup, date, cleaning, now) : visitItems(setup, date, visits);
-  }, [known, log, setup, date, now, checks, cleaning, visits]);
+    if (!known && date !== storeDateAt(setup.store, now)) return null;
+    if (log === 'temperatures') return checkItems(setup, date, logged, now);
+    return log === 'cleaning' ? cleaningItems(setup, date, logged, now) : visitItems(setup, date, visits);
+  }, [known, log, setup, date, now, logged, visits]);
 
-  return { items, loading: loading && !offline, needsPassword: !canSync, retry: () => setAttempt(attempt + 1) };
+  return {
+    items,
+    loading: loading && !offline,
+    isOwnKnowledge: offline || !inStep || !canSync,
+    needsPassword: !canSync,
+    retry: () => setAttempt(attempt + 1),
+  };
 }

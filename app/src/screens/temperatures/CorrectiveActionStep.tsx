@@ -1,6 +1,6 @@
-import { noteDeadline } from '@storelog/domain/acceptance';
+import { noteDeadline } from '@storelog/domain/entries/reading';
 import { excursionOf, fitsWithSignFlipped } from '@storelog/domain/readings';
-import { noteRule } from '@storelog/domain/wire/records';
+import { noteRule } from '@storelog/domain/wire/entries';
 import { celsiusText, rangeText } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,9 +1,11 @@
+import { slotFiling } from '@storelog/domain/entries/filing';
+import { checkOf } from '@storelog/domain/entries/story';
 import { afterKey, type PadKey } from '@storelog/domain/keypad';
 import { isOutOfRange } from '@storelog/domain/readings';
 import { alreadyLogged } from '@storelog/domain/records';
 import { isOpen, type Slot } from '@storelog/domain/schedule';
 import { readNumber } from '@storelog/domain/typed';
-import { readingValueRule, staffNameRule } from '@storelog/domain/wire/records';
+import { readingValueRule, staffNameRule } from '@storelog/domain/wire/entries';
 import { useCallback, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
@@ -15,7 +17,7 @@ import {
   withdrawReading,
   type ReadingInput,
 } from '../../state/queue/entries';
-import { selectChecks } from '../../state/selectors';
+import { selectStory } from '../../state/selectors';
 
 export interface ReadingEntry {
   text: string;
@@ -39,7 +41,7 @@ const ACTION_TOO_LATE = 'Too late to count as done. Head office gets your readin
 
 export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
   const dispatch = useAppDispatch();
-  const isMissed = useAppSelector((state) => selectChecks(state).get(slot.id)?.status === 'missed');
+  const isMissed = useAppSelector((state) => checkOf(selectStory(state, slotFiling(slot)))?.status === 'missed');
   const unfinished = useAppSelector((state) => selectHeldReadings(state).find((each) => each.slot.id === slot.id));
   const [held, setHeld] = useState(unfinished);
   const [step, goTo] = useState<ReadingEntry['step']>(unfinished ? 'action' : 'pad');

@@ -1,13 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FEWEST_STROKES, signaturePath, type Stroke } from '@storelog/domain/signature';
 import { readLine } from '@storelog/domain/typed';
-import { missingHalfOf, openVisitOf, type Card, type VisitPublic } from '@storelog/domain/visits';
+import { missingHalfOf, openVisitOf, type CardDetails, type VisitPublic } from '@storelog/domain/visits';
 import { visitorForm, type VisitorForm } from '@storelog/domain/wire/visits';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
-import { signInVisitor } from '../../state/queue/entries';
+import { signInVisitor } from '../../state/queue/visits';
 import { selectVisits } from '../../state/selectors';
 import { BLANK_DRAFT, SIGN_IN_STEPS, type DraftForm, type VisitorDraft } from './visitorDraft';
 
@@ -16,7 +16,7 @@ const PICKER_PROMPTS: Partial<VisitorDraft> = {
   cardExpiry: 'Enter the expiry date to continue.',
 };
 
-const HALF_CARD_PROMPTS: Record<keyof Card, string> = {
+const HALF_CARD_PROMPTS: Record<keyof CardDetails, string> = {
   cardNumber: 'Add the card number too, or tap Continue to leave it out.',
   cardExpiry: 'Add the expiry date too, or tap Continue to leave it out.',
 };

@@ -1,80 +1,78 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { mondayOfWeek } from '@storelog/domain/calendar';
+import { lastDateOf } from '@storelog/domain/entries/pages';
+import { entriesNotIn, type Story } from '@storelog/domain/entries/story';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { VisitPublic } from '@storelog/domain/visits';
-import type { DayRecords } from '@storelog/domain/wire/answers';
-import isEqual from 'fast-deep-equal';
-import type { Write } from '../queue/queueEntry';
+import type { Page } from '@storelog/domain/wire/log';
 import { signedOut } from '../session/session';
 
 // What head office has told this tablet. All of it may be thrown away at any time.
 
-export const CACHED_DAYS = 14;
-
-export interface CachedDay extends DayRecords {
+export interface CachedPage extends Page {
   storeId: string;
-  /** The whole day was fetched. Otherwise it holds only records that came one by one. */
+  /** The whole page was fetched once. Otherwise it holds only what came with receipts. */
   fetched: boolean;
+  /** The server's stamp when it was fetched. Null if that is unknown, or a receipt has changed the page since. */
+  stamp: string | null;
 }
 
-export interface DaysState {
-  byDate: Record<string, CachedDay>;
+export interface PagesState {
+  byPeriod: Record<string, CachedPage>;
   /** The oldest date that is kept on disk. */
   keepFrom: string;
 }
 
-/** A record as the API gave it back. */
-export type Receipt = Exclude<Write, { kind: 'visit' }> | Omit<Extract<Write, { kind: 'visit' }>, 'details'>;
+/** What the API gave back for a write. */
+export type Receipt = { story: Story } | { visit: VisitPublic };
 
-/** A visitor stays listed until checked out, however long ago they came. */
-export function isWorthKeeping(date: string, day: CachedDay, keepFrom: string): boolean {
-  return date >= keepFrom || day.visits.some((visit) => visit.outAt === null);
+type Pages = PagesState['byPeriod'];
+
+function amended(pages: Pages, storeId: string, period: string, change: (page: Page) => Partial<Page>): Pages {
+  const page = pages[period]?.storeId === storeId ? pages[period] : { storeId, fetched: false, items: [], visits: [] };
+  return { ...pages, [period]: { ...page, ...change(page), stamp: null } };
 }
 
-const LISTS = { check: 'checks', cleaning: 'cleaning', visit: 'visits', checkOut: 'visits' } as const;
+// A receipt takes away no entry or check-out. If the server has lost one, the page's next fetch gives it back.
 
-function withReceipt(byDate: DaysState['byDate'], { kind, record }: Receipt): DaysState['byDate'] {
-  const date = kind === 'cleaning' ? (mondayOfWeek(record.periodKey) ?? record.periodKey) : record.localDate;
-  const { storeId } = record;
-  const day =
-    byDate[date]?.storeId === storeId
-      ? byDate[date]
-      : { storeId, fetched: false, checks: [], cleaning: [], visits: [] };
-  const others = day[LISTS[kind]].filter(({ id }) => id !== record.id);
-  return { ...byDate, [date]: { ...day, [LISTS[kind]]: [...others, record] } };
-}
-
-/** A visit is listed on every day of its stay, so a check-out or an erasure has to reach them all. */
-function withVisits(byDate: DaysState['byDate'], visits: VisitPublic[]): DaysState['byDate'] {
-  const latest = new Map(visits.map((visit) => [visit.id, visit]));
-  const days = Object.entries(byDate).map(([date, day]) => {
-    const updated = day.visits.map((visit) => latest.get(visit.id) ?? visit);
-    return [date, isEqual(updated, day.visits) ? day : { ...day, visits: updated }] as const;
+function withStory(pages: Pages, story: Story): Pages {
+  const [{ storeId, period, recordId }] = story;
+  return amended(pages, storeId, period, ({ items }) => {
+    const held = items.filter((item) => item.recordId === recordId);
+    return { items: [...items.filter((item) => !held.includes(item)), ...story, ...entriesNotIn(held, story)] };
   });
-  return Object.fromEntries(days);
 }
 
-export const daysSlice = createSlice({
-  name: 'days',
-  initialState: { byDate: {}, keepFrom: '' } as DaysState,
+function withVisit(pages: Pages, visit: VisitPublic): Pages {
+  return amended(pages, visit.storeId, visit.localDate, ({ visits }) => {
+    const held = visits.find(({ id }) => id === visit.id);
+    return {
+      visits: [...visits.filter((other) => other !== held), { ...visit, outAt: visit.outAt ?? held?.outAt ?? null }],
+    };
+  });
+}
+
+export const pagesSlice = createSlice({
+  name: 'pages',
+  initialState: { byPeriod: {}, keepFrom: '' } as PagesState,
   reducers: {
-    dayFetched(state, { payload }: PayloadAction<{ date: string; day: CachedDay }>) {
-      state.byDate = withVisits({ ...original(state)!.byDate, [payload.date]: payload.day }, payload.day.visits);
+    pageFetched(state, { payload }: PayloadAction<{ period: string; page: CachedPage }>) {
+      state.byPeriod[payload.period] = payload.page;
     },
-    recordsReceived(state, { payload }: PayloadAction<Receipt[]>) {
-      const visits = payload.flatMap(({ kind, record }) => (kind === 'visit' || kind === 'checkOut' ? [record] : []));
-      // Searching the draft itself would make a proxy of every record on the way.
-      state.byDate = withVisits(payload.reduce(withReceipt, original(state)!.byDate), visits);
+    receiptsCame(state, { payload }: PayloadAction<Receipt[]>) {
+      // Searching the draft itself would make a proxy of every item on the way.
+      state.byPeriod = payload.reduce(
+        (pages, receipt) => ('story' in receipt ? withStory(pages, receipt.story) : withVisit(pages, receipt.visit)),
+        original(state)!.byPeriod,
+      );
     },
-    daysAged(state, { payload: keepFrom }: PayloadAction<string>) {
+    pagesAged(state, { payload: keepFrom }: PayloadAction<string>) {
       if (state.keepFrom === keepFrom) return;
       state.keepFrom = keepFrom;
-      for (const [date, day] of Object.entries(state.byDate)) {
-        if (!isWorthKeeping(date, day, keepFrom)) delete state.byDate[date];
-      }
+      for (const period of Object.keys(state.byPeriod))
+        if (lastDateOf(period) < keepFrom) delete state.byPeriod[period];
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => ({ byDate: {}, keepFrom: '' })),
+  extraReducers: (builder) => builder.addCase(signedOut, () => ({ byPeriod: {}, keepFrom: '' })),
 });
 
 export const setupSlice = createSlice({
@@ -84,5 +82,5 @@ export const setupSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ current: null })),
 });
 
-export const { dayFetched, recordsReceived, daysAged } = daysSlice.actions;
+export const { pageFetched, receiptsCame, pagesAged } = pagesSlice.actions;
 export const { setupFetched } = setupSlice.actions;

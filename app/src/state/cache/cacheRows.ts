@@ -1,67 +1,70 @@
+import { lastDateOf } from '@storelog/domain/entries/pages';
 import type { Storage } from 'redux-persist';
-import type { Disk, TextStore } from '../../services/disk';
-import { isWorthKeeping, type CachedDay, type DaysState } from './cache';
+import type { Disk } from '../../services/disk';
+import type { CachedPage, PagesState } from './cache';
+import { parsePage } from './stored';
 
-const PREFIX = 'storelog.day.';
+export const PAGE_ROW = 'storelog.day.';
 
-/** Android gives the app 6 MB and cannot read back a row over 2 MB. Most of the room is left for the queue. */
-const CACHE_CHARACTERS = 1_500_000;
+/** Android gives the app 6 MB, and a browser 5. Half of the room is left for the queue. */
+export const CACHE_CHARACTERS = 2_500_000;
 
-const READ_ATTEMPTS = 3;
-const READ_PAUSE_MS = 200;
+function newestFirst(periods: string[]): string[] {
+  return periods.sort((a, b) => (lastDateOf(a) < lastDateOf(b) ? 1 : -1));
+}
 
-export interface DayRows extends Storage {
-  /** Takes the oldest day off the disk, to make room. Resolves false if there is none, or it will not go. */
+export interface PageRows extends Storage {
+  /** Takes the oldest page off the disk, to make room. Resolves false if there is none, or it will not go. */
   dropOldest(): Promise<boolean>;
 }
 
-/** An engine for the day cache, with serialising off: a row a day, written only when that day has changed. */
-export function createDayRows(disk: Disk): DayRows {
-  const onDisk = new Map<string, { day: CachedDay | null; size: number }>();
+/** An engine for the cache, with serialising off: a row a page, written only when that page has changed. */
+export function createPageRows(disk: Disk): PageRows {
+  const onDisk = new Map<string, { page: CachedPage | null; size: number }>();
   let lastTurn: Promise<unknown> = Promise.resolve();
 
-  async function load(): Promise<Pick<DaysState, 'byDate'>> {
-    const byDate: DaysState['byDate'] = {};
-    const keys = (await disk.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  async function load(): Promise<Pick<PagesState, 'byPeriod'>> {
+    const byPeriod: PagesState['byPeriod'] = {};
+    const keys = (await disk.getAllKeys()).filter((key) => key.startsWith(PAGE_ROW));
     await Promise.allSettled(
       keys.map(async (key) => {
-        const date = key.slice(PREFIX.length);
-        onDisk.set(date, { day: null, size: 0 });
+        const period = key.slice(PAGE_ROW.length);
+        onDisk.set(period, { page: null, size: 0 });
         const row = (await disk.getItem(key)) ?? '';
-        const day = JSON.parse(row) as CachedDay;
-        if (![day.checks, day.cleaning, day.visits].every(Array.isArray)) return;
-        byDate[date] = day;
-        onDisk.set(date, { day, size: row.length });
+        const page = parsePage(row);
+        byPeriod[period] = page;
+        onDisk.set(period, { page, size: row.length });
       }),
     );
-    return { byDate };
+    return { byPeriod };
   }
 
-  async function save({ byDate, keepFrom }: DaysState): Promise<void> {
+  async function save({ byPeriod, keepFrom }: PagesState): Promise<void> {
     const unwanted = new Set(onDisk.keys());
     const changes: (() => Promise<unknown>)[] = [];
     let room = CACHE_CHARACTERS;
-    for (const date of Object.keys(byDate).sort().reverse()) {
-      const day = byDate[date];
-      if (!isWorthKeeping(date, day, keepFrom)) continue;
-      const saved = onDisk.get(date);
-      const row = saved?.day === day ? null : JSON.stringify(day);
+    for (const period of newestFirst(Object.keys(byPeriod))) {
+      const page = byPeriod[period];
+      if (lastDateOf(period) < keepFrom) continue;
+      const saved = onDisk.get(period);
+      const row = saved?.page === page ? null : JSON.stringify(page);
       const size = row?.length ?? saved?.size ?? 0;
       if (size > room) continue;
       room -= size;
-      unwanted.delete(date);
-      if (row) changes.push(() => disk.setItem(PREFIX + date, row).then(() => onDisk.set(date, { day, size })));
+      unwanted.delete(period);
+      if (row) changes.push(() => disk.setItem(PAGE_ROW + period, row).then(() => onDisk.set(period, { page, size })));
     }
-    for (const date of unwanted) changes.unshift(() => disk.removeItem(PREFIX + date).then(() => onDisk.delete(date)));
+    for (const period of unwanted)
+      changes.unshift(() => disk.removeItem(PAGE_ROW + period).then(() => onDisk.delete(period)));
     // Whatever fails is still out of step at the next save, and is tried again then.
     await Promise.allSettled(changes.map((change) => change()));
   }
 
   async function dropOldest(): Promise<boolean> {
-    const [date] = [...onDisk.keys()].sort();
-    if (date === undefined) return false;
-    return disk.removeItem(PREFIX + date).then(
-      () => onDisk.delete(date),
+    const period = newestFirst([...onDisk.keys()]).at(-1);
+    if (period === undefined) return false;
+    return disk.removeItem(PAGE_ROW + period).then(
+      () => onDisk.delete(period),
       () => false,
     );
   }
@@ -74,32 +77,8 @@ export function createDayRows(disk: Disk): DayRows {
 
   return {
     getItem: load,
-    setItem: (_, state: DaysState) => inTurn(() => save(state)),
-    removeItem: () => inTurn(() => save({ byDate: {}, keepFrom: '' })),
+    setItem: (_, state: PagesState) => inTurn(() => save(state)),
+    removeItem: () => inTurn(() => save({ byPeriod: {}, keepFrom: '' })),
     dropOldest: () => inTurn(dropOldest),
-  };
-}
-
-/** An engine for one row. A failed read is retried, and does not lead to the row being reset. */
-export function createPatientRow(storage: TextStore): Storage {
-  let unread = false;
-  return {
-    async getItem(key: string) {
-      for (let attempt = 1; attempt <= READ_ATTEMPTS; attempt++) {
-        try {
-          return await storage.getItem(key);
-        } catch {
-          await new Promise((resume) => setTimeout(resume, READ_PAUSE_MS));
-        }
-      }
-      unread = true;
-      return null;
-    },
-    async setItem(key: string, value: string) {
-      // redux-persist follows every read with a write, which after a failed read is of the initial state.
-      if (unread) unread = false;
-      else await storage.setItem(key, value);
-    },
-    removeItem: (key: string) => storage.removeItem(key),
   };
 }

@@ -1,102 +1,60 @@
-import { addDays, datesFrom } from '@storelog/domain/calendar';
-import { storeDateAt, type CleaningTask, type Store, type StoreTimeline, type Unit } from '@storelog/domain/setup';
-import type { VisitPublic } from '@storelog/domain/visits';
-import type { DayRecords } from '@storelog/domain/wire/answers';
+import { periodKeysShownOn } from '@storelog/domain/cleaning';
+import { lastDateOf, recentPages } from '@storelog/domain/entries/pages';
+import { storeDateAt, type CleaningTask, type Store, type Unit } from '@storelog/domain/setup';
+import type { Page, Stamps } from '@storelog/domain/wire/log';
 import isEqual from 'fast-deep-equal';
-import { CACHED_DAYS, dayFetched, recordsReceived, setupFetched } from './cache';
-import type { Write } from '../queue/queueEntry';
-import { selectReceivedVisits } from '../selectors';
-import { selectCanSync, selectStoreId } from '../session/session';
+import { giveBack } from '../queue/enqueue';
+import { selectPages, selectSetup } from '../selectors';
+import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
-import type { AppThunk, TabletContext } from '../store';
+import type { AppThunk } from '../store';
+import { pageFetched, pagesAged, setupFetched } from './cache';
+import { lostWrites } from './lost';
 
-// Each refresh resolves with whether it worked, and never rejects. An unchanged answer changes no state.
-
-const EVERY_FETCH = '*';
-const ATTEMPTS = 3;
-
-/** Today and the days before it that stay browsable offline, newest first. */
-export function cachedDates(store: StoreTimeline, now: number): string[] {
-  const today = storeDateAt(store, now);
-  return datesFrom(addDays(today, -CACHED_DAYS), today).reverse();
+/** Whatever the held page has and the server has lost goes back to the queue, before the page is replaced. */
+function fetchPage(period: string, stamp: string | null, signal?: AbortSignal): AppThunk {
+  return async (dispatch, getState) => {
+    const storeId = selectStoreId(getState());
+    const held = selectPages(getState()).get(period);
+    const isOvertaken = (): boolean => selectPages(getState()).get(period) !== held;
+    const served = await dispatch(signedCall<Page>({ url: '/log', params: { period }, signal }));
+    if (storeId === null || storeId !== selectStoreId(getState())) return;
+    if (held && !isOvertaken()) await dispatch(giveBack(lostWrites(held, served, period)));
+    // A receipt that came meanwhile may be newer than this answer.
+    if (isOvertaken()) await dispatch(fetchPage(period, stamp, signal));
+    else dispatch(pageFetched({ period, page: { storeId, fetched: true, stamp, ...served } }));
+  };
 }
 
-function dayUrl(date: string): string {
-  return `/day?date=${date}`;
-}
-
-function bumpRevision({ revisions }: TabletContext, subject: string): void {
-  revisions.set(subject, (revisions.get(subject) ?? 0) + 1);
-}
-
-/** A fetch that is under way may predate this write. A check is in one day's answer, and the rest may be in several. */
-export function outdateFetches(context: TabletContext, { kind, record }: Write): void {
-  bumpRevision(context, kind === 'check' ? dayUrl(record.localDate) : EVERY_FETCH);
-}
-
-/** Hands `apply` an answer, unless a receipt or another answer came while it was on its way and may be newer. */
-function fetchFresh<Body>(url: string, apply: (body: Body, storeId: string) => boolean): AppThunk<boolean> {
-  return async (dispatch, getState, context) => {
-    const stamp = (): string =>
-      [selectStoreId(getState()), context.revisions.get(EVERY_FETCH), context.revisions.get(url)].join();
-    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-      const storeId = selectStoreId(getState());
-      if (storeId === null || !selectCanSync(getState())) break;
-      const before = stamp();
-      const body = await dispatch(signedCall<Body>({ url })).catch(() => null);
-      if (!body) break;
-      if (stamp() !== before) continue;
-      bumpRevision(context, url);
-      return apply(body, storeId);
+/** Fetches the pages whose stamps have changed, newest first, and lets go of those that are too old to follow. */
+export function refreshPages(stamps: Stamps['pages'], signal: AbortSignal): AppThunk {
+  return async (dispatch, getState, { now }) => {
+    for (const [period, stamp] of Object.entries(stamps)) {
+      if (selectPages(getState()).get(period)?.stamp !== stamp) await dispatch(fetchPage(period, stamp, signal));
     }
-    return false;
+    // A page goes only when both clocks say that it is old, so that neither can empty the cache by running ahead.
+    const byOwnClock = recentPages(storeDateAt(selectSetup(getState())!.store, now()));
+    dispatch(pagesAged([...Object.keys(stamps), ...byOwnClock].map(lastDateOf).sort()[0]));
   };
 }
 
-export function refreshDay(date: string): AppThunk<boolean> {
-  return (dispatch, getState) =>
-    dispatch(
-      fetchFresh<DayRecords>(dayUrl(date), ({ checks, cleaning, visits }, storeId) => {
-        if (![checks, cleaning, visits].every(Array.isArray)) return false;
-        const day = { storeId, fetched: true, checks, cleaning, visits };
-        if (!isEqual(day, getState().days.byDate[date])) dispatch(dayFetched({ date, day }));
-        return true;
-      }),
-    );
-}
-
-export function refreshOnSite(): AppThunk {
+/** Fetches those of a day's pages that the tablet does not follow. It never rejects. */
+export function fetchOlderDay(date: string): AppThunk {
   return async (dispatch, getState) => {
-    const datesOfLeavers = new Set<string>();
-    await dispatch(
-      fetchFresh<VisitPublic[]>('/visits?onSite=true', (onSite) => {
-        if (!Array.isArray(onSite)) return false;
-        const held = selectReceivedVisits(getState());
-        for (const record of onSite) {
-          const known = held.get(record.id);
-          if (!known?.outAt && !isEqual(record, known)) dispatch(recordsReceived([{ kind: 'visit', record }]));
-        }
-        for (const { id, outAt, localDate } of held.values()) {
-          if (outAt === null && !onSite.some((visit) => visit.id === id)) datesOfLeavers.add(localDate);
-        }
-        return true;
-      }),
+    const periods = periodKeysShownOn(date).filter(
+      (period) => typeof selectPages(getState()).get(period)?.stamp !== 'string',
     );
-    await Promise.all([...datesOfLeavers].map((date) => dispatch(refreshDay(date))));
+    await Promise.allSettled(periods.map((period) => dispatch(fetchPage(period, null))));
   };
 }
 
-export function refreshSetup(): AppThunk<boolean> {
+export function refreshSetup(signal: AbortSignal): AppThunk {
   return async (dispatch, getState) => {
-    const answers = await Promise.all([
-      dispatch(signedCall<Store>({ url: '/store' })),
-      dispatch(signedCall<Unit[]>({ url: '/units' })),
-      dispatch(signedCall<CleaningTask[]>({ url: '/tasks' })),
-    ]).catch(() => null);
-    if (!answers) return false;
-    const [store, units, tasks] = answers;
-    if (store?.id !== selectStoreId(getState()) || ![store.history, units, tasks].every(Array.isArray)) return false;
+    const [store, units, tasks] = await Promise.all([
+      dispatch(signedCall<Store>({ url: '/store', signal })),
+      dispatch(signedCall<Unit[]>({ url: '/units', signal })),
+      dispatch(signedCall<CleaningTask[]>({ url: '/tasks', signal })),
+    ]);
     if (!isEqual({ store, units, tasks }, getState().setup.current)) dispatch(setupFetched({ store, units, tasks }));
-    return true;
   };
 }

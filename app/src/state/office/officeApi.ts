@@ -1,7 +1,9 @@
 import { buildCreateApi, coreModule, reactHooksModule, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
-import type { DayRecords, SetAsideEntry, StoreSummary, VisitDetail } from '@storelog/domain/wire/answers';
+import type { StoreSummary, VisitDetail } from '@storelog/domain/wire/answers';
+import type { Page } from '@storelog/domain/wire/log';
 import type { AxiosRequestConfig } from 'axios';
 import { createContext } from 'react';
 import { createDispatchHook, createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
@@ -79,12 +81,17 @@ export const officeApi = createApi({
       query: (params) => ({ url: '/tasks', params }),
       providesTags: storeTag,
     }),
-    day: build.query<DayRecords, StoreDay>({
-      query: (params) => ({ url: '/day', params }),
-      providesTags: storeTag,
-    }),
-    setAside: build.query<SetAsideEntry[], StoreDay>({
-      query: (params) => ({ url: '/admin/set-aside', params }),
+    /** The date's page and its weeks', as one. */
+    day: build.query<Page, StoreDay>({
+      async queryFn({ storeId, date }, _api, _options, call) {
+        const answers = await Promise.all(
+          periodKeysShownOn(date).map((period) => call({ url: '/log', params: { storeId, period } })),
+        );
+        const error = answers.find((answer) => answer.error)?.error;
+        if (error) return { error };
+        const pages = answers.map(({ data }) => data as Page);
+        return { data: { items: pages.flatMap(({ items }) => items), visits: pages.flatMap(({ visits }) => visits) } };
+      },
       providesTags: storeTag,
     }),
     visit: build.query<VisitDetail, StoreVisit>({
@@ -119,7 +126,6 @@ export const {
   useUnitsQuery,
   useTasksQuery,
   useDayQuery,
-  useSetAsideQuery,
   useVisitQuery,
   useCreateMutation,
   useEditMutation,

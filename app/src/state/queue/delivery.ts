@@ -1,14 +1,16 @@
+import { entriesNotIn } from '@storelog/domain/entries/story';
 import { MINUTE } from '@storelog/domain/time';
+import type { VisitPublic } from '@storelog/domain/visits';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
+import type { LogItem } from '@storelog/domain/wire/log';
 import { ApiFault } from '../../services/api';
-import { recordsReceived, type Receipt } from '../cache/cache';
-import { noticeRaised } from './notices';
-import { entriesSettled, entryRefused } from './queue';
-import { entryText, isMissedMark, requestFor, secondEntryText, type QueueEntry } from './queueEntry';
-import { outdateFetches } from '../cache/refresh';
+import { receiptsCame, type Receipt } from '../cache/cache';
 import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
 import type { AppThunk, TabletContext } from '../store';
+import { tellIfSetAside } from './notices';
+import { writeRefused, writesDelivered } from './queue';
+import { requestFor, storeIdOf, type QueuedWrite, type Write } from './writes';
 
 /** No answer, an ended sign-in, a timeout, or too many calls. */
 const PASSING_STATUSES = [0, 401, 408, 429];
@@ -17,54 +19,50 @@ const PASSING_STATUSES = [0, 401, 408, 429];
  * The server takes the clock's error at sending for its error at logging, which holds only if the clock has not been
  * set in between. A restart may have reset it. Uptime can stand still during sleep, which then counts as a setting.
  */
-function isSameClock(entry: QueueEntry, { launchId, now, uptime }: TabletContext): boolean {
-  return entry.launchId === launchId && Math.abs(now() - uptime() - entry.clockBase) < MINUTE;
+function isSameClock({ clock }: QueuedWrite, { launchId, now, uptime }: TabletContext): boolean {
+  return clock?.launchId === launchId && Math.abs(now() - uptime() - clock.base) < MINUTE;
 }
 
-/** An entry that may leave the queue, with the record that head office holds in its place. */
-export interface Settlement {
-  entry: QueueEntry;
-  record?: Receipt['record'];
+/** Only an answer that holds the write itself shows that head office has it. */
+function receiptIn(answer: { story?: LogItem[]; id?: string } | null, write: Write): Receipt | undefined {
+  if (write.kind !== 'entry') return answer?.id === write.visit.id ? { visit: answer as VisitPublic } : undefined;
+  return answer?.story && entriesNotIn([write.entry], answer.story).length === 0 ? { story: answer.story } : undefined;
 }
 
-/** Sends one entry. Staff are told at once of an entry that is refused or set aside. */
-export function deliverEntry(entry: QueueEntry): AppThunk<Settlement | 'refused' | 'no verdict'> {
+/** A write that may leave the queue, with what head office holds in its place. */
+export interface Delivery {
+  write: QueuedWrite;
+  receipt: Receipt;
+}
+
+/** Sends one write. Staff are told at once of one that is refused or set aside. */
+export function deliver(write: QueuedWrite): AppThunk<Delivery | 'refused' | 'no verdict'> {
   return async (dispatch, _, context) => {
-    const { key } = entry;
-    const { id, storeId } = entry.record;
-    const headers = isSameClock(entry, context) ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
-    const answer = await dispatch(signedCall<Receipt['record'] | null>({ ...requestFor(entry), headers })).catch(
+    const headers = isSameClock(write, context) ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
+    const answer = await dispatch(signedCall<object | null>({ ...requestFor(write), headers })).catch(
       (fault: ApiFault) => fault,
     );
-    if (!(answer instanceof ApiFault)) {
-      return answer?.id === id && answer.storeId === storeId ? { entry, record: answer } : 'no verdict';
+    const receipt = receiptIn(answer, write);
+    if (receipt) {
+      // Staff have already been told about an entry that is only being given back.
+      if (write.kind === 'entry' && write.clock && 'story' in receipt)
+        tellIfSetAside(dispatch, write.entry, receipt.story);
+      return { write, receipt };
     }
-    if (PASSING_STATUSES.includes(answer.status) || answer.status >= 500) return 'no verdict';
-
-    const first = answer.record?.id === id ? answer.record : undefined;
-    if (isMissedMark(entry)) return { entry, record: first };
-    if (!answer.setAside) {
-      dispatch(entryRefused({ key, reason: answer.message }));
-      return 'refused';
+    if (!(answer instanceof ApiFault) || PASSING_STATUSES.includes(answer.status) || answer.status >= 500) {
+      return 'no verdict';
     }
-    const text = first
-      ? secondEntryText(entry, first)
-      : `Not counted: ${entryText(entry)}. ${answer.message} Head office has kept it.`;
-    dispatch(noticeRaised({ key, storeId, text }));
-    return { entry, record: first };
+    dispatch(writeRefused({ key: write.key, reason: answer.message }));
+    return 'refused';
   };
 }
 
-/** Moves entries from the queue to the cache. */
-export function settleEntries(settlements: Settlement[]): AppThunk {
-  return async (dispatch, getState, context) => {
-    const receipts: Receipt[] = [];
-    for (const { entry, record } of settlements) {
-      outdateFetches(context, entry);
-      context.rows.release(entry);
-      if (record?.storeId === selectStoreId(getState())) receipts.push({ kind: entry.kind, record } as Receipt);
-    }
-    dispatch(recordsReceived(receipts));
-    dispatch(entriesSettled(settlements.map(({ entry }) => entry.key)));
+export function moveToCache(deliveries: Delivery[]): AppThunk {
+  return async (dispatch, getState, { rows }) => {
+    const keys = deliveries.map(({ write }) => write.key);
+    const own = deliveries.filter(({ write }) => storeIdOf(write) === selectStoreId(getState()));
+    keys.forEach(rows.release);
+    dispatch(receiptsCame(own.map(({ receipt }) => receipt)));
+    dispatch(writesDelivered(keys));
   };
 }

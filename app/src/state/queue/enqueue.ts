@@ -1,33 +1,57 @@
-import { entriesQueued, entriesWithdrawn, entryHeld } from './queue';
-import { ENTRY_VERSION, type QueueEntry, type Write } from './queueEntry';
-import type { AppThunk, TabletContext } from '../store';
+import { selectWrites } from '../selectors';
+import type { AppThunk } from '../store';
+import { writeHeld, writesQueued, writesWithdrawn } from './queue';
+import { QUEUE_VERSION, type QueuedWrite, type Write } from './writes';
 
 export const TOO_LATE_TO_UNDO = 'Too late to undo: it is on its way to head office.';
 
-export function entryOf(write: Write, key: string, { launchId, now, uptime }: TabletContext): QueueEntry {
-  return { ...write, version: ENTRY_VERSION, key, launchId, clockBase: now() - uptime(), queuedAt: now() };
-}
-
 /** The disk comes first, so nothing shows as saved that a kill could take back. */
 export function enqueue(write: Write, key: string, heldUntil?: number): AppThunk {
-  return async (dispatch, _, context) => {
-    const entry = { ...entryOf(write, key, context), heldUntil };
-    await context.rows.write(entry).catch(() => {
+  return async (dispatch, getState, { rows, launchId, now, uptime }) => {
+    const queued: QueuedWrite = {
+      ...write,
+      version: QUEUE_VERSION,
+      key,
+      position: Math.max(now(), (selectWrites(getState()).at(-1)?.position ?? 0) + 1),
+      queuedAt: now(),
+      heldUntil,
+      clock: { launchId, base: now() - uptime() },
+    };
+    await rows.write(queued).catch(() => {
       throw new Error(
         'Not saved: this tablet’s storage is full or not working. Your entry is still here, so try again.',
       );
     });
-    dispatch(heldUntil === undefined ? entriesQueued([entry]) : entryHeld(entry));
+    dispatch(heldUntil === undefined ? writesQueued([queued]) : writeHeld(queued));
   };
 }
 
-/** Takes back an entry that is still held. */
+/** Queues what head office once had and has lost. It was made before anything that is waiting, and so goes first. */
+export function giveBack(lost: Write[]): AppThunk {
+  return async (dispatch, getState, { rows, newId, now }) => {
+    if (lost.length === 0) return;
+    const first = Math.min(0, selectWrites(getState())[0]?.position ?? 0) - lost.length;
+    const writes = lost.map((write, index): QueuedWrite => ({
+      ...write,
+      version: QUEUE_VERSION,
+      key: newId(),
+      position: first + index,
+      queuedAt: now(),
+      clock: null,
+    }));
+    // If the disk refuses them, sending them is the only way left to keep them.
+    await Promise.allSettled(writes.map(rows.write));
+    dispatch(writesQueued(writes));
+  };
+}
+
+/** Takes back a write that is still held. */
 export function withdraw(key: string): AppThunk {
   return async (dispatch, _, { rows }) => {
     if (rows.isClosed(key)) throw new Error(TOO_LATE_TO_UNDO);
     await rows.withdraw(key).catch(() => {
       throw new Error('Not undone: this tablet’s storage is full or not working. Try again.');
     });
-    dispatch(entriesWithdrawn([key]));
+    dispatch(writesWithdrawn([key]));
   };
 }

@@ -5,7 +5,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { selectSetup, selectUndoableCheckOuts, selectVisits } from '../selectors';
 import { at, startTestTablets, TODAY } from '../testing/testTablets';
-import { checkOutVisitor, holdReading, logReading, markDone, undoCheckOut, withdrawReading } from './entries';
+import { holdReading, logReading, markDone, withdrawReading } from './entries';
+import { checkOutVisitor, undoCheckOut } from './visits';
 
 async function justCheckedOut(t) {
   const fremantle = await startTestTablets(t);

@@ -1,6 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
+import { listedCopyOf, recordOf, type Story } from '@storelog/domain/entries/story';
+import { entryText, REFUSALS } from '@storelog/domain/entries/wording';
+import { alreadyLogged } from '@storelog/domain/records';
+import type { LoggedEntry } from '@storelog/domain/wire/log';
 
-/** Word of an entry that head office set aside. Its key is the entry's. */
+/** Word of an entry that head office set aside. Its key is the entry's id. */
 export interface StoredNotice {
   key: string;
   storeId: string;
@@ -21,3 +25,13 @@ export const noticesSlice = createSlice({
 });
 
 export const { noticeRaised, noticeDismissed } = noticesSlice.actions;
+
+export function tellIfSetAside(dispatch: Dispatch, entry: LoggedEntry, story: Story): void {
+  const { setAside, submissionId: key, storeId } = listedCopyOf(entry, story);
+  if (!setAside) return;
+  const text =
+    setAside === 'already_logged'
+      ? `${alreadyLogged(recordOf(story)!)}. The second entry is kept for head office: ${entryText(entry)}.`
+      : `Not counted: ${entryText(entry)}. ${REFUSALS[setAside]} Head office has kept it.`;
+  dispatch(noticeRaised({ key, storeId, text }));
+}

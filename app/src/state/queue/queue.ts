@@ -1,38 +1,38 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { QueueEntry } from './queueEntry';
+import type { QueuedWrite } from './writes';
 
 export interface QueueState {
   /** Each of these is already on disk. Sign-out leaves them be. */
-  entries: Record<string, QueueEntry>;
+  writes: Record<string, QueuedWrite>;
   /** On disk, but not to be sent yet. Another tab may change these, so they are read again when their hold ends. */
-  held: Record<string, QueueEntry>;
-  /** Why the API would neither store nor set aside an entry. Not persisted, so each launch tries again. */
+  held: Record<string, QueuedWrite>;
+  /** Why the API would neither store nor set aside a write. Not persisted, so each launch tries again. */
   refusals: Record<string, string>;
 }
 
 export const queueSlice = createSlice({
   name: 'queue',
-  initialState: { entries: {}, held: {}, refusals: {} } as QueueState,
+  initialState: { writes: {}, held: {}, refusals: {} } as QueueState,
   reducers: {
-    entriesQueued(state, { payload }: PayloadAction<QueueEntry[]>) {
-      for (const entry of payload) {
-        state.entries[entry.key] = entry;
-        delete state.held[entry.key];
+    writesQueued(state, { payload }: PayloadAction<QueuedWrite[]>) {
+      for (const write of payload) {
+        state.writes[write.key] = write;
+        delete state.held[write.key];
       }
     },
-    entryHeld(state, { payload }: PayloadAction<QueueEntry>) {
+    writeHeld(state, { payload }: PayloadAction<QueuedWrite>) {
       state.held[payload.key] = payload;
     },
-    entriesWithdrawn(state, { payload: keys }: PayloadAction<string[]>) {
+    writesWithdrawn(state, { payload: keys }: PayloadAction<string[]>) {
       for (const key of keys) delete state.held[key];
     },
-    entriesSettled(state, { payload: keys }: PayloadAction<string[]>) {
-      for (const key of keys) delete state.entries[key];
+    writesDelivered(state, { payload: keys }: PayloadAction<string[]>) {
+      for (const key of keys) delete state.writes[key];
     },
-    entryRefused(state, { payload }: PayloadAction<{ key: string; reason: string }>) {
+    writeRefused(state, { payload }: PayloadAction<{ key: string; reason: string }>) {
       state.refusals[payload.key] = payload.reason;
     },
   },
 });
 
-export const { entriesQueued, entryHeld, entriesWithdrawn, entriesSettled, entryRefused } = queueSlice.actions;
+export const { writesQueued, writeHeld, writesWithdrawn, writesDelivered, writeRefused } = queueSlice.actions;

@@ -1,8 +1,8 @@
 import { DAY } from '@storelog/domain/time';
 import type { Storage } from 'redux-persist';
 import type { Copies, Disk } from '../../services/disk';
-import { isHeld, isMissedMark, type QueueEntry } from './queueEntry';
 import { readRow, tombstone } from './rowCopies';
+import { isHeld, type QueuedWrite } from './writes';
 
 export const QUEUE_ROW = 'storelog.queue.';
 
@@ -11,9 +11,9 @@ const TOMBSTONE_LASTS = DAY;
 
 export interface Scan {
   /** Ready to send, and new to this launch: another tab's, one that could not be read before, or a hold that has run out. */
-  found: QueueEntry[];
-  held: QueueEntry[];
-  /** The keys of entries that another tab or launch has delivered or taken back. */
+  found: QueuedWrite[];
+  held: QueuedWrite[];
+  /** The keys of writes that another tab or launch has delivered or taken back. */
   gone: string[];
   unreadable: boolean;
 }
@@ -21,80 +21,63 @@ export interface Scan {
 export interface QueueRows {
   /** For redux-persist, with serialising off. */
   engine: Storage;
-  /** Resolves once a person's entry would survive a kill, or a missed mark is in the spare copy. */
-  write(entry: QueueEntry): Promise<void>;
-  /** Whether an entry is on its way or gone, and so can be neither replaced nor taken back. */
+  /** Resolves once it would survive a kill. */
+  write(write: QueuedWrite): Promise<void>;
+  /** Whether a write is on its way or gone, and so can be neither replaced nor taken back. */
   isClosed(key: string): boolean;
-  /** Takes back an entry that is still held. */
+  /** Takes back a write that is still held. */
   withdraw(key: string): Promise<void>;
   /** Lets a row go, because head office has it. */
-  release(entry: QueueEntry): void;
+  release(key: string): void;
   scan(): Promise<Scan>;
 }
 
-function byKey(entries: QueueEntry[]): Record<string, QueueEntry> {
-  return Object.fromEntries(entries.map((entry) => [entry.key, entry]));
+function byKey(writes: QueuedWrite[]): Record<string, QueuedWrite> {
+  return Object.fromEntries(writes.map((write) => [write.key, write]));
 }
 
 /**
- * The queue on disk, one row an entry in each copy. Left to itself, redux-persist writes the whole state over whatever
- * it failed to read. Here a row is written and removed only by name, so no failed read can cost an entry.
+ * The queue on disk, one row a write in each copy. Left to itself, redux-persist writes the whole state over whatever
+ * it failed to read. Here a row is written and removed only by name, so no failed read can cost a write.
  * `shrinkCache` frees some room, and resolves false when it has no more to give.
  */
 export function createQueueRows(copies: Copies, now: () => number, shrinkCache: () => Promise<boolean>): QueueRows {
   const { durable, spare } = copies;
   const closed = new Set<string>();
-  const released = new Map<string, QueueEntry>();
+  const released = new Set<string>();
   const tombstones = new Map<string, number>();
-  const marksOnDisk = new Set<string>();
 
   async function erase(key: string): Promise<void> {
     await spare.removeItem(QUEUE_ROW + key);
     await durable.removeItem(QUEUE_ROW + key);
   }
 
-  /** They are still sent by this launch, and the next one's sweep makes them again. */
-  async function dropMissedMarks(): Promise<boolean> {
-    const keys = [...marksOnDisk];
-    marksOnDisk.clear();
-    await Promise.allSettled(keys.map(erase));
-    return keys.length > 0;
-  }
-
   async function writeMakingRoom(disk: Disk, key: string, row: string): Promise<void> {
     try {
       await disk.setItem(QUEUE_ROW + key, row);
     } catch (error) {
-      if (!(await dropMissedMarks()) && !(await shrinkCache())) throw error;
+      if (!(await shrinkCache())) throw error;
       await writeMakingRoom(disk, key, row);
     }
   }
 
-  async function store(entry: QueueEntry): Promise<void> {
-    const row = JSON.stringify(entry);
-    if (isMissedMark(entry)) {
-      marksOnDisk.add(entry.key);
-      return spare.setItem(QUEUE_ROW + entry.key, row);
-    }
-    await writeMakingRoom(durable, entry.key, row);
-    // The entry is safe by now, and the next launch makes good a missing spare.
-    await writeMakingRoom(spare, entry.key, row).catch(() => undefined);
+  async function store(write: QueuedWrite): Promise<void> {
+    const row = JSON.stringify(write);
+    await writeMakingRoom(durable, write.key, row);
+    // The write is safe by now, and the next launch makes good a missing spare.
+    await writeMakingRoom(spare, write.key, row).catch(() => undefined);
   }
 
   async function removeDelivered(key: string): Promise<void> {
     const rowKey = QUEUE_ROW + key;
-    // A full disk may refuse even a tombstone. At worst the entry is then sent again, which changes nothing.
+    // A full disk may refuse even a tombstone. At worst the write is then sent again, which changes nothing.
     const burial = durable.setItem(rowKey, tombstone(now())).catch(() => durable.removeItem(rowKey));
     await Promise.all([burial, spare.removeItem(rowKey)]);
     tombstones.set(key, now());
   }
 
   async function removeReleased(): Promise<void> {
-    const removals = [...released].map(async ([key, entry]) => {
-      await (isMissedMark(entry) ? erase(key).then(() => closed.delete(key)) : removeDelivered(key));
-      released.delete(key);
-      marksOnDisk.delete(key);
-    });
+    const removals = [...released].map((key) => removeDelivered(key).then(() => released.delete(key)));
     // A removal that fails stays listed, for the next scan.
     await Promise.allSettled(removals);
   }
@@ -131,13 +114,12 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
         repairs.push(spare.removeItem(QUEUE_ROW + key));
       } else if (row.state !== 'present') {
         result.unreadable ||= row.state !== 'absent';
-      } else if (isHeld(row.entry, startedAt)) {
-        result.held.push(row.entry);
+      } else if (isHeld(row.write, startedAt)) {
+        result.held.push(row.write);
       } else {
         closed.add(key);
-        result.found.push(row.entry);
-        if (isMissedMark(row.entry)) marksOnDisk.add(key);
-        else repairs.push(...row.lacking.map((disk) => disk.setItem(QUEUE_ROW + key, JSON.stringify(row.entry))));
+        result.found.push(row.write);
+        repairs.push(...row.lacking.map((disk) => disk.setItem(QUEUE_ROW + key, JSON.stringify(row.write))));
       }
     }
     await Promise.allSettled(repairs);
@@ -147,17 +129,17 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
   return {
     scan,
     engine: {
-      getItem: () => scan().then(({ found, held }) => ({ entries: byKey(found), held: byKey(held) })),
-      // Every entry in the state was written before it got there, which leaves only removals to do.
+      getItem: () => scan().then(({ found, held }) => ({ writes: byKey(found), held: byKey(held) })),
+      // Every write in the state was written before it got there, which leaves only removals to do.
       setItem: removeReleased,
       removeItem: removeReleased,
     },
-    async write(entry) {
-      if (entry.heldUntil === undefined) closed.add(entry.key);
+    async write(write) {
+      if (write.heldUntil === undefined) closed.add(write.key);
       try {
-        await store(entry);
+        await store(write);
       } catch (error) {
-        closed.delete(entry.key);
+        closed.delete(write.key);
         throw error;
       }
     },
@@ -173,6 +155,6 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
       tombstones.set(key, now());
       await spare.removeItem(QUEUE_ROW + key).catch(() => undefined);
     },
-    release: (entry) => void released.set(entry.key, entry),
+    release: (key) => void released.add(key),
   };
 }

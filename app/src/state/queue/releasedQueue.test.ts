@@ -5,8 +5,8 @@ import { startChain } from '../../../../server/testing/harness';
 import { releasedDatabase } from '../../../../server/testing/released';
 import storedRows from '../fixtures/queue-0.1.0.json';
 import { signIn } from '../session/signIn';
-import { createTablet } from '../tablet';
 import { memoryDisk } from '../testing/memoryDisk';
+import { steppedTablet } from '../testing/steppedTablet';
 import { at, SIGNATURE, VISITOR } from '../testing/testTablets';
 
 // The rows are as release 0.1.0 stored them, one of each kind, for the store in that release's database fixture.
@@ -18,7 +18,7 @@ test('a queue stored by release 0.1.0 is delivered whole', async (t) => {
   t.after(chain.close);
   const disk = memoryDisk();
   for (const [key, row] of Object.entries(storedRows)) disk.rows.set(key, row);
-  const tablet = createTablet({
+  const tablet = steppedTablet({
     disk,
     copies: { durable: memoryDisk(), spare: disk },
     secureStore: memoryDisk(),

@@ -1,5 +1,6 @@
 import type { Copies, Disk } from '../../services/disk';
-import { parseEntry, type QueueEntry } from './queueEntry';
+import { parseWrite } from './storedWrite';
+import type { QueuedWrite } from './writes';
 
 const TOMBSTONE = 'gone at ';
 
@@ -9,7 +10,7 @@ export function tombstone(now: number): string {
 }
 
 export type StoredRow =
-  { state: 'present'; entry: QueueEntry } | { state: 'gone'; at: number } | { state: 'absent' | 'damaged' | 'unread' };
+  { state: 'present'; write: QueuedWrite } | { state: 'gone'; at: number } | { state: 'absent' | 'damaged' | 'unread' };
 
 async function readCopy(disk: Disk, rowKey: string): Promise<StoredRow> {
   const text = await disk.getItem(rowKey).catch(() => undefined);
@@ -17,15 +18,16 @@ async function readCopy(disk: Disk, rowKey: string): Promise<StoredRow> {
   if (text === null) return { state: 'absent' };
   if (text.startsWith(TOMBSTONE)) return { state: 'gone', at: Number(text.slice(TOMBSTONE.length)) };
   try {
-    return { state: 'present', entry: parseEntry(text) };
+    const write = parseWrite(text);
+    return write ? { state: 'present', write } : { state: 'gone', at: 0 };
   } catch {
     return { state: 'damaged' };
   }
 }
 
-/** Only a held entry is ever replaced or taken back, so any other is right in whichever copy it is found. */
+/** Only a held write is ever replaced or taken back, so any other is right in whichever copy it is found. */
 function isFinal(row: StoredRow): boolean {
-  return row.state === 'present' && row.entry.heldUntil === undefined;
+  return row.state === 'present' && row.write.heldUntil === undefined;
 }
 
 function believed(durable: StoredRow, spare: StoredRow): StoredRow {
@@ -34,7 +36,7 @@ function believed(durable: StoredRow, spare: StoredRow): StoredRow {
   return durable.state === 'damaged' && spare.state === 'present' ? spare : durable;
 }
 
-/** What a row's two copies add up to, and which of them lack a final entry that the other has. */
+/** What a row's two copies add up to, and which of them lack a final write that the other has. */
 export async function readRow({ durable, spare }: Copies, rowKey: string): Promise<StoredRow & { lacking: Disk[] }> {
   const disks = [durable, spare];
   const reads = await Promise.all(disks.map((disk) => readCopy(disk, rowKey)));

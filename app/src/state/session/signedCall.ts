@@ -1,10 +1,9 @@
-import type { AxiosRequestConfig } from 'axios';
-import { ApiFault } from '../../services/api';
+import { ApiFault, type ApiRequest } from '../../services/api';
 import { lockChanged, selectSession, tokenRefused } from './session';
 import type { AppThunk } from '../store';
 
 /** A call with the current token. It notes when the server has ended or locked that sign-in. */
-export function signedCall<Body>(request: AxiosRequestConfig): AppThunk<Body> {
+export function signedCall<Body>(request: ApiRequest): AppThunk<Body> {
   return async (dispatch, getState, { api }) => {
     const token = selectSession(getState())?.token;
     try {

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isMissedMark } from '../queue/queueEntry';
+import { storeIdOf } from '../queue/writes';
 import type { RootState } from '../store';
 
 export interface WaitingStore {
@@ -10,9 +10,9 @@ export interface WaitingStore {
 
 /** The stores whose entries are on this device, and go only once that store signs in. */
 export const selectWaitingStores = createSelector(
-  [(state: RootState) => state.queue.entries, (state: RootState) => state.session.storeNames],
-  (entries, names): WaitingStore[] => {
-    const owners = Object.values(entries).flatMap((entry) => (isMissedMark(entry) ? [] : entry.record.storeId));
+  [(state: RootState) => state.queue.writes, (state: RootState) => state.session.storeNames],
+  (writes, names): WaitingStore[] => {
+    const owners = Object.values(writes).map(storeIdOf);
     return [...new Set(owners)].map((id) => ({
       id,
       name: names[id],

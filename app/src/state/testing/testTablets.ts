@@ -6,12 +6,13 @@ import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axio
 import { randomUUID } from 'node:crypto';
 import type { TestContext } from 'node:test';
 import { startChain } from '../../../../server/testing/harness';
-import { logReading, markDone, signInVisitor } from '../queue/entries';
+import { logReading, markDone } from '../queue/entries';
+import { signInVisitor } from '../queue/visits';
 import { selectSetup } from '../selectors';
 import { signIn } from '../session/signIn';
 import type { RootState } from '../store';
-import { createTablet, type Tablet } from '../tablet';
 import { memoryDisk } from './memoryDisk';
+import { steppedTablet, type SteppedTablet as Tablet } from './steppedTablet';
 
 export const TODAY = '2026-11-04';
 export const at = (time: string, date = TODAY) => instantOf('Australia/Perth', date, time);
@@ -81,7 +82,7 @@ export async function startTestTablets(t: TestContext, { fridges = 5, tasks = 1,
           if (/^\/(checks\/|cleaning\/|visits$|visits\/.*\/checkout)/.test(request.url!)) device.writes.push(request);
           return device.network(request, () => axios.getAdapter('http')(request)) as Promise<AxiosResponse>;
         };
-        device.app = createTablet({
+        device.app = steppedTablet({
           disk,
           copies: { durable, spare: disk },
           secureStore,

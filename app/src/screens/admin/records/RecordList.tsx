@@ -8,9 +8,9 @@ import { Problem } from '../../../components/primitives/Problem';
 import { VisitRow } from '../../../components/records/VisitRow';
 import { COLOURS } from '../../../theme/colours';
 import { DayRow } from '../../history/DayRow';
+import type { DayItem } from '../../history/dayItems';
 import { EmailPill } from './EmailPill';
-import { isTrouble, RECORD_VIEWS, type RecordItem, type RecordView } from './recordItems';
-import { SetAsideRow } from './SetAsideRow';
+import { isTrouble, RECORD_VIEWS, type RecordView } from './recordItems';
 import { useRecordViews } from './useRecordViews';
 
 const NOTHING_IN: Record<RecordView, string> = {
@@ -34,8 +34,7 @@ export function RecordList({ store, date, onOpenVisit, children }: RecordListPro
   const { views, problem } = useRecordViews(store, date);
   const troubles = views?.All.filter(isTrouble).length;
 
-  function rowOf(item: RecordItem): ReactElement {
-    if (item.kind === 'setAside') return <SetAsideRow entry={item.entry} store={store} />;
+  function rowOf(item: DayItem): ReactElement {
     if (item.kind !== 'visit') return <DayRow item={item} store={store} showArrival />;
     const { visit } = item;
     return (

@@ -66,14 +66,21 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
               </View>
             ))}
           </Card>
-          {visit.private ? (
+          {visit.private && (
             <>
               <GroupTitle title="Signature" />
               <SignatureImage path={visit.private.signatureSvg} />
-              <Button kind="danger" label="Erase personal data" onPress={() => setAsking(true)} />
             </>
-          ) : (
+          )}
+          {visit.public.restored && (
+            <Txt tone="muted">
+              A tablet sent this visit back after a backup was restored. Tablets keep no contact details or signature.
+            </Txt>
+          )}
+          {visit.public.erased ? (
             <Txt tone="muted">This visitor’s personal data has been erased.</Txt>
+          ) : (
+            <Button kind="danger" label="Erase personal data" onPress={() => setAsking(true)} />
           )}
           {asking && (
             <ConfirmDialog

@@ -1,12 +1,13 @@
 import type { Store } from '@storelog/domain/setup';
 import { useMemo } from 'react';
-import { useDayQuery, useSetAsideQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
+import { useDayQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
+import type { DayItem } from '../../history/dayItems';
 import { useServerNow } from '../useServerNow';
-import { recordItems, type RecordItem, type RecordView } from './recordItems';
+import { recordItems, type RecordView } from './recordItems';
 
 interface RecordedDay {
   /** Absent until the whole day has come. */
-  views?: Record<RecordView, RecordItem[]>;
+  views?: Record<RecordView, DayItem[]>;
   problem?: string;
 }
 
@@ -17,11 +18,10 @@ export function useRecordViews(store: Store, date: string): RecordedDay {
   const tasks = useTasksQuery({ storeId });
   // `data` would be the last date's records until this date's have come.
   const { currentData: day, error: dayFault } = useDayQuery({ storeId, date });
-  const { currentData: setAside, error: setAsideFault } = useSetAsideQuery({ storeId, date });
 
   const views = useMemo(() => {
-    if (!units.data || !tasks.data || !day || !setAside) return undefined;
-    return recordItems({ store, units: units.data, tasks: tasks.data }, date, day, setAside, now);
-  }, [store, units.data, tasks.data, date, day, setAside, now]);
-  return { views, problem: (dayFault ?? setAsideFault ?? units.error ?? tasks.error)?.message };
+    if (!units.data || !tasks.data || !day) return undefined;
+    return recordItems({ store, units: units.data, tasks: tasks.data }, date, day, now);
+  }, [store, units.data, tasks.data, date, day, now]);
+  return { views, problem: (dayFault ?? units.error ?? tasks.error)?.message };
 }

@@ -1,0 +1,101 @@
+import { addDays } from '@storelog/domain/calendar';
+import { HOUR } from '@storelog/domain/time';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkOutVisitor } from '../queue/visits';
+import { selectNotices, selectWaitingCount } from '../selectors';
+import { selectChecks } from '../testing/steppedTablet';
+import { at, offline, online, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
+
+const TOMORROW = addDays(TODAY, 1);
+
+async function entriesOf({ office, storeId }) {
+  const { data } = await office.get('/entries', { params: { storeId, date: TODAY } });
+  return new Map(
+    data.map(({ submissionId, at, valueC, staffName, setAside }) => [submissionId, [at, valueC, staffName, setAside]]),
+  );
+}
+
+test('after a restore, any tablet of the store gives back the day as it was, with nobody acting', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 3 });
+  const [maker, witness] = [await fremantle.newTablet(), await fremantle.newTablet()];
+  const stayer = await maker.admit();
+  await maker.run();
+  await fremantle.chain.sendMail();
+  const restore = await fremantle.chain.backUp();
+
+  await maker.log(0, 4, 'Sam');
+  await maker.log(0, 3, 'Lee');
+  await maker.clean();
+  await maker.run();
+  maker.clockError = -HOUR / 3;
+  await maker.log(1);
+  for (const visit of [stayer, await maker.admit()]) await maker.dispatch(checkOutVisitor(visit));
+  fremantle.clock.now = at('09:31');
+  await maker.run(2);
+  await fremantle.chain.sendMail();
+  await witness.run();
+  maker.app.stop();
+  const [entries, visits] = [await entriesOf(fremantle), await fremantle.visits()];
+  assert.equal(entries.size, 4);
+
+  fremantle.clock.now = at('07:00', TOMORROW);
+  await restore();
+  assert.equal((await entriesOf(fremantle)).size, 0);
+  await witness.run(2);
+  await fremantle.chain.sendMail();
+
+  assert.deepEqual(await entriesOf(fremantle), entries);
+  assert.deepEqual((await fremantle.checks()).map(({ status }) => status).sort(), ['done', 'done', 'missed']);
+  const told = ({ id, name, inAt, outAt, emailStatus }) => [id, name, inAt, outAt, emailStatus];
+  const givenBack = await fremantle.visits();
+  assert.deepEqual(givenBack.map(told), visits.map(told));
+  assert.deepEqual(
+    givenBack.map(({ restored }) => restored),
+    visits.map(({ id }) => (id === stayer.id ? undefined : true)),
+  );
+  assert.deepEqual([fremantle.chain.mail.messages.length, witness.read(selectNotices)], [2, []]);
+});
+
+test('what is to be given back stays in sight, and outlives a restart before it is sent', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log();
+  await tablet.app.idle();
+  await restore();
+  tablet.network = (request, pass) => (request.method === 'get' ? online : offline)(request, pass);
+  await tablet.run();
+  tablet.disk.rows.clear();
+  await tablet.restart();
+  assert.deepEqual([tablet.read(selectChecks).size, tablet.read(selectWaitingCount)], [1, 1]);
+  await tablet.reconnect();
+  assert.equal((await fremantle.checks())[0].loggedAt, at('09:30'));
+});
+
+test('an entry that is given back goes ahead of a later one for the same check', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log(0, 4, 'Sam');
+  await tablet.run();
+  await restore();
+  tablet.network = (request, pass) => (request.method === 'get' ? online : offline)(request, pass);
+  await tablet.log(0, 3, 'Lee');
+  await tablet.run();
+  await tablet.reconnect();
+  assert.deepEqual(
+    [(await fremantle.checks())[0].staffName, (await fremantle.setAside())[0].sent.staffName],
+    ['Sam', 'Lee'],
+  );
+});
+
+test('a store cannot pass a new visit off as a restored one', async (t) => {
+  const fremantle = await startTestTablets(t);
+  const { body: grant } = await fremantle.chain.call('POST', '/auth/login', {
+    body: { login: fremantle.storeId, password: fremantle.password },
+  });
+  const body = { ...VISITOR, id: 'new', inAt: at('09:30'), cardExpired: false, erased: false, emailStatus: 'sent' };
+  assert.equal((await fremantle.chain.call('POST', '/visits/restored', { ...grant, body })).status, 403);
+  assert.deepEqual(await fremantle.visits(), []);
+});

@@ -1,0 +1,50 @@
+import { NOT_ARRIVED } from '@storelog/domain/records';
+import { SECOND } from '@storelog/domain/time';
+import { newVisit, type VisitPublic } from '@storelog/domain/visits';
+import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
+import { selectHeld, selectVisits } from '../selectors';
+import type { AppThunk } from '../store';
+import { checked, loadedSetup } from './checked';
+import { enqueue, TOO_LATE_TO_UNDO, withdraw } from './enqueue';
+import { topicOf } from './writes';
+
+const UNDO_CHECK_OUT_FOR = 5 * SECOND;
+
+export function signInVisitor({
+  form,
+  signatureSvg,
+}: {
+  form: VisitorForm;
+  signatureSvg: string;
+}): AppThunk<VisitPublic> {
+  return async (dispatch, getState, { newId, now }) => {
+    const { store } = loadedSetup(getState());
+    // The schema keeps only each part's own fields.
+    const body = checked(visitBody, {
+      public: { ...form, id: newId(), inAt: now() },
+      private: { ...form, signatureSvg },
+    });
+    const visit = newVisit(store, body.public, body.private.cardExpiry, NOT_ARRIVED);
+    await dispatch(enqueue({ kind: 'visit', visit, details: body.private }, visit.id));
+    return visit;
+  };
+}
+
+/** It counts from the tap. Only its sending waits, for Undo. */
+export function checkOutVisitor(visit: VisitPublic): AppThunk {
+  return async (dispatch, getState, { newId, now }) => {
+    const current = selectVisits(getState()).find(({ id }) => id === visit.id) ?? visit;
+    if (current.outAt !== null) return;
+    // The tablet's own time is sent even if it precedes `inAt`, so that the server can correct a slow clock.
+    const left = { ...current, outAt: now() };
+    await dispatch(enqueue({ kind: 'checkOut', visit: left }, newId(), left.outAt + UNDO_CHECK_OUT_FOR));
+  };
+}
+
+export function undoCheckOut(visitId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const checkOuts = selectHeld(getState()).filter((write) => topicOf(write) === visitId);
+    if (checkOuts.length === 0) throw new Error(TOO_LATE_TO_UNDO);
+    await Promise.all(checkOuts.map(({ key }) => dispatch(withdraw(key))));
+  };
+}

@@ -1,0 +1,38 @@
+import { entriesIn } from '@storelog/domain/entries/story';
+import type { ListedEntry, LoggedEntry, LogItem } from '@storelog/domain/wire/log';
+import { recordsOf, type Queries } from '../database/tables';
+
+/** Everything on these pages of a store's log, in order of arrival. */
+export async function itemsOn(queries: Queries, storeId: string, periods: string[]): Promise<LogItem[]> {
+  const rows = await queries
+    .selectFrom('entries')
+    .select('record')
+    .where('period', 'in', periods)
+    .where('store_id', '=', storeId)
+    .orderBy('arrival')
+    .execute();
+  return recordsOf(rows);
+}
+
+/** The entries that are listed under a date, in order of arrival. Some are on other pages, such as their week's. */
+export async function entriesOn(queries: Queries, storeId: string, date: string): Promise<ListedEntry[]> {
+  const elsewhere = await queries
+    .selectFrom('entries')
+    .select('period')
+    .distinct()
+    .where('other_date', '=', date)
+    .where('store_id', '=', storeId)
+    .execute();
+  const items = await itemsOn(queries, storeId, [date, ...elsewhere.map(({ period }) => period)]);
+  return entriesIn(items)
+    .filter(({ localDate }) => localDate === date)
+    .sort((a, b) => a.receivedAt! - b.receivedAt!);
+}
+
+/** Of any store. */
+export async function entriesWithIds(queries: Queries, submissionIds: string[]): Promise<LoggedEntry[]> {
+  if (submissionIds.length === 0) return [];
+  return recordsOf(
+    await queries.selectFrom('entries').select('record').where('submission_id', 'in', submissionIds).execute(),
+  );
+}

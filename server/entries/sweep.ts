@@ -1,0 +1,60 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { endingBetween, missedMarkFor, SERVER_DEVICE } from '@storelog/domain/entries/missed';
+import { DAY } from '@storelog/domain/time';
+import type { Context } from '../context';
+import { chunksOf } from '../database/batched';
+import { withStoresLocked } from '../database/storeLock';
+import { OpenStories } from './OpenStories';
+
+/** A step holds up requests while it is worked out, so it is short. */
+const STORES_AT_A_TIME = 15;
+const LONGEST_STEP = DAY / 4;
+
+/** One short transaction, which takes these stores closer to `now`. */
+function sweepStep(context: Context, storeIds: string[], now: number): Promise<{ missed: number; reached: number }> {
+  return withStoresLocked(context.database, storeIds, async (transaction, stores) => {
+    const reached = Math.min(now, ...stores.map((store) => store.swept_until + LONGEST_STEP));
+    const setups = await context.setups.asStamped(transaction, stores);
+    const ended = stores.flatMap(({ swept_until: after }, index) =>
+      after < reached ? endingBetween(setups[index], after, reached) : [],
+    );
+    const stories = await OpenStories.read(transaction, ended);
+    const marked = ended.filter((filing) => stories.add(missedMarkFor(filing, SERVER_DEVICE, now)));
+    await stories.save();
+    await transaction
+      .updateTable('stores')
+      .set({ swept_until: reached })
+      .where('id', 'in', storeIds)
+      .where('swept_until', '<', reached)
+      .execute();
+    return { missed: marked.length, reached };
+  });
+}
+
+/**
+ * Marks as missed whatever has ended with no record. Each store remembers how far it has been swept, so the work
+ * depends on the time since then and not on the size of the history, and an outage of any length is caught up.
+ */
+export async function sweepMissed(context: Context, stopping: AbortSignal): Promise<void> {
+  const startedAt = performance.now();
+  const now = context.now();
+  const stores = await context.database.queries
+    .selectFrom('stores')
+    .select('id')
+    .where('swept_until', '<', now)
+    .orderBy('id')
+    .execute();
+  let missed = 0;
+  for (const chunk of chunksOf(stores, STORES_AT_A_TIME)) {
+    const storeIds = chunk.map(({ id }) => id);
+    for (let reached = 0; reached < now && !stopping.aborted;) {
+      const step = await sweepStep(context, storeIds, now);
+      missed += step.missed;
+      reached = step.reached;
+      // A request that came during the step takes one turn to be read, and another to be answered.
+      await nextTurn();
+      await nextTurn();
+    }
+  }
+  context.log.info({ stores: stores.length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
+}

@@ -1,0 +1,36 @@
+import { slotFiling } from '@storelog/domain/entries/filing';
+import { checkOf, checksIn } from '@storelog/domain/entries/story';
+import type { TempCheck } from '@storelog/domain/records';
+import { slotsOn } from '@storelog/domain/schedule';
+import { checkLinesOn } from '@storelog/domain/statuses';
+import { UNIT_TYPE_NAMES } from '@storelog/domain/wording';
+import { itemsOn } from '../entries/log';
+import { timeCell, yesNoCell, type CsvLayout } from './csvExport';
+import { ARRIVAL_COLUMNS, statusCell, unswept } from './csvColumns';
+
+export const CHECKS_CSV: CsvLayout<TempCheck> = {
+  name: 'checks',
+  /** The lines of the Records screen, so that a miss is in the file before any sweep has stored it. */
+  async recordsOn(queries, { store, units, now }, date) {
+    const checks = checksIn(await itemsOn(queries, store.id, [date]));
+    return checkLinesOn(date, slotsOn(store, units, date), checks, now).flatMap(
+      ({ slot, status, record }) => record ?? (status === 'missed' ? checkOf(unswept(slotFiling(slot)))! : []),
+    );
+  },
+  timeOf: (check) => check.dueAt,
+  columns: {
+    Date: (check) => check.localDate,
+    'Check time': (check) => check.checkTime,
+    Unit: (check) => check.unitName,
+    Type: (check) => UNIT_TYPE_NAMES[check.unitType],
+    'Minimum °C': (check) => check.minC,
+    'Maximum °C': (check) => check.maxC,
+    Status: statusCell,
+    'Reading °C': (check) => check.valueC,
+    'Out of range': (check) => (check.status === 'done' ? yesNoCell(check.outOfRange) : null),
+    'Corrective action': (check) => check.correctiveAction,
+    'Staff name': (check) => check.staffName,
+    'Logged at': (check, zone) => timeCell(zone, check.loggedAt),
+    ...ARRIVAL_COLUMNS,
+  },
+};

@@ -1,0 +1,36 @@
+import { mondayOfWeek, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
+import { periodByKey } from '@storelog/domain/cleaning';
+import { taskFiling } from '@storelog/domain/entries/filing';
+import { cleaningIn, cleaningOf } from '@storelog/domain/entries/story';
+import type { CleaningRecord } from '@storelog/domain/records';
+import { cleaningLines } from '@storelog/domain/statuses';
+import { FREQUENCY_NAMES } from '@storelog/domain/wording';
+import { itemsOn } from '../entries/log';
+import { timeCell, type CsvLayout } from './csvExport';
+import { ARRIVAL_COLUMNS, statusCell, unswept } from './csvColumns';
+
+export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
+  name: 'cleaning',
+  /** Each week that the range touches is listed once, under the first of its days that is in the range. */
+  async recordsOn(queries, { store, tasks, from, now }, date) {
+    const periods = date === from || weekdayOf(date) === 1 ? [weekKeyOf(date), date] : [date];
+    const records = cleaningIn(await itemsOn(queries, store.id, periods));
+    return periods
+      .flatMap((key) => cleaningLines(store, tasks, periodByKey(store, key), records, now))
+      .flatMap(
+        ({ taskPeriod, status, record }) =>
+          record ?? (status === 'missed' ? cleaningOf(unswept(taskFiling(taskPeriod)))! : []),
+      );
+  },
+  timeOf: (record, store) => record.doneAt ?? periodByKey(store, record.periodKey).endsAt,
+  columns: {
+    Period: (record) => record.periodKey,
+    'First day': (record) => mondayOfWeek(record.periodKey) ?? record.periodKey,
+    Task: (record) => record.taskName,
+    Frequency: (record) => FREQUENCY_NAMES[record.frequency],
+    Status: statusCell,
+    'Done by': (record) => record.doneBy,
+    'Done at': (record, zone) => timeCell(zone, record.doneAt),
+    ...ARRIVAL_COLUMNS,
+  },
+};

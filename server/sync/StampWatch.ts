@@ -1,0 +1,69 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { SECOND } from '@storelog/domain/time';
+import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
+import type { Queries } from '../database/tables';
+
+const LOOK_EVERY_MS = 200;
+
+/** Each store's stamp, by its ID and in order of ID. */
+export type StoreStamps = Map<string, string>;
+
+export async function readStoreStamps(queries: Queries): Promise<StoreStamps> {
+  const stores = await queries.selectFrom('stores').select(['id', 'stamp']).orderBy('id').execute();
+  return new Map(stores.map(({ id, stamp }) => [id, stamp]));
+}
+
+interface Waiter {
+  isNews(stamps: StoreStamps): boolean;
+  giveUpAt: number;
+  resolve(isNews: boolean): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Holds requests until a stamp changes. One query answers for all of them, and since it asks the database, it sees
+ * every server's changes alike. It also paces a busy store: a burst of writes ends each held request once.
+ */
+export class StampWatch {
+  private readonly waiters = new Set<Waiter>();
+  private looking: Promise<void> | undefined;
+  private closing = false;
+
+  constructor(private readonly queries: Queries) {}
+
+  /** Resolves true once `isNews` holds, or false after the longest hold. */
+  until(isNews: Waiter['isNews']): Promise<boolean> {
+    return new Promise((resolve, reject) => {
+      if (this.closing) return resolve(false);
+      this.waiters.add({ isNews, giveUpAt: performance.now() + STAMP_HOLD_SECONDS * SECOND, resolve, reject });
+      this.looking ??= this.keepLooking();
+    });
+  }
+
+  /** Lets every request go, so that the server can stop. */
+  close(): void {
+    this.closing = true;
+    for (const waiter of this.waiters) waiter.resolve(false);
+    this.waiters.clear();
+  }
+
+  private async keepLooking(): Promise<void> {
+    for (await pause(LOOK_EVERY_MS); this.waiters.size > 0; await pause(LOOK_EVERY_MS)) await this.look();
+    this.looking = undefined;
+  }
+
+  private async look(): Promise<void> {
+    // One that comes during the query may know of a newer stamp than the query gives.
+    const waiters = [...this.waiters];
+    try {
+      const stamps = await readStoreStamps(this.queries);
+      const now = performance.now();
+      for (const waiter of waiters) {
+        const isNews = waiter.isNews(stamps);
+        if ((isNews || now >= waiter.giveUpAt) && this.waiters.delete(waiter)) waiter.resolve(isNews);
+      }
+    } catch (error) {
+      for (const waiter of waiters) if (this.waiters.delete(waiter)) waiter.reject(error);
+    }
+  }
+}

@@ -1,0 +1,68 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { storeMidnight, type Store } from '@storelog/domain/setup';
+import { cardStatus, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
+import type { VisitDetail } from '@storelog/domain/wire/answers';
+import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
+import { found } from '../http/Refusal';
+
+function visitFrom({ record, shown }: { record: string; shown: string }): VisitPublic {
+  return { ...JSON.parse(record), ...JSON.parse(shown) };
+}
+
+type VisitsQuery = SelectQueryBuilder<Tables, 'visits' | 'visitors', { record: string; shown: string }>;
+
+function selectVisits(queries: Queries, match: Partial<Tables['visits']>): VisitsQuery {
+  return queries
+    .selectFrom('visits')
+    .innerJoin('visitors', 'visit_id', 'id')
+    .select(['record', 'shown'])
+    .where((row) => row.and(match))
+    .orderBy('in_at')
+    .orderBy('id');
+}
+
+async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
+  return (await selectVisits(queries, match).execute()).map(visitFrom);
+}
+
+/** The visits that began on a date. */
+export function visitsOn(queries: Queries, storeId: string, date: string): Promise<VisitPublic[]> {
+  return visitsWhere(queries, { store_id: storeId, local_date: date });
+}
+
+/** Everyone who was on site on a date, whenever they came. */
+export async function visitsDuring(queries: Queries, store: Store, date: string): Promise<VisitPublic[]> {
+  const rows = await selectVisits(queries, { store_id: store.id })
+    .where('out_at', '>=', storeMidnight(store, date))
+    .where('local_date', '<=', date)
+    .execute();
+  return rows.map(visitFrom);
+}
+
+export interface VisitWithCard extends VisitPublic {
+  /** Null once the visitor is erased, as the card's details are gone. */
+  card: ReturnType<typeof cardStatus> | null;
+}
+
+export async function visitsWithCards(queries: Queries, storeId: string, date: string): Promise<VisitWithCard[]> {
+  const rows = await selectVisits(queries, { store_id: storeId, local_date: date }).select('hidden').execute();
+  return rows.map((row) => {
+    const visit = visitFrom(row);
+    const details: VisitPrivate | null = JSON.parse(row.hidden);
+    return { ...visit, card: details && cardStatus(details, visit.cardExpired) };
+  });
+}
+
+export function visitsOnSite(queries: Queries, storeId: string): Promise<VisitPublic[]> {
+  return visitsWhere(queries, { store_id: storeId, out_at: STILL_ON_SITE });
+}
+
+export async function storesOwnVisit(queries: Queries, storeId: string, id: string): Promise<VisitPublic> {
+  const visits = await visitsWhere(queries, { id, store_id: storeId });
+  return found(visits.at(0), 'visit');
+}
+
+export async function visitDetail(queries: Queries, id: string): Promise<VisitDetail> {
+  const visit = found(await selectVisits(queries, { id }).select('hidden').executeTakeFirst(), 'visit');
+  return { public: visitFrom(visit), private: JSON.parse(visit.hidden) };
+}
