@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { holdReading, logReading, withdrawReading } from './queue/entries';
 import { noticeDismissed } from './queue/notices';
-import { selectDayKnown, selectConnection, selectNotices, selectWaitingCount } from './selectors';
+import { selectDayKnown, selectConnection, selectNotices } from './selectors';
 import { selectChecks } from './testing/steppedTablet';
 import { at, offline, startTestTablets, TODAY } from './testing/testTablets';
 
