@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -8,14 +10,24 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'simulation/**'];
 
-// A layer of the app may import only from those after it, the route types aside.
-const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'state', 'services'];
-const ROUTE_TYPES = ['./routes.ts', './adminRoutes.ts'];
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: `app/src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((above) => `app/src/${above}`),
-  except: ROUTE_TYPES,
-}));
+const APP_ORDER = ['navigation', 'screens', 'components', 'hooks', 'theme', 'state', 'services'];
+const ROUTE_TYPES = ['navigation/routes.ts', 'navigation/adminRoutes.ts'];
+
+const SERVER_ORDER = [
+  ['cli.ts', 'commands', 'demo', 'openapi', 'settings.ts', 'start.ts', 'routes.ts'],
+  ['clock', 'reports', 'sync', 'visits', 'entries', 'setup', 'auth'],
+  ['mail', 'http', 'context.ts', 'database', 'ids.ts', 'logger.ts', 'OperatorError.ts'],
+].flat();
+
+/** A part of `root` may import only those after it. One that the order leaves out can neither import nor be imported. */
+function oneWay(root, order, openToAll = []) {
+  return readdirSync(join(import.meta.dirname, root)).map((part) => ({
+    target: `${root}/${part}`,
+    from: root,
+    except: [...(order.includes(part) ? order.slice(order.indexOf(part)) : [part]), ...openToAll],
+    message: `Imports in ${root} follow the order in eslint.config.mjs, where each new folder needs a place.`,
+  }));
+}
 
 // Each of these would go round the guard against second taps, or round the one way that Back works.
 const RAW_CONTROLS = [
@@ -58,7 +70,8 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            ...layerZones,
+            ...oneWay('app/src', APP_ORDER, ROUTE_TYPES),
+            ...oneWay('server', SERVER_ORDER),
             { target: 'domain', from: ['app', 'server'] },
             { target: 'app', from: 'server' },
             { target: 'server', from: 'app' },

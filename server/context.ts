@@ -1,7 +1,7 @@
 import type { DestinationStream, Logger } from 'pino';
+import { SetupCache } from './database/SetupCache';
 import type { Database } from './database/tables';
 import { loggerTo } from './logger';
-import { SetupCache } from './setup/SetupCache';
 
 /** What every part of the server is handed. */
 export interface Context {

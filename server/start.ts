@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { assertZoneSupport, SECOND } from '@storelog/domain/time';
 import { lockIdleSessions } from './auth/adminLock';
+import { gateFor } from './auth/gate';
 import { contextFor, type Context } from './context';
 import type { Database } from './database/tables';
 import { sweepMissed } from './entries/sweep';
@@ -82,7 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const outbox = new Outbox(context, mail);
   const watch = new StampWatch(database.queries);
   const routes = apiRoutes(context, outbox, watch);
-  const app = await buildApp(context, routes, options);
+  const app = await buildApp(context, routes, gateFor(context), options);
   // The last server may have stopped before it could finish an erasure.
   await database.scrub();
   await lockIdleSessions(context);

@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import { ADMIN_LOCK_AFTER } from '@storelog/domain/wire/auth';
 import type { Context } from '../context';
+import type { Caller } from '../http/Caller';
 import { Refusal } from '../http/Refusal';
-import type { Caller } from './sessions';
 
 /** Servers that share a database may differ by this much. A call from further ahead means that the clock went back. */
 const SERVER_SKEW = MINUTE;

@@ -1,22 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { MINUTE } from '@storelog/domain/time';
-import type { Grant } from '@storelog/domain/wire/auth';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
+import type { Caller } from '../http/Caller';
 import { randomId } from '../ids';
-import type { StampedStore } from '../setup/SetupCache';
 import type { Account } from './accounts';
-
-/** Whoever a request's token belongs to. */
-export interface Caller {
-  tokenHash: string;
-  login: string;
-  role: Grant['role'];
-  /** Null for an admin. */
-  store: StampedStore | null;
-  /** When an admin last called. Null if the sign-in is locked. */
-  lastCallAt: number | null;
-}
 
 export function digestOf(secret: string): string {
   return hash('sha256', secret, 'base64url');

@@ -12,10 +12,9 @@ import {
 import { MINUTE } from '@storelog/domain/time';
 import { SERVER_TIME_HEADER } from '@storelog/domain/wire/answers';
 import { LIMITS } from '@storelog/domain/wire/fields';
-import { admitAdmin } from '../auth/adminLock';
-import { callerLookup, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { causeOf } from '../database/faults';
+import type { Caller } from './Caller';
 import { parsed, Refusal, STATUS_OF } from './Refusal';
 import type { Route } from './route';
 import { addSecurityHeaders, serveWebBuild } from './web';
@@ -26,6 +25,9 @@ export interface HttpOptions {
   /** The folder of the web build. */
   webRoot?: string;
 }
+
+/** Gives the caller behind an Authorization header, or refuses one who may not use the route. */
+export type Gate = (route: Pick<Route, 'url' | 'access'>, authorization: string | undefined) => Promise<Caller>;
 
 const SMALLEST_COMPRESSED = 2048;
 
@@ -52,7 +54,12 @@ function noSchemas(): never {
   throw new Error('Routes are checked by the domain’s rules, and have no JSON Schema.');
 }
 
-export async function buildApp(context: Context, routes: Route[], options: HttpOptions): Promise<FastifyInstance> {
+export async function buildApp(
+  context: Context,
+  routes: Route[],
+  admit: Gate,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
   function stamped(reply: FastifyReply): FastifyReply {
     return reply.header(SERVER_TIME_HEADER, context.now()).header('cache-control', 'no-store');
   }
@@ -99,7 +106,6 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
   addSecurityHeaders(app);
   if (options.webRoot) await serveWebBuild(app, options.webRoot);
 
-  const identify = callerLookup(context);
   for (const { method, url, access, params, query, body, status, handle } of routes) {
     app.route({
       method,
@@ -107,13 +113,7 @@ export async function buildApp(context: Context, routes: Route[], options: HttpO
       // Before the body is read, so that a stranger learns nothing from how it is judged.
       async onRequest(request) {
         if (access === 'anyone') return;
-        const caller = await identify(request.headers.authorization);
-        if (!caller) throw new Refusal('signed_out', 'Sign in again.');
-        if (caller.role === 'admin' && !url.startsWith('/auth/')) await admitAdmin(context, caller);
-        if (access !== 'signed_in' && access !== caller.role) {
-          throw new Refusal('forbidden', `Only ${access === 'admin' ? 'head office' : 'a store'} can do that.`);
-        }
-        request.setDecorator('caller', caller);
+        request.setDecorator('caller', await admit({ url, access }, request.headers.authorization));
       },
       async handler(request, reply) {
         const answer = await handle({

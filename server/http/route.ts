@@ -6,8 +6,8 @@ import type { StoreSetup } from '@storelog/domain/setup';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import { asText, calendarDate, idRule, type Rule } from '@storelog/domain/wire/fields';
 import { storeIdRule } from '@storelog/domain/wire/setup';
-import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
+import type { Caller } from './Caller';
 import { found, parsed, Refusal } from './Refusal';
 
 export type Access = 'anyone' | 'signed_in' | 'store' | 'admin';

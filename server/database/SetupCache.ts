@@ -1,5 +1,5 @@
 import type { StoreSetup } from '@storelog/domain/setup';
-import type { Queries, Tables } from '../database/tables';
+import type { Queries, Tables } from './tables';
 
 export type StampedStore = Pick<Tables['stores'], 'id' | 'setup_stamp'>;
 
