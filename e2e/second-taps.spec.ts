@@ -8,7 +8,6 @@ import {
   field,
   logReading,
   markDone,
-  openTab,
   pauseAfterTap,
   row,
   shown,
@@ -76,8 +75,8 @@ test('on a phone, a double tap on a Due row types no digit, and one on Save open
   await row(phone, 'Fridge 1').tap();
   await expect(button(phone, 'Save')).toBeVisible();
   const digits = await boxesOf(phone.getByRole('button', { name: /^[1-9]$/ }));
-  await button(phone, 'Back').tap();
-  await pauseAfterTap(phone);
+  await phone.reload();
+  await centreOf(row(phone, 'Fridge 1'));
 
   await doubleTapAt(phone, sharedSpot(rows, digits));
   await tapKeys(phone, '2');

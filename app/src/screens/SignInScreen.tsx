@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { FormField } from '../components/forms/FormField';
 import { SignOutButton } from '../components/forms/SignOutButton';
 import { Button } from '../components/primitives/Button';
-import { Card } from '../components/primitives/Card';
+import { CardFrame } from '../components/primitives/CardFrame';
 import { Icon } from '../components/primitives/Icon';
 import { Problem } from '../components/primitives/Problem';
 import { SafePage } from '../components/primitives/SafePage';
@@ -77,7 +77,7 @@ export function SignInScreen({ lockedLogin }: SignInScreenProps): ReactElement {
           {waiting.map((store) => (
             <Banner key={store.id} tone="waiting" icon="cloud-upload" text={waitingText(store)} />
           ))}
-          <Card className="gap-4 p-6">
+          <CardFrame className="gap-4 p-6">
             <FormField
               control={form.control}
               name="login"
@@ -101,7 +101,7 @@ export function SignInScreen({ lockedLogin }: SignInScreenProps): ReactElement {
             />
             <Problem message={problem} />
             <Button label={unlocking ? 'Unlock' : 'Sign in'} busy={form.formState.isSubmitting} onPress={submit} />
-          </Card>
+          </CardFrame>
         </View>
         {lockedLogin && (
           <View className="absolute right-4 top-4">

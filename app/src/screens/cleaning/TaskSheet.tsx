@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cleaningDetail } from '../../components/records/CleaningRow';
 import { IconButton } from '../../components/primitives/IconButton';
-import { Sheet } from '../../components/primitives/Sheet';
+import { SlidingSheet } from '../../components/primitives/SlidingSheet';
 import { Txt } from '../../components/primitives/Txt';
 import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
@@ -31,7 +31,7 @@ export function TaskSheet({ line, method, store, onDone, onClosed }: TaskSheetPr
   const forDay = useNow(5 * SECOND) < taskPeriod.endsAt ? '' : ` for ${dayText(taskPeriod.lastDate)}`;
 
   return (
-    <Sheet label={taskPeriod.taskName} onClosed={onClosed}>
+    <SlidingSheet label={taskPeriod.taskName} onClosed={onClosed}>
       {(close) => (
         <>
           <View className="flex-row items-start gap-2">
@@ -74,6 +74,6 @@ export function TaskSheet({ line, method, store, onDone, onClosed }: TaskSheetPr
           </View>
         </>
       )}
-    </Sheet>
+    </SlidingSheet>
   );
 }

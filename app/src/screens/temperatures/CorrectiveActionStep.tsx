@@ -9,6 +9,7 @@ import { EXCURSION_WORDS } from '../../components/records/CheckRow';
 import { Chip } from '../../components/primitives/Chip';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
+import { CardFrame } from '../../components/primitives/CardFrame';
 import { Problem } from '../../components/primitives/Problem';
 import { Txt } from '../../components/primitives/Txt';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
@@ -42,7 +43,7 @@ export function CorrectiveActionStep({ reading, entry, windowOpen, onBack }: Cor
   const countdown = <Countdown until={noteDeadline(slot)} variant="label" />;
   return (
     <FormPage title={slot.unitName} onBack={onBack} action={countdown} footer={footer}>
-      <View className="flex-row flex-wrap items-center justify-between gap-4 rounded-card border border-range bg-card p-6">
+      <CardFrame edge="range" className="flex-row flex-wrap items-center justify-between gap-4 p-6">
         <View className="shrink gap-1">
           <Txt variant="title" tone="range">
             {celsiusText(valueC)}
@@ -59,7 +60,7 @@ export function CorrectiveActionStep({ reading, entry, windowOpen, onBack }: Cor
           )}
         </View>
         {windowOpen && <Button label="Change the reading" kind="plain" icon="dialpad" onPress={onBack} />}
-      </View>
+      </CardFrame>
       <Txt variant="heading" role="heading">
         What did you do about it?
       </Txt>

@@ -6,7 +6,7 @@ import { withMinusSign } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { EXCURSION_WORDS } from '../../components/records/CheckRow';
-import { Card } from '../../components/primitives/Card';
+import { CardFrame } from '../../components/primitives/CardFrame';
 import { Pill } from '../../components/primitives/Pill';
 import { Problem } from '../../components/primitives/Problem';
 import { Txt } from '../../components/primitives/Txt';
@@ -33,7 +33,7 @@ export function ReadingFigure({ text, range, layout, problem, onKey, onEnter }: 
     else if (name === 'Enter') onEnter();
   });
   return (
-    <Card
+    <CardFrame
       edge={excursion ? 'range' : 'divider'}
       className={`grow items-center px-4 py-1 ${oneLine ? 'flex-row justify-between gap-2' : 'justify-center'}`}
     >
@@ -60,6 +60,6 @@ export function ReadingFigure({ text, range, layout, problem, onKey, onEnter }: 
         {!problem && excursion && <Pill tone="range" icon="warning" label={EXCURSION_WORDS[excursion]} />}
         {!problem && text === '' && <Txt tone="hint">Type the temperature</Txt>}
       </View>
-    </Card>
+    </CardFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/primitives/Card';
+import { CardFrame } from '../../components/primitives/CardFrame';
 import { Txt } from '../../components/primitives/Txt';
 import type { ChecksToday } from '../../hooks/useTodaysChecks';
 import { useWindowSize } from '../../hooks/useWindowSize';
@@ -14,7 +14,7 @@ export function RoundSummary({ groups, today, setup }: ChecksToday): ReactElemen
   const idleTitle = round.total > 0 && round.done === round.total ? 'Round done' : 'Nothing due';
   const noNext = setup.store.active ? 'No checks coming up' : 'This store is closed';
   return (
-    <Card className={`my-2 flex-row items-center gap-4 px-6 ${isShort ? 'py-3' : 'py-6'}`}>
+    <CardFrame className={`my-2 flex-row items-center gap-4 px-6 ${isShort ? 'py-3' : 'py-6'}`}>
       <View className={isShort ? 'flex-1 flex-row flex-wrap items-baseline gap-x-4' : 'flex-1 gap-1'}>
         <Txt variant={isShort ? 'heading' : 'title'} role="heading" tone={closesAt ? 'due' : 'ink'}>
           {closesAt ? 'Due now' : idleTitle}
@@ -33,6 +33,6 @@ export function RoundSummary({ groups, today, setup }: ChecksToday): ReactElemen
         ) : (
           <RoundRing {...round} />
         ))}
-    </Card>
+    </CardFrame>
   );
 }

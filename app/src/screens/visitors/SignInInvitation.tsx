@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
-import { Card } from '../../components/primitives/Card';
+import { CardFrame } from '../../components/primitives/CardFrame';
 import { Txt } from '../../components/primitives/Txt';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
@@ -14,7 +14,7 @@ export function SignInInvitation(): ReactElement {
   const button = <Button icon="login" label="Sign in" onPress={() => navigation.navigate('VisitorSignIn')} />;
   if (!isTablet || isShort) return button;
   return (
-    <Card className={`gap-6 p-6 ${hasTwoPanes ? '' : 'flex-row items-center justify-between'}`}>
+    <CardFrame className={`gap-6 p-6 ${hasTwoPanes ? '' : 'flex-row items-center justify-between'}`}>
       <View className="shrink gap-2">
         <Txt variant={hasTwoPanes ? 'title' : 'heading'} role="heading">
           Visiting today?
@@ -22,6 +22,6 @@ export function SignInInvitation(): ReactElement {
         <Txt tone="muted">Sign in when you arrive. Check out when you leave.</Txt>
       </View>
       {button}
-    </Card>
+    </CardFrame>
   );
 }

@@ -5,7 +5,7 @@ import { cardStatus } from '@storelog/domain/visits';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
 import { VISITOR_TYPE_NAMES, visitorName } from '@storelog/domain/wording';
 import { Button } from '../../../components/primitives/Button';
-import { Card } from '../../../components/primitives/Card';
+import { CardFrame } from '../../../components/primitives/CardFrame';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
 import { Pill } from '../../../components/primitives/Pill';
 import { SignatureImage } from '../../../components/forms/SignatureImage';
@@ -54,7 +54,7 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
             {visit.public.cardExpired && <Pill tone="fault" label="Card expired" />}
             <EmailPill visit={visit.public} />
           </View>
-          <Card className="gap-4 p-4">
+          <CardFrame className="gap-4 p-4">
             {factsOf(visit, store).map(([label, value]) => (
               <View key={label} className="flex-row gap-4">
                 <Txt tone="muted" className="w-1/3">
@@ -65,7 +65,7 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
                 </Txt>
               </View>
             ))}
-          </Card>
+          </CardFrame>
           {visit.private && (
             <>
               <GroupTitle title="Signature" />

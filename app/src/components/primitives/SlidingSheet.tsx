@@ -16,7 +16,7 @@ import { MAX_WIDTHS, RADII } from '../../theme/sizes';
 
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null } as const;
 
-interface SheetProps {
+interface SlidingSheetProps {
   label: string;
   /** Called once it has slid away. */
   onClosed: () => void;
@@ -27,7 +27,7 @@ interface SheetProps {
  * Opens when mounted, and is gone when unmounted. The library's own modal goes only when its slide reports the end,
  * which never comes if the window changes size on the way. Its scrim then blocks the app for good.
  */
-export function Sheet({ label, onClosed, children }: SheetProps): ReactElement {
+export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const { width } = useWindowSize();
   const insets = useSafeAreaInsets();

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { COLOURS, type Colour } from '../../theme/colours';
 
-interface CardProps extends ViewProps {
+interface CardFrameProps extends ViewProps {
   edge?: Colour;
   /** Its padding and layout. */
   className?: string;
 }
 
-export function Card({ edge = 'divider', className = 'p-6', style, ...rest }: CardProps): ReactElement {
+export function CardFrame({ edge = 'divider', className = 'p-6', style, ...rest }: CardFrameProps): ReactElement {
   return (
     <View
       {...rest}
