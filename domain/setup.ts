@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
+import type { z } from 'zod/v3';
 import { addDays } from './calendar';
-import { DAY, instantOf, localDateAt, localTimeAt, offsetsAround, type Zone, type ZoneOffsets } from './time';
+import { DAY, instantOf, localDateAt, localTimeAt, offsetsAround, type Zone } from './time';
+import type * as wire from './wire/setupAnswers';
 
 export const UNIT_TYPES = ['fridge', 'freezer', 'coolroom', 'bain_marie', 'hot_cabinet'] as const;
 export type UnitType = (typeof UNIT_TYPES)[number];
@@ -14,64 +16,17 @@ export type Revision<Settings> = Settings & { from: number };
 /** Oldest first, and never empty. */
 export type SetupHistory<Settings> = Revision<Settings>[];
 
-export interface StoreSettings {
-  timeZone: string;
-  active: boolean;
-}
-
-export interface Store extends StoreSettings {
-  id: string;
-  name: string;
-  notifyEmail: string;
-  createdAt: number;
-  history: SetupHistory<StoreSettings>;
-  /** The server's, for each zone in the history. They are added to its answers, and are never in its database. */
-  zoneOffsets?: ZoneOffsets[];
-}
+export type StoreSettings = z.output<typeof wire.storeSettings>;
+export type Store = z.output<typeof wire.store>;
+export type SafeRange = z.output<typeof wire.safeRange>;
+export type UnitSettings = z.output<typeof wire.unitSettings>;
+export type Unit = z.output<typeof wire.unit>;
+export type TaskSettings = z.output<typeof wire.taskSettings>;
+export type CleaningTask = z.output<typeof wire.cleaningTask>;
+export type StoreSetup = z.output<typeof wire.storeSetup>;
 
 /** All that a schedule needs of a store. */
 export type StoreTimeline = Pick<Store, 'id' | 'history' | 'zoneOffsets'>;
-
-export interface SafeRange {
-  minC: number;
-  maxC: number;
-}
-
-export interface UnitSettings extends SafeRange {
-  name: string;
-  type: UnitType;
-  /** `HH:MM`, in order. */
-  checkTimes: string[];
-  archived: boolean;
-}
-
-export interface Unit extends UnitSettings {
-  id: string;
-  storeId: string;
-  history: SetupHistory<UnitSettings>;
-}
-
-export interface TaskSettings {
-  name: string;
-  frequency: Frequency;
-  /** The day that a weekly task is planned for, 1 being Monday. */
-  weekday: number | null;
-  archived: boolean;
-}
-
-export interface CleaningTask extends TaskSettings {
-  id: string;
-  storeId: string;
-  method: string;
-  history: SetupHistory<TaskSettings>;
-}
-
-/** Units and tasks are in the order of their creation, which is the order of the staff's round. */
-export interface StoreSetup {
-  store: Store;
-  units: Unit[];
-  tasks: CleaningTask[];
-}
 
 /**
  * The revision in force at an instant. An edit counts only after the instant at which it was made, so it cannot touch

@@ -1,5 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import type { z } from 'zod/v3';
 import { memoise, memoiseWeakly } from './memoise';
+import type * as wire from './wire/setupAnswers';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -11,18 +13,8 @@ const WEEK = 7 * DAY;
 const WEEKS_BEFORE = 5;
 const WEEKS_AFTER = 13;
 
-/** A stretch of time, with its end excluded, in which a zone's clock is this far ahead of UTC. */
-export interface OffsetSpan {
-  from: number;
-  until: number;
-  offsetMs: number;
-}
-
-/** A zone as the server knows it. The spans are in order and leave no gap. */
-export interface ZoneOffsets {
-  timeZone: string;
-  spans: OffsetSpan[];
-}
+export type ZoneOffsets = z.output<typeof wire.zoneOffsets>;
+type OffsetSpan = ZoneOffsets['spans'][number];
 
 /** An IANA name alone is read with this runtime's zone data, which another device's may contradict. */
 export type Zone = string | ZoneOffsets;

@@ -1,48 +1,16 @@
+import type { z } from 'zod/v3';
 import type { Arrival } from './records';
 import { storeDateAt, type StoreTimeline } from './setup';
 import { readsAlike } from './typed';
+import type * as wire from './wire/visitAnswers';
 
 export const VISITOR_TYPES = ['contractor', 'supplier', 'auditor', 'other'] as const;
 export type VisitorType = (typeof VISITOR_TYPES)[number];
 
-/** The part of a sign-in that a shared tablet may show. */
-export interface Visitor {
-  id: string;
-  name: string;
-  company: string;
-  visitorType: VisitorType;
-  inAt: number;
-}
-
-export interface VisitPublic extends Visitor, Arrival {
-  storeId: string;
-  /** The store's date at `inAt`. */
-  localDate: string;
-  outAt: number | null;
-  /** What the server added to `outAt` because the tablet's clock was out. */
-  outCorrectionMs: number;
-  cardExpired: boolean;
-  emailStatus: 'pending' | 'sent' | 'failed';
-  /** Why the last attempt to send the email failed. */
-  emailError: string | null;
-  /** Head office has removed the personal data. Name and company are then empty. */
-  erased: boolean;
-  /** A tablet sent it back after the database was restored from a backup, so it has no private part. */
-  restored?: true;
-}
-
-/** The part that only head office may read. */
-export interface VisitorDetails {
-  phone: string;
-  email: string;
-  cardNumber: string | null;
-  cardExpiry: string | null;
-  signatureSvg: string;
-}
-
-export interface VisitPrivate extends VisitorDetails {
-  visitId: string;
-}
+export type Visitor = z.output<typeof wire.visitor>;
+export type VisitPublic = z.output<typeof wire.visitPublic>;
+export type VisitorDetails = z.output<typeof wire.visitorDetails>;
+export type VisitPrivate = z.output<typeof wire.visitPrivate>;
 
 export type CardDetails = Pick<VisitorDetails, 'cardNumber' | 'cardExpiry'>;
 

@@ -10,18 +10,12 @@ import type { StampWatch } from './sync/StampWatch';
 import type { Outbox } from './visits/Outbox';
 import { visitRoutes } from './visits/routes';
 
-/** The whole API. */
+/** A handler for each route of `domain/wire/api.ts`. */
 export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): Route[] {
   return [
-    route({
-      method: 'GET',
-      url: '/health',
-      summary: 'Whether the database answers, and its disk takes writes',
-      access: 'anyone',
-      async handle() {
-        await context.database.checkHealth();
-        return { status: 'ok' };
-      },
+    route('GET /health', async () => {
+      await context.database.checkHealth();
+      return { status: 'ok' } as const;
     }),
     ...authRoutes(context),
     ...setupRoutes(context),

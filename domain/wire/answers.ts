@@ -1,8 +1,9 @@
-import type { Count } from '../entries/counts';
-import type { Arrival, CleaningRecord, TempCheck } from '../records';
-import type { Store } from '../setup';
-import type { VisitPrivate, VisitPublic } from '../visits';
-import type { LogItem, SetAsideReason } from './log';
+import { z } from 'zod/v3';
+import { logItem, setAsideReason } from './log';
+import { cleaningRecord, tempCheck } from './recordAnswers';
+import type { storeSummary } from './setupAnswers';
+import { arrival, date, degrees, flag, instant, text } from './values';
+import { visitPublic, type visitDetail } from './visitAnswers';
 
 /** The tablet's clock at sending, in UTC ms. */
 export const DEVICE_TIME_HEADER = 'x-device-time';
@@ -10,77 +11,75 @@ export const DEVICE_TIME_HEADER = 'x-device-time';
 /** The server's clock, on every answer. It also tells the API apart from a proxy or a Wi-Fi login page. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
-export type FailureCode =
-  | SetAsideReason
-  | 'too_early'
-  /** 401: the token is absent, unknown or ended. */
-  | 'signed_out'
-  /** 401: an admin's sign-in needs `POST /auth/verify` before it can do anything else. */
-  | 'locked'
-  /** 401: the password was checked and is wrong. */
-  | 'wrong_password'
-  | 'too_many_attempts'
-  | 'forbidden'
-  | 'not_found'
-  | 'invalid'
-  | 'too_large'
-  | 'id_taken'
-  | 'name_taken'
-  | 'unavailable';
+export const withStory = z.object({
+  story: logItem
+    .array()
+    .optional()
+    .describe('If an entry was sent `?with=story`: all that the log has about its record, in order of arrival'),
+});
 
-export interface Failure {
-  /** `field` is the path of the input at fault, where there is one. */
-  error: { code: FailureCode; message: string; field?: string };
-  /** With a 409: what the slot or period holds. */
-  record?: TempCheck | CleaningRecord;
-  /** The write is not the record, but head office has kept it. */
-  setAside?: boolean;
-  /** If the write asked for it: all that the log has about its record. */
-  story?: LogItem[];
-}
+const failureCode = z.enum([
+  ...setAsideReason.options,
+  'too_early',
+  // 401: the token is absent, unknown or ended.
+  'signed_out',
+  // 401: an admin's sign-in needs `POST /auth/verify` before it can do anything else.
+  'locked',
+  // 401: the password was checked and is wrong.
+  'wrong_password',
+  'too_many_attempts',
+  'forbidden',
+  'invalid',
+  'too_large',
+  'id_taken',
+  'name_taken',
+  'unavailable',
+]);
+export type FailureCode = z.output<typeof failureCode>;
+
+export const failure = z.object({
+  error: z.object({
+    code: failureCode,
+    message: text,
+    field: text.optional().describe('The path of the input at fault, where there is one'),
+  }),
+  record: z.union([tempCheck, cleaningRecord]).optional().describe('With a 409: what the slot or period holds'),
+  setAside: flag.optional().describe('The write is not the record, but head office has kept it'),
+  ...withStory.shape,
+});
+export type Failure = z.output<typeof failure>;
 
 /** `GET /day`: all that a day's page shows. Cleaning covers `periodKeysShownOn(date)`. */
-export interface DayRecords {
-  checks: TempCheck[];
-  cleaning: CleaningRecord[];
-  visits: VisitPublic[];
-}
+export const dayRecords = z.object({
+  checks: tempCheck.array(),
+  cleaning: cleaningRecord.array(),
+  visits: visitPublic.array(),
+});
+export type DayRecords = z.output<typeof dayRecords>;
 
-interface SetAsideBase extends Arrival {
-  /** The check's or cleaning record's id. */
-  recordId: string;
-  storeId: string;
-  /** The unit's or task's name. */
-  subject: string;
-  localDate: string;
-  reason: SetAsideReason;
-}
+const aside = z.object({
+  recordId: text.describe("The check's or cleaning record's id"),
+  storeId: text,
+  subject: text.describe("The unit's or task's name"),
+  localDate: date,
+  reason: setAsideReason,
+  ...arrival.shape,
+});
 
-interface Submission {
-  submissionId: string;
-  deviceId: string;
-}
+const sent = z
+  .object({ submissionId: text, deviceId: text })
+  .describe('As the tablet sent it, before any clock correction');
 
-/** A row of `GET /admin/set-aside`. `sent` is as the tablet sent it, before any clock correction. */
-export type SetAsideEntry = SetAsideBase &
-  (
-    | {
-        kind: 'check';
-        sent: Submission & { valueC: number; correctiveAction: string | null; staffName: string; loggedAt: number };
-        outOfRange: boolean;
-      }
-    | { kind: 'cleaning'; sent: Submission & { doneBy: string; doneAt: number } }
-  );
+/** A row of `GET /admin/set-aside`. */
+export const setAsideEntry = z.discriminatedUnion('kind', [
+  aside.extend({
+    kind: z.literal('check'),
+    sent: sent.extend({ valueC: degrees, correctiveAction: text.nullable(), staffName: text, loggedAt: instant }),
+    outOfRange: flag,
+  }),
+  aside.extend({ kind: z.literal('cleaning'), sent: sent.extend({ doneBy: text, doneAt: instant }) }),
+]);
+export type SetAsideEntry = z.output<typeof setAsideEntry>;
 
-/** A row of `GET /admin/stores`. The counts are of the checks on the store's own today. */
-export interface StoreSummary extends Store {
-  today: { date: string } & Record<Count, number>;
-  /** When a tablet of this store last called, to within a minute. */
-  lastSeenAt: number | null;
-}
-
-/** `GET /admin/visits/{id}`. The private part is null once erased. */
-export interface VisitDetail {
-  public: VisitPublic;
-  private: VisitPrivate | null;
-}
+export type StoreSummary = z.output<typeof storeSummary>;
+export type VisitDetail = z.output<typeof visitDetail>;

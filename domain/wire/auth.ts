@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { readAddress } from '../typed';
 import { MINUTE } from '../time';
 import { asText, deviceIdRule, LIMITS, line } from './fields';
+import { text } from './values';
 
 /** How long an admin's sign-in may lie unused before it asks for the password again. */
 export const ADMIN_LOCK_AFTER = 15 * MINUTE;
@@ -22,9 +23,10 @@ export type Credentials = z.output<typeof credentials>;
 
 export const loginBody = credentials.extend({ deviceId: deviceIdRule.optional() });
 
-export interface Grant {
-  token: string;
-  role: 'store' | 'admin';
-  storeId: string | null;
-  timeZone: string | null;
-}
+export const grant = z.object({
+  token: text,
+  role: z.enum(['store', 'admin']),
+  storeId: text.nullable(),
+  timeZone: text.nullable(),
+});
+export type Grant = z.output<typeof grant>;

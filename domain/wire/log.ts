@@ -1,10 +1,8 @@
 import { z } from 'zod/v3';
 import { FREQUENCIES, UNIT_TYPES } from '../setup';
-import type { VisitPublic } from '../visits';
 import { entryBody } from './entries';
-
-const text = z.string();
-const instant = z.number().int().describe('UTC milliseconds');
+import { instant, receivedAt, text } from './values';
+import { visitPublic } from './visitAnswers';
 
 /** Where an item stands in a store's log, with the unit, slot or task as it was then. */
 export const filing = z.object({
@@ -34,8 +32,6 @@ const verdict = filing.extend({
 });
 export type Verdict = z.output<typeof verdict>;
 
-const receivedAt = instant.nullable().describe('Null only on a tablet, until head office has it');
-
 export const loggedEntry = entryBody.and(
   verdict.extend({ receivedAt, clockCorrectionMs: z.number().int().describe("What was added to the tablet's time") }),
 );
@@ -52,10 +48,8 @@ export const logItem = z.union([loggedEntry, missedMark]);
 export type LogItem = z.output<typeof logItem>;
 
 /** `GET /log`: a store's day or week. Items are in order of arrival, and only a day has visits. */
-export interface Page {
-  items: LogItem[];
-  visits: VisitPublic[];
-}
+export const page = z.object({ items: logItem.array(), visits: visitPublic.array() });
+export type Page = z.output<typeof page>;
 
 /** `GET /stamps`. A stamp differs whenever what it stands for has changed, and means nothing else. */
 export const stamps = z.object({

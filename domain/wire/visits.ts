@@ -17,6 +17,7 @@ import {
   type Rule,
 } from './fields';
 import { queuedEmail, queuedLine, queuedOptional } from './queued';
+import { visitPublic } from './visitAnswers';
 
 /** Digits are counted, in any spelling. Asking whether a number is assigned would turn real visitors away. */
 function phoneRule(...counters: ((phone: string) => number)[]): Rule<string> {
@@ -88,7 +89,7 @@ export const restoredVisitBody = z.object({
   inAt: instantRule,
   cardExpired: z.boolean(),
   erased: z.boolean(),
-  emailStatus: z.enum(['pending', 'sent', 'failed']),
+  emailStatus: visitPublic.shape.emailStatus,
 });
 export type RestoredVisitBody = z.output<typeof restoredVisitBody>;
 

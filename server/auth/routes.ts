@@ -1,4 +1,3 @@
-import { loginBody, verifyBody, type Grant } from '@storelog/domain/wire/auth';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { Refusal } from '../http/Refusal';
@@ -27,56 +26,27 @@ export function authRoutes(context: Context): Route[] {
   const { database, setups, log } = context;
   const throttle = new Throttle(context);
   return [
-    route({
-      method: 'POST',
-      url: '/auth/login',
-      summary: 'Sign in as a store or an admin',
-      access: 'anyone',
-      body: loginBody,
-      async handle({ body: { login, password, deviceId }, request: { ip: address } }): Promise<Grant> {
-        const counters = await countersFor(database.queries, address, login, deviceId);
-        const account = await throttle.attempt(counters, () => accountWith(database.queries, login, password));
-        const token = account && (await startSession(context, account, deviceId));
-        if (!account || !token) {
-          log.warn({ address }, 'A sign-in was refused');
-          throw new Refusal('wrong_password', 'The store ID, email or password is wrong.');
-        }
-        log.info({ address, login }, 'Signed in');
-        const setup = account.store_id === null ? undefined : await setups.current(database.queries, account.store_id);
-        return { token, role: account.role, storeId: account.store_id, timeZone: setup?.store.timeZone ?? null };
-      },
+    route('POST /auth/login', async ({ body: { login, password, deviceId }, request: { ip: address } }) => {
+      const counters = await countersFor(database.queries, address, login, deviceId);
+      const account = await throttle.attempt(counters, () => accountWith(database.queries, login, password));
+      const token = account && (await startSession(context, account, deviceId));
+      if (!account || !token) {
+        log.warn({ address }, 'A sign-in was refused');
+        throw new Refusal('wrong_password', 'The store ID, email or password is wrong.');
+      }
+      log.info({ address, login }, 'Signed in');
+      const setup = account.store_id === null ? undefined : await setups.current(database.queries, account.store_id);
+      return { token, role: account.role, storeId: account.store_id, timeZone: setup?.store.timeZone ?? null };
     }),
-    route({
-      method: 'POST',
-      url: '/auth/verify',
-      summary: "Check the signed-in account's password again, which unlocks an admin's sign-in",
-      access: 'signed_in',
-      body: verifyBody,
-      status: 204,
-      async handle({ caller, body }) {
-        const counters = [[caller.tokenHash]];
-        const account = await throttle.attempt(counters, () =>
-          accountWith(database.queries, caller.login, body.password),
-        );
-        if (!account) throw new Refusal('wrong_password', 'The password is wrong.', { field: 'password' });
-        if (caller.role === 'admin') await unlockSession(context, caller);
-      },
+    route('POST /auth/verify', async ({ caller, body }) => {
+      const counters = [[caller.tokenHash]];
+      const account = await throttle.attempt(counters, () =>
+        accountWith(database.queries, caller.login, body.password),
+      );
+      if (!account) throw new Refusal('wrong_password', 'The password is wrong.', { field: 'password' });
+      if (caller.role === 'admin') await unlockSession(context, caller);
     }),
-    route({
-      method: 'POST',
-      url: '/auth/lock',
-      summary: 'Lock this sign-in until its password is checked again',
-      access: 'admin',
-      status: 204,
-      handle: ({ caller }) => lockSession(context, caller),
-    }),
-    route({
-      method: 'POST',
-      url: '/auth/logout',
-      summary: 'End this sign-in',
-      access: 'signed_in',
-      status: 204,
-      handle: ({ caller }) => endSession(context, caller),
-    }),
+    route('POST /auth/lock', ({ caller }) => lockSession(context, caller)),
+    route('POST /auth/logout', ({ caller }) => endSession(context, caller)),
   ];
 }

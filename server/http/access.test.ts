@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { JSON_ANSWERS, NAMED_ANSWERS } from '../openapi/answers';
+import { failure } from '@storelog/domain/wire/answers';
+import { API } from '@storelog/domain/wire/api';
 import { everyRoute } from '../testing/everyRoute';
 import { startTestStore, PRIVATE_PART, verdictOf, visitAt } from '../testing/testStore';
+
+/** Parsing drops any field that the schema lacks, at any depth. */
+function assertExactly(schema, body, label) {
+  assert.deepEqual(schema.parse(body), body, label);
+  assert.doesNotMatch(JSON.stringify(body), /"receivedAt":null/, label);
+}
 
 test('every route answers nobody, the store, another store and an admin as listed, in its documented shape', async (t) => {
   const fremantle = await startTestStore(t);
@@ -12,6 +19,7 @@ test('every route answers nobody, the store, another store and an admin as liste
   const examples = await everyRoute(fremantle);
   const served = chain.server().routes.map(({ method, url }) => `${method} ${url}`);
   assert.deepEqual(examples.map(({ route }) => route).sort(), served.sort(), 'every route must be in the table');
+  assert.deepEqual(Object.keys(API).sort(), served, 'every route must have a handler');
 
   for (const { route, method, path, body, statuses } of examples) {
     for (const [who, token] of [undefined, fremantle.token, other.token, chain.admin.token].entries()) {
@@ -24,15 +32,28 @@ test('every route answers nobody, the store, another store and an admin as liste
         label,
       );
       if (answer.status >= 400) {
-        NAMED_ANSWERS.Failure.parse(answer.body);
+        assertExactly(failure, answer.body, label);
         // An entry that names another store's unit is kept in the sender's own log.
         const { setAside, ...revealed } = answer.body;
         assert.deepEqual(Object.keys(revealed), ['error'], label);
       } else if (typeof answer.body === 'object') {
-        JSON_ANSWERS[route].parse(answer.body);
+        assertExactly(API[route].answer, answer.body, label);
         assert.notDeepEqual(answer.body, [], label);
       }
     }
+  }
+});
+
+test('a write that asks for its story gets it in the documented shape, with an answer or a refusal', async (t) => {
+  const fremantle = await startTestStore(t);
+  const writes = (await everyRoute(fremantle)).filter(({ route }) => API[route].query?.shape?.with);
+  assert.equal(writes.length, 3);
+  for (const { route, method, path, body } of writes) {
+    const stored = await fremantle.tablet(method, `${path}?with=story`, body);
+    const refused = await fremantle.tablet(method, `${path}?with=story`, { ...body, submissionId: 'another' });
+    assertExactly(API[route].answer, stored.body, route);
+    assertExactly(failure, refused.body, route);
+    assert.ok(stored.body.story.length > 0 && refused.body.story.length > 0, route);
   }
 });
 

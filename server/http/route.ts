@@ -1,55 +1,47 @@
+import type { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod/v3';
-import { isPeriodKey } from '@storelog/domain/cleaning';
 import type { Clocks } from '@storelog/domain/clocks';
 import type { StoreSetup } from '@storelog/domain/setup';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
-import { asText, calendarDate, idRule, type Rule } from '@storelog/domain/wire/fields';
-import { storeIdRule } from '@storelog/domain/wire/setup';
+import {
+  API,
+  type AnswerOf,
+  type InputOf,
+  type InputPart,
+  type RouteDefinition,
+  type RouteName,
+} from '@storelog/domain/wire/api';
 import type { Context } from '../context';
 import type { Caller } from './Caller';
 import { found, parsed, Refusal } from './Refusal';
 
-export type Access = 'anyone' | 'signed_in' | 'store' | 'admin';
-
-/** A request that has passed its route's access check and rules. */
-export interface Call<Params, Query, Body> {
+interface Exchange {
   /** Absent only on a route that is open to anyone. */
   caller: Caller;
-  params: Params;
-  query: Query;
-  body: Body;
   request: FastifyRequest;
   reply: FastifyReply;
 }
 
-/** One call of the API. The router and the OpenAPI document are both made from these. */
-export interface Route<Params = unknown, Query = unknown, Body = unknown> {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+/** A request that has passed its route's access check and rules. */
+export type Call<Name extends RouteName> = Exchange & InputOf<Name>;
+
+/** A route's definition with its handler, as the router takes it. */
+export interface Route extends RouteDefinition {
+  method: string;
   url: string;
-  summary: string;
-  access: Access;
-  params?: Rule<Params>;
-  query?: Rule<Query>;
-  body?: Rule<Body>;
-  /** The status of success, where it has no body. */
-  status?: 202 | 204;
   /** Gives a value to send as JSON, or a stream. */
-  handle(call: Call<Params, Query, Body>): Promise<unknown>;
+  handle(call: Exchange & Record<InputPart, unknown>): Promise<unknown>;
 }
 
-export function route<Params, Query, Body>(definition: Route<Params, Query, Body>): Route {
-  return definition;
+export function route<Name extends RouteName>(
+  name: Name,
+  handle: (call: Call<Name>) => Promise<AnswerOf<Name, Readable>>,
+): Route {
+  const [method, url] = name.split(' ');
+  const definition: RouteDefinition = API[name];
+  return { ...definition, method, url, handle: (call) => handle(call as Call<Name>) };
 }
-
-export const idParams = z.object({ id: idRule });
-export const storeQuery = z.object({ storeId: storeIdRule.optional().describe('Required of an admin') });
-export const dayQuery = storeQuery.extend({ date: calendarDate('date') });
-export const periodQuery = storeQuery.extend({
-  period: asText('period')
-    .describe('YYYY-MM-DD, or an ISO week such as 2026-W44')
-    .refine(isPeriodKey, 'period must be a date like 2026-10-26 or a week like 2026-W44'),
-});
 
 /** The set-up of the store that a call is about: a tablet's own, or the one that an admin names. */
 export async function setupFor(context: Context, { store }: Caller, storeId?: string): Promise<StoreSetup> {

@@ -1,10 +1,15 @@
 import { join } from 'node:path';
 import type { z } from 'zod/v3';
 import { ignoreOverride, zodToJsonSchema } from 'zod-to-json-schema';
-import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
+import { DEVICE_TIME_HEADER, failure, setAsideEntry } from '@storelog/domain/wire/answers';
+import { API, type Access, type RouteDefinition } from '@storelog/domain/wire/api';
+import { grant } from '@storelog/domain/wire/auth';
+import { listedEntry, logItem } from '@storelog/domain/wire/log';
+import { cleaningRecord, tempCheck } from '@storelog/domain/wire/recordAnswers';
+import { cleaningTask, store, storeSummary, unit } from '@storelog/domain/wire/setupAnswers';
+import { receivedAt } from '@storelog/domain/wire/values';
+import { visitDetail, visitPublic } from '@storelog/domain/wire/visitAnswers';
 import { version } from '../../package.json';
-import type { Access, Route } from '../http/route';
-import { JSON_ANSWERS, NAMED_ANSWERS } from './answers';
 
 export const OPENAPI_FILE = join(__dirname, '../../docs/openapi.json');
 
@@ -20,12 +25,30 @@ const CALLERS: Record<Access, string> = {
   admin: 'For an admin only.',
 };
 
+const NAMED_ANSWERS = {
+  Store: store,
+  StoreSummary: storeSummary,
+  Unit: unit,
+  CleaningTask: cleaningTask,
+  TempCheck: tempCheck,
+  CleaningRecord: cleaningRecord,
+  VisitPublic: visitPublic,
+  VisitDetail: visitDetail,
+  SetAsideEntry: setAsideEntry,
+  Entry: listedEntry,
+  LogItem: logItem,
+  Grant: grant,
+  Failure: failure,
+};
+
 /** Named answers inside `rule` become references, except the one that is being defined. */
 function jsonSchemaOf(rule: z.ZodTypeAny, defining?: string): JsonSchema {
   const { $schema, ...schema } = zodToJsonSchema(rule, {
     $refStrategy: 'none',
     removeAdditionalStrategy: 'strict',
     override(definition) {
+      // The server never answers with a null here.
+      if (definition === receivedAt._def) return { type: 'integer', description: receivedAt.description };
       const [name] = Object.entries(NAMED_ANSWERS).find(([, named]) => named._def === definition) ?? [];
       return name && name !== defining ? { $ref: `#/components/schemas/${name}` } : ignoreOverride;
     },
@@ -47,14 +70,13 @@ function parametersIn(place: 'path' | 'query', rule: z.ZodTypeAny | undefined): 
   }));
 }
 
-function successOf({ method, url, status }: Route): object {
-  if (status) return { [status]: { description: 'Done' } };
-  if (url.endsWith('.csv'))
-    return { 200: { description: 'The file', content: { 'text/csv': { schema: { type: 'string' } } } } };
-  return { 200: { description: 'The answer', ...jsonContent(JSON_ANSWERS[`${method} ${url}`]) } };
+function successOf({ answer, file, status = 204 }: RouteDefinition): object {
+  if (answer) return { 200: { description: 'The answer', ...jsonContent(answer) } };
+  if (file) return { 200: { description: 'The file', content: { [file]: { schema: { type: 'string' } } } } };
+  return { [status]: { description: 'Done' } };
 }
 
-function operationOf(route: Route): object {
+function operationOf(route: RouteDefinition): object {
   return {
     summary: route.summary,
     description: CALLERS[route.access],
@@ -69,11 +91,12 @@ function operationOf(route: Route): object {
   };
 }
 
-/** The OpenAPI document, made from the routes that the server runs and the rules that it checks input by. */
-export function openApiDocument(routes: Route[]): object {
+/** The OpenAPI document, made from the definitions that the server runs by. */
+export function openApiDocument(): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const route of routes) {
-    (paths[route.url.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = operationOf(route);
+  for (const [name, route] of Object.entries(API)) {
+    const [method, url] = name.split(' ');
+    (paths[url.replace(/:(\w+)/g, '{$1}')] ??= {})[method.toLowerCase()] = operationOf(route);
   }
   return {
     openapi: '3.1.0',
@@ -89,7 +112,7 @@ export function openApiDocument(routes: Route[]): object {
           schema: { type: 'integer' },
         },
       },
-      responses: { Failure: { description: 'A refusal or a fault', ...jsonContent(NAMED_ANSWERS.Failure) } },
+      responses: { Failure: { description: 'A refusal or a fault', ...jsonContent(failure) } },
       schemas: Object.fromEntries(
         Object.entries(NAMED_ANSWERS).map(([name, rule]) => [name, jsonSchemaOf(rule, name)]),
       ),

@@ -4,7 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import { datesFrom } from '@storelog/domain/calendar';
 import { asAt, type Store, type StoreSetup } from '@storelog/domain/setup';
 import { localDateAt, localTimeAt, MINUTE } from '@storelog/domain/time';
-import { exportQuery } from '@storelog/domain/wire/setup';
+import type { ExportName } from '@storelog/domain/wire/api';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { route, setupFor, type Route } from '../http/route';
@@ -20,7 +20,7 @@ interface CsvScope extends StoreSetup {
 }
 
 export interface CsvLayout<Kept> {
-  name: string;
+  name: ExportName;
   /** The records that are listed under one date of the range. */
   recordsOn(queries: Queries, scope: CsvScope, date: string): Promise<Kept[]>;
   /** When it happened. All of its row's times are given in the zone that the store had then. */
@@ -59,18 +59,11 @@ async function* csvText<Kept>(queries: Queries, layout: CsvLayout<Kept>, scope: 
 }
 
 export function csvRoute<Kept>(context: Context, layout: CsvLayout<Kept>): Route {
-  return route({
-    method: 'GET',
-    url: `/admin/export/${layout.name}.csv`,
-    summary: `A store's ${layout.name} file for a range of dates`,
-    access: 'admin',
-    query: exportQuery,
-    async handle({ caller, query: { storeId, from, to }, reply }) {
-      const setup = await setupFor(context, caller, storeId);
-      reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${layout.name}-${storeId}-${from}-to-${to}.csv"`);
-      return Readable.from(csvText(context.database.queries, layout, { ...setup, from, to, now: context.now() }));
-    },
+  return route(`GET /admin/export/${layout.name}.csv`, async ({ caller, query: { storeId, from, to }, reply }) => {
+    const setup = await setupFor(context, caller, storeId);
+    reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${layout.name}-${storeId}-${from}-to-${to}.csv"`);
+    return Readable.from(csvText(context.database.queries, layout, { ...setup, from, to, now: context.now() }));
   });
 }

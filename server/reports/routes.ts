@@ -1,10 +1,9 @@
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import { checksIn, cleaningIn } from '@storelog/domain/entries/story';
-import type { DayRecords } from '@storelog/domain/wire/answers';
 import type { Context } from '../context';
 import { itemsOn } from '../entries/log';
 import { inOrder } from '../entries/readRoutes';
-import { dayQuery, route, setupFor, type Route } from '../http/route';
+import { route, setupFor, type Route } from '../http/route';
 import { visitsOn } from '../visits/read';
 import { CHECKS_CSV } from './checksCsv';
 import { CLEANING_CSV } from './cleaningCsv';
@@ -15,20 +14,13 @@ import { VISITS_CSV } from './visitsCsv';
 export function reportRoutes(context: Context): Route[] {
   const { queries } = context.database;
   return [
-    route({
-      method: 'GET',
-      url: '/day',
-      summary: "A day's checks, cleaning and visits",
-      access: 'signed_in',
-      query: dayQuery,
-      async handle({ caller, query: { storeId, date } }): Promise<DayRecords> {
-        const { store } = await setupFor(context, caller, storeId);
-        const [items, visits] = await Promise.all([
-          itemsOn(queries, store.id, periodKeysShownOn(date)),
-          visitsOn(queries, store.id, date),
-        ]);
-        return { checks: inOrder(checksIn(items)), cleaning: inOrder(cleaningIn(items)), visits };
-      },
+    route('GET /day', async ({ caller, query: { storeId, date } }) => {
+      const { store } = await setupFor(context, caller, storeId);
+      const [items, visits] = await Promise.all([
+        itemsOn(queries, store.id, periodKeysShownOn(date)),
+        visitsOn(queries, store.id, date),
+      ]);
+      return { checks: inOrder(checksIn(items)), cleaning: inOrder(cleaningIn(items)), visits };
     }),
     csvRoute(context, CHECKS_CSV),
     csvRoute(context, CLEANING_CSV),
