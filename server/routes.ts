@@ -3,11 +3,11 @@ import type { Context } from './context';
 import { entryReadRoutes } from './entries/readRoutes';
 import { entryWriteRoutes } from './entries/writeRoutes';
 import { route, type Route } from './http/route';
+import type { Outbox } from './mail/Outbox';
 import { reportRoutes } from './reports/routes';
 import { setupRoutes } from './setup/routes';
 import { syncRoutes } from './sync/routes';
 import type { StampWatch } from './sync/StampWatch';
-import type { Outbox } from './visits/Outbox';
 import { visitRoutes } from './visits/routes';
 
 /** A handler for each route of `domain/wire/api.ts`. */

@@ -2,8 +2,8 @@ import { resolve } from 'node:path';
 import { isIP } from 'node:net';
 import { z } from 'zod/v3';
 import { databaseFileIn, type DatabasePlace } from './database/open';
+import type { MailSettings } from './mail/smtp';
 import { OperatorError } from './OperatorError';
-import type { MailSettings } from './visits/email';
 
 export interface Listening {
   host: string;

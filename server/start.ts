@@ -10,11 +10,12 @@ import type { Database } from './database/tables';
 import { sweepMissed } from './entries/sweep';
 import { buildApp, type HttpOptions } from './http/app';
 import type { Route } from './http/route';
+import { Outbox } from './mail/Outbox';
+import type { MailSettings } from './mail/smtp';
 import { explained } from './OperatorError';
 import { apiRoutes } from './routes';
 import { StampWatch } from './sync/StampWatch';
-import type { MailSettings } from './visits/email';
-import { Outbox } from './visits/Outbox';
+import { visitEmails } from './visits/email';
 
 export interface ServerOptions extends HttpOptions {
   /** Open and migrated. It stays the caller's to close. */
@@ -80,7 +81,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { database, mail, timetable, graceMs = 5 * SECOND } = options;
   assertZoneSupport();
   const context = contextFor(database, options.now, options.logTo);
-  const outbox = new Outbox(context, mail);
+  const outbox = new Outbox(context, mail, [visitEmails]);
   const watch = new StampWatch(database.queries);
   const routes = apiRoutes(context, outbox, watch);
   const app = await buildApp(context, routes, gateFor(context), options);

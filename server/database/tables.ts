@@ -61,13 +61,19 @@ export interface Tables {
   visits: { id: string; store_id: string; local_date: string; in_at: number; out_at: number; record: string };
   /** All that is personal in a visit, as JSON: the name and company, and the private part. */
   visitors: { visit_id: string; shown: string; hidden: string };
-  outbox: {
-    visit_id: string;
-    store_id: string;
+  /** Every email that was queued. A row holds no message, and outlasts the sending so that its email goes only once. */
+  emails: {
+    id: string;
+    kind: string;
+    about: string;
+    store_id: string | null;
+    queued_at: number;
     attempts: number;
-    /** The next attempt, or while `lease` is set, when the sender is given up for dead. */
-    due_at: number;
+    /** The next attempt, or while `lease` is set, when the sender is given up for dead. Null if there will be none. */
+    due_at: number | null;
     lease: string | null;
+    /** Why the last attempt failed. */
+    failure: string | null;
   };
   /** Always empty. A row is written and removed to see whether the disk has room. */
   trial_writes: { filler: string };

@@ -2,9 +2,9 @@ import { CLOCK_SKEW } from '@storelog/domain/clocks';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { clocksOf, route, setupFor, type Route } from '../http/route';
-import type { Outbox } from './Outbox';
+import type { Outbox } from '../mail/Outbox';
 import { visitDetail, visitsOn, visitsOnSite } from './read';
-import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn } from './write';
+import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn, VISIT_EMAIL } from './write';
 
 export function visitRoutes(context: Context, outbox: Outbox): Route[] {
   const { queries } = context.database;
@@ -37,7 +37,7 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
     }),
     route('GET /admin/visits/:id', ({ params }) => visitDetail(queries, params.id)),
     route('DELETE /admin/visits/:id/personal-data', async ({ caller, params }) => {
-      await eraseVisitor(context, params.id).finally(() => outbox.abandon(params.id));
+      await eraseVisitor(context, params.id).finally(() => outbox.abandon({ kind: VISIT_EMAIL, about: params.id }));
       context.log.info({ visitId: params.id, login: caller.login }, 'Erased a visitor');
     }),
   ];

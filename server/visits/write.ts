@@ -7,12 +7,19 @@ import type { Context } from '../context';
 import { stampPages } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
 import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
+import { cancelEmail, queueEmail } from '../mail/emails';
 import { storesOwnVisit, visitDetail } from './read';
 
 // When rows grow, shrink or go, SQLite moves their neighbours and can leave copies behind, even with secure_delete.
 // So all that is personal is kept apart in `visitors`, whose rows are only ever added, or overwritten at the same size.
 
+type VisitKey = Pick<VisitPublic, 'storeId' | 'id'>;
+
+/** The kind of email that tells a store of a visit. It is about the visit's id. */
+export const VISIT_EMAIL = 'visit';
+
 const EMAIL_LOST = { emailStatus: 'failed', emailError: 'It was lost when a backup was restored.' } as const;
+const EMAIL_ERASED = { emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' } as const;
 
 function visitRow(visit: VisitPublic): Tables['visits'] {
   return {
@@ -63,10 +70,7 @@ function addVisit(
       .values({ visit_id: visit.id, shown, hidden: JSON.stringify(details) })
       .execute();
     if (details) {
-      await transaction
-        .insertInto('outbox')
-        .values({ visit_id: visit.id, store_id: store.id, attempts: 0, due_at: 0, lease: null })
-        .execute();
+      await queueEmail(transaction, { kind: VISIT_EMAIL, about: visit.id, storeId: store.id }, visit.receivedAt!);
     }
     await stampDays(transaction, store, visit, visit.receivedAt!, visit.receivedAt!);
     return visit;
@@ -87,22 +91,31 @@ export function restoreVisit(context: Context, store: Store, body: RestoredVisit
   return addVisit(context, store, { ...visit, cardExpired, erased, ...email, restored: true }, null);
 }
 
-/** Changes a visit under its store's lock, so that a check-out, an email and an erasure cannot undo one another. */
-export function amendVisit(
-  { database, setups, now }: Context,
-  { storeId, id }: Pick<VisitPublic, 'storeId' | 'id'>,
-  amended: (visit: VisitPublic, transaction: Queries) => Promise<VisitPublic>,
+/** The transaction must hold the store's lock, so that a check-out, an email and an erasure cannot undo one another. */
+async function amendVisit(
+  { setups, now }: Context,
+  transaction: Queries,
+  { storeId, id }: VisitKey,
+  amended: (visit: VisitPublic) => VisitPublic,
 ): Promise<VisitPublic> {
-  return withStoresLocked(database, [storeId], async (transaction, stores) => {
-    const before = await storesOwnVisit(transaction, storeId, id);
-    const visit = await amended(before, transaction);
-    if (visit === before) return visit;
-    const { out_at, record } = visitRow(visit);
-    await transaction.updateTable('visits').set({ out_at, record }).where('id', '=', id).execute();
-    const [{ store }] = await setups.asStamped(transaction, stores);
-    await stampDays(transaction, store, visit, now(), visit.outAt === before.outAt ? undefined : now());
-    return visit;
-  });
+  const before = await storesOwnVisit(transaction, storeId, id);
+  const visit = amended(before);
+  if (visit === before) return visit;
+  const { out_at, record } = visitRow(visit);
+  await transaction.updateTable('visits').set({ out_at, record }).where('id', '=', id).execute();
+  const setup = await setups.current(transaction, storeId);
+  await stampDays(transaction, setup!.store, visit, now(), visit.outAt === before.outAt ? undefined : now());
+  return visit;
+}
+
+export async function noteEmailOutcome(
+  context: Context,
+  transaction: Queries,
+  key: VisitKey,
+  emailError: string | null,
+): Promise<void> {
+  const emailStatus = emailError === null ? 'sent' : 'failed';
+  await amendVisit(context, transaction, key, (visit) => ({ ...visit, emailStatus, emailError }));
 }
 
 export function checkVisitorOut(
@@ -113,15 +126,17 @@ export function checkVisitorOut(
   clocks: Clocks,
 ): Promise<VisitPublic> {
   const { at, clockCorrectionMs } = trueTime(outAt, clocks, earliestTime(store));
-  return amendVisit(context, { storeId: store.id, id }, async (visit) =>
-    visit.outAt === null ? { ...checkedOut(visit, at), outCorrectionMs: clockCorrectionMs } : visit,
+  return withStoresLocked(context.database, [store.id], (transaction) =>
+    amendVisit(context, transaction, { storeId: store.id, id }, (visit) =>
+      visit.outAt === null ? { ...checkedOut(visit, at), outCorrectionMs: clockCorrectionMs } : visit,
+    ),
   );
 }
 
 /** The visit itself stays, which keeps its times and makes a replayed sign-in harmless. */
 export async function eraseVisitor(context: Context, id: string): Promise<void> {
   const detail = await visitDetail(context.database.queries, id);
-  await amendVisit(context, detail.public, async (visit, transaction) => {
+  await withStoresLocked(context.database, [detail.public.storeId], async (transaction) => {
     const { shown, hidden } = await transaction
       .selectFrom('visitors')
       .selectAll()
@@ -132,10 +147,12 @@ export async function eraseVisitor(context: Context, id: string): Promise<void> 
       .set({ shown: blanked(shown), hidden: blanked(hidden) })
       .where('visit_id', '=', id)
       .execute();
-    await transaction.deleteFrom('outbox').where('visit_id', '=', id).execute();
-    const erased = { ...visit, erased: true };
-    if (visit.emailStatus === 'sent') return erased;
-    return { ...erased, emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' };
+    await cancelEmail(transaction, { kind: VISIT_EMAIL, about: id });
+    await amendVisit(context, transaction, detail.public, (visit) => ({
+      ...visit,
+      ...(visit.emailStatus !== 'sent' && EMAIL_ERASED),
+      erased: true,
+    }));
   });
   await context.database.scrub();
 }

@@ -1,6 +1,7 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { OperatorError } from '../../OperatorError';
 import type { Queries } from '../tables';
+import { carryAnyEmail } from './anyEmail';
 import { moveToOneLog } from './oneLog';
 import { primary, required, type Circumstances } from './parts';
 
@@ -153,6 +154,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '007_visit_ends': addVisitEnds,
   '008_trial_writes': createTrialWrites,
   '009_one_log': moveToOneLog,
+  '010_any_email': carryAnyEmail,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
