@@ -1,7 +1,7 @@
 import { CLOCK_SKEW, isOnTime } from '../clocks';
 import { needsNote } from '../readings';
 import { CHECK_WINDOW, isOpen, parseSlotId, slotsAround, unitSlotsOn, type Slot } from '../schedule';
-import { recentRevisions, zoneOf, type StoreSetup, type StoreTimeline, type Unit } from '../setup';
+import { recentRevisions, storeDateAt, zoneOf, type StoreSetup, type StoreTimeline, type Unit } from '../setup';
 import { instantOf } from '../time';
 import type { EntryOf } from '../wire/entries';
 import type { Verdict } from '../wire/log';
@@ -40,7 +40,7 @@ function refusalOf({ at, valueC, correctiveAction }: Reading, slot: Slot, unit: 
   return !correctiveAction && needsNote(valueC, unit, slot.dueAt) ? 'note_required' : null;
 }
 
-export function readingVerdict(reading: Reading, { store, units }: StoreSetup): Verdict {
+function slotVerdict(reading: Reading, { store, units }: StoreSetup): Verdict {
   const { unitId, localDate } = parseSlotId(reading.slotId)!;
   const asNamed = { storeId: store.id, period: localDate, recordId: reading.slotId, localDate };
   const unit = units.find(({ id }) => id === unitId);
@@ -48,4 +48,12 @@ export function readingVerdict(reading: Reading, { store, units }: StoreSetup): 
   const slot = slotFor(store, unit, reading, localDate);
   if (!slot) return { ...asNamed, unit: unitAsAt(unit, reading.at), refusal: 'not_scheduled' };
   return { ...slotFiling(slot), localDate: slot.localDate, refusal: refusalOf(reading, slot, unit) };
+}
+
+/** A tablet that is days ahead names a check to come. What it measured must not wait for that date to be seen. */
+export function readingVerdict(reading: Reading, setup: StoreSetup): Verdict {
+  const verdict = slotVerdict(reading, setup);
+  if (!verdict.refusal) return verdict;
+  const takenOn = storeDateAt(setup.store, reading.at);
+  return takenOn < verdict.localDate ? { ...verdict, localDate: takenOn } : verdict;
 }

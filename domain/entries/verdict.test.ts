@@ -18,6 +18,11 @@ test('a reading is accepted from five minutes before its window until five minut
   assert.deepEqual(answers, ['outside_window', null, null, 'outside_window']);
 });
 
+test('a reading that names a check on a later date is listed under the day on which it was taken', () => {
+  const listedUnder = (time) => asQueued(sampleReading(9, time), sampleSetup([sampleFridge(['09:00'])])).localDate;
+  assert.deepEqual([at('09:30') - DAY, at('09:30') + DAY].map(listedUnder), ['2027-01-14', '2027-01-15']);
+});
+
 test('only a reading beyond the limits needs a corrective action', () => {
   const answers = [-0.1, 0, 5, 5.1].map((value) => refusalOf(sampleReading(value, at('09:30'))));
   assert.deepEqual(answers, ['note_required', null, null, 'note_required']);
