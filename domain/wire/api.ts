@@ -263,7 +263,7 @@ export const API = {
     summary: "A page of a store's log: a day's or a week's entries and missed marks, and everyone who was on site",
     access: 'signed_in',
     query: periodQuery,
-    answer: page,
+    answer: page.extend({ stamp: z.string() }),
   },
 
   // Reports

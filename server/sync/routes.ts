@@ -15,6 +15,18 @@ function dated(stamp: string | undefined, today: string): string {
   return `${stamp}.${today}`;
 }
 
+async function readPageStamps(queries: Queries, storeId: string, periods: string[]): Promise<Stamps['pages']> {
+  const pages = Object.fromEntries(periods.map((period) => [period, '']));
+  const rows = await queries
+    .selectFrom('pages')
+    .select(['period', 'stamp'])
+    .where('period', 'in', periods)
+    .where('store_id', '=', storeId)
+    .execute();
+  for (const { period, stamp } of rows) pages[period] = stamp;
+  return pages;
+}
+
 /** The store's stamp is read first, so that no page's is older than it. */
 async function readStamps(queries: Queries, storeId: string, today: string): Promise<Stamps> {
   const store = await queries
@@ -22,14 +34,7 @@ async function readStamps(queries: Queries, storeId: string, today: string): Pro
     .select(['stamp', 'setup_stamp'])
     .where('id', '=', storeId)
     .executeTakeFirstOrThrow();
-  const pages = Object.fromEntries(recentPages(today).map((period) => [period, '']));
-  const rows = await queries
-    .selectFrom('pages')
-    .select(['period', 'stamp'])
-    .where('period', 'in', Object.keys(pages))
-    .where('store_id', '=', storeId)
-    .execute();
-  for (const { period, stamp } of rows) pages[period] = stamp;
+  const pages = await readPageStamps(queries, storeId, recentPages(today));
   return { stamp: dated(store.stamp, today), setup: dated(store.setup_stamp, today), pages };
 }
 
@@ -57,7 +62,8 @@ export function syncRoutes(context: Context, watch: StampWatch): Route[] {
         itemsOn(queries, store.id, [period]),
         isDate(period) ? visitsDuring(queries, store, period) : [],
       ]);
-      return { items, visits };
+      // Read last, so a stamp that is still the one that `/stamps` gave shows that nothing came in between.
+      return { items, visits, stamp: (await readPageStamps(queries, store.id, [period]))[period] };
     }),
   ];
 }

@@ -21,7 +21,7 @@ function selectVisits(queries: Queries, match: Partial<Tables['visits']>): Visit
     .orderBy('id');
 }
 
-async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
+export async function visitsWhere(queries: Queries, match: Partial<Tables['visits']>): Promise<VisitPublic[]> {
   return (await selectVisits(queries, match).execute()).map(visitFrom);
 }
 

@@ -1,9 +1,9 @@
-import { CLOCK_SKEW } from '@storelog/domain/clocks';
+import { CLOCK_SKEW, earliestTime } from '@storelog/domain/clocks';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { clocksOf, route, setupFor, type Route } from '../http/route';
 import type { Outbox } from '../mail/Outbox';
-import { visitDetail, visitsOn, visitsOnSite } from './read';
+import { visitDetail, visitsOn, visitsOnSite, visitsWhere } from './read';
 import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn, VISIT_EMAIL } from './write';
 
 export function visitRoutes(context: Context, outbox: Outbox): Route[] {
@@ -21,11 +21,17 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
       return visit;
     }),
     route('POST /visits/restored', async ({ caller, body }) => {
+      const { store } = await setupFor(context, caller);
+      const [known] = await visitsWhere(queries, { id: body.id, store_id: store.id });
+      if (known) return known;
+      // A time that only a wrong clock can have given becomes the latest that the visit can have had.
+      const isPossible = earliestTime(store) <= body.inAt && body.inAt <= context.now() + CLOCK_SKEW;
+      const inAt = isPossible ? body.inAt : Math.min(startedAt, context.now());
       // A restore takes a restart. Without this, a store could sign anybody in with no details and no email.
-      if (body.inAt > startedAt + CLOCK_SKEW) {
+      if (inAt > startedAt + CLOCK_SKEW) {
         throw new Refusal('forbidden', 'Only a visit from before the server last started can be restored.');
       }
-      return restoreVisit(context, (await setupFor(context, caller)).store, body);
+      return restoreVisit(context, store, { ...body, inAt });
     }),
     route('PATCH /visits/:id/checkout', async ({ caller, params: { id }, body, request }) => {
       const { store } = await setupFor(context, caller);

@@ -55,8 +55,9 @@ export const pagesSlice = createSlice({
   name: 'pages',
   initialState: { byPeriod: {}, keepFrom: '' } as PagesState,
   reducers: {
-    pageFetched(state, { payload }: PayloadAction<{ period: string; page: CachedPage }>) {
-      state.byPeriod[payload.period] = payload.page;
+    pageFetched(state, { payload: { period, page } }: PayloadAction<{ period: string; page: CachedPage | null }>) {
+      if (page) state.byPeriod[period] = page;
+      else delete state.byPeriod[period];
     },
     receiptsCame(state, { payload }: PayloadAction<Receipt[]>) {
       // Searching the draft itself would make a proxy of every item on the way.
@@ -65,11 +66,13 @@ export const pagesSlice = createSlice({
         original(state)!.byPeriod,
       );
     },
-    pagesAged(state, { payload: keepFrom }: PayloadAction<string>) {
-      if (state.keepFrom === keepFrom) return;
+    /** A page that is kept but not followed loses its stamp, so that it is fetched again when someone opens it. */
+    pagesAged(state, { payload: { followed, keepFrom } }: PayloadAction<{ followed: string[]; keepFrom: string }>) {
+      for (const [period, page] of Object.entries(state.byPeriod)) {
+        if (keepFrom !== state.keepFrom && lastDateOf(period) < keepFrom) delete state.byPeriod[period];
+        else if (page.fetched && !followed.includes(period)) page.stamp = null;
+      }
       state.keepFrom = keepFrom;
-      for (const period of Object.keys(state.byPeriod))
-        if (lastDateOf(period) < keepFrom) delete state.byPeriod[period];
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ byPeriod: {}, keepFrom: '' })),

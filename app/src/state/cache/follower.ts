@@ -40,7 +40,7 @@ export function createFollower(
     overdueAt = Infinity;
     if (stamps.setup !== setupStamp) await dispatch(refreshSetup(signal));
     setupStamp = stamps.setup;
-    await dispatch(refreshPages(stamps.pages, signal));
+    await dispatch(refreshPages(stamps, signal));
     return stamps;
   }
 
@@ -53,6 +53,8 @@ export function createFollower(
     const isNews = stamps && stamps.stamp !== seen?.stamp;
     askAt = isOutOfReach ? ticks + RETRY_AFTER : askedAt + (isNews ? 0 : 1);
     if (stamps || isOutOfReach) dispatch(connectionChanged({ inStep: !isOutOfReach }));
+    // The set-up may be newer than its stamp, which a restore could bring back meanwhile.
+    if (isOutOfReach) setupStamp = undefined;
     seen = stamps;
     stop();
     ask();

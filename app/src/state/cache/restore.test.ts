@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkOutVisitor } from '../queue/visits';
 import { selectNotices, selectWaitingCount } from '../selectors';
+import { fail } from '../testing/memoryDisk';
 import { selectChecks } from '../testing/steppedTablet';
 import { at, offline, online, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
 
@@ -88,6 +89,70 @@ test('an entry that is given back goes ahead of a later one for the same check',
     [(await fremantle.checks())[0].staffName, (await fremantle.setAside())[0].sent.staffName],
     ['Sam', 'Lee'],
   );
+});
+
+test('a restore is noticed even if it brings back the stamp that a page was fetched under', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 2 });
+  const [maker, witness] = [await fremantle.newTablet(), await fremantle.newTablet()];
+  await maker.log(0);
+  await maker.run();
+  const restore = await fremantle.chain.backUp();
+  witness.network = async (request, pass) => {
+    if (request.url === '/log') await maker.log(1).then(maker.app.idle);
+    witness.network = request.url === '/log' ? offline : witness.network;
+    return pass();
+  };
+  await witness.run();
+  await restore();
+  await witness.reconnect();
+  assert.equal((await fremantle.checks()).length, 2);
+});
+
+test('a check-out that finds its visit lost gives the visit back, and follows it', async (t) => {
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  const visit = await tablet.admit();
+  await tablet.run();
+  await tablet.dispatch(checkOutVisitor(visit));
+  fremantle.clock.now = at('09:40');
+  await restore();
+  tablet.disk.rows.clear();
+  await tablet.restart();
+  await tablet.run(3);
+  const [{ inAt, outAt, restored }] = await fremantle.visits();
+  assert.deepEqual([inAt, outAt, restored], [at('09:30'), at('09:30'), true]);
+  assert.deepEqual([tablet.read(selectNotices), tablet.read(selectWaitingCount)], [[], 0]);
+});
+
+test('a visit whose sign-in is still in the queue comes back with its private part', async (t) => {
+  const fremantle = await startTestTablets(t);
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  tablet.network = (request, pass) => pass().then((reply) => (request.url === '/visits' ? fail() : reply));
+  const { id } = await tablet.admit();
+  await tablet.run(2);
+  await restore();
+  tablet.network = (request, pass) => (request.url === '/visits' ? offline : online)(request, pass);
+  await tablet.run();
+  await tablet.reconnect();
+  assert.equal((await fremantle.office.get(`/admin/visits/${id}`)).data.private?.phone, VISITOR.phone);
+});
+
+test('what the queue’s disk refuses stays on its page until it has been given back', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log();
+  await tablet.run(2);
+  await restore();
+  tablet.durable.before = (operation) => operation === 'write' && fail();
+  tablet.network = (request, pass) => (request.method === 'get' ? online : offline)(request, pass);
+  await tablet.run();
+  tablet.durable.before = () => undefined;
+  await tablet.restart();
+  await tablet.reconnect();
+  assert.equal((await fremantle.checks()).length, 1);
 });
 
 test('a store cannot pass a new visit off as a restored one', async (t) => {

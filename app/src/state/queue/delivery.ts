@@ -5,9 +5,11 @@ import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { ApiFault } from '../../services/api';
 import { receiptsCame, type Receipt } from '../cache/cache';
+import { selectVisits } from '../selectors';
 import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
-import type { AppThunk, TabletContext } from '../store';
+import type { AppThunk, RootState, TabletContext } from '../store';
+import { giveBack } from './enqueue';
 import { tellIfSetAside } from './notices';
 import { writeRefused, writesDelivered } from './queue';
 import { requestFor, storeIdOf, type QueuedWrite, type Write } from './writes';
@@ -29,6 +31,12 @@ function receiptIn(answer: { story?: LogItem[]; id?: string } | null, write: Wri
   return answer?.story && entriesNotIn([write.entry], answer.story).length === 0 ? { story: answer.story } : undefined;
 }
 
+/** A check-out's visit, if head office is known to have had it. After a restore, this copy may be the last. */
+function onceReceived(write: Write, state: RootState): VisitPublic | undefined {
+  if (write.kind !== 'checkOut') return undefined;
+  return selectVisits(state).find(({ id, receivedAt }) => id === write.visit.id && receivedAt !== null);
+}
+
 /** A write that may leave the queue, with what head office holds in its place. */
 export interface Delivery {
   write: QueuedWrite;
@@ -37,7 +45,7 @@ export interface Delivery {
 
 /** Sends one write. Staff are told at once of one that is refused or set aside. */
 export function deliver(write: QueuedWrite): AppThunk<Delivery | 'refused' | 'no verdict'> {
-  return async (dispatch, _, context) => {
+  return async (dispatch, getState, context) => {
     const headers = isSameClock(write, context) ? { [DEVICE_TIME_HEADER]: String(context.now()) } : {};
     const answer = await dispatch(signedCall<object | null>({ ...requestFor(write), headers })).catch(
       (fault: ApiFault) => fault,
@@ -50,6 +58,11 @@ export function deliver(write: QueuedWrite): AppThunk<Delivery | 'refused' | 'no
       return { write, receipt };
     }
     if (!(answer instanceof ApiFault) || PASSING_STATUSES.includes(answer.status) || answer.status >= 500) {
+      return 'no verdict';
+    }
+    const visit = answer.code === 'not_found' && onceReceived(write, getState());
+    if (visit) {
+      await dispatch(giveBack([{ kind: 'restoredVisit', visit }]));
       return 'no verdict';
     }
     dispatch(writeRefused({ key: write.key, reason: answer.message }));

@@ -26,22 +26,33 @@ export function enqueue(write: Write, key: string, heldUntil?: number): AppThunk
   };
 }
 
-/** Queues what head office once had and has lost. It was made before anything that is waiting, and so goes first. */
-export function giveBack(lost: Write[]): AppThunk {
+/** A sign-in whose answer never came still has its private part here. */
+function withDetails(write: Write, waiting: Write[]): Write {
+  if (write.kind !== 'restoredVisit') return write;
+  const signIn = waiting.find((other) => other.kind === 'visit' && other.visit.id === write.visit.id);
+  return signIn?.kind === 'visit' ? { kind: 'visit', visit: write.visit, details: signIn.details } : write;
+}
+
+/**
+ * Queues what head office once had and has lost. It was made before anything that is waiting, and so goes first.
+ * Resolves false if the disk refused any of it, which is then sent from memory.
+ */
+export function giveBack(lost: Write[]): AppThunk<boolean> {
   return async (dispatch, getState, { rows, newId, now }) => {
-    if (lost.length === 0) return;
-    const first = Math.min(0, selectWrites(getState())[0]?.position ?? 0) - lost.length;
+    if (lost.length === 0) return true;
+    const waiting = selectWrites(getState());
+    const first = Math.min(0, waiting[0]?.position ?? 0) - lost.length;
     const writes = lost.map((write, index): QueuedWrite => ({
-      ...write,
+      ...withDetails(write, waiting),
       version: QUEUE_VERSION,
       key: newId(),
       position: first + index,
       queuedAt: now(),
       clock: null,
     }));
-    // If the disk refuses them, sending them is the only way left to keep them.
-    await Promise.allSettled(writes.map(rows.write));
+    const saves = await Promise.allSettled(writes.map(rows.write));
     dispatch(writesQueued(writes));
+    return saves.every(({ status }) => status === 'fulfilled');
   };
 }
 

@@ -52,9 +52,13 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
     await durable.removeItem(QUEUE_ROW + key);
   }
 
+  function writeRow(disk: Disk, key: string, row: string): Promise<void> {
+    return disk.setItem(QUEUE_ROW + key, row);
+  }
+
   async function writeMakingRoom(disk: Disk, key: string, row: string): Promise<void> {
     try {
-      await disk.setItem(QUEUE_ROW + key, row);
+      await writeRow(disk, key, row);
     } catch (error) {
       if (!(await shrinkCache())) throw error;
       await writeMakingRoom(disk, key, row);
@@ -63,9 +67,11 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
 
   async function store(write: QueuedWrite): Promise<void> {
     const row = JSON.stringify(write);
-    await writeMakingRoom(durable, write.key, row);
+    // What is being given back has its only other copy in the cache, which therefore does not give way to it.
+    const writeTo = write.clock ? writeMakingRoom : writeRow;
+    await writeTo(durable, write.key, row);
     // The write is safe by now, and the next launch makes good a missing spare.
-    await writeMakingRoom(spare, write.key, row).catch(() => undefined);
+    await writeTo(spare, write.key, row).catch(() => undefined);
   }
 
   async function removeDelivered(key: string): Promise<void> {
