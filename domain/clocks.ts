@@ -4,6 +4,13 @@ import { DAY, MINUTE } from './time';
 /** Two clocks that differ by no more than this agree. */
 export const CLOCK_SKEW = 5 * MINUTE;
 
+/** Servers that share a database may differ by this much. A time from further ahead means that the clock went back. */
+export const SERVER_SKEW = MINUTE;
+
+export function isAhead(instant: number, now: number): boolean {
+  return instant > now + CLOCK_SKEW;
+}
+
 export function isClockWrong(differenceMs: number): boolean {
   return Math.abs(differenceMs) > CLOCK_SKEW;
 }
@@ -32,6 +39,6 @@ export function earliestTime(store: StoreTimeline): number {
 export function trueTime(claimed: number, { now, deviceTime }: Clocks, earliest = 0): TrueTime {
   const difference = deviceTime === null ? 0 : now - deviceTime;
   const shifted = Math.max(0, isClockWrong(difference) ? claimed + difference : claimed);
-  const at = shifted < earliest || shifted > now + CLOCK_SKEW ? now : shifted;
+  const at = shifted < earliest || isAhead(shifted, now) ? now : shifted;
   return { at, clockCorrectionMs: at - claimed };
 }

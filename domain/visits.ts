@@ -19,7 +19,7 @@ export function needsCard(visitorType: VisitorType): boolean {
 }
 
 /** A card is good for the whole of its last day. */
-function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
+export function isCardExpired(cardExpiry: string | null, localDate: string): boolean {
   return cardExpiry !== null && cardExpiry < localDate;
 }
 

@@ -1,13 +1,13 @@
 import type { AddressInfo } from 'node:net';
-import { Cron } from 'croner';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { assertZoneSupport, SECOND } from '@storelog/domain/time';
-import { lockIdleSessions } from './auth/adminLock';
 import { gateFor } from './auth/gate';
+import { takeClockAsRight } from './clock/clockIsRight';
+import { guarded, guardRequests } from './clock/guard';
+import { Jobs, type Timetable } from './clock/Jobs';
 import { contextFor, type Context } from './context';
 import type { Database } from './database/tables';
-import { sweepMissed } from './entries/sweep';
 import { buildApp, type HttpOptions } from './http/app';
 import type { Route } from './http/route';
 import { Outbox } from './mail/Outbox';
@@ -25,8 +25,10 @@ export interface ServerOptions extends HttpOptions {
   port: number;
   mail?: MailSettings;
   now: () => number;
+  /** The operator's word that what arrived after `now` was dated by a clock that ran ahead. */
+  clockIsRight?: boolean;
   logTo: DestinationStream;
-  /** When the jobs run, as cron patterns. Null leaves them to the caller, who has a clock of its own. */
+  /** Null leaves the jobs to the caller, who has a clock of its own. */
   timetable: Timetable | null;
   /** How long a stop waits for requests and emails that are under way. */
   graceMs?: number;
@@ -36,14 +38,6 @@ export interface ServerOptions extends HttpOptions {
 export interface Installation extends Pick<ServerOptions, 'database' | 'mail'> {
   notes: string[];
 }
-
-export interface Timetable {
-  sweep: string;
-  mail: string;
-  lock: string;
-}
-
-export const TIMETABLE: Timetable = { sweep: '*/15 * * * *', mail: '*/15 * * * * *', lock: '*/15 * * * * *' };
 
 export interface RunningServer {
   url: string;
@@ -83,43 +77,23 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = contextFor(database, options.now, options.logTo);
   const outbox = new Outbox(context, mail, [visitEmails]);
   const watch = new StampWatch(database.queries);
-  const routes = apiRoutes(context, outbox, watch);
+  const jobs = new Jobs(context, outbox, mail !== undefined);
+  const routes = apiRoutes(context, outbox, watch).map((route) => guarded(route, jobs.clock));
   const app = await buildApp(context, routes, gateFor(context), options);
+  guardRequests(app, routes, jobs.clock);
   // The last server may have stopped before it could finish an erasure.
   await database.scrub();
-  await lockIdleSessions(context);
-  // A full disk must not stop the start, as records can still be read.
-  if (mail) await outbox.bringForward().catch((err: unknown) => context.log.error({ err }, 'Failed emails will wait'));
+  if (options.clockIsRight) await takeClockAsRight(context);
   const url = await listen(app, options);
   if (!mail) context.log.warn('SMTP_URL is not set, so visit emails are kept and not sent');
 
-  const stopping = new AbortController();
-  let lastSweep = Promise.resolve();
-  function sweep(): Promise<void> {
-    const thisSweep = lastSweep.then(() => sweepMissed(context, stopping.signal));
-    lastSweep = thisSweep.catch((err: unknown) =>
-      context.log.error({ err }, 'The sweep failed, and will be tried again'),
-    );
-    return thisSweep;
-  }
-
-  void sweep();
-  void outbox.deliver();
-  const jobs = timetable
-    ? [
-        // In UTC, so that no run is lost when this machine's clocks change.
-        new Cron(timetable.sweep, { utcOffset: 0 }, () => void sweep()),
-        new Cron(timetable.mail, { utcOffset: 0 }, () => void outbox.deliver()),
-        new Cron(timetable.lock, { utcOffset: 0 }, () => void lockIdleSessions(context)),
-      ]
-    : [];
+  await jobs.catchUp();
+  if (timetable) jobs.keepTo(timetable);
 
   async function close(): Promise<void> {
-    for (const job of jobs) job.stop();
-    stopping.abort();
     watch.close();
-    await Promise.all([stopListening(app, graceMs), outbox.close(graceMs), lastSweep]);
+    await Promise.all([jobs.close(), stopListening(app, graceMs), outbox.close(graceMs)]);
   }
 
-  return { url, app, context, routes, outbox, sweep, close };
+  return { url, app, context, routes, outbox, sweep: () => jobs.sweep(), close };
 }

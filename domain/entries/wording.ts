@@ -8,6 +8,7 @@ export const SET_ASIDE_REASONS: Record<SetAsideReason, string> = {
   not_scheduled: 'Not scheduled',
   note_required: 'No corrective action',
   not_found: 'Unknown to head office',
+  wrong_clock: 'Dated in the future',
 };
 
 export const REFUSALS: Record<SetAsideReason | 'too_early', string> = {
@@ -16,6 +17,7 @@ export const REFUSALS: Record<SetAsideReason | 'too_early', string> = {
   not_scheduled: 'It was not on the schedule at that time.',
   note_required: 'The reading is out of range and has no corrective action.',
   not_found: 'This store has no such unit or task.',
+  wrong_clock: 'It was dated in the future, while the server’s clock was wrong.',
   too_early: 'It cannot be marked missed before its time is up.',
 };
 

@@ -23,6 +23,7 @@ export const setAsideReason = z.enum([
   'not_scheduled',
   'note_required',
   'not_found',
+  'wrong_clock',
 ]);
 export type SetAsideReason = z.output<typeof setAsideReason>;
 

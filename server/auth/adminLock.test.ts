@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { HOUR, MINUTE } from '@storelog/domain/time';
-import { TIMETABLE } from '../start';
+import { TIMETABLE } from '../clock/Jobs';
 import { tokenFor } from '../testing/client';
 import { everyRoute } from '../testing/everyRoute';
 import { POSTGRES_URL } from '../testing/postgres';
@@ -93,7 +93,7 @@ test('a clock that goes back opens no lock, and locks a sign-in whose last call 
 });
 
 test('a lock that nobody has tried holds against a clock that goes back too', async (t) => {
-  const fremantle = await startTestStore(t, { timetable: { ...TIMETABLE, lock: '* * * * * *' } });
+  const fremantle = await startTestStore(t, { timetable: { ...TIMETABLE, lock: 100 } });
   const { read } = await laptopOf(fremantle);
   const sessions = fremantle.chain.server().context.database.queries.selectFrom('sessions').selectAll();
   fremantle.clock.now += HOUR;

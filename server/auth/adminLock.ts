@@ -1,11 +1,9 @@
-import { MINUTE, SECOND } from '@storelog/domain/time';
+import { SERVER_SKEW } from '@storelog/domain/clocks';
+import { SECOND } from '@storelog/domain/time';
 import { ADMIN_LOCK_AFTER } from '@storelog/domain/wire/auth';
 import type { Context } from '../context';
 import type { Caller } from '../http/Caller';
 import { Refusal } from '../http/Refusal';
-
-/** Servers that share a database may differ by this much. A call from further ahead means that the clock went back. */
-const SERVER_SKEW = MINUTE;
 
 /** The times at which an admin's last call can lie, if the sign-in is still unlocked. */
 function recentTimes(now: number): { after: number; until: number } {

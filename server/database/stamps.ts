@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { COUNTS, NO_COUNTS, type Count } from '@storelog/domain/entries/counts';
 import { randomId } from '../ids';
 import { chunksOf, ROWS_AT_A_TIME } from './batched';
@@ -14,7 +15,7 @@ export interface PageChange {
 }
 
 /** `arrivedAt` is given when the change is an entry or a visit arriving. */
-export async function stampPages(transaction: Queries, changes: PageChange[], arrivedAt?: number): Promise<void> {
+export async function stampPages(transaction: Queries, changes: PageChange[], arrivedAt = 0): Promise<void> {
   if (changes.length === 0) return;
   const stamp = randomId();
   const rows = new Map<string, Tables['pages']>();
@@ -38,7 +39,10 @@ export async function stampPages(transaction: Queries, changes: PageChange[], ar
   }
   await transaction
     .updateTable('stores')
-    .set({ stamp, last_arrival_at: arrivedAt })
+    .set({
+      stamp,
+      last_arrival_at: sql`case when last_arrival_at < ${arrivedAt} then ${arrivedAt} else last_arrival_at end`,
+    })
     .where('id', 'in', [...new Set(changes.map(({ storeId }) => storeId))])
     .execute();
 }

@@ -75,6 +75,8 @@ export interface Tables {
     /** Why the last attempt failed. */
     failure: string | null;
   };
+  /** One row: the furthest that any server's clock has got, to within seconds. Nothing is dated later. */
+  clock: { reached: number };
   /** Always empty. A row is written and removed to see whether the disk has room. */
   trial_writes: { filler: string };
 }

@@ -7,11 +7,11 @@ import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import { stampPages, type PageChange } from '../database/stamps';
 import { recordsOf, type Queries, type Tables } from '../database/tables';
 
-function keyOf({ storeId, recordId }: Filing): string {
+export function keyOf({ storeId, recordId }: Filing): string {
   return `${storeId} ${recordId}`;
 }
 
-function rowOf(item: LogItem): Insertable<Tables['entries']> {
+export function rowOf(item: LogItem): Insertable<Tables['entries']> {
   const entry = isEntry(item) ? item : undefined;
   return {
     period: item.period,
@@ -23,8 +23,8 @@ function rowOf(item: LogItem): Insertable<Tables['entries']> {
   };
 }
 
-function changesBetween(before: Story, after: Story): PageChange[] {
-  const { storeId, period } = after[0];
+export function changesBetween(before: Story, after: Story): PageChange[] {
+  const { storeId, period } = after[0] ?? before[0];
   const counting = (story: Story, by: number): PageChange[] =>
     countedIn(story).map(([date, count]) => ({ storeId, period: date, count: [count, by] }));
   return [{ storeId, period }, ...counting(before, -1), ...counting(after, 1)];

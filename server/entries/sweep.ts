@@ -4,16 +4,27 @@ import { DAY } from '@storelog/domain/time';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
 import { withStoresLocked } from '../database/storeLock';
+import type { Queries } from '../database/tables';
 import { OpenStories } from './OpenStories';
 
 /** A step holds up requests while it is worked out, so it is short. */
 const STORES_AT_A_TIME = 15;
 const LONGEST_STEP = DAY / 4;
 
+/** Has the next sweep look again at whatever ends from this instant on. */
+export async function sweepAgainFrom(transaction: Queries, storeIds: string[], instant: number): Promise<void> {
+  await transaction
+    .updateTable('stores')
+    .set({ swept_until: instant - 1 })
+    .where('id', 'in', storeIds)
+    .where('swept_until', '>=', instant)
+    .execute();
+}
+
 /** One short transaction, which takes these stores closer to `now`. */
 function sweepStep(context: Context, storeIds: string[], now: number): Promise<{ missed: number; reached: number }> {
   return withStoresLocked(context.database, storeIds, async (transaction, stores) => {
-    const reached = Math.min(now, ...stores.map((store) => store.swept_until + LONGEST_STEP));
+    const reached = Math.min(now, context.now(), ...stores.map((store) => store.swept_until + LONGEST_STEP));
     const setups = await context.setups.asStamped(transaction, stores);
     const ended = stores.flatMap(({ swept_until: after }, index) =>
       after < reached ? endingBetween(setups[index], after, reached) : [],
@@ -47,7 +58,8 @@ export async function sweepMissed(context: Context, stopping: AbortSignal): Prom
   let missed = 0;
   for (const chunk of chunksOf(stores, STORES_AT_A_TIME)) {
     const storeIds = chunk.map(({ id }) => id);
-    for (let reached = 0; reached < now && !stopping.aborted;) {
+    // If the clock is put back meanwhile, the sweep stops there.
+    for (let reached = 0; reached < Math.min(now, context.now()) && !stopping.aborted;) {
       const step = await sweepStep(context, storeIds, now);
       missed += step.missed;
       reached = step.reached;

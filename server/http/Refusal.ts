@@ -16,6 +16,7 @@ export const STATUS_OF: Record<FailureCode, number> = {
   outside_window: 422,
   not_scheduled: 422,
   note_required: 422,
+  wrong_clock: 422,
   too_early: 422,
   too_many_attempts: 429,
   unavailable: 503,

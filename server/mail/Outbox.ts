@@ -12,11 +12,30 @@ const LEASE = MINUTE;
 const RENEWAL = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
 const RETRY_DAYS = 7;
+const GIVEN_UP = `Given up after ${RETRY_DAYS} days.`;
 const NO_MAIL_SERVER = 'No mail server is set up (SMTP_URL).';
 
 type Row = Tables['emails'];
 type Leased = QueuedEmail & Pick<Row, 'id' | 'queued_at' | 'attempts' | 'failure'> & { lease: string };
 type Outcome = Pick<Row, 'due_at' | 'failure'>;
+
+/** After the clock ran ahead: no email waits for the future, and one that was given up before its time is tried again. */
+export async function rewindEmails(transaction: Queries, now: number): Promise<void> {
+  const emails = transaction.updateTable('emails');
+  await emails.set({ queued_at: now }).where('queued_at', '>', now).execute();
+  await emails
+    .set({ due_at: now + LEASE })
+    .where('due_at', '>', now + LEASE)
+    .where('lease', 'is not', null)
+    .execute();
+  await emails
+    .set({ due_at: 0 })
+    .where('lease', 'is', null)
+    .where((row) =>
+      row('due_at', '>', now).or(row('failure', 'like', `${GIVEN_UP}%`).and('queued_at', '>', now - RETRY_DAYS * DAY)),
+    )
+    .execute();
+}
 
 /**
  * Sends the emails that wait in the database. A sender leases an email and renews the lease while it works, so another
@@ -142,7 +161,7 @@ export class Outbox {
   private async attempt(email: Leased, cutOff: AbortSignal): Promise<Outcome | null> {
     const { now, log } = this.context;
     if (now() - email.queued_at >= RETRY_DAYS * DAY) {
-      return { due_at: null, failure: `Given up after ${RETRY_DAYS} days. ${email.failure ?? ''}`.trim() };
+      return { due_at: null, failure: `${GIVEN_UP} ${email.failure ?? ''}`.trim() };
     }
     // There is no point in trying again before a restart, which brings every email forward.
     if (!this.mail) return { due_at: Number.MAX_SAFE_INTEGER, failure: NO_MAIL_SERVER };

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { InjectOptions } from 'fastify';
 import { saveAdmin } from '../auth/accounts';
 import { openDatabase, type DatabasePlace } from '../database/open';
@@ -19,6 +20,8 @@ export interface ChainOptions extends Partial<
   databaseUrl?: string;
 }
 
+type Flags = Pick<ServerOptions, 'clockIsRight'>;
+
 export type Chain = Awaited<ReturnType<typeof startChain>>;
 
 const ADMIN = { login: 'admin@example.com', password: 'head office password' };
@@ -38,7 +41,7 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
   let database = await openDatabase(place, logTo);
   const mail = await startMailbox();
 
-  async function start(port: number) {
+  async function start(port: number, flags: Flags = {}) {
     const started = await startServer({
       database,
       host: '127.0.0.1',
@@ -49,8 +52,12 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
       timetable: null,
       graceMs: 500,
       ...options,
+      ...flags,
     });
     await started.sweep();
+    // So that clients have seen the last server close their connections.
+    await nextTurn();
+    await nextTurn();
     return started;
   }
 
@@ -97,12 +104,12 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
     },
 
     /** Stops the server, runs `whileDown`, and starts a new server on the same port and data. */
-    async restart(whileDown?: () => unknown) {
+    async restart(whileDown?: () => unknown, flags?: Flags) {
       await server.close();
       if (file || postgresUrl) await database.queries.destroy();
       await whileDown?.();
       if (file || postgresUrl) database = await openDatabase(place, logTo);
-      server = await start(Number(new URL(url).port));
+      server = await start(Number(new URL(url).port), flags);
     },
 
     /** Gives a function that stops the server, puts the data back as they are now, and starts a new server. */

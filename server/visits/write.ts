@@ -21,7 +21,7 @@ export const VISIT_EMAIL = 'visit';
 const EMAIL_LOST = { emailStatus: 'failed', emailError: 'It was lost when a backup was restored.' } as const;
 const EMAIL_ERASED = { emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' } as const;
 
-function visitRow(visit: VisitPublic): Tables['visits'] {
+export function visitRow(visit: VisitPublic): Tables['visits'] {
   return {
     id: visit.id,
     store_id: visit.storeId,
@@ -38,7 +38,7 @@ function blanked(json: string): string {
 }
 
 /** A visit shows on each day of its stay, which may have been thought to last until today. */
-function stampDays(
+export function stampDays(
   transaction: Queries,
   store: Store,
   { localDate }: VisitPublic,

@@ -177,6 +177,26 @@ async function createPages(database: Database, stamp: string): Promise<void> {
     ) as parts group by period, store_id`.execute(database);
 }
 
+/** The latest times in the database, by which a server tells that its clock has gone back. */
+async function createClockMarks(database: Database, arrivals: Map<string, number>, lastMarkAt: number): Promise<void> {
+  const { swept } = await database
+    .selectFrom('stores')
+    .select(sql`max(swept_until)`.as('swept'))
+    .executeTakeFirstOrThrow();
+  let reached = Math.max(lastMarkAt, Number(swept));
+  for (const table of ['stores', 'units', 'tasks']) {
+    for await (const records of recordsIn(database, table, ['id'])) {
+      reached = Math.max(reached, ...records.map(({ history }) => history.at(-1).from));
+    }
+  }
+  for (const [id, at] of arrivals) {
+    await database.updateTable('stores').set({ last_arrival_at: at }).where('id', '=', id).execute();
+    reached = Math.max(reached, at);
+  }
+  await database.schema.createTable('clock').addColumn('reached', 'bigint', required).execute();
+  await database.insertInto('clock').values({ reached }).execute();
+}
+
 export async function moveToOneLog(untyped: Kysely<unknown>, circumstances: Circumstances): Promise<void> {
   const database = untyped as Database;
   const { log } = circumstances;
@@ -196,6 +216,12 @@ export async function moveToOneLog(untyped: Kysely<unknown>, circumstances: Circ
   const [{ total }] = (await sql<Json>`select ${sql.join(sizes, sql` + `)} as total`.execute(database)).rows;
   let moved = 0;
   const report = (message: string): void => void (total > 0 && log.info({ moved, total }, message));
+  const arrivals = new Map<string, number>([...stores].map(([id, { createdAt }]) => [id, createdAt]));
+  let lastMarkAt = 0;
+  function noteTime({ status, storeId, receivedAt }: Json): void {
+    if (status === 'missed') lastMarkAt = Math.max(lastMarkAt, receivedAt);
+    else if (receivedAt > arrivals.get(storeId)!) arrivals.set(storeId, receivedAt);
+  }
 
   report('Moving records into the log');
   await createTables(database, circumstances);
@@ -205,10 +231,13 @@ export async function moveToOneLog(untyped: Kysely<unknown>, circumstances: Circ
         .insertInto('entries')
         .values((await itemsOf(records)).map(rowOf))
         .execute();
+      records.forEach(noteTime);
       moved += records.length;
       if (moved % REPORT_EVERY < records.length) report('Moving records into the log');
     }
   }
+  for await (const visits of recordsIn(database, 'visits', ['id'])) visits.forEach(noteTime);
+  await createClockMarks(database, arrivals, lastMarkAt);
 
   report('Indexing the log');
   const stamp = randomUUID().slice(-12);

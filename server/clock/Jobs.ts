@@ -1,0 +1,89 @@
+import { MINUTE, SECOND } from '@storelog/domain/time';
+import { lockIdleSessions } from '../auth/adminLock';
+import type { Context } from '../context';
+import { sweepMissed } from '../entries/sweep';
+import type { Outbox } from '../mail/Outbox';
+import { ClockWatch } from './ClockWatch';
+
+/** How often each job runs, in milliseconds. */
+export type Timetable = Record<'sweep' | 'mail' | 'lock', number>;
+
+export const TIMETABLE: Timetable = { sweep: 15 * MINUTE, mail: 15 * SECOND, lock: 15 * SECOND };
+
+/** What the server does unasked. None of it acts while the clock is behind the records. */
+export class Jobs {
+  readonly clock: ClockWatch;
+  private readonly stopping = new AbortController();
+  private readonly timers = new Set<NodeJS.Timeout>();
+  private readonly running = new Set<Promise<unknown>>();
+  private lastSweep: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    private readonly hasMailServer: boolean,
+  ) {
+    this.clock = new ClockWatch(context, this.stopping.signal, () => void this.catchUp());
+  }
+
+  /** After a start, or a spell with the clock behind. It leaves the sweep and the emails under way, and never rejects. */
+  catchUp(): Promise<unknown> {
+    return this.run(async () => {
+      await lockIdleSessions(this.context);
+      void this.sweep();
+      if (this.hasMailServer) await this.outbox.bringForward();
+      void this.outbox.deliver();
+    });
+  }
+
+  /** Sweeps up to now, after any sweep or rewind that is under way. */
+  sweep(): Promise<void> {
+    const thisSweep = this.lastSweep.then(async () => {
+      await this.clock.idle();
+      if (await this.clock.look()) return;
+      await this.clock.idle();
+      await sweepMissed(this.context, this.stopping.signal);
+    });
+    this.lastSweep = thisSweep.catch((err: unknown) =>
+      this.context.log.error({ err }, 'The sweep failed, and will be tried again'),
+    );
+    return thisSweep;
+  }
+
+  keepTo({ sweep, mail, lock }: Timetable): void {
+    this.every(sweep, () => this.sweep());
+    this.every(mail, () => this.run(() => void this.outbox.deliver()));
+    this.every(lock, () => this.run(() => lockIdleSessions(this.context)));
+  }
+
+  async close(): Promise<void> {
+    this.stopping.abort();
+    this.timers.forEach(clearTimeout);
+    await Promise.all(this.running);
+    await this.lastSweep;
+    await this.clock.idle();
+  }
+
+  /** On the clock's round times, as windows end on those. Node's timers ignore the clock, so no wait outlasts a period. */
+  private every(periodMs: number, job: () => unknown): void {
+    const timer = setTimeout(
+      () => {
+        this.timers.delete(timer);
+        this.every(periodMs, job);
+        job();
+      },
+      periodMs - (this.context.now() % periodMs),
+    );
+    this.timers.add(timer);
+  }
+
+  private run(job: () => unknown): Promise<unknown> {
+    const run: Promise<unknown> = this.clock
+      .fault()
+      .then((fault) => fault || this.stopping.signal.aborted || job())
+      .catch((err: unknown) => this.context.log.error({ err }, 'A job failed, and will be tried again'))
+      .finally(() => this.running.delete(run));
+    this.running.add(run);
+    return run;
+  }
+}
