@@ -2,15 +2,17 @@ import { MINUTE } from '@storelog/domain/time';
 import { useState } from 'react';
 import { selectNames } from '../state/session/names';
 import { useAppSelector } from './useApp';
+import { useClock } from './useNow';
 
 const NAME_STAYS_FOR = 5 * MINUTE;
 
 /** Starts as `given`, or else as the last name used, while that person is likely still to be holding the tablet. */
 export function useStaffName(given?: string): [string, (name: string) => void] {
   const { recent, lastUsedAt } = useAppSelector(selectNames);
+  const clock = useClock();
   return useState(() => {
     if (given) return given;
-    const age = Date.now() - (lastUsedAt ?? -Infinity);
+    const age = clock.now() - (lastUsedAt ?? -Infinity);
     return age >= 0 && age < NAME_STAYS_FOR ? (recent[0] ?? '') : '';
   });
 }

@@ -29,12 +29,21 @@ export function unreachable(): ApiFault {
   return new ApiFault(0, 'No answer from head office. This needs a connection. Check the Wi-Fi and try again.');
 }
 
+/** What an answer, or the lack of one, says of the server. */
+export interface Contact {
+  offline: boolean;
+  /** The reason that it gave with a 503. */
+  unavailable: string | null;
+  /** Not with a 503, as the fault may be that very clock. */
+  serverTime?: number;
+}
+
 export interface ApiOptions {
   baseUrl: string;
   /** Stands in for the network. */
   adapter?: AxiosAdapter;
-  /** Told the server's clock at each answer, and null when the API has stopped answering. */
-  onContact(serverTime: number | null): void;
+  /** Told of each answer, and when the API has stopped answering. */
+  onContact(contact: Contact): void;
 }
 
 export interface ApiRequest extends AxiosRequestConfig {
@@ -68,13 +77,15 @@ export function createApi({ baseUrl, adapter, onContact }: ApiOptions): Api {
     if (!response || !serverTime) {
       // One lost call says nothing about the connection if others were answered meanwhile, if it was dropped on
       // purpose, or if it was held, since a proxy may cut those.
-      if (answers === answersBefore && !held && !request.signal?.aborted) onContact(null);
+      if (answers === answersBefore && !held && !request.signal?.aborted)
+        onContact({ offline: true, unavailable: null });
       throw unreachable();
     }
     answers++;
-    onContact(serverTime);
+    const failure = response.status < 300 ? null : failureIn(response.data);
+    const unavailable = failure?.error.code === 'unavailable' ? failure.error.message : null;
+    onContact({ offline: false, unavailable, ...(response.status !== 503 && { serverTime }) });
     if (response.status < 300) return response.data;
-    const failure = failureIn(response.data);
     throw failure ? new ApiFault(response.status, failure) : unreachable();
   };
 }

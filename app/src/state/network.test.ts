@@ -25,7 +25,9 @@ test('the queue and the banner follow the API, whatever the network flag does', 
     offline: true,
     inStep: false,
     slow: true,
+    unavailable: null,
     clockWrong: false,
+    clockBehind: false,
     unreadable: false,
   });
 
@@ -36,7 +38,9 @@ test('the queue and the banner follow the API, whatever the network flag does', 
     offline: false,
     inStep: true,
     slow: false,
+    unavailable: null,
     clockWrong: false,
+    clockBehind: false,
     unreadable: false,
   });
 });

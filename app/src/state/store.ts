@@ -4,6 +4,7 @@ import { persistReducer, type PersistConfig, type PersistedState, type Storage }
 import type { Api } from '../services/api';
 import type { TextStore } from '../services/disk';
 import { pagesSlice, setupSlice } from './cache/cache';
+import type { TabletClock } from './clock';
 import { connectionSlice } from './connection';
 import { createPatientRow } from './patientRow';
 import { namesSlice } from './session/names';
@@ -33,10 +34,10 @@ export interface TabletContext {
   rows: QueueRows;
   deviceId: string;
   launchId: string;
+  clock: TabletClock;
+  /** The clock's own. */
   now(): number;
   uptime(): number;
-  /** The server's clock, counted on from its last answer. */
-  serverNow(): number;
   newId(): string;
   /** Writes pending state to disk. */
   flush(): Promise<unknown>;

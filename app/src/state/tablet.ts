@@ -1,13 +1,13 @@
-import { isClockWrong } from '@storelog/domain/clocks';
 import { assertZoneSupport } from '@storelog/domain/time';
 import type { AxiosAdapter } from 'axios';
 import { persistStore, type Persistor } from 'redux-persist';
-import { createApi } from '../services/api';
+import { createApi, type Contact } from '../services/api';
 import type { Copies, Disk, TextStore } from '../services/disk';
 import { keptTwice } from '../services/keptTwice';
 import { createPageRows } from './cache/cacheRows';
 import { createSender } from './queue/sender';
-import { connectionChanged, type ConnectionStatus } from './connection';
+import { createClock } from './clock';
+import { report } from './connection';
 import { createFollower } from './cache/follower';
 import { sweepMissed } from './cache/sweep';
 import { writesQueued, writesWithdrawn } from './queue/queue';
@@ -30,6 +30,7 @@ export interface TabletDeps {
   secureStore: TextStore;
   baseUrl: string;
   deviceId: string;
+  /** The device's clock. */
   now(): number;
   /** A clock that nobody can set, from any starting point. */
   uptime(): number;
@@ -44,6 +45,8 @@ export interface Tablet {
   persistor: Persistor;
   /** Resolves once stored state is back. */
   ready: Promise<void>;
+  /** The time that staff see. */
+  now(): number;
   /** To be called each second. The tablet has no timers of its own. */
   tick(): void;
   /** To be called when the network changes or the app returns to the foreground. */
@@ -54,18 +57,11 @@ export interface Tablet {
 }
 
 /** The app without its screens: state, queue, cache and sweep. */
-export function createTablet({
-  disk,
-  copies,
-  secureStore,
-  baseUrl,
-  adapter,
-  deviceId,
-  now,
-  uptime,
-  newId,
-}: TabletDeps): Tablet {
+export function createTablet(deps: TabletDeps): Tablet {
+  const { disk, copies, secureStore, baseUrl, adapter, deviceId, uptime, newId } = deps;
   assertZoneSupport();
+  const clock = createClock(deps.now, uptime, disk);
+  const { now } = clock;
   const pageRows = createPageRows(disk);
   const rows = createQueueRows(copies, now, pageRows.dropOldest);
   const places = { secureStore, pageRows, disk: keptTwice(copies) };
@@ -74,16 +70,15 @@ export function createTablet({
     rows,
     deviceId,
     launchId: newId(),
+    clock,
     now,
     uptime,
-    serverNow: () => serverClockBase + uptime(),
     newId,
     flush: () => persistor.flush(),
   });
   const sender = createSender(store, run);
   const follower = createFollower(store, run, sender.hasBacklog);
   const inHand = new Set<Promise<unknown>>();
-  let serverClockBase = now() - uptime();
   const running = new Set<() => Promise<unknown>>();
   let stopped = false;
   let ticks = 0;
@@ -93,7 +88,7 @@ export function createTablet({
 
   const persistor = persistStore(store);
   const ready = new Promise<void>((resolve) => {
-    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve(clock.ready));
   }).then(watchState);
 
   function run(work: () => Promise<unknown>): void {
@@ -112,24 +107,16 @@ export function createTablet({
     while (inHand.size > 0) await Promise.all(inHand);
   }
 
-  function report(status: Partial<ConnectionStatus>): void {
-    const { connection } = store.getState();
-    const changed = Object.entries(status).some(
-      ([field, value]) => connection[field as keyof ConnectionStatus] !== value,
-    );
-    if (changed) store.dispatch(connectionChanged(status));
-  }
-
-  function onContact(serverTime: number | null): void {
-    if (serverTime !== null) serverClockBase = serverTime - uptime();
-    report(serverTime === null ? { offline: true } : { offline: false, clockWrong: isClockWrong(serverTime - now()) });
+  function onContact({ serverTime, ...reach }: Contact): void {
+    if (serverTime) clock.hear(serverTime);
+    void store.dispatch(report({ ...reach, ...clock.status() }));
   }
 
   async function scan(): Promise<void> {
     const { found, gone, unreadable } = await rows.scan();
     if (found.length > 0) store.dispatch(writesQueued(found));
     if (gone.length > 0) store.dispatch(writesWithdrawn(gone));
-    report({ unreadable });
+    await store.dispatch(report({ unreadable }));
   }
 
   function sweep(): Promise<void> {
@@ -165,7 +152,8 @@ export function createTablet({
 
   function tick(): void {
     waitingTicks = selectWaitingCount(store.getState()) > 0 ? waitingTicks + 1 : 0;
-    report({ slow: waitingTicks >= SLOW_AFTER });
+    void store.dispatch(report({ slow: waitingTicks >= SLOW_AFTER, ...clock.status() }));
+    if (clock.wasSet()) follower.restart();
     sender.tick();
     follower.tick();
     const holdEnded = selectHeld(store.getState()).some((write) => !isHeld(write, now()));
@@ -182,5 +170,5 @@ export function createTablet({
     follower.stop();
   }
 
-  return { store, persistor, ready, tick, wake, idle, stop };
+  return { store, persistor, ready, now, tick, wake, idle, stop };
 }

@@ -16,11 +16,12 @@ export function Banner({ tone, icon, text, children }: BannerProps): ReactElemen
     <View
       role="status"
       aria-live="polite"
-      className="min-h-14 flex-row items-center gap-3 rounded-row px-4 py-1"
+      className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 rounded-row px-4 py-1"
       style={{ backgroundColor: tint(tone) }}
     >
       <Icon name={icon} tone={tone} />
-      <Txt variant="label" tone={tone} className="flex-1 py-1">
+      {/* The text takes the spare room. A button that would squeeze it goes on a line of its own. */}
+      <Txt variant="label" tone={tone} className="grow-[999] basis-32 py-1">
         {text}
       </Txt>
       {children}

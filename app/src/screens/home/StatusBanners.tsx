@@ -5,13 +5,15 @@ import { StorePasswordButton } from '../../components/forms/StorePasswordButton'
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { noticeDismissed } from '../../state/queue/notices';
-import { selectConnection, selectNotices, selectWaitingCount } from '../../state/selectors';
+import { selectConnection, selectNotices, selectSetup, selectWaitingCount } from '../../state/selectors';
 import { selectSession } from '../../state/session/session';
 import { Banner } from './Banner';
+import { ClockBanner } from './ClockBanner';
 
 /** Where things stand: the connection, the sign-in, the clock and any refusals. */
 export function StatusBanners(): ReactElement {
-  const { offline, slow, clockWrong, unreadable } = useAppSelector(selectConnection);
+  const { offline, unavailable, slow, clockWrong, clockBehind, unreadable } = useAppSelector(selectConnection);
+  const store = useAppSelector(selectSetup)?.store;
   const waiting = useAppSelector(selectWaitingCount);
   const notices = useAppSelector(selectNotices);
   const ended = useAppSelector((state) => selectSession(state)?.ended);
@@ -19,25 +21,20 @@ export function StatusBanners(): ReactElement {
   const dispatch = useAppDispatch();
   const waitingText =
     waiting > 0 ? `${counted(waiting, 'record')} waiting to send.` : 'Records are kept here and sent later.';
+  const outage = offline ? 'Offline.' : unavailable && 'Head office is not taking records just now.';
   // One at a time, so that refusals never push the checks off the screen. Those that can be dismissed come first.
   const notice = notices.find(({ dismissable }) => dismissable) ?? notices.at(0);
   return (
     <>
       {/* With the sign-in ended the tablet makes no calls, so it cannot tell whether it is offline. */}
-      {offline && !ended && <Banner tone="waiting" icon="cloud-off" text={`Offline. Keep logging. ${waitingText}`} />}
-      {!offline && !ended && slow && waiting > 0 && <Banner tone="waiting" icon="cloud-upload" text={waitingText} />}
+      {outage && !ended && <Banner tone="waiting" icon="cloud-off" text={`${outage} Keep logging. ${waitingText}`} />}
+      {!outage && !ended && slow && waiting > 0 && <Banner tone="waiting" icon="cloud-upload" text={waitingText} />}
       {ended && (
         <Banner tone="fault" icon="lock" text={`The store’s password is needed again. ${waitingText}`}>
           <StorePasswordButton iconOnly={!isTablet} />
         </Banner>
       )}
-      {clockWrong && (
-        <Banner
-          tone="fault"
-          icon="schedule"
-          text="This tablet’s clock is wrong. Set the date and time in its settings."
-        />
-      )}
+      {store && (clockWrong || clockBehind) && <ClockBanner store={store} canTake={clockWrong} />}
       {unreadable && (
         <Banner
           tone="fault"

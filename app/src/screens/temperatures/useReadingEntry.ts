@@ -8,6 +8,7 @@ import { readNumber } from '@storelog/domain/typed';
 import { readingValueRule, staffNameRule } from '@storelog/domain/wire/entries';
 import { useCallback, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useClock } from '../../hooks/useNow';
 import { useStaffName } from '../../hooks/useStaffName';
 import { newId } from '../../services/ids';
 import {
@@ -41,6 +42,7 @@ const ACTION_TOO_LATE = 'Too late to count as done. Head office gets your readin
 
 export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
   const dispatch = useAppDispatch();
+  const clock = useClock();
   const isMissed = useAppSelector((state) => checkOf(selectStory(state, slotFiling(slot)))?.status === 'missed');
   const unfinished = useAppSelector((state) => selectHeldReadings(state).find((each) => each.slot.id === slot.id));
   const [held, setHeld] = useState(unfinished);
@@ -87,7 +89,7 @@ export function useReadingEntry(slot: Slot, onSaved: () => void): ReadingEntry {
     });
 
   const save = (): void => {
-    const loggedAt = Date.now();
+    const loggedAt = clock.now();
     if (isMissed || !isOpen(slot, loggedAt)) return held ? goTo('action') : setProblems({ save: WINDOW_CLOSED });
     const value = readingValueRule.safeParse(readNumber(text) ?? undefined);
     const staffName = staffNameRule.safeParse(name);

@@ -13,10 +13,10 @@ import type { AppThunk } from '../store';
  * clock, so nothing has to be queued: one that cannot be sent now is found again by the next sweep.
  */
 export function sweepMissed(): AppThunk {
-  return async (dispatch, getState, { deviceId, now, serverNow }) => {
+  return async (dispatch, getState, { deviceId, now, clock }) => {
     const state = getState();
     const setup = selectSetup(state);
-    if (!setup || isClockWrong(serverNow() - now())) return;
+    if (!setup || isClockWrong(clock.serverNow() - now())) return;
     const since = storeMidnight(setup.store, recentDates(storeDateAt(setup.store, now())).at(-1)!);
     const stories = storiesIn(selectItemsOn(state, [...selectPages(state).keys()]));
     for (const { recordId, period, slot } of endingBetween(setup, since, now())) {

@@ -1,10 +1,10 @@
 import { entriesNotIn } from '@storelog/domain/entries/story';
-import { MINUTE } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { ApiFault } from '../../services/api';
 import { receiptsCame, type Receipt } from '../cache/cache';
+import { isSameBase } from '../clock';
 import { selectVisits } from '../selectors';
 import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
@@ -19,10 +19,10 @@ const PASSING_STATUSES = [0, 401, 408, 429];
 
 /**
  * The server takes the clock's error at sending for its error at logging, which holds only if the clock has not been
- * set in between. A restart may have reset it. Uptime can stand still during sleep, which then counts as a setting.
+ * set in between. A restart may have reset it.
  */
 function isSameClock({ clock }: QueuedWrite, { launchId, now, uptime }: TabletContext): boolean {
-  return clock?.launchId === launchId && Math.abs(now() - uptime() - clock.base) < MINUTE;
+  return clock?.launchId === launchId && isSameBase(now() - uptime(), clock.base);
 }
 
 /** Only an answer that holds the write itself shows that head office has it. */

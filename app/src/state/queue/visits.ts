@@ -1,6 +1,8 @@
+import { isAhead } from '@storelog/domain/clocks';
 import { NOT_ARRIVED } from '@storelog/domain/records';
+import { storeDateAt } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
-import { newVisit, type VisitPublic } from '@storelog/domain/visits';
+import { isCardExpired, newVisit, type VisitPublic } from '@storelog/domain/visits';
 import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
 import { selectHeld, selectVisits } from '../selectors';
 import type { AppThunk } from '../store';
@@ -17,14 +19,17 @@ export function signInVisitor({
   form: VisitorForm;
   signatureSvg: string;
 }): AppThunk<VisitPublic> {
-  return async (dispatch, getState, { newId, now }) => {
+  return async (dispatch, getState, { newId, now, clock }) => {
     const { store } = loadedSetup(getState());
     // The schema keeps only each part's own fields.
     const body = checked(visitBody, {
       public: { ...form, id: newId(), inAt: now() },
       private: { ...form, signatureSvg },
     });
-    const visit = newVisit(store, body.public, body.private.cardExpiry, NOT_ARRIVED);
+    // A clock that a flat battery has reset would pass any card.
+    const today = storeDateAt(store, isAhead(clock.earliest(), now()) ? clock.earliest() : body.public.inAt);
+    const cardExpired = isCardExpired(body.private.cardExpiry, today);
+    const visit = { ...newVisit(store, body.public, null, NOT_ARRIVED), cardExpired };
     await dispatch(enqueue({ kind: 'visit', visit, details: body.private }, visit.id));
     return visit;
   };

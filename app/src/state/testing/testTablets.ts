@@ -36,8 +36,8 @@ export const offline: Network = () => Promise.reject(new Error('Network Error'))
 
 /** A store in Perth on the real server, at 09:30, with fridges and daily tasks. */
 export async function startTestTablets(t: TestContext, { fridges = 5, tasks = 1, checkTimes = ['09:00'] } = {}) {
-  const clock = { now: at('08:00') };
-  const chain = await startChain({ now: () => clock.now });
+  const clock = { now: at('08:00'), serverError: 0 };
+  const chain = await startChain({ now: () => clock.now + clock.serverError });
   const launches: Tablet[] = [];
   t.after(async () => {
     for (const launch of launches) launch.stop();
