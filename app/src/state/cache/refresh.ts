@@ -64,7 +64,13 @@ export function refreshPages(stamps: Stamps, signal: AbortSignal): AppThunk {
     }
     // A page goes only when both clocks say that it is old, so that neither can empty the cache by running ahead.
     const byOwnClock = recentPages(storeDateAt(selectSetup(getState())!.store, now()));
-    dispatch(pagesAged({ followed, keepFrom: [...followed, ...byOwnClock].map(lastDateOf).sort()[0] }));
+    const keepFrom = [...followed, ...byOwnClock].map(lastDateOf).sort()[0];
+    for (const period of selectPages(getState()).keys()) {
+      // It may not have been followed since a restore, so it is compared one last time.
+      const isLeaving = getState().pages.keepFrom <= lastDateOf(period) && lastDateOf(period) < keepFrom;
+      if (isLeaving) await dispatch(fetchPage(period, wholePage(null), signal));
+    }
+    dispatch(pagesAged({ followed, keepFrom }));
   };
 }
 

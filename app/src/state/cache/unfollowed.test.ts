@@ -36,6 +36,18 @@ test('a day that only a slow clock keeps in the cache is fetched again when it i
   assert.ok([...slow.read(selectChecks).values()].some(({ status }) => status === 'done'));
 });
 
+test('a day gives back what a restore has lost before it leaves the cache', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log();
+  await tablet.run();
+  fremantle.clock.now += 16 * DAY;
+  await restore();
+  await tablet.run();
+  assert.equal((await fremantle.checks())[0].status, 'done');
+});
+
 test('a late check-out takes a visit off the later days of its stay, and nobody is troubled', async (t) => {
   const fremantle = await startTestTablets(t);
   const [late, other] = [await fremantle.newTablet(), await fremantle.newTablet()];
