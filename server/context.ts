@@ -7,10 +7,12 @@ import { loggerTo } from './logger';
 export interface Context {
   database: Database;
   now: () => number;
+  startedAt: () => number;
   log: Logger;
   setups: SetupCache;
 }
 
 export function contextFor(database: Database, now: () => number, logTo: DestinationStream): Context {
-  return { database, now, log: loggerTo(logTo), setups: new SetupCache() };
+  const madeAt = now();
+  return { database, now, startedAt: () => madeAt, log: loggerTo(logTo), setups: new SetupCache() };
 }

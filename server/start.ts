@@ -25,6 +25,8 @@ export interface ServerOptions extends HttpOptions {
   port: number;
   mail?: MailSettings;
   now: () => number;
+  /** When the server started, by its clock as that stands. Without it, the clock is taken never to be set. */
+  startedAt?: () => number;
   /** The operator's word that what arrived after `now` was dated by a clock that ran ahead. */
   clockIsRight?: boolean;
   logTo: DestinationStream;
@@ -72,9 +74,9 @@ async function stopListening(app: FastifyInstance, graceMs: number): Promise<voi
 
 /** Serves the API and the web build, and runs the jobs. It answers while the first sweep is still catching up. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { database, mail, timetable, graceMs = 5 * SECOND } = options;
+  const { database, mail, timetable, startedAt, graceMs = 5 * SECOND } = options;
   assertZoneSupport();
-  const context = contextFor(database, options.now, options.logTo);
+  const context = { ...contextFor(database, options.now, options.logTo), ...(startedAt && { startedAt }) };
   const outbox = new Outbox(context, mail, [visitEmails]);
   const watch = new StampWatch(database.queries);
   const jobs = new Jobs(context, outbox, mail !== undefined);

@@ -113,6 +113,7 @@ for (const [days, fate] of [
     const { chain, clock, tablet, day } = fremantle;
     chain.mail.refuse();
     await tablet('POST', '/visits', visitAt(clock.now));
+    await chain.sendMail();
     await sweepAt(fremantle, clock.now + days * DAY);
     await chain.sendMail();
     chain.mail.accept();

@@ -34,6 +34,7 @@ export async function serveCommand({ demo, clockIsRight }: { demo?: boolean; clo
     mail,
     webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
     now: Date.now,
+    startedAt: () => Date.now() - Math.round(performance.now()),
     clockIsRight,
     // The demo's few lines are for a newcomer to read, so only errors join them.
     logTo: { write: (line) => (!demo || JSON.parse(line).err) && process.stderr.write(line) },

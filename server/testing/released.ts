@@ -32,10 +32,13 @@ async function copyToPostgres(file: string, connectionString: string) {
 }
 
 /** Today's server on a database of release 0.1.0: that file, or its rows in PostgreSQL when the tests run there. */
-export async function startUpgraded(t: TestContext, file: string, now: number) {
+export async function startUpgraded(t: TestContext, file: string, now: number | (() => number)) {
   const postgres = POSTGRES_URL ? await freshDatabase() : undefined;
   if (postgres) await copyToPostgres(file, postgres.url);
-  const chain = await startChain({ now: () => now, ...(postgres ? { databaseUrl: postgres.url } : { file }) });
+  const chain = await startChain({
+    now: typeof now === 'number' ? () => now : now,
+    ...(postgres ? { databaseUrl: postgres.url } : { file }),
+  });
   t.after(() => chain.close().then(postgres?.drop));
   return chain;
 }

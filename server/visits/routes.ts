@@ -8,7 +8,6 @@ import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn, VISIT_EMAIL
 
 export function visitRoutes(context: Context, outbox: Outbox): Route[] {
   const { queries } = context.database;
-  const startedAt = context.now();
   return [
     route('GET /visits', async ({ caller, query }) => {
       const { store } = await setupFor(context, caller, query.storeId);
@@ -26,9 +25,9 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
       if (known) return known;
       // A time that only a wrong clock can have given becomes the latest that the visit can have had.
       const isPossible = earliestTime(store) <= body.inAt && body.inAt <= context.now() + CLOCK_SKEW;
-      const inAt = isPossible ? body.inAt : Math.min(startedAt, context.now());
+      const inAt = isPossible ? body.inAt : Math.min(context.startedAt(), context.now());
       // A restore takes a restart. Without this, a store could sign anybody in with no details and no email.
-      if (inAt > startedAt + CLOCK_SKEW) {
+      if (inAt > context.startedAt() + CLOCK_SKEW) {
         throw new Refusal('forbidden', 'Only a visit from before the server last started can be restored.');
       }
       return restoreVisit(context, store, { ...body, inAt });

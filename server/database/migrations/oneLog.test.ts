@@ -77,3 +77,25 @@ test('a server that is killed while it moves the records has changed nothing, an
   await (await program.serve()).stop();
   assert.equal(count(`entries where record ->> 'kind' = 'reading' and record ->> 'refusal' is null`), readings);
 });
+
+test('an upgraded database knows its last arrival, so a clock that is behind it is noticed', async (t) => {
+  let now = THEN;
+  const chain = await startUpgraded(t, releasedDatabase(BAD_DAYS), () => now);
+  now = perth('12:00', '2026-10-25');
+  assert.equal(verdictOf(await chain.call('GET', '/health')), '503 unavailable');
+});
+
+test('misses that release 0.1.0 wrote ahead of their time go at the upgrade', async (t) => {
+  const file = releasedDatabase(BAD_DAYS);
+  const end = perth('10:00', '2026-12-01');
+  new Sqlite(file)
+    .exec(
+      `insert into checks select 'ahead', '2026-12-01', store_id, outcome,
+         json_set(record, '$.localDate', '2026-12-01', '$.windowEndsAt', ${end}, '$.receivedAt', ${end})
+       from checks where outcome = 'missed' limit 1`,
+    )
+    .close();
+  const chain = await startUpgraded(t, file, THEN);
+  assert.deepEqual((await chain.call('GET', '/checks?date=2026-12-01&storeId=fremantle', chain.admin)).body, []);
+  assert.ok(chain.logs.some((line) => line.includes('had run ahead')));
+});
