@@ -122,6 +122,16 @@ async function* recordsIn(database: Database, table: string, key: string[]): Asy
   }
 }
 
+/** SQLite uses the room of a deleted row at once, and its file never shrinks, so this keeps the file from doubling. */
+async function deleteFirst(database: Database, table: string, key: string[], count: number): Promise<void> {
+  const first = database
+    .selectFrom(table)
+    .select('rowid')
+    .orderBy(sql.join(key.map(sql.ref)))
+    .limit(count);
+  await database.deleteFrom(table).where('rowid', 'in', first).execute();
+}
+
 async function createTables({ schema }: Database, { engine }: Circumstances): Promise<void> {
   await schema
     .createTable('entries')
@@ -225,12 +235,17 @@ export async function moveToOneLog(untyped: Kysely<unknown>, circumstances: Circ
 
   report('Moving records into the log');
   await createTables(database, circumstances);
+  const stamp = randomUUID().slice(-12);
+  await createPages(database, stamp);
+  await database.updateTable('stores').set({ stamp }).execute();
+  await database.schema.dropIndex('checks_by_day').execute();
   for (const [table, key, itemsOf] of sources) {
     for await (const records of recordsIn(database, table, key)) {
       await database
         .insertInto('entries')
         .values((await itemsOf(records)).map(rowOf))
         .execute();
+      if (circumstances.engine === 'sqlite') await deleteFirst(database, table, key, records.length);
       records.forEach(noteTime);
       moved += records.length;
       if (moved % REPORT_EVERY < records.length) report('Moving records into the log');
@@ -240,10 +255,6 @@ export async function moveToOneLog(untyped: Kysely<unknown>, circumstances: Circ
   await createClockMarks(database, arrivals, lastMarkAt);
 
   report('Indexing the log');
-  const stamp = randomUUID().slice(-12);
-  await createPages(database, stamp);
-  await database.updateTable('stores').set({ stamp }).execute();
-  // Before the indexes are made, so that they can use the room.
   for (const [table] of sources) await database.schema.dropTable(table).execute();
   await createIndexes(database);
   // PostgreSQL plans well only for a table that it has looked at.
