@@ -24,8 +24,9 @@ async function countFailure(transaction: Queries, keys: string[], now: number): 
     .execute();
 }
 
+/** In the order in which they are counted, so that two servers cannot deadlock. */
 async function clearCounts(transaction: Queries, keys: string[]): Promise<void> {
-  await transaction.deleteFrom('wrong_passwords').where('key', 'in', keys).execute();
+  for (const key of keys) await transaction.deleteFrom('wrong_passwords').where('key', '=', key).execute();
 }
 
 /** Counts wrong passwords in a row, in the database, so that all servers share the count. */
@@ -60,9 +61,10 @@ export class Throttle {
       throw new Refusal('too_many_attempts', message, { headers: { 'retry-after': seconds } });
     }
 
+    // Counted as wrong until it proves right, so that a database that takes no writes has no password checked.
+    await queries.transaction().execute((transaction) => countFailure(transaction, keys, now));
     const proof = await check();
-    if (proof === null) await queries.transaction().execute((transaction) => countFailure(transaction, keys, now));
-    else if (counts.length > 0) await queries.transaction().execute((transaction) => clearCounts(transaction, keys));
+    if (proof !== null) await queries.transaction().execute((transaction) => clearCounts(transaction, keys));
     return proof;
   }
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { MINUTE } from '@storelog/domain/time';
+import { IN_MEMORY } from '../database/sqlite';
 import { startTestStore, verdictOf, type TestStore } from '../testing/testStore';
 
 /** Signs in through a proxy that reports this client address. Nothing is sent to the address itself. */
@@ -123,4 +125,21 @@ test('guessing at the sign-out prompt is paused too, while the tablet goes on wo
   for (let guesses = 0; guesses < 10; guesses++) await tablet('POST', '/auth/verify', { password: 'wrong' });
   assert.equal(verdictOf(await tablet('POST', '/auth/verify', { password })), '429 too_many_attempts');
   assert.equal(verdictOf(await tablet('GET', '/units')), '200');
+});
+
+test('while the database cannot count guesses, a right password is answered just as a wrong one', async (t) => {
+  const fremantle = await startTestStore(t, { file: IN_MEMORY });
+  const { chain, tablet, store } = fremantle;
+  const { queries } = chain.server().context.database;
+  const answersTo = async (password: string) =>
+    [await tablet('POST', '/auth/verify', { password }), await signIn(fremantle, { login: store.id, password })].map(
+      verdictOf,
+    );
+
+  await sql`pragma query_only = on`.execute(queries);
+  for (const password of ['wrong', fremantle.password]) {
+    assert.deepEqual(await answersTo(password), ['503 unavailable', '503 unavailable']);
+  }
+  await sql`pragma query_only = off`.execute(queries);
+  assert.deepEqual(await answersTo(fremantle.password), ['204', '200']);
 });
