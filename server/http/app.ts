@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { gzipSync } from 'node:zlib';
+import { constants } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import {
   fastify,
   LogController,
@@ -17,7 +18,8 @@ import { causeOf } from '../database/faults';
 import type { Caller } from './Caller';
 import { parsed, Refusal, STATUS_OF } from './Refusal';
 import type { Route } from './route';
-import { addSecurityHeaders, serveWebBuild } from './web';
+import { addSecurityHeaders } from './securityHeaders';
+import { serveWebBuild } from './web';
 
 export interface HttpOptions {
   /** The proxies whose `X-Forwarded-For` is believed: addresses or ranges, separated by commas. Loopback if absent. */
@@ -29,7 +31,16 @@ export interface HttpOptions {
 /** Gives the caller behind an Authorization header, or refuses one who may not use the route. */
 export type Gate = (route: Pick<Route, 'url' | 'access'>, authorization: string | undefined) => Promise<Caller>;
 
-const SMALLEST_COMPRESSED = 2048;
+const COMPRESSION: FastifyCompressOptions = {
+  // At these levels Brotli takes a third of gzip's time, and gives a smaller answer.
+  encodings: ['br', 'gzip'],
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 1 },
+  // The answer to one entry is not worth the work, and a day's page is cheaper in one go than through a stream.
+  threshold: 2 * 1024,
+  syncThreshold: 256 * 1024,
+  globalDecompression: false,
+};
 
 /** Every body is JSON, whatever its label. The parser's own message is dropped, as it quotes the body. */
 async function readBody(_request: FastifyRequest, bytes: Buffer): Promise<unknown> {
@@ -50,10 +61,6 @@ function refusalFor(error: FastifyError | Refusal): Refusal | null {
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : null;
 }
 
-function noSchemas(): never {
-  throw new Error('Routes are checked by the domain’s rules, and have no JSON Schema.');
-}
-
 export async function buildApp(
   context: Context,
   routes: Route[],
@@ -64,13 +71,6 @@ export async function buildApp(
     return reply.header(SERVER_TIME_HEADER, context.now()).header('cache-control', 'no-store');
   }
 
-  function sendJson(reply: FastifyReply, answer: unknown): FastifyReply {
-    const json = JSON.stringify(answer);
-    stamped(reply).type('application/json; charset=utf-8');
-    const compress = json.length >= SMALLEST_COMPRESSED && reply.request.headers['accept-encoding']?.includes('gzip');
-    return compress ? reply.header('content-encoding', 'gzip').send(gzipSync(json, { level: 1 })) : reply.send(json);
-  }
-
   function unavailable(err: Error, request: FastifyRequest): Refusal {
     const cause = causeOf(err);
     context.log.error({ err, cause, route: request.routeOptions.url }, 'A request failed');
@@ -79,12 +79,13 @@ export async function buildApp(
 
   function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
     const { failure, headers } = refusalFor(error) ?? unavailable(error, request);
-    sendJson(reply.code(STATUS_OF[failure.error.code]).headers(headers).removeHeader('content-disposition'), failure);
+    // A file can fail after its headers were chosen.
+    reply.removeHeader('content-disposition').removeHeader('content-encoding');
+    stamped(reply).code(STATUS_OF[failure.error.code]).headers(headers).type('application/json').send(failure);
   }
 
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
-    childLoggerFactory: (logger) => logger,
     // Tablets call all day, so a line for each request would bury everything else.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
@@ -93,8 +94,6 @@ export async function buildApp(
     return503OnClosing: false,
     exposeHeadRoutes: false,
     frameworkErrors: sendFailure,
-    // Left to itself Fastify loads two JSON Schema compilers, which is a fifth of the start-up time.
-    schemaController: { compilersFactory: { buildValidator: noSchemas, buildSerializer: noSchemas } },
   });
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, readBody);
@@ -103,8 +102,10 @@ export async function buildApp(
     sendFailure(new Refusal('not_found', 'There is no such address.'), request, reply),
   );
   app.decorateRequest('caller', null);
-  addSecurityHeaders(app);
+  await addSecurityHeaders(app);
   if (options.webRoot) await serveWebBuild(app, options.webRoot);
+  // It takes only the routes that follow. The web build is compressed when it is built.
+  await app.register(compress, COMPRESSION);
 
   for (const { method, url, access, params, query, body, status, handle } of routes) {
     app.route({
@@ -124,8 +125,7 @@ export async function buildApp(
           request,
           reply,
         });
-        if (status) return stamped(reply).code(status).send();
-        return reply.hasHeader('content-type') ? stamped(reply).send(answer) : sendJson(reply, answer);
+        return status ? stamped(reply).code(status).send() : stamped(reply).send(answer);
       },
     });
   }

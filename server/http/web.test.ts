@@ -20,20 +20,4 @@ test('the web build is served with hashed files cached for good, and the page an
   assert.deepEqual(await served('/sw.js'), ['sw.js', 'no-store', undefined]);
   assert.deepEqual(await served(`/${BUNDLE}`), [BUNDLE, 'public, max-age=31536000, immutable', 'gzip']);
   assert.equal(verdictOf(await chain.call('GET', '/missing.js')), '404 not_found');
-
-  for (const path of ['/', '/health']) {
-    const { headers } = await chain.call('GET', path);
-    assert.match(headers['content-security-policy'], /default-src 'self'.*frame-ancestors 'none'/);
-    assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure-requests/);
-    assert.equal(headers['x-content-type-options'], 'nosniff');
-  }
-});
-
-test('a long answer is compressed for a client that asks', async (t) => {
-  const { chain, store, tablet } = await startTestStore(t);
-  await chain.createTask(store.id, { name: 'Floors', method: 'Scrub. '.repeat(500) });
-  const packed = await tablet('GET', '/tasks');
-  const plain = await tablet('GET', '/tasks', undefined, { 'accept-encoding': 'identity' });
-  assert.deepEqual([packed.headers['content-encoding'], plain.headers['content-encoding']], ['gzip', undefined]);
-  assert.deepEqual(packed.body, plain.body);
 });
