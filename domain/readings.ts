@@ -12,6 +12,10 @@ export const USUAL_RANGES: Record<UnitType, SafeRange> = {
   hot_cabinet: { minC: 60, maxC: HOTTEST_C },
 };
 
+/** Why a unit has no temperature to give. */
+export const NO_READINGS = ['defrost', 'not_in_use', 'out_of_order'] as const;
+export type NoReading = (typeof NO_READINGS)[number];
+
 export type Excursion = 'too_cold' | 'too_warm';
 
 export function excursionOf(valueC: number, range: SafeRange): Excursion | null {

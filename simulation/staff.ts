@@ -3,9 +3,10 @@ import { isOutOfRange } from '@storelog/domain/readings';
 import { isOpen, slotsAround, type Slot } from '@storelog/domain/schedule';
 import { storeDateAt } from '@storelog/domain/setup';
 import { VISITOR_TYPES } from '@storelog/domain/visits';
-import * as entries from '../app/src/state/queue/entries';
+import { markDone } from '../app/src/state/entries/cleaning';
+import * as entries from '../app/src/state/entries/readings';
 import { noticeDismissed } from '../app/src/state/queue/notices';
-import { checkOutVisitor, signInVisitor, undoCheckOut } from '../app/src/state/queue/visits';
+import { checkOutVisitor, signInVisitor, undoCheckOut } from '../app/src/state/entries/visits';
 import { selectNotices, selectSetup, selectVisits } from '../app/src/state/selectors';
 import { selectChecks, selectCleaning } from '../app/src/state/testing/steppedTablet';
 import type { AppThunk } from '../app/src/state/store';
@@ -64,7 +65,7 @@ export async function attend(world: World, device: Device, dice: Dice) {
     if (!dice.chance(task.frequency === 'daily' ? 0.08 : 0.01)) continue;
     const doneBy = dice.pick(NAMES);
     // The tablet makes this submission id itself, as the next of its ids.
-    const saving = save(entries.markDone({ taskPeriod, doneBy }));
+    const saving = save(markDone({ taskPeriod, doneBy }));
     const submissionId = device.lastId;
     if ((await saving) !== REFUSED) world.work.set(submissionId, { recordId: taskPeriod.id, at, entered: { doneBy } });
   }

@@ -1,17 +1,23 @@
-import { checkOf, entriesIn, type Story } from './story';
+import { isOutOfRange } from '../readings';
+import { checkOf, entriesIn, readingsIn, type Story } from './story';
 
-export const COUNTS = ['done', 'missed', 'outOfRange', 'setAside'] as const;
+export const COUNTS = ['done', 'missed', 'noReading', 'outOfRange', 'corrected', 'setAside'] as const;
 export type Count = (typeof COUNTS)[number];
 
-export const NO_COUNTS: Record<Count, number> = { done: 0, missed: 0, outOfRange: 0, setAside: 0 };
+export const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0])) as Record<Count, number>;
 
-/** What one story adds to its store's counts, by date. An unsafe reading is unsafe wherever it stands. */
+/**
+ * What one story adds to its store's counts, by date. `done` is for checks with a value. `corrected` is for readings
+ * that were corrected into range, so that a store that makes a habit of it stands out.
+ */
 export function countedIn(story: Story): [date: string, count: Count][] {
   const check = checkOf(story);
-  const counted: [string, Count][] = check ? [[check.localDate, check.status]] : [];
-  for (const entry of entriesIn(story)) {
-    if (entry.outOfRange) counted.push([entry.localDate, 'outOfRange']);
-    if (entry.setAside) counted.push([entry.localDate, 'setAside']);
+  const counted: [string, Count][] = check ? [[check.localDate, check.noReading ? 'noReading' : check.status]] : [];
+  for (const { entry, outOfRange, corrections } of readingsIn(story)) {
+    if (outOfRange) counted.push([entry.localDate, 'outOfRange']);
+    else if (corrections.some(({ fromC }) => isOutOfRange(fromC, entry.unit!)))
+      counted.push([entry.localDate, 'corrected']);
   }
+  for (const entry of entriesIn(story)) if (entry.setAside) counted.push([entry.localDate, 'setAside']);
   return counted;
 }

@@ -1,7 +1,8 @@
 import type { TaskPeriod } from '../cleaning';
 import type { Slot } from '../schedule';
-import { asAt, type Unit } from '../setup';
-import type { Filing } from '../wire/log';
+import { asAt, storeDateAt, type StoreTimeline, type Unit } from '../setup';
+import type { Entry } from '../wire/entries';
+import type { Filing, Verdict } from '../wire/log';
 
 export function slotFiling({ id, storeId, localDate, checkTime, dueAt, windowEndsAt, ...unit }: Slot): Filing {
   const { unitId, unitName, unitType, minC, maxC } = unit;
@@ -15,6 +16,19 @@ export function slotIn({ recordId, storeId, period, unit, slot }: Filing): Slot 
 
 export function taskFiling({ id, storeId, periodKey, taskId, taskName, frequency }: TaskPeriod): Filing {
   return { storeId, period: periodKey, recordId: id, task: { taskId, taskName, frequency } };
+}
+
+type Place = Omit<Verdict, 'refusal'>;
+
+/** For an entry that is about no slot or period, and so begins a story of its own. */
+export function ownFiling({ submissionId, at }: Entry, store: StoreTimeline): Place {
+  const localDate = storeDateAt(store, at);
+  return { storeId: store.id, period: localDate, recordId: `entry.${submissionId}`, localDate };
+}
+
+/** For an entry that joins another's story. */
+export function filingBeside({ storeId, period, recordId, unit, slot, task, localDate }: Place): Place {
+  return { storeId, period, recordId, unit, slot, task, localDate };
 }
 
 export function unitAsAt(unit: Unit, instant: number): NonNullable<Filing['unit']> {

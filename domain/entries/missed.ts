@@ -1,8 +1,9 @@
 import { isOwed, parseCleaningId, periodByKey, taskPeriodOf, taskPeriodsEndingBetween } from '../cleaning';
 import { parseSlotId, slotsEndingBetween, unitSlotsOn } from '../schedule';
 import type { StoreSetup } from '../setup';
-import type { Filing, MissedMark } from '../wire/log';
+import type { Filing, LoggedEntry, MissedMark } from '../wire/log';
 import { slotFiling, taskFiling } from './filing';
+import { recordOf, type Story } from './story';
 
 /** The `deviceId` of the marks that the server's own sweep writes. */
 export const SERVER_DEVICE = 'server';
@@ -40,4 +41,11 @@ export function missedCleaningVerdict(recordId: string, { store, tasks }: StoreS
   const filing = taskFiling(taskPeriodOf(task, period));
   if (now < period.endsAt) return { filing, refusal: 'too_early' };
   return { filing, refusal: isOwed(store, task, period) ? null : 'not_scheduled' };
+}
+
+/** The mark that a task is owed if an entry leaves it undone after its period has ended, when the sweep may have passed. */
+export function markLeftBy(entry: LoggedEntry, story: Story, setup: StoreSetup, now: number): MissedMark | undefined {
+  if (!entry.task || entry.refusal || recordOf(story)) return undefined;
+  const { filing, refusal } = missedCleaningVerdict(entry.recordId, setup, now);
+  return refusal ? undefined : missedMarkFor(filing, SERVER_DEVICE, now);
 }

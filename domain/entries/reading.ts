@@ -1,11 +1,11 @@
 import { CLOCK_SKEW, isOnTime } from '../clocks';
 import { needsNote } from '../readings';
 import { CHECK_WINDOW, isOpen, parseSlotId, slotsAround, unitSlotsOn, type Slot } from '../schedule';
-import { recentRevisions, storeDateAt, zoneOf, type StoreSetup, type StoreTimeline, type Unit } from '../setup';
+import { asAt, recentRevisions, storeDateAt, zoneOf, type StoreSetup, type StoreTimeline, type Unit } from '../setup';
 import { instantOf } from '../time';
 import type { EntryOf } from '../wire/entries';
 import type { Verdict } from '../wire/log';
-import { slotFiling, unitAsAt } from './filing';
+import { ownFiling, slotFiling, unitAsAt } from './filing';
 
 type Reading = EntryOf<'reading'>;
 
@@ -35,9 +35,15 @@ function slotFor(store: StoreTimeline, unit: Unit, reading: Reading, localDate: 
   return slots.find((slot) => isOpen(slot, reading.at)) ?? slots.find(holds) ?? named;
 }
 
-function refusalOf({ at, valueC, correctiveAction }: Reading, slot: Slot, unit: Unit): Verdict['refusal'] {
-  if (!isOnTime(at, slot.dueAt, slot.windowEndsAt)) return 'outside_window';
-  return !correctiveAction && needsNote(valueC, unit, slot.dueAt) ? 'note_required' : null;
+/** A unit that is out of range or out of order needs a corrective action. `rangeAt` is when its range counts from. */
+export function noteRefusal(
+  measured: Pick<Reading, 'valueC' | 'noReading' | 'correctiveAction'>,
+  unit: Unit,
+  rangeAt: number,
+): Verdict['refusal'] {
+  const { valueC, noReading, correctiveAction } = measured;
+  const isNeeded = valueC === null ? noReading === 'out_of_order' : needsNote(valueC, unit, rangeAt);
+  return isNeeded && !correctiveAction ? 'note_required' : null;
 }
 
 function slotVerdict(reading: Reading, { store, units }: StoreSetup): Verdict {
@@ -47,7 +53,17 @@ function slotVerdict(reading: Reading, { store, units }: StoreSetup): Verdict {
   if (!unit) return { ...asNamed, refusal: 'not_found' };
   const slot = slotFor(store, unit, reading, localDate);
   if (!slot) return { ...asNamed, unit: unitAsAt(unit, reading.at), refusal: 'not_scheduled' };
-  return { ...slotFiling(slot), localDate: slot.localDate, refusal: refusalOf(reading, slot, unit) };
+  const onTime = isOnTime(reading.at, slot.dueAt, slot.windowEndsAt);
+  const refusal = onTime ? noteRefusal(reading, unit, slot.dueAt) : 'outside_window';
+  return { ...slotFiling(slot), localDate: slot.localDate, refusal };
+}
+
+/** It belongs to no slot, so it can be taken at any time and clears no miss. */
+export function extraVerdict(extra: EntryOf<'extra'>, { store, units }: StoreSetup): Verdict {
+  const unit = units.find(({ id }) => id === extra.unitId);
+  if (!unit) return { ...ownFiling(extra, store), refusal: 'not_found' };
+  const refusal = asAt(unit.history, extra.at).archived ? 'not_scheduled' : noteRefusal(extra, unit, extra.at);
+  return { ...ownFiling(extra, store), unit: unitAsAt(unit, extra.at), refusal };
 }
 
 /** A tablet that is days ahead names a check to come. What it measured must not wait for that date to be seen. */

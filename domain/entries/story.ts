@@ -2,23 +2,30 @@ import { groupedBy } from '../lists';
 import { isOutOfRange } from '../readings';
 import type { CleaningRecord, Outcome, TempCheck } from '../records';
 import type { ListedEntry, LoggedEntry, LogItem } from '../wire/log';
+import { corrected, isReading, type Corrected, type LoggedReading } from './correction';
 import { slotIn } from './filing';
 import { identityOf } from './verdict';
 
-/** All that the log has about one slot or task period, in order of arrival. */
+/** All that the log has about one slot, task period or extra reading, in order of arrival. */
 export type Story = LogItem[];
 
 export function isEntry(item: LogItem): item is LoggedEntry {
   return item.kind !== 'missed';
 }
 
-function isUnsafe(item: LogItem): boolean {
-  return item.kind === 'reading' && item.unit !== undefined && isOutOfRange(item.valueC, item.unit);
+/** These compete to be their slot's or period's record. Every other kind only adds to a story. */
+function isForRecord(item: LogItem): item is LoggedEntry {
+  return item.kind === 'reading' || item.kind === 'cleaning';
 }
 
-/** The first allowed entry to arrive, or else the missed mark. */
+function isUndone({ submissionId }: LoggedEntry, story: Story): boolean {
+  return story.some((item) => item.kind === 'undo' && item.of === submissionId && !item.refusal);
+}
+
+/** The first allowed entry to arrive that has not been undone, or else the missed mark. */
 function standingIn(story: Story): LogItem | undefined {
-  return story.find((item) => isEntry(item) && item.refusal === null) ?? story.find((item) => !isEntry(item));
+  const first = story.find((item) => isForRecord(item) && !item.refusal && !isUndone(item, story));
+  return first ?? story.find((item) => !isEntry(item));
 }
 
 function outcomeOf(standing: LogItem, story: Story): Outcome {
@@ -37,21 +44,35 @@ export function checkOf(story: Story): TempCheck | undefined {
   const standing = standingIn(story);
   const slot = standing && slotIn(standing);
   if (!slot) return undefined;
-  const reading = standing.kind === 'reading' ? standing : undefined;
-  return Object.assign(slot, outcomeOf(standing, story), {
-    valueC: reading?.valueC ?? null,
-    outOfRange: isUnsafe(standing),
-    correctiveAction: reading?.correctiveAction ?? null,
-    staffName: reading?.staffName ?? null,
-    loggedAt: reading?.at ?? null,
-  });
+  const taken = isReading(standing)
+    ? { ...corrected(standing, story), staffName: standing.staffName, loggedAt: standing.at }
+    : {
+        valueC: null,
+        noReading: null,
+        outOfRange: false,
+        correctiveAction: null,
+        corrections: [],
+        staffName: null,
+        loggedAt: null,
+      };
+  return Object.assign(slot, outcomeOf(standing, story), taken);
+}
+
+/** The latest word on why a task could not be done. */
+export function couldNotDoIn(story: Story): Extract<LoggedEntry, { kind: 'could_not_do' }> | undefined {
+  return story
+    .flatMap((item) => (item.kind === 'could_not_do' && !item.refusal ? item : []))
+    .sort((a, b) => a.at - b.at)
+    .at(-1);
 }
 
 export function cleaningOf(story: Story): CleaningRecord | undefined {
   const standing = standingIn(story);
   if (!standing?.task) return undefined;
   const { recordId: id, storeId, period: periodKey, task } = standing;
-  const done = isEntry(standing) ? { doneBy: standing.staffName, doneAt: standing.at } : { doneBy: null, doneAt: null };
+  const done = isEntry(standing)
+    ? { doneBy: standing.staffName, doneAt: standing.at, reason: null }
+    : { doneBy: null, doneAt: null, reason: couldNotDoIn(story)?.reason ?? null };
   return { id, storeId, periodKey, ...task, ...outcomeOf(standing, story), ...done };
 }
 
@@ -61,9 +82,15 @@ export function recordOf(story: Story): TempCheck | CleaningRecord | undefined {
 
 /** Standing behind the record comes before any other reason for being set aside. */
 function listed(entry: LoggedEntry, story: Story): ListedEntry {
-  const standing = standingIn(story.slice(0, story.indexOf(entry)));
-  const setAside = standing && isEntry(standing) ? 'already_logged' : entry.refusal;
-  return { ...entry, setAside, outOfRange: isUnsafe(entry) };
+  const standing = standingIn(story);
+  const isBehind =
+    isForRecord(entry) && standing && isEntry(standing) && story.indexOf(standing) < story.indexOf(entry);
+  const valueC = 'valueC' in entry ? entry.valueC : null;
+  return {
+    ...entry,
+    setAside: isBehind ? 'already_logged' : entry.refusal,
+    outOfRange: valueC !== null && entry.unit !== undefined && isOutOfRange(valueC, entry.unit),
+  };
 }
 
 /** How an entry stands in a story that has it, or would stand if it came next. */
@@ -98,6 +125,19 @@ export function cleaningIn(items: LogItem[]): Map<string, CleaningRecord> {
 export function entriesIn(items: LogItem[]): ListedEntry[] {
   const stories = storiesIn(items);
   return items.filter(isEntry).map((entry) => listed(entry, stories.get(entry.recordId)!));
+}
+
+/** A reading as it stands after its corrections. `entry` has what was first entered. */
+export interface Reading extends Corrected {
+  entry: LoggedReading;
+}
+
+/** Extra and set-aside readings too, since an unsafe reading is unsafe wherever it stands. */
+export function readingsIn(items: LogItem[]): Reading[] {
+  const corrections = storiesIn(items.filter(({ kind }) => kind === 'correction'));
+  return items
+    .filter(isReading)
+    .map((entry) => ({ entry, ...corrected(entry, corrections.get(entry.recordId) ?? []) }));
 }
 
 /** The entries among `items` that `others` lacks. */

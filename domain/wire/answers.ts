@@ -62,6 +62,7 @@ const aside = z.object({
   storeId: text,
   subject: text.describe("The unit's or task's name"),
   localDate: date,
+  entryKind: text.describe('The `kind` that `GET /entries` gives it'),
   reason: setAsideReason,
   ...arrival.shape,
 });
@@ -74,7 +75,12 @@ const sent = z
 export const setAsideEntry = z.discriminatedUnion('kind', [
   aside.extend({
     kind: z.literal('check'),
-    sent: sent.extend({ valueC: degrees, correctiveAction: text.nullable(), staffName: text, loggedAt: instant }),
+    sent: sent.extend({
+      valueC: degrees.nullable(),
+      correctiveAction: text.nullable(),
+      staffName: text,
+      loggedAt: instant,
+    }),
     outOfRange: flag,
   }),
   aside.extend({ kind: z.literal('cleaning'), sent: sent.extend({ doneBy: text, doneAt: instant }) }),

@@ -277,13 +277,14 @@ export const API = {
   'GET /admin/export/cleaning.csv': { summary: "A store's cleaning file for a range of dates", ...csvExport },
   'GET /admin/export/visits.csv': { summary: "A store's visits file for a range of dates", ...csvExport },
   'GET /admin/export/set-aside.csv': { summary: "A store's set-aside file for a range of dates", ...csvExport },
+  'GET /admin/export/entries.csv': { summary: "A store's entries file for a range of dates", ...csvExport },
 } satisfies Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteDefinition>;
 
 type Routes = typeof API;
 type ValueOf<Schema> = Schema extends z.ZodTypeAny ? z.output<Schema> : never;
 
 export type RouteName = keyof Routes;
-export type ExportName = 'checks' | 'cleaning' | 'visits' | 'set-aside';
+export type ExportName = 'checks' | 'cleaning' | 'visits' | 'set-aside' | 'entries';
 export type InputPart = 'params' | 'query' | 'body';
 
 /** Those of `params`, `query` and `body` that the route takes. */

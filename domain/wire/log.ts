@@ -39,7 +39,12 @@ export const loggedEntry = entryBody.and(
 export type LoggedEntry = z.output<typeof loggedEntry>;
 
 /** An entry with what follows from the others about its record. */
-export const listedEntry = loggedEntry.and(z.object({ setAside: setAsideReason.nullable(), outOfRange: z.boolean() }));
+export const listedEntry = loggedEntry.and(
+  z.object({
+    setAside: setAsideReason.nullable(),
+    outOfRange: z.boolean().describe('Of the value that this entry gave'),
+  }),
+);
 export type ListedEntry = z.output<typeof listedEntry>;
 
 export const missedMark = filing.extend({ kind: z.literal('missed'), deviceId: text, receivedAt });

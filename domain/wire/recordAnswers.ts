@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { NO_READINGS } from '../readings';
 import { FREQUENCIES, UNIT_TYPES } from '../setup';
 import { safeRange } from './setupAnswers';
 import { arrival, date, degrees, flag, instant, text, time } from './values';
@@ -27,9 +28,11 @@ export const outcome = z.object({
 export const tempCheck = z.object({
   ...slot.shape,
   ...outcome.shape,
-  valueC: degrees.nullable(),
+  valueC: degrees.nullable().describe('After any corrections'),
+  noReading: z.enum(NO_READINGS).nullable(),
   outOfRange: flag,
   correctiveAction: text.nullable(),
+  corrections: z.object({ fromC: degrees, toC: degrees, reason: text, staffName: text, at: instant }).array(),
   staffName: text.nullable(),
   loggedAt: instant.nullable(),
 });
@@ -44,4 +47,5 @@ export const cleaningRecord = z.object({
   ...outcome.shape,
   doneBy: text.nullable(),
   doneAt: instant.nullable(),
+  reason: text.nullable().describe('Why a missed task could not be done'),
 });

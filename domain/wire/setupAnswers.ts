@@ -37,7 +37,15 @@ export const store = z.object({
 /** A row of `GET /admin/stores`. */
 export const storeSummary = store.extend({
   today: z
-    .object({ date, done: whole, missed: whole, outOfRange: whole, setAside: whole })
+    .object({
+      date,
+      done: whole,
+      missed: whole,
+      noReading: whole,
+      outOfRange: whole,
+      corrected: whole,
+      setAside: whole,
+    })
     .describe("Counts of the checks on the store's own today"),
   lastSeenAt: instant.nullable().describe('When a tablet of this store last called, to within a minute'),
 });

@@ -30,6 +30,8 @@ test('a reading is stored with what the server derives, whatever else the tablet
     loggedAt: perth('09:29'),
     receivedAt: perth('09:30'),
     clockCorrectionMs: 0,
+    noReading: null,
+    corrections: [],
     wasMissed: false,
   });
   assert.deepEqual((await day()).checks, [body]);

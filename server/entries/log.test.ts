@@ -111,6 +111,8 @@ test('whatever arrives, and in whatever batches, the records and counts are what
   );
   assert.deepEqual((await office('GET', '/admin/stores')).body[0].today, {
     date: MONDAY,
+    noReading: 0,
+    corrected: 0,
     done: entries.filter(({ setAside }) => !setAside).length,
     missed: checks.filter(({ status }) => status === 'missed').length,
     outOfRange: entries.filter(({ valueC }) => valueC === 9).length,

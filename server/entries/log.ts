@@ -1,4 +1,5 @@
 import { entriesIn } from '@storelog/domain/entries/story';
+import type { Entry } from '@storelog/domain/wire/entries';
 import type { ListedEntry, LoggedEntry, LogItem } from '@storelog/domain/wire/log';
 import { recordsOf, type Queries } from '../database/tables';
 
@@ -35,4 +36,9 @@ export async function entriesWithIds(queries: Queries, submissionIds: string[]):
   return recordsOf(
     await queries.selectFrom('entries').select('record').where('submission_id', 'in', submissionIds).execute(),
   );
+}
+
+/** The store's entry that this one is `of`, if it names one. */
+export async function entryNamedBy(queries: Queries, storeId: string, entry: Entry): Promise<LoggedEntry | undefined> {
+  return (await entriesWithIds(queries, 'of' in entry ? [entry.of] : [])).find((named) => named.storeId === storeId);
 }

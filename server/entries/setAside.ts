@@ -14,9 +14,18 @@ export async function setAsideOn(queries: Queries, storeId: string, date: string
 export function asSent(entry: AsideEntry): SetAsideEntry {
   const { recordId, storeId, localDate, receivedAt, clockCorrectionMs, submissionId, deviceId, staffName } = entry;
   const subject = subjectOf(entry);
-  const kept = { recordId, storeId, subject, localDate, reason: entry.setAside, receivedAt, clockCorrectionMs };
+  const kept = {
+    recordId,
+    storeId,
+    subject,
+    localDate,
+    entryKind: entry.kind,
+    reason: entry.setAside,
+    receivedAt,
+    clockCorrectionMs,
+  };
   const claimed = entry.at - clockCorrectionMs;
-  if (entry.kind === 'cleaning') {
+  if (!('valueC' in entry)) {
     return { kind: 'cleaning', ...kept, sent: { submissionId, deviceId, doneBy: staffName, doneAt: claimed } };
   }
   const { valueC, correctiveAction, outOfRange } = entry;

@@ -1,4 +1,5 @@
 import {
+  markLeftBy,
   missedCheckVerdict,
   missedCleaningVerdict,
   missedMarkFor,
@@ -15,6 +16,7 @@ import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { clocksOf, route, setupFor, type Call, type Route } from '../http/route';
 import { appender } from './append';
+import { entryNamedBy } from './log';
 import { OpenStories } from './OpenStories';
 
 type RecordWrite = 'PUT /checks/:id' | 'PUT /cleaning/:id';
@@ -34,12 +36,17 @@ export function entryWriteRoutes(context: Context): Route[] {
     sent: Entry,
     answer: (story: Story, entry: ListedEntry) => Answer | undefined,
   ): Promise<Answer & { story?: Story }> {
-    const arrived = asArrived(sent, await setupFor(context, call.caller), clocksOf(context, call.request));
-    const story = await append(arrived);
+    const setup = await setupFor(context, call.caller);
+    const named = await entryNamedBy(context.database.queries, setup.store.id, sent);
+    const arrived = asArrived(sent, setup, clocksOf(context, call.request), named);
+    let story = await append(arrived);
+    const mark = markLeftBy(arrived, story, setup, context.now());
+    if (mark) story = await append(mark);
     const entry = listedCopyOf(arrived, story);
     const beside = call.query.with && { story };
     if (entry.setAside) throw refusal(entry.setAside, story, { setAside: true, ...beside });
-    return { ...answer(story, entry)!, ...beside };
+    // An entry that has been undone since is no record any more, and a resend of it is answered as it first was.
+    return { ...(answer(story, entry) ?? answer([entry], entry))!, ...beside };
   }
 
   async function markMissed<Kept>(

@@ -1,9 +1,10 @@
 import { slotFiling } from '@storelog/domain/entries/filing';
 import { checkOf, checksIn } from '@storelog/domain/entries/story';
+import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
 import type { TempCheck } from '@storelog/domain/records';
 import { slotsOn } from '@storelog/domain/schedule';
 import { checkLinesOn } from '@storelog/domain/statuses';
-import { UNIT_TYPE_NAMES } from '@storelog/domain/wording';
+import { celsiusText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import { itemsOn } from '../entries/log';
 import { timeCell, yesNoCell, type CsvLayout } from './csvExport';
 import { ARRIVAL_COLUMNS, statusCell, unswept } from './csvColumns';
@@ -27,10 +28,19 @@ export const CHECKS_CSV: CsvLayout<TempCheck> = {
     'Maximum °C': (check) => check.maxC,
     Status: statusCell,
     'Reading °C': (check) => check.valueC,
-    'Out of range': (check) => (check.status === 'done' ? yesNoCell(check.outOfRange) : null),
+    'Out of range': (check) => (check.valueC === null ? null : yesNoCell(check.outOfRange)),
     'Corrective action': (check) => check.correctiveAction,
     'Staff name': (check) => check.staffName,
     'Logged at': (check, zone) => timeCell(zone, check.loggedAt),
     ...ARRIVAL_COLUMNS,
+    'No reading': (check) => check.noReading && NO_READING_NAMES[check.noReading],
+    'First reading °C': (check) => check.corrections[0]?.fromC ?? null,
+    Corrections: (check, zone) =>
+      check.corrections
+        .map(
+          ({ toC, staffName, at, reason }) =>
+            `To ${celsiusText(toC)} by ${staffName} at ${timeCell(zone, at)}: ${reason}`,
+        )
+        .join('\n'),
   },
 };

@@ -1,7 +1,7 @@
 import { mondayOfWeek, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
 import { taskFiling } from '@storelog/domain/entries/filing';
-import { cleaningIn, cleaningOf } from '@storelog/domain/entries/story';
+import { cleaningIn, cleaningOf, storiesIn } from '@storelog/domain/entries/story';
 import type { CleaningRecord } from '@storelog/domain/records';
 import { cleaningLines } from '@storelog/domain/statuses';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
@@ -14,12 +14,16 @@ export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
   /** Each week that the range touches is listed once, under the first of its days that is in the range. */
   async recordsOn(queries, { store, tasks, from, now }, date) {
     const periods = date === from || weekdayOf(date) === 1 ? [weekKeyOf(date), date] : [date];
-    const records = cleaningIn(await itemsOn(queries, store.id, periods));
+    const items = await itemsOn(queries, store.id, periods);
+    const [records, stories] = [cleaningIn(items), storiesIn(items)];
     return periods
       .flatMap((key) => cleaningLines(store, tasks, periodByKey(store, key), records, now))
       .flatMap(
         ({ taskPeriod, status, record }) =>
-          record ?? (status === 'missed' ? cleaningOf(unswept(taskFiling(taskPeriod)))! : []),
+          record ??
+          (status === 'missed'
+            ? cleaningOf([...(stories.get(taskPeriod.id) ?? []), ...unswept(taskFiling(taskPeriod))])!
+            : []),
       );
   },
   timeOf: (record, store) => record.doneAt ?? periodByKey(store, record.periodKey).endsAt,
@@ -32,5 +36,6 @@ export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
     'Done by': (record) => record.doneBy,
     'Done at': (record, zone) => timeCell(zone, record.doneAt),
     ...ARRIVAL_COLUMNS,
+    Reason: (record) => record.reason,
   },
 };

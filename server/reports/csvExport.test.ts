@@ -33,8 +33,8 @@ test("the checks file has the store's times, temperatures as numbers and typed t
   clock.now = perth('10:15', '2026-10-27');
   await chain.sweep();
   assert.deepEqual(await exported(fremantle, 'checks', '2026-10-01', MONDAY), [
-    `Fremantle,2026-10-26,08:45,冷冻柜,Freezer,-25,-15,Done,-12.5,Yes,"'-shut the ""door"",\nthen waited",'=1+1,2026-10-26 09:30,2026-10-26 09:30,No,,${store.id},Australia/Perth`,
-    `Fremantle,2026-10-26,09:00,Dairy fridge,Fridge,0,5,Missed,,,,,,2026-10-27 10:15,No,,${store.id},Australia/Perth`,
+    `Fremantle,2026-10-26,08:45,冷冻柜,Freezer,-25,-15,Done,-12.5,Yes,"'-shut the ""door"",\nthen waited",'=1+1,2026-10-26 09:30,2026-10-26 09:30,No,,,,,${store.id},Australia/Perth`,
+    `Fremantle,2026-10-26,09:00,Dairy fridge,Fridge,0,5,Missed,,,,,,2026-10-27 10:15,No,,,,,${store.id},Australia/Perth`,
   ]);
 });
 
@@ -72,15 +72,15 @@ test('the visits file has no contact details or signature', async (t) => {
 test('the set-aside file has the entries that are not the record, such as an unsafe reading with no note', async (t) => {
   const fremantle = await startTestStore(t);
   const { tablet, store, clock, slotPath, cleaningPath } = fremantle;
-  await tablet('PUT', slotPath, readingAt(clock.now, { valueC: -9.5, staffName: '+Bo' }));
+  await tablet('PUT', slotPath, readingAt(clock.now, { valueC: -9.5, staffName: '+Bo', submissionId: 'unsafe' }));
   clock.now = perth('09:31');
   await tablet('PUT', cleaningPath, completionAt(clock.now));
-  await tablet('PUT', cleaningPath, completionAt(perth('07:31'), { doneBy: 'Cy' }), {
+  await tablet('PUT', cleaningPath, completionAt(perth('07:31'), { doneBy: 'Cy', submissionId: 'second' }), {
     'x-device-time': perth('07:31'),
   });
   assert.deepEqual(await exported(fremantle, 'set-aside', MONDAY, MONDAY), [
-    `Fremantle,2026-10-26,Temperature,09:00,Dairy fridge,No corrective action,-9.5,Yes,,'+Bo,2026-10-26 09:30,2026-10-26 09:30,,${store.id},Australia/Perth`,
-    `Fremantle,2026-10-26,Cleaning,2026-10-26,Benches,Already logged,,,,Cy,2026-10-26 09:31,2026-10-26 09:31,120,${store.id},Australia/Perth`,
+    `Fremantle,2026-10-26,Temperature,09:00,Dairy fridge,No corrective action,-9.5,Yes,,'+Bo,2026-10-26 09:30,2026-10-26 09:30,,Reading,,,unsafe,,${store.id},Australia/Perth`,
+    `Fremantle,2026-10-26,Cleaning,2026-10-26,Benches,Already logged,,,,Cy,2026-10-26 09:31,2026-10-26 09:31,120,Cleaning,,,second,,${store.id},Australia/Perth`,
   ]);
 });
 

@@ -8,7 +8,7 @@ import { visitsOn } from '../visits/read';
 import { CHECKS_CSV } from './checksCsv';
 import { CLEANING_CSV } from './cleaningCsv';
 import { csvRoute } from './csvExport';
-import { SET_ASIDE_CSV } from './setAsideCsv';
+import { ENTRIES_CSV, SET_ASIDE_CSV } from './entriesCsv';
 import { VISITS_CSV } from './visitsCsv';
 
 export function reportRoutes(context: Context): Route[] {
@@ -26,5 +26,6 @@ export function reportRoutes(context: Context): Route[] {
     csvRoute(context, CLEANING_CSV),
     csvRoute(context, VISITS_CSV),
     csvRoute(context, SET_ASIDE_CSV),
+    csvRoute(context, ENTRIES_CSV),
   ];
 }

@@ -81,6 +81,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['GET /admin/export/cleaning.csv', range, ADMIN_ONLY],
     ['GET /admin/export/visits.csv', range, ADMIN_ONLY],
     ['GET /admin/export/set-aside.csv', range, ADMIN_ONLY],
+    ['GET /admin/export/entries.csv', range, ADMIN_ONLY],
     ['GET /admin/visits/:id', visit.public.id, ADMIN_ONLY],
     ['DELETE /admin/visits/:id/personal-data', visit.public.id, [401, 403, 403, 204]],
     ['POST /auth/lock', '', [401, 403, 403, 204]],

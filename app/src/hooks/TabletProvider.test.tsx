@@ -8,8 +8,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { useStore } from 'react-redux';
 import { copies } from '../services/copies';
-import { logReading } from '../state/queue/entries';
-import { signInVisitor } from '../state/queue/visits';
+import { logReading } from '../state/entries/readings';
+import { signInVisitor } from '../state/entries/visits';
 import { selectSetup, selectWaitingCount } from '../state/selectors';
 import { signIn } from '../state/session/signIn';
 

@@ -2,7 +2,7 @@ import { addDays } from '@storelog/domain/calendar';
 import { HOUR } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { holdReading, logReading, withdrawReading } from './queue/entries';
+import { holdReading, logReading, withdrawReading } from './entries/readings';
 import { noticeDismissed } from './queue/notices';
 import { selectDayKnown, selectConnection, selectNotices } from './selectors';
 import { selectChecks } from './testing/steppedTablet';

@@ -3,7 +3,7 @@ import { SERVER_TIME_HEADER } from '@storelog/domain/wire/answers';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { checkOutVisitor } from './queue/visits';
+import { checkOutVisitor } from './entries/visits';
 import { selectConnection, selectNotices, selectSetup, selectVisits, selectWaitingCount } from './selectors';
 import { selectChecks } from './testing/steppedTablet';
 import { at, offline, online, startTestTablets, TODAY, VISITOR } from './testing/testTablets';

@@ -8,7 +8,7 @@ import type { TabletClock } from './clock';
 import { connectionSlice } from './connection';
 import { createPatientRow } from './patientRow';
 import { namesSlice } from './session/names';
-import { noteDraftSlice } from './queue/noteDraft';
+import { noteDraftSlice } from './entries/noteDraft';
 import { noticesSlice } from './queue/notices';
 import { queueSlice } from './queue/queue';
 import type { QueueRows } from './queue/queueRows';

@@ -150,7 +150,7 @@ async function createTables({ schema }: Database, { engine }: Circumstances): Pr
     .addColumn('store_id', 'text', required)
     .addColumn('stamp', 'text', required)
     .addPrimaryKeyConstraint('pages_key', ['period', 'store_id']);
-  await ['done', 'missed', 'outOfRange', 'setAside']
+  await ['done', 'missed', 'noReading', 'outOfRange', 'corrected', 'setAside']
     .reduce((table, count) => table.addColumn(count, 'integer', (column) => column.notNull().defaultTo(0)), pages)
     .$call((table) => (engine === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table))
     .execute();

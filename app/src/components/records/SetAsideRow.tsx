@@ -1,8 +1,6 @@
-import { SET_ASIDE_REASONS, subjectOf } from '@storelog/domain/entries/wording';
-import { parseSlotId } from '@storelog/domain/schedule';
+import { checkTimeOf, SET_ASIDE_REASONS, subjectOf, valueText } from '@storelog/domain/entries/wording';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import type { ListedEntry } from '@storelog/domain/wire/log';
-import { celsiusText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { momentText } from '../../theme/format';
@@ -17,8 +15,8 @@ interface SetAsideRowProps {
 }
 
 export function SetAsideRow({ entry, store, showArrival }: SetAsideRowProps): ReactElement {
-  const reading = entry.kind === 'reading' ? entry : undefined;
-  const checkTime = parseSlotId(entry.recordId)?.checkTime;
+  const reading = 'valueC' in entry ? entry : undefined;
+  const checkTime = checkTimeOf(entry);
   return (
     <ListRow
       title={subjectOf(entry)}
@@ -26,7 +24,7 @@ export function SetAsideRow({ entry, store, showArrival }: SetAsideRowProps): Re
       trailing={
         reading && (
           <Txt variant="heading" tone={entry.outOfRange ? 'range' : 'ink'}>
-            {celsiusText(reading.valueC)}
+            {valueText(reading)}
           </Txt>
         )
       }

@@ -7,7 +7,7 @@ import { NamePicker } from '../../components/forms/NamePicker';
 import { Problem } from '../../components/primitives/Problem';
 import { useAppDispatch } from '../../hooks/useApp';
 import { useStaffName } from '../../hooks/useStaffName';
-import { markDone } from '../../state/queue/entries';
+import { markDone } from '../../state/entries/cleaning';
 import { SheetInput } from './SheetInput';
 
 interface MarkDoneFormProps {

@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { useToasts } from '../../hooks/useToasts';
 import type { TabletRoutes } from '../../navigation/routes';
 import { tapFeedback } from '../../services/haptics';
-import { noteCleared } from '../../state/queue/noteDraft';
+import { noteCleared } from '../../state/entries/noteDraft';
 import { CorrectiveActionStep } from './CorrectiveActionStep';
 import { PadStep } from './PadStep';
 import { useReadingEntry } from './useReadingEntry';

@@ -17,7 +17,7 @@ import {
   selectHeldReadings,
   withdrawReading,
   type ReadingInput,
-} from '../../state/queue/entries';
+} from '../../state/entries/readings';
 import { selectStory } from '../../state/selectors';
 
 export interface ReadingEntry {

@@ -1,7 +1,7 @@
 import type { Slot } from '@storelog/domain/schedule';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector } from '../../hooks/useApp';
-import { selectHeldReadings } from '../../state/queue/entries';
+import { selectHeldReadings } from '../../state/entries/readings';
 
 /** Goes back to a reading that was waiting for its corrective action when the app stopped. */
 export function useUnfinishedReading(open: (slot: Slot) => void): void {

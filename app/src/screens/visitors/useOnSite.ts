@@ -4,7 +4,7 @@ import type { VisitPublic } from '@storelog/domain/visits';
 import { useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
-import { checkOutVisitor, undoCheckOut } from '../../state/queue/visits';
+import { checkOutVisitor, undoCheckOut } from '../../state/entries/visits';
 import { selectSetup, selectUndoableCheckOuts, selectVisits } from '../../state/selectors';
 import type { AppThunk } from '../../state/store';
 

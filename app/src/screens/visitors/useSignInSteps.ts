@@ -7,7 +7,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
-import { signInVisitor } from '../../state/queue/visits';
+import { signInVisitor } from '../../state/entries/visits';
 import { selectVisits } from '../../state/selectors';
 import { BLANK_DRAFT, SIGN_IN_STEPS, type DraftForm, type VisitorDraft } from './visitorDraft';
 

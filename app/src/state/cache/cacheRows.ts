@@ -9,7 +9,7 @@ export const PAGE_ROW = 'storelog.day.';
 /** Android gives the app 6 MB, and a browser 5. Half of the room is left for the queue. */
 export const CACHE_CHARACTERS = 2_500_000;
 
-function newestFirst(periods: string[]): string[] {
+function latestPeriodFirst(periods: string[]): string[] {
   return periods.sort((a, b) => (lastDateOf(a) < lastDateOf(b) ? 1 : -1));
 }
 
@@ -43,7 +43,7 @@ export function createPageRows(disk: Disk): PageRows {
     const unwanted = new Set(onDisk.keys());
     const changes: (() => Promise<unknown>)[] = [];
     let room = CACHE_CHARACTERS;
-    for (const period of newestFirst(Object.keys(byPeriod))) {
+    for (const period of latestPeriodFirst(Object.keys(byPeriod))) {
       const page = byPeriod[period];
       if (lastDateOf(period) < keepFrom) continue;
       const saved = onDisk.get(period);
@@ -61,7 +61,7 @@ export function createPageRows(disk: Disk): PageRows {
   }
 
   async function dropOldest(): Promise<boolean> {
-    const period = newestFirst([...onDisk.keys()]).at(-1);
+    const period = latestPeriodFirst([...onDisk.keys()]).at(-1);
     if (period === undefined) return false;
     return disk.removeItem(PAGE_ROW + period).then(
       () => onDisk.delete(period),

@@ -2,7 +2,7 @@ import { addDays } from '@storelog/domain/calendar';
 import { HOUR } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkOutVisitor } from '../queue/visits';
+import { checkOutVisitor } from '../entries/visits';
 import { selectNotices, selectWaitingCount } from '../selectors';
 import { fail } from '../testing/memoryDisk';
 import { selectChecks } from '../testing/steppedTablet';

@@ -2,7 +2,7 @@ import { addDays } from '@storelog/domain/calendar';
 import { DAY } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkOutVisitor } from '../queue/visits';
+import { checkOutVisitor } from '../entries/visits';
 import { selectNotices, selectPages, selectWaitingCount } from '../selectors';
 import { selectChecks } from '../testing/steppedTablet';
 import { at, offline, startTestTablets, TODAY } from '../testing/testTablets';

@@ -16,7 +16,7 @@ export type OfficeCall = (request: AxiosRequestConfig) => Promise<unknown>;
 
 export type SetupListName = 'stores' | 'units' | 'tasks';
 export type SetupItem = Store | Unit | CleaningTask;
-export type ExportName = 'checks' | 'cleaning' | 'visits' | 'set-aside';
+export type ExportName = 'checks' | 'cleaning' | 'visits' | 'set-aside' | 'entries';
 
 interface StoreDay {
   storeId: string;

@@ -5,8 +5,8 @@ import { PAGE_ROW } from '../cache/cacheRows';
 import { selectConnection, selectSetup, selectVisits, selectWaitingCount } from '../selectors';
 import { fail } from '../testing/memoryDisk';
 import { at, offline, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
-import { holdReading, logReading, withdrawReading } from './entries';
-import { checkOutVisitor, undoCheckOut } from './visits';
+import { holdReading, logReading, withdrawReading } from '../entries/readings';
+import { checkOutVisitor, undoCheckOut } from '../entries/visits';
 import { QUEUE_ROW } from './queueRows';
 
 async function offlineTablet(t, options = {}) {

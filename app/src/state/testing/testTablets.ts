@@ -6,8 +6,9 @@ import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axio
 import { randomUUID } from 'node:crypto';
 import type { TestContext } from 'node:test';
 import { startChain } from '../../../../server/testing/harness';
-import { logReading, markDone } from '../queue/entries';
-import { signInVisitor } from '../queue/visits';
+import { markDone } from '../entries/cleaning';
+import { logReading } from '../entries/readings';
+import { signInVisitor } from '../entries/visits';
 import { selectSetup } from '../selectors';
 import { signIn } from '../session/signIn';
 import type { RootState } from '../store';

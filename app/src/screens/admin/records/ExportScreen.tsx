@@ -18,6 +18,7 @@ const FILES: [ExportName, string][] = [
   ['cleaning', 'cleaning'],
   ['visits', 'visits'],
   ['set-aside', 'set-aside entries'],
+  ['entries', 'every entry'],
 ];
 
 /** The longest three months, which is what an inspector asks for. */

@@ -12,7 +12,7 @@ interface StoreRowProps {
 }
 
 export function StoreRow({ store, now, onPress }: StoreRowProps): ReactElement {
-  const { done, missed, outOfRange, setAside } = store.today;
+  const { done, missed, noReading, outOfRange, corrected, setAside } = store.today;
   return (
     <View className="pb-2">
       <ListRow
@@ -26,6 +26,8 @@ export function StoreRow({ store, now, onPress }: StoreRowProps): ReactElement {
           <Pill tone={done ? 'done' : 'muted'} label={`${done} done`} />
           {missed > 0 && <Pill tone="fault" label={`${missed} missed`} />}
           {outOfRange > 0 && <Pill tone="range" label={`${outOfRange} out of range`} />}
+          {noReading > 0 && <Pill tone="muted" label={`${noReading} with no reading`} />}
+          {corrected > 0 && <Pill tone="muted" label={`${corrected} corrected into range`} />}
           {setAside > 0 && <Pill tone="fault" label={`${setAside} set aside`} />}
           {isSilent(store, now) && <Pill tone="fault" icon="cloud-off" label="No contact" />}
         </View>

@@ -5,7 +5,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { selectSetup, selectUndoableCheckOuts, selectVisits } from '../selectors';
 import { at, startTestTablets, TODAY } from '../testing/testTablets';
-import { holdReading, logReading, markDone, withdrawReading } from './entries';
+import { markDone } from './cleaning';
+import { holdReading, logReading, withdrawReading } from './readings';
 import { checkOutVisitor, undoCheckOut } from './visits';
 
 async function justCheckedOut(t) {

@@ -7,8 +7,8 @@ import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
 import { selectHeld, selectVisits } from '../selectors';
 import type { AppThunk } from '../store';
 import { checked, loadedSetup } from './checked';
-import { enqueue, TOO_LATE_TO_UNDO, withdraw } from './enqueue';
-import { topicOf } from './writes';
+import { enqueue, TOO_LATE_TO_UNDO, withdraw } from '../queue/enqueue';
+import { topicOf } from '../queue/writes';
 
 const UNDO_CHECK_OUT_FOR = 5 * SECOND;
 

@@ -1,21 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { TaskPeriod } from '@storelog/domain/cleaning';
 import { slotIn } from '@storelog/domain/entries/filing';
 import { noteDeadline } from '@storelog/domain/entries/reading';
-import { recordOf } from '@storelog/domain/entries/story';
-import { asQueued } from '@storelog/domain/entries/verdict';
 import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
 import { isOpen, type Slot } from '@storelog/domain/schedule';
 import { noteRule, readingValueRule, staffNameRule, type Entry } from '@storelog/domain/wire/entries';
 import { optional } from '@storelog/domain/wire/fields';
-import { selectHeld, selectStory } from '../selectors';
-import { nameUsed } from '../session/names';
+import { selectHeld } from '../selectors';
 import type { AppThunk } from '../store';
-import { checked, loadedSetup } from './checked';
-import { enqueue, TOO_LATE_TO_UNDO, withdraw } from './enqueue';
-import { tellIfSetAside } from './notices';
-
-// What staff enter. Each thunk resolves once its entry is on disk, or rejects with an error that is fit to show.
+import { checked } from './checked';
+import { TOO_LATE_TO_UNDO, withdraw } from '../queue/enqueue';
+import { enter, hold } from './enter';
 
 export interface ReadingInput {
   slot: Slot;
@@ -25,22 +19,6 @@ export interface ReadingInput {
   /** The first tap on Save. */
   loggedAt: number;
   submissionId: string;
-}
-
-/**
- * Queues an entry of any kind, and gives its record as it then stands. A second entry for a record is sent all the
- * same, so that head office sees both.
- */
-function enter(entered: Entry): AppThunk<TempCheck | CleaningRecord | undefined> {
-  return async (dispatch, getState, { now }) => {
-    const entry = asQueued(entered, loadedSetup(getState()));
-    await dispatch(enqueue({ kind: 'entry', entry }, entry.submissionId));
-    dispatch(nameUsed({ name: entry.staffName, at: now() }));
-    const story = selectStory(getState(), entry);
-    // Any other verdict can turn on head office's clock and set-up, so word of it waits for the answer.
-    if (recordOf(story)?.status === 'done') tellIfSetAside(dispatch, entry, story);
-    return recordOf(story);
-  };
 }
 
 function readingFrom(input: ReadingInput, deviceId: string): Entry {
@@ -74,10 +52,9 @@ export function logReading(
 
 /** Keeps a reading while its corrective action is typed. If that is never finished, the value is sent without it. */
 export function holdReading(input: ReadingInput): AppThunk<ReadingInput> {
-  return async (dispatch, getState, { deviceId, newId, rows }) => {
+  return async (dispatch, _, { deviceId, newId, rows }) => {
     const reading = rows.isClosed(input.submissionId) ? { ...input, submissionId: newId() } : input;
-    const entry = asQueued(readingFrom({ ...reading, correctiveAction: null }, deviceId), loadedSetup(getState()));
-    await dispatch(enqueue({ kind: 'entry', entry }, reading.submissionId, noteDeadline(reading.slot)));
+    await dispatch(hold(readingFrom({ ...reading, correctiveAction: null }, deviceId), noteDeadline(reading.slot)));
     return reading;
   };
 }
@@ -96,15 +73,6 @@ export const selectHeldReadings = createSelector([selectHeld], (held) =>
     if (write.kind !== 'entry' || write.entry.kind !== 'reading') return [];
     const { valueC, staffName, at: loggedAt, submissionId } = write.entry;
     const slot = slotIn(write.entry);
-    return slot ? [{ slot, valueC, staffName, loggedAt, submissionId }] : [];
+    return slot && valueC !== null ? [{ slot, valueC, staffName, loggedAt, submissionId }] : [];
   }),
 );
-
-/** It is sent however late it is, and head office judges it. Resolves false if someone else was first. */
-export function markDone({ taskPeriod, doneBy }: { taskPeriod: TaskPeriod; doneBy: string }): AppThunk<boolean> {
-  return async (dispatch, _, { deviceId, newId, now }) => {
-    const signed = { submissionId: newId(), deviceId, staffName: checked(staffNameRule, doneBy), at: now() };
-    const record = await dispatch(enter({ kind: 'cleaning', recordId: taskPeriod.id, ...signed }));
-    return !record?.submissionId || record.submissionId === signed.submissionId;
-  };
-}
