@@ -22,7 +22,7 @@ export function ReadingEntryScreen({
   route,
   navigation,
 }: NativeStackScreenProps<TabletRoutes, 'ReadingEntry'>): ReactElement {
-  const { slot } = route.params;
+  const { slot } = route.params as Extract<typeof route.params, { slot: unknown }>;
   const dispatch = useAppDispatch();
   const { show: showToast, clear: clearToasts } = useToasts();
   const entry = useReadingEntry(slot, () => {
