@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@storelog/domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@storelog/domain/time';
 import { ApiFault } from '../app/src/services/api';
 import { QUEUE_ROW } from '../app/src/state/queue/queueRows';
 import { selectCanSync } from '../app/src/state/session/session';
@@ -6,10 +6,14 @@ import { signIn } from '../app/src/state/session/signIn';
 import { fail, memoryDisk } from '../app/src/state/testing/memoryDisk';
 import { steppedTablet, type SteppedTablet } from '../app/src/state/testing/steppedTablet';
 import { createDice } from './dice';
+import { beingGivenBackBy, cachedBy } from './holdings';
 import { createNetwork } from './network';
-import type { World } from './world';
+import type { Key, World } from './world';
 
 const MOST_DRIFT = 2 * MINUTE;
+const AFTER_A_FLAT_BATTERY = Date.parse('2020-01-01');
+/** A real one lags by seconds. The app allows for a day. */
+const LONGEST_LAG = 12 * HOUR;
 
 const isEntry = (row?: string) => row?.startsWith('{');
 
@@ -21,12 +25,13 @@ export function createDevice(world: World, number: number) {
   const disk = memoryDisk();
   const durable = memoryDisk();
   const secureStore = memoryDisk();
-  const network = createNetwork(world, wireDice, kill);
+  const network = createNetwork(world, wireDice, kill, (): Set<Key> => beingGivenBackBy(device));
   const deviceId = ids.uuid();
   let diskState: 'good' | 'flaky' | 'full' = 'good';
   let launch = { alive: false };
   let clockOffset = 0;
   let drift = 0;
+  let committedAt = 0;
   let committed: [string, string][] = [];
   const firstWrittenSinceCommit = new Map<string, string>();
   const deliveredSinceFlush = new Map<string, string>();
@@ -37,7 +42,7 @@ export function createDevice(world: World, number: number) {
     disk,
     durable,
     secureStore,
-    now,
+    isOnline: () => network.state === 'good' || network.state === 'flaky',
     newId,
     lastId: '',
     misbehave,
@@ -95,12 +100,18 @@ export function createDevice(world: World, number: number) {
 
   function commitSpare() {
     committed = [...disk.rows];
+    committedAt = device.app?.now() ?? now();
     firstWrittenSinceCommit.clear();
+  }
+
+  function commitIfOverdue() {
+    if (Math.abs(device.app.now() - committedAt) > LONGEST_LAG) commitSpare();
   }
 
   /** Whatever the old launch still had in hand reaches neither disk nor network. */
   async function restart() {
     kill();
+    const cached = world.awaited.size > 0 ? cachedBy(device) : new Set<Key>();
     loseWhatLags();
     const own = (launch = { alive: true });
     const fenced = (storage: typeof disk) => ({
@@ -121,14 +132,24 @@ export function createDevice(world: World, number: number) {
       newId,
     });
     await device.app.ready;
+    world.afterKill(cached);
   }
 
   async function givePassword() {
     if (selectCanSync(device.app.store.getState())) return;
-    await device.app.store.dispatch(signIn({ login: world.storeId, password: world.password })).catch((error) => {
-      if (!(error instanceof ApiFault)) throw error;
-    });
+    await device.app.store
+      .dispatch(signIn({ login: world.storeId, password: world.stored.password }))
+      .catch((error) => {
+        if (!(error instanceof ApiFault)) throw error;
+      });
     await device.app.wake();
+  }
+
+  function someClockError() {
+    const fault = dice.pick(['out', 'out', 'a day ahead', 'reset to 2020']);
+    world.count(`tablet clock ${fault}`);
+    if (fault === 'out') return dice.pick([-1, 1]) * dice.pick([10, 25, 60, 180]) * MINUTE;
+    return fault === 'a day ahead' ? DAY : AFTER_A_FLAT_BATTERY - world.clock.now;
   }
 
   /** Lets time do its harm. A clock drifts, and jumps with or without a restart. */
@@ -139,11 +160,11 @@ export function createDevice(world: World, number: number) {
     }
     diskState = dice.chance(0.08) ? dice.pick(['flaky', 'flaky', 'full']) : 'good';
     drift = Math.max(-MOST_DRIFT, Math.min(MOST_DRIFT, drift + dice.between(-20, 20) * SECOND));
-    if (dice.chance(clockOffset ? 0.2 : 0.015)) {
-      clockOffset = clockOffset ? 0 : dice.pick([-1, 1]) * dice.pick([10, 25, 60, 180]) * MINUTE;
-      if (clockOffset) world.count('wrong clock');
+    if (dice.chance(clockOffset ? 0.25 : 0.02)) {
+      clockOffset = clockOffset ? 0 : someClockError();
       if (dice.chance(0.5)) kill();
     }
+    commitIfOverdue();
     if (dice.chance(0.02)) kill();
     if (!launch.alive) {
       world.count('tablet restart');
@@ -154,6 +175,7 @@ export function createDevice(world: World, number: number) {
 
   /** Some seconds of the app's life. */
   async function run(ticks: number, woken: boolean) {
+    commitIfOverdue();
     if (woken) await device.app.wake();
     for (let tick = 0; tick < ticks && launch.alive; tick++) await device.app.tick();
     await network.landStragglers();

@@ -1,6 +1,7 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { noteAnswer } from './arrivals';
 import type { Dice } from './dice';
-import type { World } from './world';
+import { serverTime, type Key, type World } from './world';
 
 type Request = InternalAxiosRequestConfig;
 
@@ -15,23 +16,26 @@ const MISHAPS = [
 ] as const;
 
 /** One tablet's way to the server. Requests pass one at a time, so that a seed gives the same order again. */
-export function createNetwork(world: World, dice: Dice, kill: () => void) {
+export function createNetwork(world: World, dice: Dice, kill: () => void, beingGivenBack: () => Set<Key>) {
   const stragglers: Request[] = [];
   let turn: Promise<unknown> = Promise.resolve();
   const network = { state: 'good' as 'good' | 'flaky' | 'offline' | 'login page', carry, landStragglers };
 
   async function pass(config: Request) {
-    const { status, headers, body } = await world.chain.inject(config.method!.toUpperCase(), axios.getUri(config), {
+    const reply = await world.chain.inject(config.method!.toUpperCase(), axios.getUri(config), {
       headers: (config.data ? config.headers : config.headers.concat().setContentType(false)).toJSON(true) as never,
       body: config.data,
     });
-    if (status >= 500 || status === 400) world.surprises.push(`${config.url} got ${status}: ${JSON.stringify(body)}`);
-    return { status, headers, data: body };
+    noteAnswer(world, config, reply, beingGivenBack);
+    // An email's outcome changes stamps, so a seed repeats only if none is sent in the background.
+    if (config.url!.startsWith('/visits') && reply.status < 300) await world.chain.server().outbox.deliver();
+    await world.afterRequest();
+    return { status: reply.status, headers: reply.headers, data: reply.body };
   }
 
   function refusal(status: number, code: string) {
     const data = { error: { code, message: 'Try again.' } };
-    return { status, headers: { 'x-server-time': String(world.clock.now) }, data };
+    return { status, headers: { 'x-server-time': String(serverTime(world)) }, data };
   }
 
   async function answer(config: Request, isAlive: () => boolean) {

@@ -1,14 +1,14 @@
 import { succeeded } from '../server/testing/client';
 import type { Dice } from './dice';
-import type { Plan } from './owed';
-import type { World } from './world';
+import { serverTime, type World } from './world';
 
 /** They include the hours that daylight saving skips and repeats, and a window that crosses midnight. */
 export const CHECK_TIMES = ['00:00', '02:00', '02:30', '09:00', '13:00', '17:30', '23:30'];
 
-/** Head office, which edits the store's set-up through the API and notes each edit in `plan`. */
-export function createOffice(world: World, dice: Dice, plan: Plan) {
-  const { chain, clock, storeId } = world;
+/** Head office, which edits the store's set-up through the API and notes each edit in the plan. */
+export function createOffice(world: World, dice: Dice) {
+  const { chain, storeId } = world;
+  const plan = () => world.stored.plan;
   const patch = (path: string, body: object) =>
     succeeded(chain.inject('PATCH', `/admin/${path}`, { token: chain.admin.token, body }));
   const someTimes = () => {
@@ -18,27 +18,32 @@ export function createOffice(world: World, dice: Dice, plan: Plan) {
   const someFrequency = () =>
     dice.chance(0.7) ? { frequency: 'daily' } : { frequency: 'weekly', weekday: dice.between(1, 7) };
 
+  function note(edits: { at: number }[], change: object) {
+    const last = edits.at(-1)!;
+    edits.push({ ...last, ...change, at: Math.max(serverTime(world), last.at) });
+  }
+
   async function addUnit() {
-    const checkTimes = someTimes();
-    const { id } = await chain.createUnit(storeId, { name: `Fridge ${plan.units.size + 1}`, checkTimes });
-    plan.units.set(id, [{ at: clock.now, checkTimes, archived: false }]);
+    const settings = { checkTimes: someTimes(), minC: 0, maxC: 5 };
+    const { id } = await chain.createUnit(storeId, { name: `Fridge ${plan().units.size + 1}`, ...settings });
+    plan().units.set(id, [{ at: serverTime(world), ...settings, archived: false }]);
   }
 
   async function addTask() {
     const settings = someFrequency();
-    const { id } = await chain.createTask(storeId, { name: `Task ${plan.tasks.size + 1}`, ...settings });
-    plan.tasks.set(id, [{ at: clock.now, ...settings, archived: false }]);
+    const { id } = await chain.createTask(storeId, { name: `Task ${plan().tasks.size + 1}`, ...settings });
+    plan().tasks.set(id, [{ at: serverTime(world), ...settings, archived: false }]);
   }
 
   async function revise(list: 'units' | 'tasks', change: object) {
-    const [id, edits] = dice.pick<[string, object[]]>([...plan[list]]);
+    const [id, edits] = dice.pick<[string, { at: number }[]]>([...plan()[list]]);
     await patch(`${list}/${id}`, change);
-    edits.push({ ...edits.at(-1), ...change, at: clock.now });
+    note(edits, change);
   }
 
   async function setActive(active: boolean) {
     await patch(`stores/${storeId}`, { active });
-    plan.store.push({ at: clock.now, active });
+    note(plan().store, { active });
   }
 
   const edits = [
@@ -56,15 +61,15 @@ export function createOffice(world: World, dice: Dice, plan: Plan) {
       world.count('set-up edit');
       await dice.pick(edits)();
     }
-    const { active } = plan.store.at(-1)!;
+    const { active } = plan().store.at(-1)!;
     if (dice.chance(active ? 0.004 : 0.15)) {
       if (active) world.count('store closure');
       await setActive(!active);
     }
     if (dice.chance(0.004)) {
       world.count('new password');
-      world.password = dice.uuid();
-      await patch(`stores/${storeId}`, { password: world.password });
+      world.stored.password = dice.uuid();
+      await patch(`stores/${storeId}`, { password: world.stored.password });
     }
   }
 

@@ -4,14 +4,19 @@ import { HOUR, MINUTE } from '@storelog/domain/time';
 
 const STEP = 30 * MINUTE;
 
-/** Settings as the simulated head office saved them, oldest first. */
+/** Settings as the simulated head office saved them, oldest first and timed by the server's clock. */
 export type Edits<Settings> = (Settings & { at: number })[];
 
 export interface Plan {
   timeZone: string;
   store: Edits<{ active: boolean }>;
-  units: Map<string, Edits<{ checkTimes: string[]; archived: boolean }>>;
+  units: Map<string, Edits<{ checkTimes: string[]; minC: number; maxC: number; archived: boolean }>>;
   tasks: Map<string, Edits<{ frequency: string; archived: boolean }>>;
+}
+
+export interface Window {
+  opensAt: number;
+  closesAt: number;
 }
 
 function inForce<Settings>(edits: Edits<Settings>, instant: number) {
@@ -43,7 +48,7 @@ function weekEndingAt(mondayWall: number) {
 
 /** When each owed slot and period opens and closes, by record id. Only those that have closed by `until`. */
 export function owedBy(plan: Plan, until: number) {
-  const owed = new Map<string, { opensAt: number; closesAt: number }>();
+  const owed = new Map<string, Window>();
   const midnights: { instant: number; date: string }[] = [];
   for (const { instant, wall, date, time } of wallMarks(plan.timeZone, plan.store[0].at - 192 * HOUR, until)) {
     if (time === '00:00') midnights.push({ instant, date });

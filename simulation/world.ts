@@ -1,35 +1,92 @@
 import type { VisitorDetails } from '@storelog/domain/visits';
 import type { Chain } from '../server/testing/harness';
+import type { Plan } from './owed';
 
-/** A reading or a cleaning task that a tablet said was saved. `at` is the true time, whatever its clock read. */
-export interface Work {
-  recordId: string;
+/** When something was entered. */
+export interface Moment {
+  /** The true time, whatever the tablet's clock read. */
   at: number;
+  wasClockRight: boolean;
+}
+
+/** A reading or a cleaning task that a tablet said was saved. */
+export interface Work extends Moment {
+  recordId: string;
   /** Fields that head office must hold unchanged. */
-  entered: Record<string, string | number | null>;
-  /** An unsafe reading whose note was never finished, which cannot be the record. */
+  entered: { staffName: string; valueC?: number; correctiveAction?: string | null };
+  /** An unsafe reading whose note was never finished. */
   unfinished?: boolean;
 }
 
-/** What one run shares. The ledger of `work`, `visits` and `checkOuts` is kept apart from the product's own storage. */
+export interface Visit extends Moment {
+  name: string;
+  details: VisitorDetails;
+}
+
+/** Names an entry by its submission id, a visit by its id, and a check-out as `checkOutKey` does. */
+export type Key = string;
+
+export const checkOutKey = (visitId: string): Key => `check-out of ${visitId}`;
+
+export interface Arrival {
+  /** The time that the rules give it. */
+  at: number;
+  receivedAt: number;
+  /** It was dated in the future when the operator said that the clock is right. */
+  isVoid?: boolean;
+}
+
+/** What the database should hold, as noted from outside the server. It is backed up and restored along with it. */
+export interface Stored {
+  plan: Plan;
+  password: string;
+  arrivals: Map<Key, Arrival>;
+  /** Or when the store was made. */
+  lastArrivalAt: number;
+  /** The latest that the server's clock has read. */
+  clockReached: number;
+  /** Places in the mailbox of the emails whose sending a restore has undone. */
+  forgottenEmails: Set<number>;
+}
+
+/** What one run shares. All of it is kept apart from the product's own storage. */
 export interface World {
   seed: number;
-  clock: { now: number };
+  /** The true time, and how far the server's clock is ahead of it. */
+  clock: { now: number; serverLead: number };
   chain: Chain;
   storeId: string;
-  password: string;
+  stored: Stored;
   /** The server is down until then. */
   downUntil: number;
   /** Nothing goes wrong any more. */
   calm: boolean;
-  /** By submission id. */
-  work: Map<string, Work>;
-  visits: Map<string, { name: string; details: VisitorDetails }>;
-  checkOuts: Set<string>;
-  /** Answers that the real server should never give a real tablet. */
-  surprises: string[];
-  count(event: string): void;
+  restores: number;
+
+  work: Map<Key, Work>;
+  visits: Map<Key, Visit>;
+  checkOuts: Set<Key>;
+  /** For each entry as it first arrived: those ahead of it for the same record, and how many restores there had been. */
+  firstPlaces: Map<Key, { behind: Key[]; restores: number }>;
+  /** What has ever arrived while the server's clock was wrong. */
+  mistimed: Set<Key>;
+  /** What a restore took, and some tablet has yet to give back. */
+  awaited: Set<Key>;
+  /** What a restore took, and no tablet holds. Nothing else may be lost. */
+  gone: Set<Key>;
+
+  /** Runs once the server has dealt with a tablet's request, before the answer leaves. */
+  afterRequest(): Promise<void>;
+  /** Runs once a tablet has started again, with what its cache had before. */
+  afterKill(cached: Set<Key>): void;
+  broken: string[];
+  count(event: string, times?: number): void;
 }
+
+export const serverTime = ({ clock }: Pick<World, 'clock'>) => clock.now + clock.serverLead;
 
 /** Found in every private detail that a visitor gives, and in nothing else. */
 export const PRIVATE = { phone: '+61 491 570', email: '@private.example', card: 'CARD-', signature: 'M7 7l77 77' };
+
+/** The one kind of loss that is counted, and does not fail a run. */
+export const UNHELD = 'lost in a restore, as no tablet held it';

@@ -1,0 +1,23 @@
+import type { Device } from '../device';
+import type { World } from '../world';
+import { auditEntries } from './entries';
+import { leftInTheFuture } from './future';
+import { auditPrivacy } from './privacy';
+import { readLog } from './read';
+import { auditReplay } from './replay';
+import { auditTablets } from './tablets';
+import { auditVisits } from './visits';
+
+/** Gives every promise that is broken at the end of a run, after those that were broken during it. */
+export async function audit(world: World, devices: Device[]) {
+  const log = await readLog(world);
+  return [
+    ...world.broken,
+    ...auditEntries(world, log),
+    ...(await auditVisits(world)),
+    ...(await auditReplay(world, log)),
+    ...(await leftInTheFuture(world)),
+    ...(await auditTablets(world, devices)),
+    ...auditPrivacy(world, devices),
+  ];
+}
