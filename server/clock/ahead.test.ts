@@ -134,3 +134,15 @@ test('timed jobs run on after the clock has gone forward and back, with no reque
     await eventually(`there are ${marks} marks`, async () => (await logOf(fremantle)).length === marks);
   }
 });
+
+test('every store is rewound, however many there are', async (t) => {
+  const fremantle = await startTestStore(t);
+  const { office, store, clock } = fremantle;
+  const copy = { name: 'Copy', timeZone: store.timeZone, notifyEmail: 'a@example.com', password: '12345678' };
+  await Promise.all(Array.from({ length: 51 }, () => office('POST', '/admin/stores', { ...copy, copyFrom: store.id })));
+  await sweepAt(fremantle, clock.now + 2 * DAY);
+  await sweepAt(fremantle, perth('09:40'));
+  assert.deepEqual(await logOf(fremantle), []);
+  await sweepAt(fremantle, perth('10:00'));
+  assert.equal((await logOf(fremantle)).length, 52);
+});
