@@ -9,6 +9,7 @@ type Database = IDBPDatabase<{ [ROWS]: { key: string; value: string } }>;
 export function createIndexedDisk(name: string): Disk {
   let opening: Promise<Database> | undefined;
   let batch: { changes: Map<string, string | null>; done: Promise<void> } | undefined;
+  let wanted: { keys: string[]; rows: Promise<Map<string, string>> } | undefined;
 
   async function withDatabase<Result>(work: (database: Database) => Promise<Result>): Promise<Result> {
     try {
@@ -38,9 +39,27 @@ export function createIndexedDisk(name: string): Disk {
     return batch.done;
   }
 
+  function readWanted(): Promise<Map<string, string>> {
+    const sorted = wanted!.keys.sort();
+    wanted = undefined;
+    return withDatabase(async (database) => {
+      const range = IDBKeyRange.bound(sorted[0], sorted.at(-1));
+      const { store, done } = database.transaction(ROWS);
+      const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range), done]);
+      return new Map(keys.map((key, index) => [key, values[index]]));
+    });
+  }
+
+  /** Rows that are asked for together come in one request, so that a long queue does not slow the start. */
+  async function read(key: string): Promise<string | null> {
+    wanted ??= { keys: [], rows: Promise.resolve().then(readWanted) };
+    wanted.keys.push(key);
+    return (await wanted.rows).get(key) ?? null;
+  }
+
   return {
     getAllKeys: () => withDatabase((database) => database.getAllKeys(ROWS)),
-    getItem: (key) => withDatabase(async (database) => (await database.get(ROWS, key)) ?? null),
+    getItem: read,
     setItem: change,
     removeItem: (key) => change(key, null),
   };
