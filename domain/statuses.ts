@@ -1,8 +1,11 @@
 import { addDays } from './calendar';
 import { taskPeriodOf, isOwed, type TaskPeriod, type Period } from './cleaning';
+import { cleaningOf, couldNotDoIn, type Story } from './entries/story';
+import { taskStepsIn } from './entries/taskSteps';
 import type { CleaningRecord, TempCheck } from './records';
 import { isOpen, type Slot } from './schedule';
 import { storeDateAt, storeMidnight, type CleaningTask, type StoreTimeline } from './setup';
+import type { LoggedEntry } from './wire/log';
 
 // What a screen shows, as pure functions of the schedule, the records and the time.
 
@@ -18,6 +21,10 @@ export interface CleaningLine {
   taskPeriod: TaskPeriod;
   status: 'todo' | 'missed' | 'done';
   record: CleaningRecord | undefined;
+  /** What people entered about it, in order. */
+  steps: LoggedEntry[];
+  /** Why it could not be done, for as long as it is not. */
+  reason: string | undefined;
 }
 
 export interface Progress {
@@ -90,14 +97,18 @@ export function cleaningLines(
   store: StoreTimeline,
   tasks: CleaningTask[],
   period: Period,
-  records: Map<string, CleaningRecord>,
+  stories: Map<string, Story>,
   now: number,
 ): CleaningLine[] {
   return tasks.flatMap((task): CleaningLine[] => {
     const taskPeriod = taskPeriodOf(task, period);
-    const record = records.get(taskPeriod.id);
-    if (record) return [{ taskPeriod: { ...taskPeriod, taskName: record.taskName }, status: record.status, record }];
-    return isOwed(store, task, period) ? [{ taskPeriod, status: now < period.endsAt ? 'todo' : 'missed', record }] : [];
+    const story = stories.get(taskPeriod.id) ?? [];
+    const record = cleaningOf(story);
+    if (!record && !isOwed(store, task, period)) return [];
+    const status = record?.status ?? (now < period.endsAt ? 'todo' : 'missed');
+    const taskName = record?.taskName ?? taskPeriod.taskName;
+    const reason = status === 'done' ? undefined : couldNotDoIn(story)?.reason;
+    return [{ taskPeriod: { ...taskPeriod, taskName }, status, record, steps: taskStepsIn(story), reason }];
   });
 }
 

@@ -1,7 +1,7 @@
 import { mondayOfWeek, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
 import { taskFiling } from '@storelog/domain/entries/filing';
-import { cleaningIn, cleaningOf, storiesIn } from '@storelog/domain/entries/story';
+import { cleaningOf, storiesIn } from '@storelog/domain/entries/story';
 import type { CleaningRecord } from '@storelog/domain/records';
 import { cleaningLines } from '@storelog/domain/statuses';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
@@ -15,9 +15,9 @@ export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
   async recordsOn(queries, { store, tasks, from, now }, date) {
     const periods = date === from || weekdayOf(date) === 1 ? [weekKeyOf(date), date] : [date];
     const items = await itemsOn(queries, store.id, periods);
-    const [records, stories] = [cleaningIn(items), storiesIn(items)];
+    const stories = storiesIn(items);
     return periods
-      .flatMap((key) => cleaningLines(store, tasks, periodByKey(store, key), records, now))
+      .flatMap((key) => cleaningLines(store, tasks, periodByKey(store, key), stories, now))
       .flatMap(
         ({ taskPeriod, status, record }) =>
           record ??

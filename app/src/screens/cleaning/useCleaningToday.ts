@@ -1,6 +1,6 @@
 import { cleaningLines, type CleaningLine } from '@storelog/domain/statuses';
 import { cleaningDateAt, periodKeysShownOn, periodOf } from '@storelog/domain/cleaning';
-import { cleaningIn } from '@storelog/domain/entries/story';
+import { storiesIn } from '@storelog/domain/entries/story';
 import type { Frequency, StoreSetup } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { useAppSelector } from '../../hooks/useApp';
@@ -17,12 +17,12 @@ export function useCleaningToday(): CleaningToday | null {
   const setup = useAppSelector(selectSetup);
   const now = useNow(5 * SECOND);
   const today = setup && cleaningDateAt(setup.store, now);
-  const records = cleaningIn(useLogItems(today ? periodKeysShownOn(today) : []));
+  const stories = storiesIn(useLogItems(today ? periodKeysShownOn(today) : []));
   if (!setup || !today) return null;
 
   const { store, tasks } = setup;
   const linesOf = (frequency: Frequency): CleaningLine[] =>
-    cleaningLines(store, tasks, periodOf(store, frequency, today), records, now).sort(
+    cleaningLines(store, tasks, periodOf(store, frequency, today), stories, now).sort(
       (a, b) => Number(a.status === 'done') - Number(b.status === 'done'),
     );
   return { setup, daily: linesOf('daily'), weekly: linesOf('weekly') };

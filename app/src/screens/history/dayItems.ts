@@ -1,6 +1,6 @@
 import { checkLinesOn, cleaningLines, progressOf, type CheckLine, type CleaningLine } from '@storelog/domain/statuses';
 import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
-import { checksIn, cleaningIn, entriesIn } from '@storelog/domain/entries/story';
+import { checksIn, entriesIn, storiesIn } from '@storelog/domain/entries/story';
 import { slotsOn } from '@storelog/domain/schedule';
 import { storeTimeAt, type StoreSetup } from '@storelog/domain/setup';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
@@ -50,10 +50,10 @@ function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): 
 }
 
 export function cleaningItems({ store, tasks }: StoreSetup, date: string, items: LogItem[], now: number): DayItem[] {
-  const records = cleaningIn(items);
+  const stories = storiesIn(items);
   const periods = periodKeysShownOn(date).flatMap((periodKey): DayItem[] => {
     const period = periodByKey(store, periodKey);
-    const lines = cleaningLines(store, tasks, period, records, now);
+    const lines = cleaningLines(store, tasks, period, stories, now);
     if (lines.length === 0) return [];
     return [
       progressTitle(periodTitle(period, date), lines),
