@@ -10,7 +10,7 @@ export function isUnsafe({ outOfRange, noReading }: Pick<Reading, 'outOfRange' |
 }
 
 /** A defrost says nothing about the food, so it ends nothing. */
-function endsRun(reading: Reading): boolean {
+export function endsRun(reading: Reading): boolean {
   return !isUnsafe(reading) && reading.noReading !== 'defrost';
 }
 

@@ -62,7 +62,7 @@ const selectQueuedEntries = createSelector([selectWrites], (writes) =>
   ),
 );
 
-const selectItemsOnPage = createSelector(
+export const selectItemsOnPage = createSelector(
   [
     (state: RootState, period: string) => selectPages(state).get(period)?.items,
     (state: RootState, period: string) => selectQueuedEntries(state).get(period),

@@ -4,9 +4,19 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LockedContext } from '../../hooks/LockedContext';
 import { useBackStep } from '../../hooks/useBackStep';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { refuseSecondTap } from '../../services/secondTaps';
@@ -27,7 +37,7 @@ interface SlidingSheetProps {
  * Opens when mounted, and is gone when unmounted. The library's own modal goes only when its slide reports the end,
  * which never comes if the window changes size on the way. Its scrim then blocks the app for good.
  */
-export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): ReactElement {
+export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): ReactElement | null {
   const sheet = useRef<BottomSheet>(null);
   const { width } = useWindowSize();
   const insets = useSafeAreaInsets();
@@ -60,6 +70,8 @@ export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): 
     [],
   );
 
+  // The portal is outside what head office's lock hides.
+  if (useContext(LockedContext)) return null;
   return (
     <Portal>
       <BottomSheet

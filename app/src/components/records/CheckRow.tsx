@@ -1,6 +1,6 @@
 import type { CheckLine } from '@storelog/domain/statuses';
 import { excursionOf } from '@storelog/domain/readings';
-import type { StoreTimeline, UnitType } from '@storelog/domain/setup';
+import type { StoreTimeline } from '@storelog/domain/setup';
 import { celsiusText, rangeText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,20 +8,12 @@ import { useIsUnsent } from '../../hooks/useIsUnsent';
 import { useWindowSize } from '../../hooks/useWindowSize';
 
 import { whenText } from '../../theme/format';
-import type { Glyph } from '../primitives/Icon';
 import { ListRow } from '../primitives/ListRow';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';
+import { EXCURSION_WORDS, UNIT_GLYPHS } from './readingLook';
 
-const UNIT_GLYPHS: Record<UnitType, Glyph> = {
-  fridge: 'kitchen',
-  freezer: 'ac-unit',
-  coolroom: 'warehouse',
-  bain_marie: 'soup-kitchen',
-  hot_cabinet: 'local-fire-department',
-};
-
-export const EXCURSION_WORDS = { too_warm: 'Too warm', too_cold: 'Too cold' } as const;
+export { EXCURSION_WORDS };
 
 const STATUS_PILLS = {
   later: { tone: 'muted', icon: 'schedule', label: 'Later' },

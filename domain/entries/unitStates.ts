@@ -1,0 +1,39 @@
+import { groupedBy } from '../lists';
+import type { Unit } from '../setup';
+import type { Reading } from './story';
+import { endsRun, unsafeRunOf } from './unsafeRuns';
+
+function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
+  return groupedBy(readings, ({ entry }) => entry.unit?.unitId);
+}
+
+/** Each unit's readings from its last safe one on. Nothing before that can be in an unsafe run, whatever other pages hold. */
+export function sinceLastSafe(readings: Reading[]): Reading[] {
+  return [...byUnit(readings.filter(({ entry }) => entry.refusal !== 'wrong_clock')).values()].flatMap((ofUnit) => {
+    const lastSafeAt = Math.max(...ofUnit.filter(endsRun).map(({ entry }) => entry.at));
+    return ofUnit.filter(({ entry }) => entry.at >= lastSafeAt);
+  });
+}
+
+export interface OutOfOrder {
+  unit: Unit;
+  /** When that was first said in this unsafe run. */
+  since: number;
+}
+
+/** The units in use that were last said to be out of order, in the order of the round. */
+export function outOfOrderOf(units: Unit[], readings: Reading[]): OutOfOrder[] {
+  const ofUnit = byUnit(readings);
+  return units.flatMap((unit) => {
+    const run = unit.archived ? [] : unsafeRunOf(ofUnit.get(unit.id) ?? []);
+    const said = run.filter(({ noReading }) => noReading === 'out_of_order');
+    return said.length > 0 && said.at(-1) === run.at(-1) ? { unit, since: said[0].entry.at } : [];
+  });
+}
+
+/** An extra reading that was taken during an unsafe run. `readings` may be of any units. */
+export function isRecheck({ entry }: Reading, readings: Reading[]): boolean {
+  const isEarlier = (other: Reading): boolean =>
+    other.entry.unit?.unitId === entry.unit?.unitId && other.entry.at < entry.at;
+  return entry.kind === 'extra' && unsafeRunOf(readings.filter(isEarlier)).length > 0;
+}
