@@ -181,7 +181,9 @@ export const API = {
   'POST /entries': {
     summary: 'Add an entry of any kind to the log',
     access: 'store',
-    query: writeQuery,
+    query: writeQuery.extend({
+      onlyIf: z.literal('known').optional().describe('If `of` is unknown, gives 404 and keeps nothing'),
+    }),
     body: entryBody,
     answer: listedEntry.and(withStory),
   },

@@ -38,6 +38,7 @@ export function entryWriteRoutes(context: Context): Route[] {
   ): Promise<Answer & { story?: Story }> {
     const setup = await setupFor(context, call.caller);
     const named = await entryNamedBy(context.database.queries, setup.store.id, sent);
+    if ('of' in sent && !named && 'onlyIf' in call.query) throw refusal('not_found', []);
     const arrived = asArrived(sent, setup, clocksOf(context, call.request), named);
     let story = await append(arrived);
     const mark = markLeftBy(arrived, story, setup, context.now());

@@ -1,11 +1,13 @@
 import { addDays } from '@storelog/domain/calendar';
+import { isEntry } from '@storelog/domain/entries/story';
 import { HOUR } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { enter } from '../entries/enter';
 import { checkOutVisitor } from '../entries/visits';
 import { selectNotices, selectWaitingCount } from '../selectors';
 import { fail } from '../testing/memoryDisk';
-import { selectChecks } from '../testing/steppedTablet';
+import { selectAllItems, selectChecks } from '../testing/steppedTablet';
 import { at, offline, online, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
 
 const TOMORROW = addDays(TODAY, 1);
@@ -123,6 +125,26 @@ test('a check-out that finds its visit lost gives the visit back, and follows it
   const [{ inAt, outAt, restored }] = await fremantle.visits();
   assert.deepEqual([inAt, outAt, restored], [at('09:30'), at('09:30'), true]);
   assert.deepEqual([tablet.read(selectNotices), tablet.read(selectWaitingCount)], [[], 0]);
+});
+
+test('a correction still counts if a restore takes its reading at the last moment, and the cache is lost', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log(0, 4);
+  await tablet.run();
+  const [reading] = tablet.read(selectAllItems).filter(isEntry);
+  const signed = { submissionId: 'mended', deviceId: 'tablet', staffName: 'Lee', at: at('09:30') };
+  const change = { of: reading.submissionId, valueC: 3, correctiveAction: null, reason: 'Misread' };
+  tablet.network = (request, pass) => (request.url === '/entries' ? offline : online)(request, pass);
+  await tablet.dispatch(enter({ kind: 'correction', ...signed, ...change }, reading));
+  await tablet.run();
+  await restore();
+  tablet.disk.rows.clear();
+  await tablet.restart();
+  await tablet.reconnect();
+  await tablet.run(3);
+  assert.deepEqual([(await fremantle.checks())[0].valueC, await fremantle.setAside()], [3, []]);
 });
 
 test('a visit whose sign-in is still in the queue comes back with its private part', async (t) => {

@@ -1,9 +1,9 @@
-import { isEntry, recordOf } from '@storelog/domain/entries/story';
+import { recordOf } from '@storelog/domain/entries/story';
 import { asQueued } from '@storelog/domain/entries/verdict';
 import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
 import type { Entry } from '@storelog/domain/wire/entries';
 import type { LoggedEntry } from '@storelog/domain/wire/log';
-import { enqueue, giveBack } from '../queue/enqueue';
+import { enqueue } from '../queue/enqueue';
 import { tellIfSetAside } from '../queue/notices';
 import { selectStory } from '../selectors';
 import { nameUsed } from '../session/names';
@@ -16,14 +16,7 @@ import { loadedSetup } from './checked';
 function queueEntry(entered: Entry, named: LoggedEntry | undefined, heldUntil?: number): AppThunk<LoggedEntry> {
   return async (dispatch, getState) => {
     const entry = asQueued(entered, loadedSetup(getState()), named);
-    if (named) {
-      // A restore may take the named entry before this one arrives, and a verdict is given once. So its story goes first.
-      const received = selectStory(getState(), named)
-        .filter(isEntry)
-        .filter(({ receivedAt }) => receivedAt !== null);
-      await dispatch(giveBack(received.map((earlier) => ({ kind: 'entry', entry: earlier }))));
-    }
-    await dispatch(enqueue({ kind: 'entry', entry }, entry.submissionId, heldUntil));
+    await dispatch(enqueue({ kind: 'entry', entry, named }, entry.submissionId, heldUntil));
     return entry;
   };
 }

@@ -1,18 +1,18 @@
-import { entriesNotIn } from '@storelog/domain/entries/story';
+import { entriesNotIn, isEntry } from '@storelog/domain/entries/story';
 import type { VisitPublic } from '@storelog/domain/visits';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { ApiFault } from '../../services/api';
 import { receiptsCame, type Receipt } from '../cache/cache';
 import { isSameBase } from '../clock';
-import { selectVisits } from '../selectors';
+import { selectStory, selectVisits } from '../selectors';
 import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
 import type { AppThunk, RootState, TabletContext } from '../store';
 import { giveBack } from './enqueue';
 import { tellIfSetAside } from './notices';
 import { writeRefused, writesDelivered } from './queue';
-import { requestFor, storeIdOf, type QueuedWrite, type Write } from './writes';
+import { requestFor, storeIdOf, writeFor, type QueuedWrite, type Write } from './writes';
 
 /** No answer, an ended sign-in, a timeout, or too many calls. */
 const PASSING_STATUSES = [0, 401, 408, 429];
@@ -31,10 +31,18 @@ function receiptIn(answer: { story?: LogItem[]; id?: string } | null, write: Wri
   return answer?.story && entriesNotIn([write.entry], answer.story).length === 0 ? { story: answer.story } : undefined;
 }
 
-/** A check-out's visit, if head office is known to have had it. After a restore, this copy may be the last. */
-function onceReceived(write: Write, state: RootState): VisitPublic | undefined {
-  if (write.kind !== 'checkOut') return undefined;
-  return selectVisits(state).find(({ id, receivedAt }) => id === write.visit.id && receivedAt !== null);
+/** What has to go ahead of a write that head office cannot place, since a restore has taken what it is about. */
+function lostBefore(write: Write, state: RootState): Write[] {
+  if (write.kind === 'checkOut') {
+    const visits = selectVisits(state).filter(({ id, receivedAt }) => id === write.visit.id && receivedAt !== null);
+    return visits.map((visit) => ({ kind: 'restoredVisit', visit }));
+  }
+  if (write.kind !== 'entry' || !write.named) return [];
+  const received = selectStory(state, write.named)
+    .filter(isEntry)
+    .filter(({ receivedAt }) => receivedAt !== null);
+  const story = [...entriesNotIn([write.named], received), ...received];
+  return story.map((entry) => writeFor(entry, story));
 }
 
 /** A write that may leave the queue, with what head office holds in its place. */
@@ -60,9 +68,9 @@ export function deliver(write: QueuedWrite): AppThunk<Delivery | 'refused' | 'no
     if (!(answer instanceof ApiFault) || PASSING_STATUSES.includes(answer.status) || answer.status >= 500) {
       return 'no verdict';
     }
-    const visit = answer.code === 'not_found' && onceReceived(write, getState());
-    if (visit) {
-      await dispatch(giveBack([{ kind: 'restoredVisit', visit }]));
+    const lost = answer.code === 'not_found' ? lostBefore(write, getState()) : [];
+    if (lost.length > 0) {
+      await dispatch(giveBack(lost));
       return 'no verdict';
     }
     dispatch(writeRefused({ key: write.key, reason: answer.message }));

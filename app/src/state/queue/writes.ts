@@ -8,9 +8,9 @@ import type { AxiosRequestConfig } from 'axios';
 
 export const QUEUE_VERSION = 2;
 
-/** Something to tell head office. */
+/** Something to tell head office. `named` is the entry that this one is `of`, in case a restore takes it meanwhile. */
 export type Write =
-  | { kind: 'entry'; entry: LoggedEntry }
+  | { kind: 'entry'; entry: LoggedEntry; named?: LoggedEntry }
   | { kind: 'visit'; visit: VisitPublic; details: VisitorDetails }
   | { kind: 'restoredVisit' | 'checkOut'; visit: VisitPublic };
 
@@ -43,8 +43,18 @@ export function topicOf(write: Write): string {
   return write.kind === 'entry' ? write.entry.recordId : write.visit.id;
 }
 
+/** The write that gives back one of `held`. */
+export function writeFor(entry: LoggedEntry, held: LoggedEntry[]): Write {
+  if (!('of' in entry)) return { kind: 'entry', entry };
+  const named = held.find(({ submissionId, recordId }) => submissionId === entry.of && recordId === entry.recordId);
+  return { kind: 'entry', entry, named };
+}
+
 export function requestFor(write: Write): AxiosRequestConfig {
-  if (write.kind === 'entry') return { ...entryRequest(enteredIn(write.entry)), params: { with: 'story' } };
+  if (write.kind === 'entry') {
+    // A verdict is given once, so none is asked for while head office lacks the named entry.
+    return { ...entryRequest(enteredIn(write.entry)), params: { with: 'story', onlyIf: write.named && 'known' } };
+  }
   const { id, name, company, visitorType, inAt, outAt } = write.visit;
   switch (write.kind) {
     case 'visit': {
