@@ -8,9 +8,15 @@ import { checkOutKey, serverTime, type Key, type World } from './world';
 function cargoOf({ url, data }: Request) {
   const body = data ? JSON.parse(data) : {};
   const visit = body.public ?? body;
-  if (body.submissionId) return { key: body.submissionId, claimed: body.loggedAt ?? body.doneAt ?? body.at };
-  if (visit.inAt) return { key: visit.id, claimed: visit.inAt, isVisit: true };
-  return body.outAt && { key: checkOutKey(url!.split('/')[2]), claimed: body.outAt, isVisit: true };
+  if (body.submissionId) {
+    return {
+      key: body.submissionId,
+      claimed: body.loggedAt ?? body.doneAt ?? body.at,
+      hasNoWindow: body.kind === 'extra',
+    };
+  }
+  if (visit.inAt) return { key: visit.id, claimed: visit.inAt, hasNoWindow: true };
+  return body.outAt && { key: checkOutKey(url!.split('/')[2]), claimed: body.outAt, hasNoWindow: true };
 }
 
 /** After a second restore, a tablet can be sending an entry before it knows that the one ahead is lost again. */
@@ -39,10 +45,10 @@ export function noteAnswer(world: World, request: Request, { status, body }: Ans
 
   const cargo = (status === 200 || body?.setAside) && cargoOf(request);
   if (!cargo || stored.arrivals.has(cargo.key)) return;
-  const { key, claimed, isVisit = false } = cargo;
-  if (!isVisit) checkOrder(world, key, body.story, beingGivenBack);
+  const { key, claimed, hasNoWindow } = cargo;
+  if (body.story) checkOrder(world, key, body.story, beingGivenBack);
   const deviceTime = Number(request.headers[DEVICE_TIME_HEADER]) || undefined;
-  stored.arrivals.set(key, { at: timeFor(world, claimed, deviceTime, isVisit), receivedAt: serverTime(world) });
+  stored.arrivals.set(key, { at: timeFor(world, claimed, deviceTime, hasNoWindow), receivedAt: serverTime(world) });
   stored.lastArrivalAt = Math.max(stored.lastArrivalAt, serverTime(world));
   if (world.clock.serverLead !== 0) world.mistimed.add(key);
   if (world.awaited.delete(key) || world.gone.delete(key)) world.count('given back after a restore');

@@ -39,6 +39,7 @@ export function createDevice(world: World, number: number) {
   const now = () => world.clock.now + clockOffset + drift;
   const device = {
     app: undefined as unknown as SteppedTablet,
+    id: deviceId,
     disk,
     durable,
     secureStore,

@@ -25,7 +25,7 @@ function keysOfPage({ items, visits }: Page) {
 }
 
 function keysOfWrite(write: QueuedWrite) {
-  if (write.kind === 'entry') return [write.entry.submissionId];
+  if (write.kind === 'entry') return [write.entry, write.named].flatMap((entry) => entry?.submissionId ?? []);
   return write.kind === 'checkOut' ? keysOfVisit(write.visit) : [write.visit.id];
 }
 

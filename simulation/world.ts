@@ -1,4 +1,5 @@
 import type { VisitorDetails } from '@storelog/domain/visits';
+import type { Entry } from '@storelog/domain/wire/entries';
 import type { Chain } from '../server/testing/harness';
 import type { Plan } from './owed';
 
@@ -9,11 +10,18 @@ export interface Moment {
   wasClockRight: boolean;
 }
 
-/** A reading or a cleaning task that a tablet said was saved. */
+/** The fields of an entry that head office must hold unchanged. */
+export interface Entered {
+  kind: Entry['kind'];
+  slotId?: string;
+  recordId?: string;
+  valueC?: number | null;
+  [field: string]: unknown;
+}
+
+/** An entry that a tablet said was saved. */
 export interface Work extends Moment {
-  recordId: string;
-  /** Fields that head office must hold unchanged. */
-  entered: { staffName: string; valueC?: number; correctiveAction?: string | null };
+  entered: Entered;
   /** An unsafe reading whose note was never finished. */
   unfinished?: boolean;
 }
@@ -27,6 +35,10 @@ export interface Visit extends Moment {
 export type Key = string;
 
 export const checkOutKey = (visitId: string): Key => `check-out of ${visitId}`;
+
+export function describe(key: Key, { entered, at }: Work) {
+  return `${key}, entered at ${new Date(at).toISOString()} as ${JSON.stringify(entered)}`;
+}
 
 export interface Arrival {
   /** The time that the rules give it. */

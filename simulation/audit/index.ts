@@ -2,9 +2,10 @@ import type { Device } from '../device';
 import type { World } from '../world';
 import { auditEntries } from './entries';
 import { leftInTheFuture } from './future';
+import { auditMisses } from './misses';
 import { auditPrivacy } from './privacy';
 import { readLog } from './read';
-import { auditReplay } from './replay';
+import { auditRecords } from './records';
 import { auditTablets } from './tablets';
 import { auditVisits } from './visits';
 
@@ -14,8 +15,9 @@ export async function audit(world: World, devices: Device[]) {
   return [
     ...world.broken,
     ...auditEntries(world, log),
+    ...auditMisses(world, log),
     ...(await auditVisits(world)),
-    ...(await auditReplay(world, log)),
+    ...(await auditRecords(world, log)),
     ...(await leftInTheFuture(world)),
     ...(await auditTablets(world, devices)),
     ...auditPrivacy(world, devices),

@@ -1,91 +1,72 @@
-import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
-import type { SetAsideEntry } from '@storelog/domain/wire/answers';
-import type { LogItem } from '@storelog/domain/wire/log';
-import type { World } from '../world';
-import { differences } from './compare';
-import { queriesOf, readEach } from './read';
+import type { LoggedEntry, LogItem, MissedMark } from '@storelog/domain/wire/log';
 
-const COUNTS = ['done', 'missed', 'outOfRange', 'setAside'] as const;
+// What the log adds up to, worked out without the product's code.
 
-const line = (...fields: unknown[]) => JSON.stringify(fields);
+type Logged<Kind> = Extract<LoggedEntry, { kind: Kind }>;
 
-function isUnsafe(item: LogItem) {
-  return item.kind === 'reading' && !!item.unit && (item.valueC < item.unit.minC || item.valueC > item.unit.maxC);
+export const line = (...fields: unknown[]) => JSON.stringify(fields);
+
+/** Of two with the same time, the later to arrive comes last. */
+function inOrderOfTime<Item extends { at: number }>(items: Item[] = [], item: Item) {
+  return [...items.filter(({ at }) => at <= item.at), item, ...items.filter(({ at }) => at > item.at)];
 }
 
-/** One pass over the log in order of arrival, without the product's code. */
+/** What later items say about earlier ones. */
+function afterthoughtsIn(log: LogItem[]) {
+  const marks = new Map<string, MissedMark>();
+  const undone = new Set<string>();
+  const corrections = new Map<string, Logged<'correction'>[]>();
+  const reasons = new Map<string, Logged<'could_not_do'>[]>();
+  for (const item of log) {
+    if (item.kind === 'missed') marks.set(item.recordId, item);
+    else if (item.refusal) continue;
+    else if (item.kind === 'undo') undone.add(item.of);
+    else if (item.kind === 'correction') corrections.set(item.of, inOrderOfTime(corrections.get(item.of), item));
+    else if (item.kind === 'could_not_do') reasons.set(item.recordId, inOrderOfTime(reasons.get(item.recordId), item));
+  }
+  return { marks, undone, corrections, reasons };
+}
+
+function measuredBy(reading: Logged<'reading' | 'extra'>, corrections: Logged<'correction'>[] = []) {
+  const { unit } = reading;
+  const steps = [reading, ...corrections];
+  const unsafe = steps.map(({ valueC }) => !!unit && valueC !== null && (valueC < unit.minC || valueC > unit.maxC));
+  const action = steps.findLast((step) => step.correctiveAction)?.correctiveAction;
+  const changes = corrections.map(({ valueC }, index) => [steps[index].valueC, valueC]);
+  return {
+    fields: [steps.at(-1)!.valueC, reading.noReading, action, unsafe.at(-1), changes],
+    count: unsafe.at(-1) ? 'outOfRange' : unsafe.includes(true) && 'corrected',
+  };
+}
+
+/** Records by id, and a line for each set-aside entry and for each one that a day counts. */
 export function replay(log: LogItem[]) {
-  const standing = new Map<string, LogItem>();
-  const marked = new Set<string>();
+  const { marks, undone, corrections, reasons } = afterthoughtsIn(log);
+  const records = new Map<string, { isMissed: boolean; line: string }>();
   const setAside: string[] = [];
   const counted: string[] = [];
   for (const item of log) {
-    const { recordId } = item;
-    if (item.kind === 'missed') {
-      marked.add(recordId);
-      if (!standing.has(recordId)) standing.set(recordId, item);
-      continue;
-    }
-    const isSecond = (standing.get(recordId)?.kind ?? 'missed') !== 'missed';
-    const reason = isSecond ? 'already_logged' : item.refusal;
-    if (isUnsafe(item)) counted.push(line(item.localDate, 'outOfRange'));
+    if (item.kind === 'missed') continue;
+    const { kind, recordId, submissionId, localDate } = item;
+    const measured =
+      kind === 'reading' || kind === 'extra' ? measuredBy(item, corrections.get(submissionId)) : undefined;
+    if (measured?.count) counted.push(line(localDate, measured.count));
+
+    const competes = kind === 'reading' || kind === 'cleaning';
+    const reason = competes && records.has(recordId) ? 'already_logged' : item.refusal;
     if (reason) {
-      setAside.push(line(item.localDate, recordId, item.submissionId, reason));
-      counted.push(line(item.localDate, 'setAside'));
-    } else standing.set(recordId, item);
+      setAside.push(line(localDate, recordId, submissionId, reason));
+      counted.push(line(localDate, 'setAside'));
+    } else if (competes && !undone.has(submissionId)) {
+      const fields = [submissionId, marks.has(recordId), item.staffName, item.at, ...(measured?.fields ?? [])];
+      records.set(recordId, { isMissed: false, line: line(recordId, ...fields) });
+      if (kind === 'reading') counted.push(line(item.period, item.noReading ? 'noReading' : 'done'));
+    }
   }
-  for (const { kind, slot, period } of standing.values()) {
-    if (slot) counted.push(line(period, kind === 'missed' ? 'missed' : 'done'));
+  for (const [recordId, { slot, period }] of marks) {
+    if (records.has(recordId)) continue;
+    records.set(recordId, { isMissed: true, line: line(recordId, 'missed', reasons.get(recordId)?.at(-1)!.reason) });
+    if (slot) counted.push(line(period, 'missed'));
   }
-  return { standing, marked, setAside, counted };
-}
-
-function replayedRecord(item: LogItem, wasMarked: boolean) {
-  if (item.kind === 'missed') return line(item.recordId, 'missed');
-  const measured = item.kind === 'reading' ? [item.valueC, item.correctiveAction, isUnsafe(item)] : [];
-  return line(item.recordId, item.submissionId, wasMarked, item.staffName, item.at, ...measured);
-}
-
-function servedRecord(record: TempCheck | CleaningRecord) {
-  if (record.status === 'missed') return line(record.id, 'missed');
-  const entered =
-    'unitId' in record
-      ? [record.staffName, record.loggedAt, record.valueC, record.correctiveAction, record.outOfRange]
-      : [record.doneBy, record.doneAt];
-  return line(record.id, record.submissionId, record.wasMissed, ...entered);
-}
-
-/** Head office's records, set-aside lists and counts must be what the log gives. */
-export async function auditReplay(world: World, log: LogItem[]) {
-  const pages = await queriesOf(world).selectFrom('pages').selectAll().execute();
-  const periods = log.flatMap((item) => (item.kind === 'missed' ? item.period : [item.period, item.localDate]));
-  const dates = periods.filter((period) => !period.includes('W'));
-  const records = [
-    ...(await readEach<TempCheck>(world, '/checks?date', dates)),
-    ...(await readEach<CleaningRecord>(world, '/cleaning?period', periods)),
-  ];
-  const setAside = await readEach<SetAsideEntry>(world, '/admin/set-aside?date', dates);
-  for (const { reason } of setAside) world.count(`set aside: ${reason}`);
-  for (const { status, wasMissed, clockCorrectionMs } of records) {
-    if (status === 'missed') world.count('missed record');
-    if (wasMissed) world.count('missed record replaced');
-    if (clockCorrectionMs) world.count('time corrected');
-  }
-
-  const replayed = replay(log);
-  const wrong = {
-    Records: differences(
-      [...replayed.standing].map(([id, item]) => replayedRecord(item, replayed.marked.has(id))),
-      records.map(servedRecord),
-    ),
-    'Set-aside lists': differences(
-      replayed.setAside,
-      setAside.map(({ localDate, recordId, sent, reason }) => line(localDate, recordId, sent.submissionId, reason)),
-    ),
-    Counts: differences(
-      replayed.counted,
-      pages.flatMap((page) => COUNTS.flatMap((count) => Array(page[count]).fill(line(page.period, count)))),
-    ),
-  };
-  return Object.entries(wrong).flatMap(([part, all]) => all.map((one) => `${part} differ from the log: ${one}`));
+  return { records, setAside, counted, undone };
 }
