@@ -14,6 +14,7 @@ import { queueSlice } from './queue/queue';
 import type { QueueRows } from './queue/queueRows';
 import { selectStoreId, sessionSlice } from './session/session';
 import { createStoreRows } from './session/storeRows';
+import { keepIfItFits } from './storedShapes';
 
 const reducers = {
   session: sessionSlice.reducer,
@@ -50,13 +51,21 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 const UNSERIALISED = { serialize: false, deserialize: false };
 
 function persisted<State>(
-  key: string,
+  key: keyof RootState,
   reducer: Reducer<State>,
   storage: Storage,
   options?: Partial<PersistConfig<State>>,
 ): Reducer<State> {
   // With a timeout, a slow read would be given up and then overwritten.
-  const config = { key, keyPrefix: 'storelog.', version: 1, timeout: 0, storage, ...options };
+  const config = {
+    key,
+    keyPrefix: 'storelog.',
+    version: 1,
+    timeout: 0,
+    storage,
+    migrate: keepIfItFits(key),
+    ...options,
+  };
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 

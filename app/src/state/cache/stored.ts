@@ -1,4 +1,5 @@
 import { filing } from '@storelog/domain/wire/log';
+import { visitPublic } from '@storelog/domain/wire/visitAnswers';
 import { z } from 'zod/v3';
 import type { CachedPage } from './cache';
 
@@ -8,7 +9,7 @@ const storedPage = z.object({
   fetched: z.boolean(),
   stamp: z.string().nullable(),
   items: filing.extend({ kind: z.string(), deviceId: z.string() }).array(),
-  visits: z.object({ id: z.string(), localDate: z.string(), inAt: z.number(), outAt: z.number().nullable() }).array(),
+  visits: visitPublic.array(),
 });
 
 /** Throws if the row is damaged or has another shape. It is then thrown away, and fetched again. */
