@@ -21,8 +21,11 @@ test.beforeEach(({ fremantle }) => void fremantle);
 test('a store saved again after a lost reply is made once, as it was last typed', async ({ openAdmin, chain }) => {
   const admin = await openAdmin();
   await fillStore(admin, 'Subiaco', 'Perth');
+  const listed = admin.waitForResponse(
+    async (list) => list.url().endsWith('/admin/stores') && (await list.text()).includes('Subiaco'),
+  );
   await saveUnheard(admin, '**/admin/stores');
-  await admin.waitForResponse('**/admin/stores');
+  await listed;
   await expect(field(admin, 'Store ID')).not.toBeEditable();
   await field(admin, 'Store password').fill('second thoughts');
   await button(admin, 'Save').tap();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
 import { saveAdmin } from '../server/auth/accounts';
 import { button, expect, expectAccessible, field, openRecords, row, shown, signIn, test } from './fixtures';
 import { unlock, VISIT, visitAt } from './officeActions';
@@ -75,7 +76,7 @@ test('a lock that the server made shows the lock screen, and the form behind it 
   await row(admin, 'Edit store').tap();
   await field(admin, 'Notification email').fill('new@chain.example');
   await chain.call('POST', '/auth/lock', { token: await tokenOf(admin) });
-  await expect(shown(admin, 'Head office is locked')).toBeVisible();
+  await expect(shown(admin, 'Head office is locked')).toBeVisible({ timeout: (STAMP_HOLD_SECONDS + 10) * 1000 });
   await unlock(admin, chain.admin.password);
   await button(admin, 'Save').tap();
   await expect(row(admin, 'Edit store')).toContainText('new@chain.example');

@@ -48,6 +48,9 @@ export const storeSummary = store.extend({
     })
     .describe("Counts of the checks on the store's own today"),
   lastSeenAt: instant.nullable().describe('When a tablet of this store last called, to within a minute'),
+  inContact: flag.describe(
+    'That was in the last 3 minutes. The chain’s stamp changes with this, and not with `lastSeenAt`',
+  ),
 });
 
 export const safeRange = z.object({ minC: degrees, maxC: degrees });

@@ -2,6 +2,7 @@ import { COUNTS, NO_COUNTS } from '@storelog/domain/entries/counts';
 import { storeDateAt, withZoneOffsets, type Store } from '@storelog/domain/setup';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import type { Context } from '../context';
+import { isInContact } from './contact';
 
 const byName = new Intl.Collator('en', { numeric: true });
 
@@ -17,7 +18,7 @@ export async function storeSummaries({ database: { queries }, now }: Context): P
   const summaries = rows.map(({ record, at }): StoreSummary => {
     const store: Store = JSON.parse(record);
     const today = { date: storeDateAt(store, instant), ...NO_COUNTS };
-    return withZoneOffsets({ ...store, today, lastSeenAt: at }, instant);
+    return withZoneOffsets({ ...store, today, lastSeenAt: at, inContact: isInContact(at, instant) }, instant);
   });
   const days = new Map(summaries.map(({ id, today }) => [id, today]));
   for (const date of new Set(summaries.map(({ today }) => today.date))) {

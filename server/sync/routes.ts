@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { itemsOn } from '../entries/log';
 import { route, setupFor, type Route } from '../http/route';
+import { storesInContact } from '../setup/contact';
 import { visitsDuring } from '../visits/read';
 import { readStoreStamps, type StampWatch, type StoreStamps } from './StampWatch';
 
@@ -38,8 +39,8 @@ async function readStamps(queries: Queries, storeId: string, today: string): Pro
   return { stamp: dated(store.stamp, today), setup: dated(store.setup_stamp, today), pages };
 }
 
-function chainStamp(stamps: StoreStamps): string {
-  return hash('sha256', JSON.stringify([...stamps]), 'base64url');
+function chainStamp(stamps: StoreStamps, inContact: string[]): string {
+  return hash('sha256', JSON.stringify([...stamps, inContact]), 'base64url');
 }
 
 /** How tablets and head office's screens keep up. */
@@ -53,8 +54,9 @@ export function syncRoutes(context: Context, watch: StampWatch): Route[] {
       return !query.after || (await watch.until(isNews)) ? readStamps(queries, store.id, today) : null;
     }),
     route('GET /admin/stamp', async ({ query }) => {
-      const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps) !== query.after));
-      return isNews ? { stamp: chainStamp(await readStoreStamps(queries)) } : null;
+      const inContact = await storesInContact(context);
+      const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps, inContact) !== query.after));
+      return isNews ? { stamp: chainStamp(await readStoreStamps(queries), inContact) } : null;
     }),
     route('GET /log', async ({ caller, query: { storeId, period } }) => {
       const { store } = await setupFor(context, caller, storeId);

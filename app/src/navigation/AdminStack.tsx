@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
+import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
@@ -22,6 +23,9 @@ export default function AdminStack(): ReactElement {
     <AdminLock>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <OfficeProvider front={state.routes[state.index].params}>{children}</OfficeProvider>
+        )}
         screenLayout={({ route, children }) => (
           <>
             {route.name !== 'Stores' && <ScreenBack />}

@@ -7,7 +7,6 @@ import { useIdle } from '../../hooks/useIdle';
 import { lockOnServer } from '../../state/office/lockOnServer';
 import { lockChanged, selectOfficeOpen, selectSession } from '../../state/session/session';
 import { SignInScreen } from '../SignInScreen';
-import { OfficeProvider } from './OfficeProvider';
 
 interface AdminLockProps {
   children: ReactNode;
@@ -35,9 +34,7 @@ export function AdminLock({ children }: AdminLockProps): ReactElement {
   return (
     <View className="flex-1" {...activity}>
       <View aria-hidden={locked} className="absolute inset-0" style={{ display: locked ? 'none' : 'flex' }}>
-        <LockedContext value={locked}>
-          <OfficeProvider>{children}</OfficeProvider>
-        </LockedContext>
+        <LockedContext value={locked}>{children}</LockedContext>
       </View>
       {locked && <SignInScreen lockedLogin={login} />}
     </View>

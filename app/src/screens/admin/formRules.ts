@@ -35,10 +35,12 @@ export const unitFormRule = unitFields
     checkTimes: typedCheckTimes,
   })
   .superRefine(requireOrderedRange);
+export type UnitForm = z.output<typeof unitFormRule>;
 
 export const taskFormRule = taskFields
   .extend({ weekday: z.string().transform((day) => (day === '' ? null : Number(day))) })
   .transform(requireWeekday);
+export type TaskForm = z.output<typeof taskFormRule>;
 
 /** Blank is left out of the request, where the API has a default. */
 const storeIdIfGiven = optional(storeIdRule).transform((id) => id ?? undefined);
@@ -50,7 +52,9 @@ export const newStoreFormRule = storeFields.extend({
   copyFrom: storeIdIfGiven,
   active: z.string().transform((status) => status === 'open'),
 });
+export type StoreForm = z.output<typeof newStoreFormRule>;
 
-export const editedStoreFormRule = newStoreFormRule
-  .pick({ name: true, timeZone: true, notifyEmail: true })
-  .extend({ password: storeEditBody.shape.password });
+/** A blank password means unchanged. */
+export const editedStoreFormRule = newStoreFormRule.extend({
+  password: storeEditBody.shape.password.transform((password) => password ?? ''),
+});

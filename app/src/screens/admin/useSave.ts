@@ -2,7 +2,13 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import type { ApiFault } from '../../services/api';
 import { newId } from '../../services/ids';
-import { useCreateMutation, useEditMutation, type SetupItem, type SetupListName } from '../../state/office/officeApi';
+import {
+  useCreateMutation,
+  useEditMutation,
+  type Creation,
+  type Edit,
+  type SetupItem,
+} from '../../state/office/officeApi';
 
 export interface Saver<Body> {
   /** `touched` names the fields that differ from those the form opened with. */
@@ -11,36 +17,36 @@ export interface Saver<Body> {
   maybeSaved: Body[];
 }
 
-interface SaveTarget {
-  list: SetupListName;
+interface SaveTarget<Body> {
   /** The id of what is being edited. Without one, Save creates. */
   id: string | undefined;
-  /** The store that a new unit or task is for. */
-  storeId?: string;
+  toCreate(body: Body & { submissionId: string }): Creation;
+  toEdit(id: string, changes: Partial<Body>): Edit;
 }
 
 /**
  * Saves an open form, however many tries that takes: one thing is made, and it ends as the last Save had it.
  * An edit sends only what was changed, so that it does not undo what another admin has saved meanwhile.
  */
-export function useSave<Body extends object>({ list, id, storeId }: SaveTarget): Saver<Body> {
+export function useSave<Body extends object>({ id, toCreate, toEdit }: SaveTarget<Body>): Saver<Body> {
   const [create] = useCreateMutation();
   const [edit] = useEditMutation();
   const [submissionId] = useState(newId);
   const [maybeSaved, setMaybeSaved] = useState<Body[]>([]);
+
+  function change(id: string, fields: [string, unknown][]): Promise<SetupItem> {
+    return edit(toEdit(id, Object.fromEntries(fields) as Partial<Body>)).unwrap();
+  }
 
   async function send(body: Body, touched: string[]): Promise<SetupItem> {
     const fields = Object.entries(body);
     const retyped = fields.filter(([field, value]) =>
       maybeSaved.some((sent) => !isEqual(sent[field as keyof Body], value)),
     );
-    if (id !== undefined) {
-      const changes = Object.fromEntries([...fields.filter(([field]) => touched.includes(field)), ...retyped]);
-      return edit({ list, id, changes }).unwrap();
-    }
+    if (id !== undefined) return change(id, [...fields.filter(([field]) => touched.includes(field)), ...retyped]);
     // A repeated `submissionId` gets the first answer, so whatever was retyped since then follows as an edit.
-    const made = await create({ list, submissionId, body: { ...body, storeId } }).unwrap();
-    return retyped.length === 0 ? made : edit({ list, id: made.id, changes: Object.fromEntries(retyped) }).unwrap();
+    const made = await create(toCreate({ ...body, submissionId })).unwrap();
+    return retyped.length === 0 ? made : change(made.id, retyped);
   }
 
   function save(body: Body, touched: string[]): Promise<SetupItem> {

@@ -1,20 +1,63 @@
 import { SECOND } from '@storelog/domain/time';
-import { officeApi } from './officeApi';
+import { officeApi, type Tag } from './officeApi';
 import type { OfficeStore } from './officeStore';
+import type { Subject, SubjectStamps } from './subjects';
 
-const ROUND = 3 * SECOND;
+const RETRY_AFTER = 3 * SECOND;
+const LONGEST_REST = 15 * SECOND;
 
-/** The list of a larger chain costs the server more, so it sits out some rounds. */
-const STORES_A_ROUND = 400;
+function pause(ms: number): Promise<void> {
+  return new Promise((resume) => setTimeout(resume, ms));
+}
 
-/** The one way in which open screens learn of other people's changes, and retry a failed read. Returns its stop. */
-export function keepFresh({ dispatch, getState }: OfficeStore): () => void {
-  let rounds = 0;
-  function refresh(): void {
-    const chainSize = officeApi.endpoints.stores.select()(getState()).data?.length || 1;
-    const chainDue = rounds++ % Math.ceil(chainSize / STORES_A_ROUND) === 0;
-    dispatch(officeApi.util.invalidateTags(chainDue ? ['Store', 'Chain'] : ['Store']));
+async function readsEnded({ dispatch }: OfficeStore): Promise<void> {
+  await Promise.all(dispatch(officeApi.util.getRunningQueriesThunk()));
+}
+
+/** With no stamps to compare, anything may have changed. */
+function changedReads({ seen, reads }: Subject, stamps?: SubjectStamps): Tag[] {
+  return reads().flatMap(([tag, stampIn]) => (seen && stamps && stampIn(seen) === stampIn(stamps) ? [] : tag));
+}
+
+async function catchUp(office: OfficeStore, subject: Subject, stamps?: SubjectStamps): Promise<void> {
+  // A read that is under way may be from before the change, and RTK Query would not start it again.
+  await readsEnded(office);
+  const startedAt = performance.now();
+  office.dispatch(officeApi.util.invalidateTags(changedReads(subject, stamps)));
+  subject.seen = stamps;
+  await readsEnded(office);
+  await pause(Math.min((performance.now() - startedAt) * subject.restFactor, LONGEST_REST));
+}
+
+async function follow(office: OfficeStore, subject: Subject, signal: AbortSignal): Promise<void> {
+  // A request that is not held tests the connection.
+  let held = false;
+  while (!signal.aborted) {
+    // Keeps a hold that ends at once, at a proxy or a server that is stopping, from being asked for without a break.
+    const shortestHold = pause(SECOND);
+    try {
+      const stamps = await subject.askStamps(held ? subject.seen?.stamp : undefined, { held, signal });
+      await (stamps ? catchUp(office, subject, stamps) : shortestHold);
+      held = true;
+    } catch {
+      if (signal.aborted) return;
+      // A proxy may cut a held request. After any other, the reads are tried too, so that the screen says what is wrong.
+      await (held ? shortestHold : Promise.all([catchUp(office, subject), pause(RETRY_AFTER)]));
+      held = false;
+    }
   }
-  const timer = setInterval(refresh, ROUND);
-  return () => clearInterval(timer);
+}
+
+/**
+ * The one way in which open screens learn of other people's changes: by a request that the server holds until the
+ * subject's stamp changes. It also retries failed reads. Returns its stop.
+ */
+export function keepFresh(office: OfficeStore, subject: Subject): () => void {
+  const following = new AbortController();
+  void follow(office, subject, following.signal);
+  const retries = setInterval(() => office.dispatch(officeApi.util.invalidateTags(['Failed'])), RETRY_AFTER);
+  return () => {
+    following.abort();
+    clearInterval(retries);
+  };
 }

@@ -1,30 +1,42 @@
-import { buildCreateApi, coreModule, reactHooksModule, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import {
+  buildCreateApi,
+  coreModule,
+  fakeBaseQuery,
+  reactHooksModule,
+  type TagDescription,
+} from '@reduxjs/toolkit/query/react';
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { StoreSummary, VisitDetail } from '@storelog/domain/wire/answers';
+import type { ExportName, InputOf } from '@storelog/domain/wire/api';
 import type { Page } from '@storelog/domain/wire/log';
-import type { AxiosRequestConfig } from 'axios';
 import { createContext } from 'react';
 import { createDispatchHook, createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
 import type { ApiFault } from '../../services/api';
+import type { OfficeCall } from './officeCall';
 
 // Head office's reads and writes. Their answers live in a Redux store of their own, which nothing writes to disk.
 
-/** The office store's extra argument: a call as the signed-in admin. */
-export type OfficeCall = (request: AxiosRequestConfig) => Promise<unknown>;
-
-export type SetupListName = 'stores' | 'units' | 'tasks';
+type SetupList = 'stores' | 'units' | 'tasks';
 export type SetupItem = Store | Unit | CleaningTask;
-export type ExportName = 'checks' | 'cleaning' | 'visits' | 'set-aside' | 'entries';
 
-interface StoreDay {
+/** A new store, unit or task. */
+export type Creation = { [List in SetupList]: { list: List; body: InputOf<`POST /admin/${List}`>['body'] } }[SetupList];
+
+export type Edit = {
+  [List in SetupList]: { list: List; id: string; changes: InputOf<`PATCH /admin/${List}/:id`>['body'] };
+}[SetupList];
+
+interface OfStore {
   storeId: string;
+}
+
+interface StoreDay extends OfStore {
   date: string;
 }
 
-interface StoreVisit {
-  storeId: string;
+interface StoreVisit extends OfStore {
   visitId: string;
 }
 
@@ -41,81 +53,93 @@ const createApi = buildCreateApi(
   }),
 );
 
-const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiFault> = (request, { extra }) =>
-  (extra as OfficeCall)(request).then(
-    (data) => ({ data }),
-    (error: ApiFault) => ({ error }),
-  );
-
-/** Whatever is read of one store carries that store's tag. `Chain` is for reads that span the stores. */
-function storeTag(_answer: unknown, _fault: unknown, of: { storeId: string }): { type: 'Store'; id: string }[] {
-  return [{ type: 'Store', id: of.storeId }];
+/** Makes a query function of some calls. The office store's extra argument is the `OfficeCall`. */
+function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promise<Answer>) {
+  return (arg: Arg, { extra }: { extra: unknown }): Promise<{ data: Answer } | { error: ApiFault }> =>
+    work(extra as OfficeCall, arg).then(
+      (data) => ({ data }),
+      (error: ApiFault) => ({ error }),
+    );
 }
 
-function savedTags(saved: SetupItem | undefined): ('Chain' | { type: 'Store'; id: string })[] {
+// A read is tagged with what one stamp stands for: the chain, a store's set-up or a page. `Failed` gets it retried.
+const TAG_TYPES = ['Chain', 'Setup', 'Page', 'Failed'] as const;
+export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
+
+export function setupTag(storeId: string): Tag {
+  return { type: 'Setup', id: storeId };
+}
+
+export function pageTag(storeId: string, period: string): Tag {
+  return { type: 'Page', id: `${storeId} ${period}` };
+}
+
+function setupTags(_answer: unknown, fault: unknown, { storeId }: OfStore): Tag[] {
+  return [fault ? 'Failed' : setupTag(storeId)];
+}
+
+function savedTags(saved: SetupItem | undefined): Tag[] {
   if (!saved) return [];
-  return 'storeId' in saved ? [{ type: 'Store', id: saved.storeId }] : [{ type: 'Store', id: saved.id }, 'Chain'];
+  return 'storeId' in saved ? [setupTag(saved.storeId)] : [setupTag(saved.id), 'Chain'];
 }
 
 export const officeApi = createApi({
-  baseQuery,
-  tagTypes: ['Chain', 'Store'],
+  baseQuery: fakeBaseQuery<ApiFault>(),
+  tagTypes: TAG_TYPES,
   // Otherwise one slow request, such as an export, would hold up every refresh.
   invalidationBehavior: 'immediately',
   // An answer goes when its screen closes, so an erased visitor cannot come back from the cache.
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
     stores: build.query<StoreSummary[], void>({
-      query: () => ({ url: '/admin/stores' }),
-      providesTags: ['Chain'],
+      queryFn: calling((call) => call('GET /admin/stores', {})),
+      providesTags: (_, fault) => [fault ? 'Failed' : 'Chain'],
     }),
-    store: build.query<Store, { storeId: string }>({
-      query: (params) => ({ url: '/store', params }),
-      providesTags: storeTag,
+    store: build.query<Store, OfStore>({
+      queryFn: calling((call, query) => call('GET /store', { query })),
+      providesTags: setupTags,
     }),
-    units: build.query<Unit[], { storeId: string }>({
-      query: (params) => ({ url: '/units', params }),
-      providesTags: storeTag,
+    units: build.query<Unit[], OfStore>({
+      queryFn: calling((call, query) => call('GET /units', { query })),
+      providesTags: setupTags,
     }),
-    tasks: build.query<CleaningTask[], { storeId: string }>({
-      query: (params) => ({ url: '/tasks', params }),
-      providesTags: storeTag,
+    tasks: build.query<CleaningTask[], OfStore>({
+      queryFn: calling((call, query) => call('GET /tasks', { query })),
+      providesTags: setupTags,
     }),
     /** The date's page and its weeks', as one. */
     day: build.query<Page, StoreDay>({
-      async queryFn({ storeId, date }, _api, _options, call) {
-        const answers = await Promise.all(
-          periodKeysShownOn(date).map((period) => call({ url: '/log', params: { storeId, period } })),
+      queryFn: calling(async (call, { storeId, date }) => {
+        const pages = await Promise.all(
+          periodKeysShownOn(date).map((period) => call('GET /log', { query: { storeId, period } })),
         );
-        const error = answers.find((answer) => answer.error)?.error;
-        if (error) return { error };
-        const pages = answers.map(({ data }) => data as Page);
-        return { data: { items: pages.flatMap(({ items }) => items), visits: pages.flatMap(({ visits }) => visits) } };
-      },
-      providesTags: storeTag,
+        return { items: pages.flatMap(({ items }) => items), visits: pages.flatMap(({ visits }) => visits) };
+      }),
+      providesTags: (_, fault, { storeId, date }) =>
+        fault ? ['Failed'] : periodKeysShownOn(date).map((period) => pageTag(storeId, period)),
     }),
     visit: build.query<VisitDetail, StoreVisit>({
-      query: ({ visitId }) => ({ url: `/admin/visits/${visitId}` }),
-      providesTags: storeTag,
+      queryFn: calling((call, { visitId: id }) => call('GET /admin/visits/:id', { params: { id } })),
+      providesTags: (visit, _, { storeId }) => [visit ? pageTag(storeId, visit.public.localDate) : 'Failed'],
     }),
-    create: build.mutation<SetupItem, { list: SetupListName; submissionId: string; body: object }>({
-      query: ({ list, submissionId, body }) => ({
-        method: 'POST',
-        url: `/admin/${list}`,
-        data: { ...body, submissionId },
-      }),
+    create: build.mutation<SetupItem, Creation>({
+      queryFn: calling((call, { list, body }) => call(`POST /admin/${list}`, { body })),
       invalidatesTags: savedTags,
     }),
-    edit: build.mutation<SetupItem, { list: SetupListName; id: string; changes: object }>({
-      query: ({ list, id, changes }) => ({ method: 'PATCH', url: `/admin/${list}/${id}`, data: changes }),
+    edit: build.mutation<SetupItem, Edit>({
+      queryFn: calling((call, { list, id, changes }) =>
+        call(`PATCH /admin/${list}/:id`, { params: { id }, body: changes }),
+      ),
       invalidatesTags: savedTags,
     }),
     eraseVisitor: build.mutation<void, StoreVisit>({
-      query: ({ visitId }) => ({ method: 'DELETE', url: `/admin/visits/${visitId}/personal-data` }),
-      invalidatesTags: storeTag,
+      queryFn: calling((call, { visitId: id }) => call('DELETE /admin/visits/:id/personal-data', { params: { id } })),
+      invalidatesTags: ['Page'],
     }),
-    exportFile: build.mutation<string, { name: ExportName; storeId: string; from: string; to: string }>({
-      query: ({ name, ...params }) => ({ url: `/admin/export/${name}.csv`, params, timeout: 2 * MINUTE }),
+    exportFile: build.mutation<string, OfStore & { name: ExportName; from: string; to: string }>({
+      queryFn: calling((call, { name, ...query }) =>
+        call(`GET /admin/export/${name}.csv`, { query }, { timeout: 2 * MINUTE }),
+      ),
     }),
   }),
 });

@@ -1,27 +1,18 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
-import { ApiFault } from '../../services/api';
-import { selectOfficeOpen } from '../session/session';
-import { signedCall } from '../session/signedCall';
+import { configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 import type { AppStore } from '../store';
-import { officeApi, type OfficeCall } from './officeApi';
+import { officeApi } from './officeApi';
+import { createOfficeCall, type OfficeCall } from './officeCall';
 
-export type OfficeStore = Store<{ api: ReturnType<typeof officeApi.reducer> }>;
+type OfficeState = { api: ReturnType<typeof officeApi.reducer> };
 
-/** While head office is locked no call leaves the device, so none can keep the sign-in awake. */
+export interface OfficeStore extends Store<OfficeState> {
+  dispatch: ThunkDispatch<OfficeState, OfficeCall, UnknownAction>;
+  call: OfficeCall;
+}
+
 export function createOfficeStore(app: AppStore): OfficeStore {
-  const call: OfficeCall = async (request) => {
-    if (selectOfficeOpen(app.getState())) {
-      try {
-        return await app.dispatch(signedCall(request));
-      } catch (fault) {
-        if (selectOfficeOpen(app.getState())) throw fault;
-      }
-    }
-    throw new ApiFault(401, {
-      error: { code: 'locked', message: 'Head office locked before that was done. Try again.' },
-    });
-  };
-  return configureStore({
+  const call = createOfficeCall(app);
+  const store = configureStore({
     reducer: { api: officeApi.reducer },
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: call }, serializableCheck: false, immutableCheck: false }).concat(
@@ -29,4 +20,5 @@ export function createOfficeStore(app: AppStore): OfficeStore {
       ),
     devTools: false,
   });
+  return { ...store, call };
 }

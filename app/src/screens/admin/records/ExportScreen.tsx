@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { addDays, isDate } from '@storelog/domain/calendar';
 import { storeDateAt } from '@storelog/domain/setup';
+import type { ExportName } from '@storelog/domain/wire/api';
 import { exportQuery } from '@storelog/domain/wire/setup';
 import { Button } from '../../../components/primitives/Button';
 import { DateField } from '../../../components/forms/DateField';
@@ -9,7 +10,7 @@ import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { saveFile } from '../../../services/saveFile';
 import { ListPage } from '../../../components/primitives/ListPage';
-import { useExportFileMutation, useStoreQuery, type ExportName } from '../../../state/office/officeApi';
+import { useExportFileMutation, useStoreQuery } from '../../../state/office/officeApi';
 import { ClockNotice } from '../ClockNotice';
 import { useServerNow } from '../useServerNow';
 

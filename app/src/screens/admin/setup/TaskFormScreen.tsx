@@ -7,7 +7,7 @@ import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { FormField } from '../../../components/forms/FormField';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
-import { taskFormRule } from '../formRules';
+import { taskFormRule, type TaskForm } from '../formRules';
 import { useSave } from '../useSave';
 import { FormSelect } from '../../../components/forms/FormSelect';
 
@@ -16,7 +16,11 @@ const PLANNED_DAYS = WEEKDAYS.map((label, index) => ({ value: String(index + 1),
 
 export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactElement {
   const { storeId, task } = route.params;
-  const { save } = useSave({ list: 'tasks', id: task?.id, storeId });
+  const { save } = useSave<TaskForm>({
+    id: task?.id,
+    toCreate: (body) => ({ list: 'tasks', body: { ...body, storeId } }),
+    toEdit: (id, changes) => ({ list: 'tasks', id, changes }),
+  });
 
   const form = useForm({
     resolver: standardSchemaResolver(taskFormRule),

@@ -9,7 +9,7 @@ import { FormField } from '../../../components/forms/FormField';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
-import { unitFormRule } from '../formRules';
+import { unitFormRule, type UnitForm } from '../formRules';
 import { useSave } from '../useSave';
 import { CheckTimesField } from './CheckTimesField';
 import { FormSelect } from '../../../components/forms/FormSelect';
@@ -25,7 +25,11 @@ const SIGNED_KEYPAD = Platform.select({
 
 export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactElement {
   const { storeId, unit } = route.params;
-  const { save } = useSave({ list: 'units', id: unit?.id, storeId });
+  const { save } = useSave<UnitForm>({
+    id: unit?.id,
+    toCreate: (body) => ({ list: 'units', body: { ...body, storeId } }),
+    toEdit: (id, changes) => ({ list: 'units', id, changes }),
+  });
 
   const range = unit ?? USUAL_RANGES.fridge;
   const form = useForm({

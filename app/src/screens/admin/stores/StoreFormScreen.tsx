@@ -8,7 +8,7 @@ import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { useStoresQuery } from '../../../state/office/officeApi';
 import { AdminForm } from '../AdminForm';
-import { editedStoreFormRule, newStoreFormRule } from '../formRules';
+import { editedStoreFormRule, newStoreFormRule, type StoreForm } from '../formRules';
 import { FormSelect } from '../../../components/forms/FormSelect';
 import { useSave } from '../useSave';
 import { CopyFromField } from './CopyFromField';
@@ -20,25 +20,31 @@ const STATUSES = [
   { value: 'closed', label: 'Closed for now' },
 ];
 
-interface StoreBody {
-  name: string;
-  password?: string;
-}
-
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
 export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreForm'>): ReactElement {
   const { store } = route.params;
   const { data: stores = [] } = useStoresQuery();
-  const { save, maybeSaved } = useSave<StoreBody>({ list: 'stores', id: store?.id });
+  const { save, maybeSaved } = useSave<StoreForm>({
+    id: store?.id,
+    toCreate: (body) => ({ list: 'stores', body }),
+    toEdit: (id, changes) => ({ list: 'stores', id, changes }),
+  });
   const ownNames = [...maybeSaved, ...(store ? [store] : [])].map(({ name }) => name);
   const maybeMade = maybeSaved.length > 0;
 
-  const form = useForm<Record<string, string>, unknown, StoreBody>({
+  const form = useForm<Record<string, string>, unknown, StoreForm>({
     resolver: standardSchemaResolver((store ? editedStoreFormRule : newStoreFormRule) as never),
-    defaultValues: store
-      ? { name: store.name, timeZone: store.timeZone, notifyEmail: store.notifyEmail, password: '' }
-      : { name: '', timeZone: '', notifyEmail: '', password: '', id: '', copyFrom: '', active: 'open' },
+    defaultValues: {
+      name: store?.name ?? '',
+      timeZone: store?.timeZone ?? '',
+      notifyEmail: store?.notifyEmail ?? '',
+      password: '',
+      // An edit does not show these, so never changes or sends them.
+      id: '',
+      copyFrom: '',
+      active: 'open',
+    },
   });
   const { control } = form;
   const zones = useMemo(() => timeZoneOptions(store?.timeZone), [store]);

@@ -10,15 +10,15 @@ import { Field } from '../../../components/forms/Field';
 import { SignOutButton } from '../../../components/forms/SignOutButton';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
-import { useStoresQuery } from '../../../state/office/officeApi';
 import { ClockNotice } from '../ClockNotice';
 import { useServerNow } from '../useServerNow';
 import { needsAttention } from './attention';
 import { StoreRow } from './StoreRow';
+import { useTodaysStores } from './useTodaysStores';
 
 export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactElement {
-  const { data: stores, error } = useStoresQuery();
   const now = useServerNow();
+  const { stores, problem } = useTodaysStores(now);
   const [search, setSearch] = useState('');
   const [narrowed, setNarrowed] = useState(false);
 
@@ -57,7 +57,7 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
       title="Head office"
       subtitle={stores && counted(stores.length, 'store')}
       action={<SignOutButton />}
-      problem={error?.message}
+      problem={problem}
     >
       {stores?.length === 0 ? (
         <Empty

@@ -3,8 +3,8 @@ import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { counted } from '@storelog/domain/wording';
 
 /** An hour of silence from an open store is a whole check window that may have been lost. */
-export function isSilent({ active, lastSeenAt }: StoreSummary, now: number): boolean {
-  return active && (lastSeenAt === null || now - lastSeenAt >= HOUR);
+export function isSilent({ active, inContact, lastSeenAt }: StoreSummary, now: number): boolean {
+  return active && !inContact && (lastSeenAt === null || now - lastSeenAt >= HOUR);
 }
 
 export function needsAttention(store: StoreSummary, now: number): boolean {
@@ -12,10 +12,11 @@ export function needsAttention(store: StoreSummary, now: number): boolean {
   return missed + outOfRange + setAside > 0 || isSilent(store, now);
 }
 
-export function lastHeardText({ lastSeenAt }: StoreSummary, now: number): string {
+/** The list is read again when a store loses contact, so one that is in contact has been heard since `lastSeenAt`. */
+export function lastHeardText({ inContact, lastSeenAt }: StoreSummary, now: number): string {
   if (lastSeenAt === null) return 'No tablet yet';
   const ago = now - lastSeenAt;
-  if (ago < 2 * MINUTE) return 'Tablet heard just now';
+  if (inContact || ago < 2 * MINUTE) return 'Tablet heard just now';
   const [size, unit] = ago < HOUR ? [MINUTE, 'minute'] : ago < DAY ? [HOUR, 'hour'] : [DAY, 'day'];
   return `Tablet heard ${counted(Math.floor(ago / size), unit)} ago`;
 }
