@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import releasedRows from '../fixtures/browser-0.1.0.json';
-import { noteTyped } from '../queue/noteDraft';
+import { noteTyped } from '../entries/noteDraft';
 import { noticeRaised } from '../queue/notices';
 import { selectSetup, selectVisits } from '../selectors';
 import { nameUsed, selectNames } from '../session/names';
