@@ -55,6 +55,7 @@ export function checkOf(story: Story): TempCheck | undefined {
         staffName: null,
         loggedAt: null,
       };
+  // Here and in `slotIn`, a spread would double the time that a day's checks take to read.
   return Object.assign(slot, outcomeOf(standing, story), taken);
 }
 

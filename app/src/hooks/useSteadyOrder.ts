@@ -22,11 +22,11 @@ export function useSteadyOrder(wanted: string[], inReach: boolean): SteadyOrder 
   const target = JSON.stringify(wanted);
   useEffect(() => {
     const next: string[] = JSON.parse(target);
-    const settle = (before: SteadyOrder): SteadyOrder => ({
+    const reorder = (before: SteadyOrder): SteadyOrder => ({
       ids: next,
       moved: next.filter((id, index) => id !== before.ids[index]),
     });
-    const timer = setTimeout(() => setOrder(settle), STEADY_FOR);
+    const timer = setTimeout(() => setOrder(reorder), STEADY_FOR);
     return () => clearTimeout(timer);
   }, [target]);
 

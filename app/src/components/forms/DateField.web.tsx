@@ -48,14 +48,14 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
     if (understood !== date) onChange(understood);
   }
 
-  function settle(): void {
+  function finishTyping(): void {
     read();
     setTyping(null);
   }
 
   function remove(): void {
     input.current!.value = '';
-    settle();
+    finishTyping();
   }
 
   return (
@@ -71,7 +71,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
           value={typing?.text ?? (isDate(date) ? date : '')}
           onChange={read}
           onKeyUp={read}
-          onBlur={settle}
+          onBlur={finishTyping}
           style={INPUT_STYLE}
         />
         {date && !max ? <IconButton icon="close" label="Remove the date" onPress={remove} /> : null}
