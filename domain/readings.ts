@@ -16,6 +16,12 @@ export const USUAL_RANGES: Record<UnitType, SafeRange> = {
 export const NO_READINGS = ['defrost', 'not_in_use', 'out_of_order'] as const;
 export type NoReading = (typeof NO_READINGS)[number];
 
+/** A temperature, or why there is none. */
+export interface Measured {
+  valueC: number | null;
+  noReading?: NoReading | null;
+}
+
 export type Excursion = 'too_cold' | 'too_warm';
 
 export function excursionOf(valueC: number, range: SafeRange): Excursion | null {
@@ -27,9 +33,22 @@ export function isOutOfRange(valueC: number, range: SafeRange): boolean {
   return excursionOf(valueC, range) !== null;
 }
 
-/** 18 on a freezer was probably meant as −18. Only the person can say, so this is a hint and never a correction. */
-export function fitsWithSignFlipped(valueC: number, range: SafeRange): boolean {
-  return isOutOfRange(valueC, range) && !isOutOfRange(-valueC, range);
+/** Whether the tablet asks for a corrective action. */
+export function needsAction({ valueC, noReading }: Measured, range: SafeRange): boolean {
+  return valueC === null ? noReading === 'out_of_order' : isOutOfRange(valueC, range);
+}
+
+/** A fridge that has failed can really reach this, so 12 or 25 is never taken for 1.2 or 2.5. */
+const ROOM_WARMTH_C = 30;
+
+/**
+ * The safe value that is one slip from an unsafe one: −18 for 18 on a freezer, or 4.5 for 45 on a fridge. Only the
+ * person can say, so this is an offer and never a correction.
+ */
+export function likelyMeant(valueC: number, range: SafeRange): number | null {
+  if (!isOutOfRange(valueC, range)) return null;
+  const withPoint = Number.isInteger(valueC) && valueC > ROOM_WARMTH_C ? [valueC / 10] : [];
+  return [-valueC, ...withPoint].find((meant) => !isOutOfRange(meant, range)) ?? null;
 }
 
 /** A tablet that was offline during an edit judged the value by an earlier range, and so asked for no note. */

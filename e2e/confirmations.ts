@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 /** What a person watching the tablet would say had been recorded. */
 export interface Confirmed {
-  checks: { unitName: string; valueC: number; staffName: string; correctiveAction: string | null }[];
+  /** Extra readings and corrections too. A No reading has no value. */
+  checks: { unitName: string; valueC: number | null; staffName: string; correctiveAction: string | null }[];
   cleaning: { taskName: string; doneBy: string }[];
   visits: { name: string; checkedOut: boolean }[];
   crashed: boolean;
@@ -11,16 +12,21 @@ export interface Confirmed {
 /** Runs in the page, and reads only what is on screen: the form at each Save, and the words that follow it. */
 function watchScreen(): Confirmed {
   const confirmed: Confirmed = { checks: [], cleaning: [], visits: [], crashed: false };
-  const form = { valueC: NaN, staffName: '', correctiveAction: null as string | null };
+  const form = { valueC: null as number | null, staffName: '', correctiveAction: null as string | null };
   const labelled = (label: string) => document.querySelector<HTMLInputElement>(`[aria-label="${label}"]`);
   const heard = new WeakSet<Element>();
 
   function readForm({ target }: Event): void {
-    if (!(target as Element).closest('[aria-label=Save], [aria-label="Mark done"]')) return;
-    const figure = labelled('Reading');
-    if (figure) form.valueC = Number(figure.textContent.replace('−', '-')) + 0;
+    const tapped = (target as Element).closest('button')?.ariaLabel ?? '';
+    const isNoReading = /^(Defrosting|Not in use|Out of order)$/.test(tapped);
+    const isWholeAction = /food.*told the manager$/i.test(tapped);
+    const meant = /^Yes, use (.+)/.exec(tapped)?.[1];
+    if (!/^(Save|Change action|Mark done)$/.test(tapped) && !isNoReading && !isWholeAction && !meant) return;
+    const figure = meant ?? (labelled('Reading') ?? document.querySelector('[data-testid=pending-value]'))?.textContent;
+    form.valueC = figure && /\d/.test(figure) ? parseFloat(figure.replace('−', '-')) + 0 : null;
     form.staffName = labelled('Staff name')?.value ?? form.staffName;
-    form.correctiveAction = labelled('Corrective action')?.value ?? null;
+    const typedAction = meant ? null : (labelled('Corrective action')?.value ?? null);
+    form.correctiveAction = isWholeAction ? [typedAction, tapped].filter(Boolean).join('. ') : typedAction;
   }
 
   function readMessages(): void {

@@ -124,7 +124,7 @@ test('a reading that is changed too late stands as it was saved', async ({ atHea
   await expect.poll(() => atHeadOffice('/checks')).toMatchObject([{ status: 'done', valueC: 11 }]);
 });
 
-test('a corrective action that is finished too late still reaches head office', async ({
+test('a corrective action that is finished too late reaches head office as a correction of its reading', async ({
   atHeadOffice,
   clock,
   openTablet,
@@ -137,8 +137,11 @@ test('a corrective action that is finished too late still reaches head office', 
 
   await expect(shown(tablet, /^Too late/)).toBeVisible();
   await expect
-    .poll(() => atHeadOffice('/admin/set-aside'))
-    .toMatchObject([{ sent: { valueC: 11 } }, { sent: { valueC: 11, correctiveAction: 'Closed the door' } }]);
+    .poll(() => atHeadOffice('/entries'))
+    .toMatchObject([
+      { kind: 'reading', valueC: 11 },
+      { kind: 'correction', valueC: 11, correctiveAction: 'Closed the door', setAside: null },
+    ]);
 });
 
 test('an unsafe reading for a check that another tablet has logged is asked for its action, then told', async ({

@@ -46,7 +46,7 @@ test('the pad fits every screen without scrolling, with keys large enough for gl
     await test.step(`${viewport.width}×${viewport.height}`, async () => {
       await resize(page, viewport);
       for (const name of ['Back', 'Save', 'Tom']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
-      for (const key of ['1', '0', 'Minus', 'Decimal point', 'Backspace']) {
+      for (const key of ['1', '0', 'Minus', 'Decimal point', 'Backspace', 'No reading']) {
         await expect(button(page, key)).toBeInViewport({ ratio: 1 });
         const { width, height } = (await button(page, key).boundingBox())!;
         expect(Math.min(width, height)).toBeGreaterThanOrEqual(keySize);

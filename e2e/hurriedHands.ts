@@ -100,6 +100,9 @@ export function hurriedHands(tablet: Page, dice: Dice): (job: Job, careful?: boo
         if (/\d{3}|−\d{2}/.test(figure)) return tap(/^Backspace$/);
         return tap(/\d/.test(figure) && dice.chance(0.7) ? /^Save$/ : /^(\d|Minus|Decimal point)$/);
       }
+      if (has('Defrosting')) return tap(/^(Defrosting|Not in use|Out of order)$/);
+      if (has('Typing mistake') && !textOf('Reason')) return tap(/^Typing mistake$/);
+      if (has('Chose the wrong action') && dice.chance(0.5)) return tap(/^Called /);
       if (has('Corrective action')) return tap(textOf('Corrective action') ? /^Save$/ : /^(Closed|Moved|Told) /);
       if (has('Close')) return tap(has('Mark done') ? /^Mark done$/ : /^Close$/);
       if (textOf('Email') === '') {

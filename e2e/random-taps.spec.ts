@@ -48,9 +48,10 @@ test(`after hurried and random taps, head office holds exactly what the screens 
       .body;
   await expect(async () => {
     expect(await move('reading', true), 'no form is left open').toBe(true);
-    const [screens, { checks, cleaning, visits }] = [await confirmed(), await read('/day')];
+    const [screens, { cleaning, visits }] = [await confirmed(), await read('/day')];
+    const readings = (await read('/entries')).filter(({ unit }) => unit);
     expect(screens.crashed).toBe(false);
-    expect(inOrder(checks.map((c) => [c.unitName, c.valueC, c.staffName, c.correctiveAction]))).toEqual(
+    expect(inOrder(readings.map((c) => [c.unit.unitName, c.valueC, c.staffName, c.correctiveAction]))).toEqual(
       inOrder(screens.checks),
     );
     expect(inOrder(cleaning.map((c) => [c.taskName, c.doneBy]))).toEqual(inOrder(screens.cleaning));

@@ -46,7 +46,10 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     }
     await tablet.context().setOffline(true);
     await visit(row(tablet, 'Fridge 5'), 'Type the temperature');
-    await tapKeys(tablet, '9');
+    await visit(button(tablet, 'No reading'), 'Why is there no reading?');
+    await visit(button(tablet, 'Out of order'), 'Moved the food');
+    await button(tablet, 'Back').tap();
+    await tapKeys(tablet, '45');
     await visit(button(tablet, 'Back'), 'Leave without saving?');
     await button(tablet, 'Keep editing').tap();
     await visit(button(tablet, 'Save'), 'What did you do about it?');

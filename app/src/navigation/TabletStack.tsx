@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { ReadingEntryScreen } from '../screens/temperatures/ReadingEntryScreen';
+import { ReadingEntryScreen } from '../screens/reading/ReadingEntryScreen';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
 import { DURATIONS } from '../theme/motion';
 import { HomeTabs } from './HomeTabs';

@@ -1,9 +1,4 @@
-import type { LoggedReading } from '@storelog/domain/entries/correction';
-import type { Slot } from '@storelog/domain/schedule';
-import type { Unit } from '@storelog/domain/setup';
-
-/** A due check, an extra reading (a recheck, if the unit is in an unsafe run), or a correction. */
-export type ReadingPurpose = { slot: Slot } | { unitId: Unit['id'] } | { correct: LoggedReading };
+import type { ReadingPurpose } from '@storelog/domain/entries/purpose';
 
 export type TabletRoutes = {
   Home: undefined;

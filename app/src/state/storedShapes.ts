@@ -17,7 +17,7 @@ const STORED: { [Key in keyof RootState]?: Rule<Partial<RootState[Key]>> } = {
   setup: z.object({ current: storeSetup.nullable() }),
   notices: z.object({ list: z.object({ key: text, storeId: text, text }).array() }),
   names: z.object({ recent: text.array(), lastUsedAt: z.number() }),
-  noteDraft: z.object({ slotId: text, text }),
+  noteDraft: z.object({ purposeId: text, correctiveAction: text.optional(), reason: text.optional() }),
 };
 
 /** A part that does not fit starts empty. Kept, it would crash a screen at every start. */

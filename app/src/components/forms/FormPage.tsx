@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { IconButton } from '../primitives/IconButton';
@@ -10,11 +10,12 @@ interface FormPageProps {
   onBack?: () => void;
   action?: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A scrolling form whose footer stays above the keyboard. */
-export function FormPage({ title, onBack, action, footer, children }: FormPageProps): ReactElement {
+export function FormPage({ title, onBack, action, footer, scrollRef, children }: FormPageProps): ReactElement {
   const { isShort } = useWindowSize();
   return (
     <SafePage>
@@ -28,6 +29,7 @@ export function FormPage({ title, onBack, action, footer, children }: FormPagePr
         {action}
       </View>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-form gap-4 self-center p-4"
       >

@@ -9,15 +9,19 @@ const DIGIT_ROWS: PadKey[][] = [
   ['7', '8', '9'],
 ];
 const SIDE_KEYS: PadKey[] = ['backspace', '-', '.'];
+/** Takes in the gap between the two keys above it, so that the columns line up. */
+const TWO_KEYS_WIDE = 'grow-[2] basis-2';
 
 interface NumberPadProps {
   keySize: number;
   onKey: (key: PadKey) => void;
-  /** Shares the last row with 0. */
+  /** Stands left of 0, one key wide. */
+  aside?: ReactNode;
+  /** Stands right of 0, two keys wide. The side keys then join the rows above. */
   corner?: ReactNode;
 }
 
-export const NumberPad = memo(function NumberPad({ keySize, onKey, corner }: NumberPadProps): ReactElement {
+export const NumberPad = memo(function NumberPad({ keySize, onKey, aside, corner }: NumberPadProps): ReactElement {
   const drawKey = (key: PadKey): ReactElement => <NumberKey key={key} value={key} minHeight={keySize} onKey={onKey} />;
   return (
     <View className="grow flex-row gap-2">
@@ -28,8 +32,9 @@ export const NumberPad = memo(function NumberPad({ keySize, onKey, corner }: Num
           </View>
         ))}
         <View className="grow flex-row gap-2">
-          {drawKey('0')}
-          {corner ? <View className="flex-1">{corner}</View> : null}
+          {aside ? <View className="flex-1">{aside}</View> : null}
+          <View className={`flex-row ${aside && corner ? 'flex-1' : TWO_KEYS_WIDE}`}>{drawKey('0')}</View>
+          {corner ? <View className={TWO_KEYS_WIDE}>{corner}</View> : null}
         </View>
       </View>
       {corner ? null : <View className="flex-1 gap-2">{SIDE_KEYS.map(drawKey)}</View>}

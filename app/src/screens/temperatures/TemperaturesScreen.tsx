@@ -9,14 +9,14 @@ import type { TabletRoutes } from '../../navigation/routes';
 import { CheckList } from './CheckList';
 import { dueItems, restItems } from './checkItems';
 import { RoundSummary } from './RoundSummary';
-import { useUnfinishedReading } from './useUnfinishedReading';
+import { useUnfinishedReading } from '../reading/useUnfinishedReading';
 
 export function TemperaturesScreen(): ReactElement | null {
   const checks = useTodaysChecks();
   const { hasTwoPanes } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const open = useCallback((slot: Slot): void => navigation.navigate('ReadingEntry', { slot }), [navigation]);
-  useUnfinishedReading(open);
+  useUnfinishedReading();
   if (!checks) return null;
   const { setup, groups } = checks;
   const rest = restItems(groups);

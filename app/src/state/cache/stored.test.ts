@@ -60,11 +60,11 @@ test('names, notices, a draft or a sign-in of another shape are thrown away, eac
   const tablet = await newTablet();
   tablet.dispatch(nameUsed({ name: 'Sam', at: 1 }));
   tablet.dispatch(noticeRaised({ key: 'entry', storeId, text: 'Not counted' }));
-  tablet.dispatch(noteTyped({ slotId: 'slot', text: 'Moved the milk' }));
+  tablet.dispatch(noteTyped({ purposeId: 'slot', correctiveAction: 'Moved the milk' }));
   for (const [slice, field, damaged, empty] of [
     ['names', 'recent', [{}], []],
     ['notices', 'list', [null], []],
-    ['noteDraft', 'text', 7, ''],
+    ['noteDraft', 'correctiveAction', 7, undefined],
     ['session', 'storeNames', null, {}],
   ] as const) {
     const stored = () => tablet.read((state) => state[slice][field]);

@@ -1,24 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** A corrective action as far as it has been typed. It outlasts a restart, and is never sent. */
-interface NoteDraft {
-  slotId: string;
-  text: string;
+export interface Notes {
+  correctiveAction?: string;
+  reason?: string;
 }
 
-const initialState: NoteDraft = { slotId: '', text: '' };
+/** A reading's notes as far as they have been typed. They outlast a restart, and are never sent. */
+interface NoteDraft extends Notes {
+  purposeId: string;
+}
+
+const initialState: NoteDraft = { purposeId: '' };
 
 export const noteDraftSlice = createSlice({
   name: 'noteDraft',
   initialState,
   reducers: {
-    noteTyped: (_, { payload }: PayloadAction<NoteDraft>) => payload,
+    noteTyped: (state, { payload }: PayloadAction<NoteDraft>) =>
+      state.purposeId === payload.purposeId ? { ...state, ...payload } : payload,
     noteCleared: () => initialState,
   },
 });
 
 export const { noteTyped, noteCleared } = noteDraftSlice.actions;
 
-export function selectNoteDraft({ noteDraft }: { noteDraft: NoteDraft }, slotId: string): string {
-  return noteDraft.slotId === slotId ? noteDraft.text : '';
+export function selectNoteDraft({ noteDraft }: { noteDraft: NoteDraft }, purposeId: string): Notes {
+  return noteDraft.purposeId === purposeId ? noteDraft : initialState;
 }

@@ -1,78 +1,116 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { slotIn } from '@storelog/domain/entries/filing';
-import { noteDeadline } from '@storelog/domain/entries/reading';
+import { actionDeadline, canChange, canEnter, type ReadingPurpose } from '@storelog/domain/entries/purpose';
+import { asQueued } from '@storelog/domain/entries/verdict';
+import type { Measured } from '@storelog/domain/readings';
 import type { CleaningRecord, TempCheck } from '@storelog/domain/records';
-import { isOpen, type Slot } from '@storelog/domain/schedule';
-import { noteRule, readingValueRule, staffNameRule, type Entry } from '@storelog/domain/wire/entries';
+import { noteRule, readingValueRule, reasonRule, staffNameRule, type Entry } from '@storelog/domain/wire/entries';
 import { optional } from '@storelog/domain/wire/fields';
-import { selectHeld } from '../selectors';
+import type { LoggedEntry } from '@storelog/domain/wire/log';
 import type { AppThunk } from '../store';
-import { checked } from './checked';
+import { checked, loadedSetup } from './checked';
 import { TOO_LATE_TO_UNDO, withdraw } from '../queue/enqueue';
 import { enter, hold } from './enter';
+import { selectReading } from './readingSelectors';
 
-export interface ReadingInput {
-  slot: Slot;
-  valueC: number;
+interface Entered extends Measured {
   staffName: string;
   correctiveAction?: string | null;
+  /** For a correction. */
+  reason?: string;
   /** The first tap on Save. */
   loggedAt: number;
   submissionId: string;
 }
 
-function readingFrom(input: ReadingInput, deviceId: string): Entry {
-  const { slot, loggedAt: at, submissionId } = input;
-  if (!isOpen(slot, at)) throw new Error('Not saved: this check can be logged only in the hour after it is due.');
-  const typed = {
-    valueC: checked(readingValueRule, input.valueC),
-    staffName: checked(staffNameRule, input.staffName),
-    correctiveAction: checked(optional(noteRule), input.correctiveAction),
-  };
-  return { kind: 'reading', submissionId, deviceId, at, slotId: slot.id, ...typed };
+export type ReadingInput = ReadingPurpose & Entered;
+
+interface Logged {
+  /** The check's record, if someone else's reading was first. */
+  first?: TempCheck | CleaningRecord;
+  /** It was finished too late to count. */
+  isLate: boolean;
 }
 
-/**
- * Takes the place of a held reading with the same id. Once that has gone without its corrective action, head office
- * would take the same id for a resend, so the action follows as an entry of its own. Past the deadline that entry has
- * the time at which it was finished, and is set aside.
- */
-export function logReading(
-  input: ReadingInput,
-): AppThunk<{ first: TempCheck | CleaningRecord | undefined; isLate: boolean }> {
-  return async (dispatch, _, { deviceId, newId, now, rows }) => {
-    const reading = readingFrom(input, deviceId);
-    const isLate = now() >= noteDeadline(input.slot);
-    const submissionId = isLate || rows.isClosed(input.submissionId) ? newId() : input.submissionId;
-    const record = await dispatch(enter({ ...reading, submissionId, at: isLate ? now() : reading.at }));
-    const isAnothers = record?.submissionId && ![submissionId, input.submissionId].includes(record.submissionId);
-    return { first: isAnothers ? record : undefined, isLate };
+export function tooLateFor(purpose: ReadingPurpose): string {
+  return 'slot' in purpose
+    ? 'Too late to save: a check can be logged only in the hour after it is due.'
+    : 'Too late to save: a reading can be corrected only for 24 hours.';
+}
+
+function entryFrom(input: ReadingInput, deviceId: string): Entry {
+  const { loggedAt: at, submissionId, noReading } = input;
+  if (!canEnter(input, at)) throw new Error(tooLateFor(input));
+  const signed = { submissionId, deviceId, at, staffName: checked(staffNameRule, input.staffName) };
+  const common = { ...signed, correctiveAction: checked(optional(noteRule), input.correctiveAction) };
+  if ('correct' in input) {
+    const typed = { valueC: checked(readingValueRule, input.valueC), reason: checked(reasonRule, input.reason) };
+    return { kind: 'correction', of: input.correct.submissionId, ...common, ...typed };
+  }
+  const measured = noReading ? { valueC: null, noReading } : { valueC: checked(readingValueRule, input.valueC) };
+  if ('slot' in input) return { kind: 'reading', slotId: input.slot.id, ...common, ...measured };
+  return { kind: 'extra', unitId: input.unitId, ...common, ...measured };
+}
+
+/** The reading goes as it was held and the action follows as its correction, so that the value counts once. */
+function addLateAction(input: ReadingInput): AppThunk {
+  return async (dispatch, getState, { deviceId, newId, now }) => {
+    const unfinished = entryFrom({ ...input, correctiveAction: null }, deviceId);
+    const queued = asQueued(unfinished, loadedSetup(getState()));
+    const gone = selectReading(getState(), queued, input.submissionId);
+    // The queue may not have noticed yet that the hold has run out, and a correction must not overtake its reading.
+    if (!gone) await dispatch(enter(unfinished));
+    const correction: Entry = {
+      kind: 'correction',
+      submissionId: newId(),
+      deviceId,
+      at: Math.max(now(), input.loggedAt),
+      staffName: unfinished.staffName,
+      of: input.submissionId,
+      valueC: checked(readingValueRule, input.valueC),
+      correctiveAction: checked(noteRule, input.correctiveAction),
+      reason: 'Corrective action added later',
+    };
+    await dispatch(enter(correction, gone ?? queued));
   };
+}
+
+/** Takes the place of a held entry with the same id. Once that has gone, head office would take the id for a resend. */
+export function logReading(input: ReadingInput): AppThunk<Logged> {
+  return async (dispatch, _, { deviceId, newId, now, rows }) => {
+    const entry = entryFrom(input, deviceId);
+    const isOverdue = now() >= actionDeadline(input);
+    const hasGone = isOverdue || rows.isClosed(input.submissionId);
+    const isLate = isOverdue && !canEnter(input, now());
+    // A hold also ends when the clock is set. A second reading is then in time to make its check done.
+    const canStillCount = 'slot' in input && !isOverdue;
+    const isCorrectable = entry.kind !== 'correction' && input.valueC !== null;
+    if (hasGone && !canStillCount && isCorrectable && input.correctiveAction) {
+      await dispatch(addLateAction(input));
+      return { isLate };
+    }
+    const submissionId = hasGone ? newId() : input.submissionId;
+    const record = await dispatch(enter({ ...entry, submissionId, at: isOverdue ? now() : entry.at }, namedIn(input)));
+    const isAnothers = record?.submissionId && ![submissionId, input.submissionId].includes(record.submissionId);
+    return { first: 'slot' in input && isAnothers ? record : undefined, isLate };
+  };
+}
+
+function namedIn(purpose: ReadingPurpose): LoggedEntry | undefined {
+  return 'correct' in purpose ? purpose.correct : undefined;
 }
 
 /** Keeps a reading while its corrective action is typed. If that is never finished, the value is sent without it. */
-export function holdReading(input: ReadingInput): AppThunk<ReadingInput> {
+export function holdReading<Input extends ReadingInput>(input: Input): AppThunk<Input> {
   return async (dispatch, _, { deviceId, newId, rows }) => {
     const reading = rows.isClosed(input.submissionId) ? { ...input, submissionId: newId() } : input;
-    await dispatch(hold(readingFrom({ ...reading, correctiveAction: null }, deviceId), noteDeadline(reading.slot)));
+    const unfinished = entryFrom({ ...reading, correctiveAction: null, reason: 'None given' }, deviceId);
+    await dispatch(hold(unfinished, actionDeadline(reading), namedIn(reading)));
     return reading;
   };
 }
 
-/** Only while the window is open, when another reading can still take its place. */
-export function withdrawReading({ slot, submissionId }: ReadingInput): AppThunk {
+export function withdrawReading(input: ReadingInput): AppThunk {
   return async (dispatch, _, { now }) => {
-    if (!isOpen(slot, now())) throw new Error(TOO_LATE_TO_UNDO);
-    await dispatch(withdraw(submissionId));
+    if (!canChange(input, now())) throw new Error(TOO_LATE_TO_UNDO);
+    await dispatch(withdraw(input.submissionId));
   };
 }
-
-/** The readings that await a corrective action, as they were entered. */
-export const selectHeldReadings = createSelector([selectHeld], (held) =>
-  held.flatMap((write): ReadingInput[] => {
-    if (write.kind !== 'entry' || write.entry.kind !== 'reading') return [];
-    const { valueC, staffName, at: loggedAt, submissionId } = write.entry;
-    const slot = slotIn(write.entry);
-    return slot && valueC !== null ? [{ slot, valueC, staffName, loggedAt, submissionId }] : [];
-  }),
-);

@@ -1,4 +1,3 @@
-import type { Slot } from '@storelog/domain/schedule';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
@@ -6,10 +5,12 @@ import { NamePicker } from '../../components/forms/NamePicker';
 import { NumberPad } from '../../components/forms/NumberPad';
 import { Problem } from '../../components/primitives/Problem';
 import { SafePage } from '../../components/primitives/SafePage';
+import { PurposeNote, wasText } from './PurposeNote';
 import { ReadingFigure } from './ReadingFigure';
 import { UnitHeading } from './UnitHeading';
 import { usePadLayout } from './usePadLayout';
 import type { ReadingEntry } from './useReadingEntry';
+import { WordKey } from './WordKey';
 
 const SPACING = {
   roomy: { page: 'gap-6 p-6', panes: 'gap-6', pane: 'gap-4', save: 'h-20' },
@@ -18,21 +19,29 @@ const SPACING = {
 };
 
 interface PadStepProps {
-  slot: Slot;
   entry: ReadingEntry;
   onBack: () => void;
 }
 
 /** Fills the screen. It scrolls only when a keyboard or very large text leaves too little room. */
-export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
+export function PadStep({ entry, onBack }: PadStepProps): ReactElement {
   const layout = usePadLayout();
   const { sideBySide, fit, keySize } = layout;
-  const { problems } = entry;
+  const { unit, was, problems } = entry;
   const spacing = SPACING[fit];
   const tight = fit === 'tight';
   const headingInPane = sideBySide && fit !== 'roomy';
   const pane = `${spacing.pane} ${sideBySide ? 'flex-1' : 'grow'}`;
-  const heading = <UnitHeading slot={slot} layout={layout} onBack={onBack} />;
+  const heading = (
+    <UnitHeading unit={unit} layout={layout} onBack={onBack}>
+      <PurposeNote entry={entry} withValue={fit !== 'roomy'} />
+    </UnitHeading>
+  );
+  const aside = was ? (
+    entry.canCorrectAction && <WordKey label="Change action" large={layout.large} onPress={entry.correctAction} />
+  ) : (
+    <WordKey label="No reading" large={layout.large} onPress={() => entry.goTo('noReading')} />
+  );
   const save = <Button label="Save" onPress={entry.save} className={spacing.save} />;
   return (
     <SafePage>
@@ -46,7 +55,8 @@ export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
             {headingInPane && heading}
             <ReadingFigure
               text={entry.text}
-              range={slot}
+              range={unit}
+              caption={was && fit === 'roomy' ? wasText(was) : undefined}
               layout={layout}
               problem={problems.value ?? (tight ? problems.name : undefined)}
               onKey={entry.pressKey}
@@ -62,7 +72,7 @@ export function PadStep({ slot, entry, onBack }: PadStepProps): ReactElement {
           </View>
           <View className={pane}>
             {!headingInPane && <Problem message={problems.save} />}
-            <NumberPad keySize={keySize} onKey={entry.pressKey} corner={tight && save} />
+            <NumberPad keySize={keySize} onKey={entry.pressKey} aside={aside} corner={tight && save} />
             {!tight && save}
           </View>
         </View>

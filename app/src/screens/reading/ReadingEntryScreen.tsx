@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { isOpen } from '@storelog/domain/schedule';
+import { canChange } from '@storelog/domain/entries/purpose';
 import { MINUTE } from '@storelog/domain/time';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../components/primitives/Button';
@@ -14,7 +14,8 @@ import { useToasts } from '../../hooks/useToasts';
 import type { TabletRoutes } from '../../navigation/routes';
 import { tapFeedback } from '../../services/haptics';
 import { noteCleared } from '../../state/entries/noteDraft';
-import { CorrectiveActionStep } from './CorrectiveActionStep';
+import { NoReadingStep } from './NoReadingStep';
+import { NotesStep } from './NotesStep';
 import { PadStep } from './PadStep';
 import { useReadingEntry } from './useReadingEntry';
 
@@ -22,20 +23,19 @@ export function ReadingEntryScreen({
   route,
   navigation,
 }: NativeStackScreenProps<TabletRoutes, 'ReadingEntry'>): ReactElement {
-  const { slot } = route.params as Extract<typeof route.params, { slot: unknown }>;
   const dispatch = useAppDispatch();
   const { show: showToast, clear: clearToasts } = useToasts();
-  const entry = useReadingEntry(slot, () => {
+  const entry = useReadingEntry(route.params, () => {
     tapFeedback();
-    showToast(`Saved: ${slot.unitName}`);
+    showToast(`Saved: ${entry.unit.unitName}`);
     leave();
   });
-  const { held, step } = entry;
-  const windowOpen = isOpen(slot, useNow(MINUTE));
+  const { pending, held, step } = entry;
+  const now = useNow(MINUTE);
   // A reading that was saved in time stands once no other can take its place.
-  const readingStands = held !== undefined && !windowOpen;
-  const guard = useBackGuard(entry.text !== '' || held !== undefined);
-  useBackStep(held ? goBack : null);
+  const readingStands = held !== undefined && !canChange(held, now);
+  const guard = useBackGuard(entry.text !== '' || pending !== undefined);
+  useBackStep(pending || step !== 'pad' ? goBack : null);
 
   // The last unit's toast would lie over the keys.
   useEffect(() => clearToasts(), [clearToasts]);
@@ -47,9 +47,9 @@ export function ReadingEntryScreen({
   }
 
   function goBack(): void {
-    if (step === 'action' && !readingStands) entry.goTo('pad');
-    else if (step === 'pad' && readingStands) entry.goTo('action');
-    else navigation.goBack();
+    const firstStep = readingStands ? 'notes' : 'pad';
+    if (step === firstStep) navigation.goBack();
+    else entry.goTo(firstStep);
   }
 
   function discard(): void {
@@ -59,10 +59,10 @@ export function ReadingEntryScreen({
 
   return (
     <>
-      {held && step === 'action' ? (
-        <CorrectiveActionStep reading={held} entry={entry} windowOpen={windowOpen} onBack={goBack} />
-      ) : (
-        <PadStep slot={slot} entry={entry} onBack={goBack} />
+      {step === 'pad' && <PadStep entry={entry} onBack={goBack} />}
+      {step === 'noReading' && <NoReadingStep entry={entry} onBack={goBack} />}
+      {step === 'notes' && pending && (
+        <NotesStep reading={pending} entry={entry} stands={readingStands} onBack={goBack} />
       )}
       {readingStands ? (
         <Dialog visible={guard.asking} title="Leave without saying what you did?" onClose={guard.stay}>

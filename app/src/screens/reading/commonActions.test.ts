@@ -1,6 +1,7 @@
+import { UNIT_TYPES } from '@storelog/domain/setup';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { hasAction, toggleAction } from './commonActions';
+import { commonActions, hasAction, toggleAction } from './commonActions';
 
 const ACTION = 'Closed the door';
 
@@ -22,4 +23,11 @@ test('a second tap takes the action out, wherever it stands, and leaves the rest
 
 test('an action inside the person’s own sentence is theirs, and is not taken out', () => {
   assert.equal(hasAction('Closed the door twice', ACTION), false);
+});
+
+test('a unit that is still unsafe is offered the same actions, with telling the manager first', () => {
+  for (const type of UNIT_TYPES) {
+    assert.equal(commonActions(type, true)[0], 'Told the manager');
+    assert.deepEqual(commonActions(type, true).sort(), commonActions(type, false).sort());
+  }
 });

@@ -16,13 +16,16 @@ import type { PadLayout } from './usePadLayout';
 interface ReadingFigureProps {
   text: string;
   range: SafeRange;
+  /** Stands above the figure. */
+  caption: string | undefined;
   layout: PadLayout;
   problem: string | undefined;
   onKey: (key: PadKey) => void;
   onEnter: () => void;
 }
 
-export function ReadingFigure({ text, range, layout, problem, onKey, onEnter }: ReadingFigureProps): ReactElement {
+export function ReadingFigure(props: ReadingFigureProps): ReactElement {
+  const { text, range, caption, layout, problem, onKey, onEnter } = props;
   const oneLine = layout.fit === 'tight' && !layout.sideBySide;
   const fontSize = oneLine ? 44 : layout.large ? 96 : 56;
   const valueC = readNumber(text);
@@ -38,6 +41,11 @@ export function ReadingFigure({ text, range, layout, problem, onKey, onEnter }: 
       className={`grow items-center px-4 py-1 ${oneLine ? 'flex-row justify-between gap-2' : 'justify-center'}`}
     >
       {keyCatcher && <TextInput {...keyCatcher} aria-hidden className="absolute h-px w-px opacity-0" />}
+      {caption ? (
+        <Txt variant="heading" tone="muted" className="text-center">
+          {caption}
+        </Txt>
+      ) : null}
       <View className="flex-row items-baseline gap-2">
         <Txt
           role="status"
