@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   logReading,
+  openRecords,
   perth,
   row,
   shown,
@@ -96,4 +97,23 @@ test('while the server’s clock is behind, staff keep logging and an admin sees
   await expect(shown(tablet, /not taking records|waiting to send/)).toBeHidden({ timeout: 20_000 });
   const { body } = await chain.call('GET', `/checks?date=${TODAY}`, fremantle);
   expect(body).toMatchObject([{ status: 'done', clockCorrectionMs: 0 }]);
+});
+
+test('an entry that --clock-is-right set aside shows in today’s records', async ({
+  chain,
+  clock,
+  fremantle,
+  openAdmin,
+  serverClock,
+}) => {
+  const unit = await chain.createUnit(fremantle.store.id);
+  serverClock.error = 48 * HOUR;
+  const signed = { submissionId: 'ahead', deviceId: 'tablet', staffName: 'Sam', at: clock.now() + serverClock.error };
+  const body = { kind: 'reading', slotId: `${unit.id}_2026-10-30_0900`, valueC: 4, ...signed };
+  await chain.call('POST', '/entries', { token: fremantle.token, body });
+  await chain.restart(() => (serverClock.error = 0), { clockIsRight: true });
+
+  const admin = await openAdmin();
+  await openRecords(admin, 'Fremantle');
+  await expect(shown(admin, 'Dated in the future')).toBeVisible();
 });

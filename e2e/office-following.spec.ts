@@ -48,7 +48,7 @@ test('the screen in front waits on one request, and reads only what has changed'
 
   await logReading({ chain, fremantle }, unit, 'Noor');
   await expect(shown(admin, 'Noor')).toBeVisible();
-  expect(await readsUntilHeld()).toEqual(['/log']);
+  expect(await readsUntilHeld()).toEqual(['/entries', '/log']);
   await chain.createUnit(fremantle.store.id, { name: 'Deli fridge' });
   await expect(shown(admin, 'Deli fridge')).toBeVisible();
   expect(await readsUntilHeld()).toEqual(['/store', '/tasks', '/units']);

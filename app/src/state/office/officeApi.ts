@@ -107,13 +107,19 @@ export const officeApi = createApi({
       queryFn: calling((call, query) => call('GET /tasks', { query })),
       providesTags: setupTags,
     }),
-    /** The date's page and its weeks', as one. */
+    /** The date's page and its weeks', as one, with the entries that other pages have set aside under that date. */
     day: build.query<Page, StoreDay>({
       queryFn: calling(async (call, { storeId, date }) => {
-        const pages = await Promise.all(
-          periodKeysShownOn(date).map((period) => call('GET /log', { query: { storeId, period } })),
-        );
-        return { items: pages.flatMap(({ items }) => items), visits: pages.flatMap(({ visits }) => visits) };
+        const periods = periodKeysShownOn(date);
+        const [listed, ...pages] = await Promise.all([
+          call('GET /entries', { query: { storeId, date } }),
+          ...periods.map((period) => call('GET /log', { query: { storeId, period } })),
+        ]);
+        const strays = listed.filter(({ period }) => !periods.includes(period));
+        return {
+          items: [...pages.flatMap(({ items }) => items), ...strays],
+          visits: pages.flatMap(({ visits }) => visits),
+        };
       }),
       providesTags: (_, fault, { storeId, date }) =>
         fault ? ['Failed'] : periodKeysShownOn(date).map((period) => pageTag(storeId, period)),
