@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { entriesIn } from '@storelog/domain/entries/story';
 import type { Entry } from '@storelog/domain/wire/entries';
 import type { ListedEntry, LoggedEntry, LogItem } from '@storelog/domain/wire/log';
@@ -13,6 +14,22 @@ export async function itemsOn(queries: Queries, storeId: string, periods: string
     .orderBy('arrival')
     .execute();
   return recordsOf(rows);
+}
+
+/**
+ * One page's items as JSON, with the page's stamp at that instant. Tablets ask for this more than for anything else,
+ * and fetching the rows one by one, to parse them and write them again, takes nearly twice as long.
+ */
+export async function pageAsJson(
+  queries: Queries,
+  storeId: string,
+  period: string,
+): Promise<{ items: string; stamp: string }> {
+  const onPage = sql`period = ${period} and store_id = ${storeId}`;
+  const { rows } = await sql<{ items: string | null; stamp: string | null }>`select
+    (select string_agg(record, ',' order by arrival) from entries where ${onPage}) as items,
+    (select stamp from pages where ${onPage}) as stamp`.execute(queries);
+  return { items: `[${rows[0].items ?? ''}]`, stamp: rows[0].stamp ?? '' };
 }
 
 /** The entries that are listed under a date, in order of arrival. Some are on other pages, such as their week's. */

@@ -34,9 +34,10 @@ export interface Route extends RouteDefinition {
   handle(call: Exchange & Record<InputPart, unknown>): Promise<unknown>;
 }
 
+/** A handler gives its answer as a value, or as bytes that it has written and labelled itself. */
 export function route<Name extends RouteName>(
   name: Name,
-  handle: (call: Call<Name>) => Promise<AnswerOf<Name, Readable>>,
+  handle: (call: Call<Name>) => Promise<AnswerOf<Name, Readable> | Buffer>,
 ): Route {
   const [method, url] = name.split(' ');
   const definition: RouteDefinition = API[name];

@@ -5,7 +5,7 @@ import { storeDateAt } from '@storelog/domain/setup';
 import type { Stamps } from '@storelog/domain/wire/log';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
-import { itemsOn } from '../entries/log';
+import { pageAsJson } from '../entries/log';
 import { route, setupFor, type Route } from '../http/route';
 import { storesInContact } from '../setup/contact';
 import { visitsDuring } from '../visits/read';
@@ -58,14 +58,13 @@ export function syncRoutes(context: Context, watch: StampWatch): Route[] {
       const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps, inContact) !== query.after));
       return isNews ? { stamp: chainStamp(await readStoreStamps(queries), inContact) } : null;
     }),
-    route('GET /log', async ({ caller, query: { storeId, period } }) => {
+    route('GET /log', async ({ caller, query: { storeId, period }, reply }) => {
       const { store } = await setupFor(context, caller, storeId);
-      const [items, visits] = await Promise.all([
-        itemsOn(queries, store.id, [period]),
-        isDate(period) ? visitsDuring(queries, store, period) : [],
-      ]);
+      const visits = isDate(period) ? await visitsDuring(queries, store, period) : [];
       // Read last, so a stamp that is still the one that `/stamps` gave shows that nothing came in between.
-      return { items, visits, stamp: (await readPageStamps(queries, store.id, [period]))[period] };
+      const { items, stamp } = await pageAsJson(queries, store.id, period);
+      reply.type('application/json; charset=utf-8');
+      return Buffer.from(`{"items":${items},"visits":${JSON.stringify(visits)},"stamp":${JSON.stringify(stamp)}}`);
     }),
   ];
 }
