@@ -1,7 +1,9 @@
 import { groupedBy } from '../lists';
+import type { Slot } from '../schedule';
 import type { Unit } from '../setup';
+import type { CheckLine } from '../statuses';
 import type { Reading } from './story';
-import { endsRun, unsafeRunOf } from './unsafeRuns';
+import { endsRun, unsafeRunOf, type Recheck } from './unsafeRuns';
 
 function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
   return groupedBy(readings, ({ entry }) => entry.unit?.unitId);
@@ -36,4 +38,14 @@ export function isRecheck({ entry }: Reading, readings: Reading[]): boolean {
   const isEarlier = (other: Reading): boolean =>
     other.entry.unit?.unitId === entry.unit?.unitId && other.entry.at < entry.at;
   return entry.kind === 'extra' && unsafeRunOf(readings.filter(isEarlier)).length > 0;
+}
+
+/** A check that is due serves as its unit's recheck, so that nobody reads the unit twice. */
+export function dueCheckOf(unit: Unit, due: CheckLine[]): Slot | undefined {
+  return due.find(({ slot }) => slot.unitId === unit.id)?.slot;
+}
+
+/** How many readings staff owe now. */
+export function dueCountOf(due: CheckLine[], rechecks: Recheck[], now: number): number {
+  return due.length + rechecks.filter(({ unit, dueAt }) => dueAt <= now && !dueCheckOf(unit, due)).length;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from '../components/primitives/Icon';
 import { Tappable } from '../components/primitives/Tappable';
 import { Txt } from '../components/primitives/Txt';
-import { useTodaysChecks } from '../hooks/useTodaysChecks';
+import { useDueCount } from '../hooks/useTodaysChecks';
 import { useWindowSize } from '../hooks/useWindowSize';
 import { RAIL_WIDTH } from '../theme/sizes';
 
@@ -12,7 +12,7 @@ const GLYPHS: Record<string, Glyph> = { Temperatures: 'thermostat', Cleaning: 'c
 
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { isTablet, fontScale } = useWindowSize();
-  const dueCount = useTodaysChecks()?.groups.due.length ?? 0;
+  const dueCount = useDueCount();
   return (
     <View
       role="tablist"

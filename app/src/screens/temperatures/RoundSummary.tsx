@@ -1,38 +1,76 @@
+import type { CheckGroups } from '@storelog/domain/statuses';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardFrame } from '../../components/primitives/CardFrame';
+import { Icon } from '../../components/primitives/Icon';
+import { Tappable } from '../../components/primitives/Tappable';
 import { Txt } from '../../components/primitives/Txt';
-import type { ChecksToday } from '../../hooks/useTodaysChecks';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { Countdown } from './Countdown';
 import { RoundRing } from './RoundRing';
 
+export interface Summary extends Pick<CheckGroups, 'closesAt' | 'next' | 'round'> {
+  today: string;
+  isClosed: boolean;
+  hasRechecks: boolean;
+  hasUnits: boolean;
+}
+
+function titleOf({ closesAt, round, hasRechecks }: Summary): string {
+  if (closesAt) return 'Due now';
+  if (round.total > 0 && round.done === round.total) return 'Round done';
+  return hasRechecks ? 'No round due' : 'Nothing due';
+}
+
+function nextText({ next, today, isClosed }: Summary): string {
+  if (next) return `Next check ${next.localDate === today ? '' : 'tomorrow '}at ${next.checkTime}`;
+  return isClosed ? 'This store is closed' : 'No checks coming up';
+}
+
+interface RoundSummaryProps extends Summary {
+  onExtra: () => void;
+}
+
 /** Answers "what do I do now?" from across the room. */
-export function RoundSummary({ groups, today, setup }: ChecksToday): ReactElement {
-  const { closesAt, next, round } = groups;
+export function RoundSummary({ onExtra, ...summary }: RoundSummaryProps): ReactElement {
+  const { closesAt, round, hasUnits } = summary;
   const { isShort } = useWindowSize();
-  const idleTitle = round.total > 0 && round.done === round.total ? 'Round done' : 'Nothing due';
-  const noNext = setup.store.active ? 'No checks coming up' : 'This store is closed';
   return (
-    <CardFrame className={`my-2 flex-row items-center gap-4 px-6 ${isShort ? 'py-3' : 'py-6'}`}>
-      <View className={isShort ? 'flex-1 flex-row flex-wrap items-baseline gap-x-4' : 'flex-1 gap-1'}>
-        <Txt variant={isShort ? 'heading' : 'title'} role="heading" tone={closesAt ? 'due' : 'ink'}>
-          {closesAt ? 'Due now' : idleTitle}
-        </Txt>
-        {closesAt ? (
-          <Countdown until={closesAt} variant="heading" />
-        ) : (
-          <Txt variant="heading" tone="muted">
-            {next ? `Next check ${next.localDate === today ? '' : 'tomorrow '}at ${next.checkTime}` : noNext}
+    <CardFrame className={isShort ? 'flex-row' : ''}>
+      <View className={`flex-row items-center gap-4 px-6 ${isShort ? 'flex-1 py-3' : 'min-h-32 py-4'}`}>
+        <View className={isShort ? 'flex-1 flex-row flex-wrap items-baseline gap-x-4' : 'flex-1 gap-1'}>
+          <Txt variant={isShort ? 'heading' : 'title'} role="heading" tone={closesAt ? 'due' : 'ink'}>
+            {titleOf(summary)}
           </Txt>
-        )}
+          {closesAt ? (
+            <Countdown until={closesAt} variant="heading" />
+          ) : (
+            <Txt variant="heading" tone="muted">
+              {nextText(summary)}
+            </Txt>
+          )}
+        </View>
+        {round.total > 0 &&
+          (isShort ? (
+            <Txt variant="row" tone="muted">{`${round.done} of ${round.total} done`}</Txt>
+          ) : (
+            <RoundRing {...round} />
+          ))}
       </View>
-      {round.total > 0 &&
-        (isShort ? (
-          <Txt variant="row" tone="muted">{`${round.done} of ${round.total} done`}</Txt>
-        ) : (
-          <RoundRing {...round} />
-        ))}
+      {hasUnits && (
+        <View className={`justify-center border-divider ${isShort ? 'border-l' : 'border-t'}`}>
+          <Tappable
+            aria-label="Extra reading"
+            onPress={onExtra}
+            className="min-h-14 flex-row items-center gap-2 rounded-card px-6 active:bg-selected"
+          >
+            <Icon name="add" />
+            <Txt variant="label" tone="muted">
+              Extra reading
+            </Txt>
+          </Tappable>
+        </View>
+      )}
     </CardFrame>
   );
 }

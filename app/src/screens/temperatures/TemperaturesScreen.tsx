@@ -1,38 +1,54 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { Slot } from '@storelog/domain/schedule';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Empty } from '../../components/primitives/Empty';
-import { useTodaysChecks } from '../../hooks/useTodaysChecks';
+import { TabletReadingSheet } from '../../components/records/TabletReadingSheet';
+import { useToasts } from '../../hooks/useToasts';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
-import { CheckList } from './CheckList';
-import { dueItems, restItems } from './checkItems';
-import { RoundSummary } from './RoundSummary';
 import { useUnfinishedReading } from '../reading/useUnfinishedReading';
+import { CheckList, type Destination } from './CheckList';
+import { UnitSheet } from './UnitSheet';
+import { useTodaysItems } from './useTodaysItems';
 
 export function TemperaturesScreen(): ReactElement | null {
-  const checks = useTodaysChecks();
+  const today = useTodaysItems();
   const { hasTwoPanes } = useWindowSize();
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
-  const open = useCallback((slot: Slot): void => navigation.navigate('ReadingEntry', { slot }), [navigation]);
+  const { clear: clearToasts } = useToasts();
+  const [sheet, setSheet] = useState<Destination | null>(null);
+  const open = useCallback(
+    (destination: Destination): void => {
+      setSheet(destination.to === 'pad' ? null : destination);
+      if (destination.to === 'pad') navigation.navigate('ReadingEntry', destination.purpose);
+      // The last reading's toast would lie over the sheet.
+      else clearToasts();
+    },
+    [navigation, clearToasts],
+  );
   useUnfinishedReading();
-  if (!checks) return null;
-  const { setup, groups } = checks;
-  const rest = restItems(groups);
-  if (setup.units.every((unit) => unit.archived) && rest.length + groups.due.length === 0) {
+  if (!today) return null;
+  const { store, units, due, toDo, rest } = today;
+  if (units.length + due.length + rest.length === 0) {
     return <Empty icon="kitchen" title="No units set up — ask head office" />;
   }
 
-  const list = { store: setup.store, onOpen: open };
+  const onClosed = (): void => setSheet((current) => (current === sheet ? null : current));
   return (
     <View className="w-full max-w-today flex-1 flex-row self-center">
-      <CheckList
-        {...list}
-        header={<RoundSummary {...checks} />}
-        items={hasTwoPanes ? dueItems(groups) : [...dueItems(groups), ...rest]}
-      />
-      {hasTwoPanes && rest.length > 0 && <CheckList {...list} items={rest} />}
+      <CheckList store={store} onOpen={open} items={hasTwoPanes ? toDo : [...toDo, ...rest]} />
+      {hasTwoPanes && rest.length > 0 && <CheckList store={store} onOpen={open} items={rest} />}
+      {sheet?.to === 'story' && (
+        <TabletReadingSheet key={sheet.story.recordId} {...sheet.story} store={store} onClosed={onClosed} />
+      )}
+      {sheet?.to === 'units' && (
+        <UnitSheet
+          units={units}
+          due={due}
+          onChoose={(unitId) => open({ to: 'pad', purpose: { unitId } })}
+          onClosed={onClosed}
+        />
+      )}
     </View>
   );
 }

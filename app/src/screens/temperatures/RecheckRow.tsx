@@ -1,0 +1,50 @@
+import { isUnsafe, type Recheck } from '@storelog/domain/entries/unsafeRuns';
+import { valueText } from '@storelog/domain/entries/wording';
+import type { Slot } from '@storelog/domain/schedule';
+import type { StoreTimeline } from '@storelog/domain/setup';
+import { SECOND } from '@storelog/domain/time';
+import type { ReactElement } from 'react';
+import { Txt } from '../../components/primitives/Txt';
+import { valueTone } from '../../components/records/readingLook';
+import { useNow } from '../../hooks/useNow';
+import { whenText } from '../../theme/format';
+import { minutesAndSeconds } from './Countdown';
+import { excursionMarks, ReadingRow } from './ReadingRow';
+
+export interface RecheckToDo {
+  recheck: Recheck;
+  /** The unit's due check, which the same reading serves. */
+  check: Slot | undefined;
+  today: string;
+}
+
+interface RecheckRowProps extends RecheckToDo {
+  store: StoreTimeline;
+  onPress: () => void;
+}
+
+export function RecheckRow({ recheck, check, today, store, onPress }: RecheckRowProps): ReactElement {
+  const { unit, run, dueAt } = recheck;
+  const waitMs = dueAt - useNow(SECOND);
+  const isDue = waitMs <= 0;
+  const unsafe = run.filter(isUnsafe).at(-1)!;
+  const title = `Recheck ${unit.name}`;
+  const marks = excursionMarks(unsafe, ` ${whenText(store, unsafe.entry.at, today)}`);
+  const alsoCheck = check && `Counts as the ${check.checkTime} check too`;
+  const due = isDue ? 'due now' : `due ${whenText(store, dueAt, today)}`;
+  const name = [title, valueText(unsafe), marks[0]?.label, due, alsoCheck].filter(Boolean).join(', ');
+  return (
+    <ReadingRow
+      title={title}
+      reading={unsafe}
+      marks={marks}
+      note={alsoCheck}
+      edge={valueTone(unsafe)}
+      button={{ name, onPress }}
+    >
+      <Txt variant="row" tone={isDue ? 'due' : 'muted'} className="py-0.5">
+        {isDue ? 'Due now' : `Due in ${minutesAndSeconds(Math.floor(waitMs / SECOND))}`}
+      </Txt>
+    </ReadingRow>
+  );
+}
