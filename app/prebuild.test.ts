@@ -38,7 +38,7 @@ test('the iOS app starts from a scene, as Xcode 27 requires', () => {
   assert.doesNotMatch(read('ios/Storelog/AppDelegate.swift'), /UIWindow\(frame:/);
 });
 
-test('the apps ask for nothing but the network and vibration', async () => {
+test('the apps ask for nothing but the network, the speaker and vibration', async () => {
   // Gradle merges in the libraries' manifests, less what the app's own removes.
   const files = Object.keys(dependencies).map((library) => join(androidSourceOf(library), 'AndroidManifest.xml'));
   const manifests = [manifest, ...(await Promise.all(files.filter(existsSync).map(manifestAt)))];
@@ -47,9 +47,17 @@ test('the apps ask for nothing but the network and vibration', async () => {
   for (const permission of listed) if (permission['tools:node'] === 'remove') asked.delete(permission['android:name']);
   assert.deepEqual(
     [...asked].sort(),
-    ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET', 'VIBRATE'].map((name) => `android.permission.${name}`),
+    ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   );
   assert.doesNotMatch(Object.keys(info).join(), /UsageDescription|UIBackgroundModes/);
+});
+
+test('the chime brings no microphone, and nothing that runs in the background', () => {
+  assert.doesNotMatch(JSON.stringify(manifest), /RECORD_AUDIO|FOREGROUND_SERVICE/);
+  assert.deepEqual(application.service ?? [], []);
+  assert.deepEqual([info.NSMicrophoneUsageDescription, info.UIBackgroundModes], [undefined, undefined]);
 });
 
 test("Android copies neither the app's files nor its database to a backup or a new device", async () => {

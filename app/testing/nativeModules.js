@@ -12,6 +12,11 @@ jest.mock('expo-application', () => ({
   getIosIdForVendorAsync: async () => 'ios-tablet',
 }));
 
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => {}) };
+  return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
+});
+
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
   randomUUID: () => require('node:crypto').randomUUID(),

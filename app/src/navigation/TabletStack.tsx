@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
+import { Chime } from '../screens/chime/Chime';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ReadingEntryScreen } from '../screens/reading/ReadingEntryScreen';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
@@ -12,6 +13,8 @@ import type { TabletRoutes } from './routes';
 import { ScreenBack } from './ScreenBack';
 
 const Stack = createNativeStackNavigator<TabletRoutes>();
+
+const AWAY_FROM_CHECKS: (keyof TabletRoutes)[] = ['History', 'VisitorSignIn'];
 
 export function TabletStack(): ReactElement {
   useEffect(() => {
@@ -23,6 +26,12 @@ export function TabletStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation, animationDuration: DURATIONS.screen }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <Chime withToast={AWAY_FROM_CHECKS.includes(state.routes[state.index].name)} />
+        </>
+      )}
       screenLayout={({ children }) => (
         <>
           <ScreenBack />

@@ -4,6 +4,7 @@ import { persistReducer, type PersistConfig, type PersistedState, type Storage }
 import type { Api } from '../services/api';
 import type { TextStore } from '../services/disk';
 import { pagesSlice, setupSlice } from './cache/cache';
+import { chimeSlice } from './chime';
 import type { TabletClock } from './clock';
 import { connectionSlice } from './connection';
 import { createPatientRow } from './patientRow';
@@ -23,6 +24,7 @@ const reducers = {
   notices: noticesSlice.reducer,
   names: namesSlice.reducer,
   noteDraft: noteDraftSlice.reducer,
+  chime: chimeSlice.reducer,
   queue: queueSlice.reducer,
   connection: connectionSlice.reducer,
 };
@@ -88,6 +90,7 @@ export function createAppStore({ secureStore, pageRows, disk }: Places, context:
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
       names: persisted('names', reducers.names, createPatientRow(storeRows)),
       noteDraft: persisted('noteDraft', reducers.noteDraft, createPatientRow(disk)),
+      chime: persisted('chime', reducers.chime, createPatientRow(storeRows)),
       queue: persisted('queue', reducers.queue, context.rows.engine, { ...UNSERIALISED, whitelist: ['writes'] }),
       connection: reducers.connection,
     }),

@@ -1,3 +1,4 @@
+import { PortalHost } from '@gorhom/portal';
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
 import { storeDateAt, storeTimeAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
@@ -16,6 +17,8 @@ import type { TabletRoutes } from '../../navigation/routes';
 import { selectSetup } from '../../state/selectors';
 import { dayText } from '../../theme/format';
 import { titleVariantFor } from '../../theme/type';
+import { ChimeButton } from '../chime/ChimeButton';
+import { DueNotice } from '../chime/DueNotice';
 import { StatusBanners } from './StatusBanners';
 
 interface HomeFrameProps {
@@ -23,30 +26,56 @@ interface HomeFrameProps {
   children: ReactNode;
 }
 
+/** What a tab sends to this portal is drawn over the store's name. */
+export function titleHostOf(log: HomeFrameProps['log']): string {
+  return `${log} title`;
+}
+
 /** The header and banners above each tab. The tab itself is shown only once the store's set-up has arrived. */
 export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
   const store = useAppSelector(selectSetup)?.store;
   const now = useNow(MINUTE);
-  const { isTablet, isShort } = useWindowSize();
+  const { isTablet, isShort, hasTwoPanes } = useWindowSize();
+  const isRoomy = isTablet && !isShort;
   const navigation = useNavigation<NavigationProp<TabletRoutes>>();
   const focused = useIsFocused();
   const openHistory = (): void => navigation.navigate('History', { log });
+  // Temperatures says for itself what is due.
+  const hasNotice = store && focused && log !== 'temperatures';
+  const noticeBelow = hasNotice && !(hasTwoPanes || (isTablet && isShort));
+  const bellBelow = noticeBelow && !isTablet;
+  const bell = store && <ChimeButton today={storeDateAt(store, now)} />;
   return (
     <SafeAreaView edges={['top', 'right', isTablet ? 'bottom' : 'left']} style={{ flex: 1 }}>
       <View className={`w-full max-w-today gap-2 self-center px-4 ${isShort ? 'pt-2' : 'pb-2 pt-4'}`}>
-        <View className="flex-row items-center gap-2">
-          <View className="min-w-0 flex-1 px-1">
+        <View className={`flex-row items-center ${isTablet ? 'gap-2' : ''}`}>
+          <View className="min-h-14 min-w-0 flex-1 justify-center pl-1">
             <Txt variant="label" tone="muted">
               {store ? `${dayText(storeDateAt(store, now))} · ${storeTimeAt(store, now)}` : ''}
             </Txt>
-            <Txt variant={titleVariantFor(store?.name ?? '', isTablet && !isShort)} role="heading">
+            <Txt variant={titleVariantFor(store?.name ?? '', isRoomy)} role="heading">
               {store?.name ?? 'Storelog'}
             </Txt>
+            <PortalHost name={titleHostOf(log)} />
           </View>
-          {store && isTablet && <Button label="History" icon="history" kind="plain" onPress={openHistory} />}
-          {store && !isTablet && <IconButton label="History" icon="history" onPress={openHistory} />}
+          {hasNotice && !noticeBelow && (
+            <View className={isShort ? 'w-1/3' : 'w-72'}>
+              <DueNotice />
+            </View>
+          )}
+          {!bellBelow && bell}
+          {store && isRoomy && <Button label="History" icon="history" kind="plain" onPress={openHistory} />}
+          {store && !isRoomy && <IconButton label="History" icon="history" onPress={openHistory} />}
           <SignOutButton />
         </View>
+        {noticeBelow && (
+          <View className="flex-row items-center gap-2">
+            <View className="min-w-0 flex-1">
+              <DueNotice />
+            </View>
+            {bellBelow && bell}
+          </View>
+        )}
         {focused && <StatusBanners />}
       </View>
       {store ? (

@@ -1,0 +1,37 @@
+import { lastCallOf } from '@storelog/domain/chime';
+import { storeTimeAt } from '@storelog/domain/setup';
+import { MINUTE } from '@storelog/domain/time';
+import { counted } from '@storelog/domain/wording';
+import type { UnloggedNow } from '../../hooks/useUnlogged';
+import { momentText } from '../../theme/format';
+
+export interface DueWords {
+  level: 'none' | 'due' | 'pressing';
+  title: string;
+  detail: string;
+}
+
+export function dueWords({ store, now, today, checks, rechecks, nextAt }: UnloggedNow): DueWords {
+  const recheckCount = counted(rechecks.length, 'recheck');
+  const first = checks.at(0);
+  if (first) {
+    const closing = now >= lastCallOf(first);
+    const time = closing
+      ? `Closes in ${Math.ceil((first.windowEndsAt - now) / MINUTE)} min`
+      : `Until ${storeTimeAt(store, first.windowEndsAt)}`;
+    const title = `${counted(checks.length, 'check')}${rechecks.length > 0 ? `, ${recheckCount}` : ''} due`;
+    return { level: closing || rechecks.length > 0 ? 'pressing' : 'due', title, detail: time };
+  }
+  if (rechecks.length > 0) {
+    return {
+      level: 'pressing',
+      title: `${recheckCount} due`,
+      detail: rechecks.map(({ unit }) => unit.name).join(', '),
+    };
+  }
+  return {
+    level: 'none',
+    title: 'No checks due',
+    detail: nextAt ? `Next: ${momentText(store, nextAt, today)}` : 'None coming up',
+  };
+}
