@@ -5,14 +5,17 @@ export interface Confirmed {
   /** Extra readings and corrections too. A No reading has no value. */
   checks: { unitName: string; valueC: number | null; staffName: string; correctiveAction: string | null }[];
   cleaning: { taskName: string; doneBy: string }[];
+  reasons: { taskName: string; staffName: string; reason: string }[];
+  undone: number;
   visits: { name: string; checkedOut: boolean }[];
   crashed: boolean;
 }
 
 /** Runs in the page, and reads only what is on screen: the form at each Save, and the words that follow it. */
 function watchScreen(): Confirmed {
-  const confirmed: Confirmed = { checks: [], cleaning: [], visits: [], crashed: false };
   const form = { valueC: null as number | null, staffName: '', correctiveAction: null as string | null };
+  const confirmed: Confirmed = { checks: [], cleaning: [], reasons: [], undone: 0, visits: [], crashed: false };
+  let reason = '';
   const labelled = (label: string) => document.querySelector<HTMLInputElement>(`[aria-label="${label}"]`);
   const heard = new WeakSet<Element>();
 
@@ -27,6 +30,7 @@ function watchScreen(): Confirmed {
     form.staffName = labelled('Staff name')?.value ?? form.staffName;
     const typedAction = meant ? null : (labelled('Corrective action')?.value ?? null);
     form.correctiveAction = isWholeAction ? [typedAction, tapped].filter(Boolean).join('. ') : typedAction;
+    reason = labelled('Reason')?.value ?? reason;
   }
 
   function readMessages(): void {
@@ -39,9 +43,14 @@ function watchScreen(): Confirmed {
       heard.add(message);
       const unitName = said(/^Saved: (.+)/);
       const taskName = said(/^(.+) marked done$/);
+      const undone = said(/^(.+) undone$/);
+      const notDone = said(/^Reason saved: (.+)/);
       const name = said(/^You are signed in(Guest \d+)/);
       if (unitName) confirmed.checks.push({ unitName, ...form });
       if (taskName) confirmed.cleaning.push({ taskName, doneBy: form.staffName });
+      if (undone) confirmed.cleaning = confirmed.cleaning.filter((task) => task.taskName !== undone);
+      if (undone) confirmed.undone++;
+      if (notDone) confirmed.reasons.push({ taskName: notDone, staffName: form.staffName, reason });
       if (name) confirmed.visits.push({ name, checkedOut: false });
     }
     for (const visit of confirmed.visits) if (labelled(`Check out ${visit.name}`)) visit.checkedOut = false;

@@ -9,6 +9,8 @@ import { resize } from './safeAreas';
 const JOBS = {
   reading: [/^Temperatures/, /^Fridge/],
   cleaning: [/^Cleaning$/, /To do/],
+  undo: [/^Cleaning$/, /^Task.*, Done/],
+  couldNotDo: [/^Cleaning$/, /To do/],
   signIn: [/^Visitors$/, /^Sign in$/],
   checkOut: [/^Visitors$/, /^Check out/],
 };
@@ -104,6 +106,9 @@ export function hurriedHands(tablet: Page, dice: Dice): (job: Job, careful?: boo
       if (has('Typing mistake') && !textOf('Reason')) return tap(/^Typing mistake$/);
       if (has('Chose the wrong action') && dice.chance(0.5)) return tap(/^Called /);
       if (has('Corrective action')) return tap(textOf('Corrective action') ? /^Save$/ : /^(Closed|Moved|Told) /);
+      if (has('No supplies')) return tap(textOf('Reason') ? /^Save$/ : /^(Broken|No supplies)$/);
+      if (has('Could not do') && job === 'couldNotDo') return tap(/^Could not do$/);
+      if (has('Keep as done')) return tap(job === 'undo' ? /^Undo$/ : /^Keep as done$/);
       if (has('Close')) return tap(has('Mark done') ? /^Mark done$/ : /^Close$/);
       if (textOf('Email') === '') {
         return type({

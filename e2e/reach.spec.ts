@@ -4,6 +4,7 @@ import {
   expect,
   field,
   logReading,
+  markDone,
   perth,
   resize,
   row,
@@ -62,6 +63,26 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(tablet, 'History'), 'Cleaning history');
     await button(tablet, 'Back').tap();
     await visit(button(tablet, 'Sign out'), 'Sign out?');
+  });
+
+  test('for cleaning that is undone or cannot be done', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    const visit = tourOf(tablet);
+    for (const [index, size] of SCREEN_SIZES.entries()) {
+      await resize(tablet, size);
+      await markDone(tablet, `Task ${index + 1}`);
+      // The list scrolls, so no row can be under Undo only if the whole list is below it.
+      const undo = (await button(tablet, 'Undo').boundingBox())!;
+      const listTop = await tablet.getByTestId('tasks').evaluate((list) => list.getBoundingClientRect().top);
+      expect(undo.y + undo.height).toBeLessThanOrEqual(listTop);
+      await expectInReach(tablet, 'Cleaning with Undo');
+    }
+    await visit(row(tablet, 'Task 1'), 'Keep as done');
+    await button(tablet, 'Undo').tap();
+    await expect(row(tablet, 'Task 1')).toContainText('To do');
+    await visit(row(tablet, 'Task 1'), 'Undone by Priya');
+    await button(tablet, 'Could not do').tap();
+    await visit(button(tablet, 'Save'), 'Reason is required');
   });
 
   test('for visitors', async ({ openTablet }) => {

@@ -5,7 +5,7 @@ import { Dialog } from '../primitives/Dialog';
 import { Txt } from '../primitives/Txt';
 
 interface DiscardDialogProps {
-  guard: BackGuard;
+  guard: Pick<BackGuard, 'asking' | 'stay' | 'discard'>;
 }
 
 export function DiscardDialog({ guard }: DiscardDialogProps): ReactElement {

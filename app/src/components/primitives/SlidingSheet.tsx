@@ -28,6 +28,8 @@ const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilit
 
 interface SlidingSheetProps {
   label: string;
+  /** While it is given, Back and a tap outside call this and leave the sheet open. It must keep its identity. */
+  askFirst?: () => void;
   /** Called once it has slid away. */
   onClosed: () => void;
   children: (close: () => void) => ReactNode;
@@ -37,14 +39,14 @@ interface SlidingSheetProps {
  * Opens when mounted, and is gone when unmounted. The library's own modal goes only when its slide reports the end,
  * which never comes if the window changes size on the way. Its scrim then blocks the app for good.
  */
-export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): ReactElement | null {
+export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingSheetProps): ReactElement | null {
   const sheet = useRef<BottomSheet>(null);
   const { width } = useWindowSize();
   const insets = useSafeAreaInsets();
   const [closing, setClosing] = useState(false);
   const close = (): void => setClosing(true);
   const finish = useEffectEvent(onClosed);
-  useBackStep(close);
+  useBackStep(askFirst ?? close);
 
   useEffect(() => {
     if (!closing) return;
@@ -61,13 +63,15 @@ export function SlidingSheet({ label, onClosed, children }: SlidingSheetProps): 
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
+        pressBehavior={askFirst ? 0 : 'close'}
         onPress={() => {
           refuseSecondTap();
-          setClosing(true);
+          if (askFirst) askFirst();
+          else setClosing(true);
         }}
       />
     ),
-    [],
+    [askFirst],
   );
 
   // The portal is outside what head office's lock hides.

@@ -10,10 +10,12 @@ import { whenText } from '../../theme/format';
 import { ListRow } from '../primitives/ListRow';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';
+import { hasStory, TaskStory } from './TaskStory';
 
 interface CleaningRowProps {
   line: CleaningLine;
   store: StoreTimeline;
+  /** Opens the task's sheet. A row that opens none tells the task's story itself. */
   onPress?: () => void;
   /** For head office: when the record arrived. */
   showArrival?: boolean;
@@ -34,22 +36,31 @@ export function cleaningDetail(line: CleaningLine, store: StoreTimeline): string
 }
 
 export function CleaningRow({ line, store, onPress, showArrival }: CleaningRowProps): ReactElement {
-  const { taskPeriod, record, status } = line;
+  const { taskPeriod, record, status, steps } = line;
   const { isTablet } = useWindowSize();
-  const unsent = useIsUnsent(record);
+  const unsent = useIsUnsent(steps.find(({ receivedAt }) => receivedAt === null));
   const icon = taskPeriod.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
   const today = storeDateAt(store, useNow(MINUTE));
   const look = STATUS_LOOKS[isLate(line, today) ? 'late' : status];
-  const detail = cleaningDetail(line, store);
+  const tellsStory = !onPress && hasStory(line);
+  // It takes the detail's one line, so that the rows below stay where they are.
+  const whyNot = onPress && line.reason && `Could not do: ${line.reason}`;
+  const detail = whyNot || (tellsStory && status === 'done') ? undefined : cleaningDetail(line, store);
   return (
     <ListRow
       icon={isTablet ? icon : undefined}
       title={taskPeriod.taskName}
       detail={detail}
       onPress={onPress}
-      accessibilityLabel={onPress && [taskPeriod.taskName, look.label, detail].filter(Boolean).join(', ')}
+      accessibilityLabel={onPress && [taskPeriod.taskName, look.label, detail, whyNot].filter(Boolean).join(', ')}
       trailing={<Pill {...look} />}
     >
+      {whyNot ? (
+        <Txt tone="muted" numberOfLines={1}>
+          {whyNot}
+        </Txt>
+      ) : null}
+      {tellsStory && <TaskStory line={line} store={store} />}
       {unsent ? <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" /> : null}
       {showArrival && status === 'done' && record?.receivedAt ? (
         <Txt variant="small" tone="muted">

@@ -3,17 +3,16 @@ import type { CleaningLine } from '@storelog/domain/statuses';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Empty } from '../../components/primitives/Empty';
-import { useToasts } from '../../hooks/useToasts';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { CleaningGroup } from './CleaningGroup';
 import { TaskSheet } from './TaskSheet';
+import { UndoToast } from './UndoToast';
 import { useCleaningToday } from './useCleaningToday';
-import { useDoneToast } from './useDoneToast';
+import { useTaskToasts } from './useTaskToasts';
 
 export function CleaningScreen(): ReactElement | null {
   const today = useCleaningToday();
-  const toasts = useToasts();
-  const announceDone = useDoneToast();
+  const toasts = useTaskToasts();
   const { hasTwoPanes } = useWindowSize();
   // The task as it was when tapped, so that a refresh or another tablet cannot change an open sheet.
   const [opened, setOpened] = useState<CleaningLine | null>(null);
@@ -37,20 +36,21 @@ export function CleaningScreen(): ReactElement | null {
       {daily.length + weekly.length === 0 ? (
         <Empty icon="cleaning-services" title="No tasks" detail={whyNone} />
       ) : (
-        <ScrollView contentContainerClassName="pb-8">
+        <ScrollView testID="tasks" contentContainerClassName="pb-8">
           <View className={`w-full max-w-today gap-6 self-center px-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
             <CleaningGroup title="Daily" lines={daily} {...group} />
             <CleaningGroup title="This week" lines={weekly} {...group} />
           </View>
         </ScrollView>
       )}
+      {toasts.justDone && <UndoToast key={toasts.justDone.entryId} done={toasts.justDone} onUndo={toasts.undo} />}
       {opened ? (
         <TaskSheet
           key={opened.taskPeriod.id}
           line={opened}
           method={setup.tasks.find((task) => task.id === opened.taskPeriod.taskId)?.method ?? ''}
           store={setup.store}
-          onDone={announceDone}
+          onSaved={(saved, forDay) => toasts.announce(opened.taskPeriod, saved, forDay)}
           onClosed={() => setOpened((line) => (line === opened ? null : line))}
         />
       ) : null}

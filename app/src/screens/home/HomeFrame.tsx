@@ -59,7 +59,7 @@ export function HomeFrame({ log, children }: HomeFrameProps): ReactElement {
             <PortalHost name={titleHostOf(log)} />
           </View>
           {hasNotice && !noticeBelow && (
-            <View className={isShort ? 'w-1/3' : 'w-72'}>
+            <View className={isShort ? 'w-1/3' : 'w-80'}>
               <DueNotice />
             </View>
           )}
