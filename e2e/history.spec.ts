@@ -7,14 +7,21 @@ import {
   logReading,
   markDone,
   openTab,
+  resize,
   row,
   shown,
   test,
   TODAY,
 } from './fixtures';
+import { logBadDay, logFullDay } from './loggedDays';
+import { enterValue } from './padActions';
+import { SCREEN_SIZES } from './reach';
 
 const FRIDGE = { name: 'Dairy fridge', minC: 0, maxC: 5, checkTimes: ['09:00'] };
 
+const ORANGE = 'rgb(255, 160, 64)';
+
+const cells = (page: Page, name: string) => page.getByLabel(new RegExp(`^${name}, `)).filter({ visible: true });
 const missed = (page: Page) => page.getByText('Missed', { exact: true }).filter({ visible: true });
 
 async function openHistory(page: Page, tab: Parameters<typeof openTab>[1], date?: string) {
@@ -138,4 +145,144 @@ test('History opens on the store’s date, stops there, and keeps a typed day th
   await expect(shown(tablet, 'No visitors on this day')).toBeVisible();
   await button(tablet, 'Next day').tap();
   await expect(field(tablet, 'Date')).toHaveValue('2025-05-06');
+});
+
+test('8 units by 4 rounds fit a tablet with no scrolling, even under the offline notice', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await logFullDay({ chain, fremantle, clock }, 8, ['10:00', '13:00', '16:00', '19:00']);
+  const tablet = await openTablet();
+  await openHistory(tablet, 'Temperatures');
+  await expect(cells(tablet, 'Fridge \\d, \\d+:00 check, 3.5 °C')).toHaveCount(32);
+  await tablet.context().setOffline(true);
+  await expect(shown(tablet, /only what this tablet knows/)).toBeVisible();
+  for (const part of [field(tablet, 'Date'), ...(await cells(tablet, 'Fridge \\d').all())])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+});
+
+test('40 units scroll under their rounds’ times, which go with the grid’s end', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await logFullDay({ chain, fremantle, clock }, 40, ['10:00', '12:00', '14:00', '16:00', '18:00', '20:00']);
+  for (let number = 1; number <= 12; number++) {
+    const body = { kind: 'correction', of: 'gone', valueC: 3, reason: `Slip ${number} of 12`, staffName: 'Lee' };
+    const signed = { submissionId: `entry-${number}`, deviceId: 'tablet', at: clock.now() };
+    await chain.call('POST', '/entries', { token: fremantle.token, body: { ...body, ...signed } });
+  }
+  const tablet = await openTablet();
+  await openHistory(tablet, 'Temperatures');
+  const heading = tablet.getByText('20:00 checks').last();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await tablet.mouse.wheel(0, 400);
+      await expect(target).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+
+  await cells(tablet, 'Fridge 3').first().hover();
+  await scrollTo(cells(tablet, 'Fridge 30, 20:00 check'));
+  await expect(field(tablet, 'Date')).not.toBeInViewport();
+  await expect(heading).toBeInViewport();
+  await expectAccessible(tablet);
+  await scrollTo(shown(tablet, 'Slip 12 of 12'));
+  await expect(heading).not.toBeInViewport();
+});
+
+test('a bad day shows every check and reading beside its unit, in order of time, at any size', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await logBadDay({ chain, fremantle, clock });
+  const tablet = await openTablet();
+  await openHistory(tablet, 'Temperatures');
+  const day = {
+    'Dairy fridge': [
+      '09:00 check, 9.0 °C, Too warm, by Priya at 09:31, action: Closed the door',
+      'recheck, 7.5 °C, Too warm, by Tom at 10:02, action: Moved the stock',
+      'recheck, 4.0 °C, by Tom at 10:35',
+      '12:00 check, Missed',
+      'extra reading, 3.5 °C, by Lee at 13:25',
+      '15:00 check, Due now',
+      '18:00 check, Later',
+    ],
+    'Ice cream freezer': [
+      '09:00 check, −18.0 °C, by Priya at 09:33, corrected from 18.0 °C, action: Told the manager',
+      '12:00 check, Defrosting, by Alexandria Papadopoulos-Whitlock at 12:10',
+      '15:00 check, Due now',
+      '18:00 check, Later',
+    ],
+    'Deli counter': [
+      '09:00 check, 3.0 °C, by Priya at 09:34',
+      'set aside, 6.5 °C, Too warm, by Lee at 09:35, action: Turned it down',
+      '12:00 check, Missed',
+      'set aside, 11.0 °C, Too warm, by Lee at 13:20, action: Threw out the ham',
+      '15:00 check, Out of order, by Tom at 15:05, action: Called for repair',
+      '18:00 check, Later',
+    ],
+    'Unknown unit': ['set aside, 2.0 °C, by Lee at 13:30'],
+  };
+
+  for (const { width } of SCREEN_SIZES.slice(0, 3)) {
+    await resize(tablet, { width, height: 1600 });
+    for (const [unit, names] of Object.entries(day)) {
+      await expect
+        .poll(() => cells(tablet, unit).evaluateAll((all) => all.map((cell) => cell.ariaLabel)))
+        .toEqual(names.map((name) => `${unit}, ${name}`));
+    }
+    for (const value of ['9.0 °C', '7.5 °C', '6.5 °C', '11.0 °C'])
+      await expect(cells(tablet, '.*').getByText(value)).toHaveCSS('color', ORANGE);
+    const first = cells(tablet, 'Ice cream freezer').getByText('18.0 °C', { exact: true });
+    await expect(first).toHaveCSS('text-decoration-line', 'line-through');
+    await expectAccessible(tablet);
+  }
+});
+
+test('the day’s exceptions and their actions can be read under the grid', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await logBadDay({ chain, fremantle, clock });
+  const tablet = await openTablet({ viewport: { width: 1280, height: 2400 } });
+  await openHistory(tablet, 'Temperatures');
+  for (const text of [
+    'Action: Closed the door',
+    'Corrected from 18.0 °C to −18.0 °C by Tom at 09:40: Typing mistake',
+    'Set aside: Already logged',
+    'Action: Moved the stock',
+    'Missed the 12:00 check',
+    'Dairy fridge, Deli counter',
+    'Set aside: Outside its time',
+    'Set aside: Unknown to head office',
+    'Action: Called for repair',
+  ])
+    await expect(shown(tablet, text)).toBeVisible();
+});
+
+test('a cell opens its reading, and shows a correction that is made offline as not sent yet', async ({
+  chain,
+  fremantle,
+  clock,
+  openTablet,
+}) => {
+  await logFullDay({ chain, fremantle, clock }, 1, ['10:00']);
+  const tablet = await openTablet();
+  await openHistory(tablet, 'Temperatures');
+  const cell = row(tablet, 'Fridge 1, 10:00 check');
+  await cell.tap();
+  await tablet.context().setOffline(true);
+  await button(tablet, 'Correct').tap();
+  await enterValue(tablet, '2', ['Typing mistake'], 'Tom');
+  const name = 'Fridge 1, 10:00 check, 2.0 °C, by Priya at 10:00, corrected from 3.5 °C';
+  await expect(cell).toHaveAccessibleName(`${name}, not sent yet`);
+  await tablet.context().setOffline(false);
+  await expect(cell).toHaveAccessibleName(name, { timeout: 20_000 });
 });

@@ -1,6 +1,20 @@
+import { readFile } from 'node:fs/promises';
 import { HOUR } from '@storelog/domain/time';
-import { button, expect, field, openRecords, row, shown, signIn, test, TODAY } from './fixtures';
+import { button, expect, expectAccessible, field, openRecords, row, shown, signIn, test, TODAY } from './fixtures';
+import { logBadDay, logFullDay } from './loggedDays';
 import { holdRequests, signOut, unlock, VISIT, visitAt } from './officeActions';
+
+const TALL = { viewport: { width: 1280, height: 2400 } };
+
+/** The rows that start with a time, from the top down, each as its time, subject and outcome. */
+const timedRows = (page) =>
+  page
+    .getByText(/^\d\d:\d\d$/)
+    .evaluateAll((times) =>
+      times
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((time) => `${time.textContent} ${time.nextSibling.firstChild.innerText}`.replace(/[\s\p{Co}]+/gu, ' ')),
+    );
 
 test('an erasure cannot be cancelled once sent, and reaches another admin’s open visit', async ({
   openAdmin,
@@ -87,6 +101,84 @@ test('on a phone held sideways, the header of Records scrolls away', async ({ op
   await expect(button(admin, 'Previous day')).not.toBeInViewport();
 });
 
+test('Needs attention has every reading that was ever unsafe, and all that was missed or set aside', async ({
+  openAdmin,
+  chain,
+  fremantle,
+  clock,
+}) => {
+  await logBadDay({ chain, fremantle, clock });
+  const admin = await openAdmin(TALL);
+  await openRecords(admin, 'Fremantle');
+  await button(admin, 'Needs attention (9)').tap();
+  await expect
+    .poll(() => timedRows(admin))
+    .toEqual([
+      '09:31 Dairy fridge 9.0 °C Too warm',
+      '09:33 Ice cream freezer −18.0 °C 18.0 °C',
+      '09:35 Deli counter 6.5 °C Too warm Set aside: Already logged',
+      '10:02 Dairy fridge 7.5 °C Too warm',
+      '13:00 2 units Missed the 12:00 check',
+      '13:20 Deli counter 11.0 °C Too warm Set aside: Outside its time',
+      '13:30 Unknown unit 2.0 °C Set aside: Unknown to head office',
+      '15:05 Deli counter Out of order',
+    ]);
+});
+
+test('Timeline tells the whole day in order, with each entry as it was made', async ({
+  openAdmin,
+  chain,
+  fremantle,
+  clock,
+}) => {
+  await logBadDay({ chain, fremantle, clock });
+  const admin = await openAdmin(TALL);
+  await openRecords(admin, 'Fremantle');
+  await button(admin, 'Timeline').tap();
+  await expect
+    .poll(() => timedRows(admin))
+    .toEqual([
+      '09:31 Dairy fridge 9.0 °C Too warm',
+      '09:33 Ice cream freezer 18.0 °C Too warm',
+      '09:34 Deli counter 3.0 °C',
+      '09:35 Deli counter 6.5 °C Too warm Set aside: Already logged',
+      '09:40 Ice cream freezer −18.0 °C',
+      '10:02 Dairy fridge 7.5 °C Too warm',
+      '10:35 Dairy fridge 4.0 °C',
+      '11:00 Mop floors Done',
+      '11:05 Mop floors Undone',
+      '11:30 Slicer Could not do',
+      '12:10 Ice cream freezer Defrosting',
+      '13:00 2 units Missed the 12:00 check',
+      '13:20 Deli counter 11.0 °C Too warm Set aside: Outside its time',
+      '13:25 Dairy fridge 3.5 °C',
+      '13:30 Unknown unit 2.0 °C Set aside: Unknown to head office',
+      '15:05 Deli counter Out of order',
+    ]);
+  for (const text of ['Correction · 09:00 check · Tom · arrived at 09:40', 'Recheck · Tom', 'Reason: No hot water'])
+    await expect(shown(admin, text)).toBeVisible();
+  await expectAccessible(admin);
+});
+
+test('Records fits 8 units by 4 rounds, and a cell’s story has no Correct and goes at the lock', async ({
+  openAdmin,
+  chain,
+  fremantle,
+  clock,
+}) => {
+  await logFullDay({ chain, fremantle, clock }, 8, ['10:00', '13:00', '16:00', '19:00']);
+  const admin = await openAdmin();
+  await openRecords(admin, 'Fremantle');
+  const last = row(admin, 'Fridge 8, 19:00 check');
+  await expect(last).toBeInViewport({ ratio: 0.99 });
+  await last.tap();
+  await expect(admin.getByRole('dialog')).toContainText('Arrived at 19:00');
+  await expect(button(admin, 'Correct')).toBeHidden();
+  await clock.set('22:30');
+  await expect(shown(admin, 'Head office is locked')).toBeVisible();
+  await expect(admin.getByText('Fridge 8')).toHaveCount(0);
+});
+
 test('an export to the end of this month stops at today', async ({ openAdmin, fremantle }) => {
   const admin = await openAdmin();
   await row(admin, 'Fremantle').tap();
@@ -96,6 +188,17 @@ test('an export to the end of this month stops at today', async ({ openAdmin, fr
   const downloading = admin.waitForEvent('download');
   await button(admin, 'Export checks').tap();
   expect((await downloading).suggestedFilename()).toBe(`${fremantle.store.id}-checks-2026-10-01-to-${TODAY}.csv`);
+});
+
+test('the export of every entry has what the others leave out', async ({ openAdmin, chain, fremantle, clock }) => {
+  await logBadDay({ chain, fremantle, clock });
+  const admin = await openAdmin();
+  await row(admin, 'Fremantle').tap();
+  await row(admin, 'Export').tap();
+  const downloading = admin.waitForEvent('download');
+  await button(admin, 'Export every entry').tap();
+  const csv = await readFile(await (await downloading).path(), 'utf8');
+  for (const cell of [',7.5,', ',Extra reading,', ',Undo,']) expect(csv).toContain(cell);
 });
 
 test('a failed refresh keeps the records on screen, and mends itself', async ({ openAdmin, chain, fremantle }) => {

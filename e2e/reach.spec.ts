@@ -56,6 +56,8 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(tablet, 'Save'), 'What did you do about it?');
     await button(tablet, 'Closed the door').tap();
     await visit(button(tablet, 'Save'), 'Offline');
+    await visit(button(tablet, 'History'), 'Temperature history');
+    await button(tablet, 'Back').tap();
 
     await visit(tablet.getByRole('tab', { name: 'Cleaning' }), 'Daily');
     await visit(row(tablet, 'Task 1'), 'Method');

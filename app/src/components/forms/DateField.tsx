@@ -12,7 +12,7 @@ import { IconButton } from '../primitives/IconButton';
 import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
 
-export function DateField({ label, value, onChange, error, max }: DateFieldProps): ReactElement {
+export function DateField({ label, value, onChange, error, max, compact }: DateFieldProps): ReactElement {
   // What the iOS wheels show. It is held here, so that a clock tick or a refresh cannot turn them back.
   const [draft, setDraft] = useState<Date | null>(null);
   const maximumDate = max ? deviceNoon(max) : undefined;
@@ -42,7 +42,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
   }
 
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={compact ? null : label} error={error}>
       <View className="flex-row items-center">
         <Tappable
           accessibilityLabel={label}

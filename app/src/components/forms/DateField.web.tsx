@@ -7,6 +7,7 @@ import { longDayText } from '../../theme/format';
 import { RADII } from '../../theme/sizes';
 import { FONTS } from '../../theme/type';
 import { IconButton } from '../primitives/IconButton';
+import { Txt } from '../primitives/Txt';
 import type { DateFieldProps } from './DateFieldProps';
 import { FieldFrame } from './FieldFrame';
 
@@ -27,6 +28,9 @@ const INPUT_STYLE: CSSProperties = {
   fontSize: 18,
 };
 
+/** It reaches up over the line of words, so that the whole box takes a tap. */
+const COMPACT_STYLE: CSSProperties = { ...INPUT_STYLE, minHeight: 54, marginTop: -24, padding: '20px 12px 0' };
+
 function inWords(date: string, max: string): string {
   if (date === '') return 'No date yet';
   if (!isDate(date)) return 'Not a date yet: check the day, month and year';
@@ -34,7 +38,7 @@ function inWords(date: string, max: string): string {
 }
 
 /** The browser orders day and month by its own language, so the date is also given in words. */
-export function DateField({ label, value, onChange, error, max }: DateFieldProps): ReactElement {
+export function DateField({ label, value, onChange, error, max, compact }: DateFieldProps): ReactElement {
   // A year is typed through 0002, 0020 and 0202. Those stay in the field as they are, whatever they are read as.
   const [typing, setTyping] = useState<{ text: string; date: string } | null>(null);
   const input = useRef<HTMLInputElement>(null);
@@ -58,8 +62,14 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
     finishTyping();
   }
 
+  const words = inWords(date, max ?? LAST_DATE);
   return (
-    <FieldFrame label={label} error={error} hint={inWords(date, max ?? LAST_DATE)}>
+    <FieldFrame label={compact ? null : label} error={error} hint={compact ? undefined : words}>
+      {compact && (
+        <Txt variant="small" tone="muted" className="px-3 pt-1">
+          {words}
+        </Txt>
+      )}
       <View className="flex-row items-center">
         <input
           ref={input}
@@ -72,7 +82,7 @@ export function DateField({ label, value, onChange, error, max }: DateFieldProps
           onChange={read}
           onKeyUp={read}
           onBlur={finishTyping}
-          style={INPUT_STYLE}
+          style={compact ? COMPACT_STYLE : INPUT_STYLE}
         />
         {date && !max ? <IconButton icon="close" label="Remove the date" onPress={remove} /> : null}
       </View>

@@ -10,4 +10,6 @@ export interface DateFieldProps {
    * Without it the date may be years away, so the picker starts on the year.
    */
   max?: string;
+  /** No taller than its box, in which the date in words stands for the label. */
+  compact?: boolean;
 }

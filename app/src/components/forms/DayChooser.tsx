@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { longDayText } from '../../theme/format';
 import { DateField } from './DateField';
-import { labelHeight } from './FieldFrame';
 import { IconButton } from '../primitives/IconButton';
 import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
@@ -18,34 +17,30 @@ interface DayChooserProps {
 
 /** A date picker, a step either way, and the chosen day's week. */
 export function DayChooser({ date, today, onChange }: DayChooserProps): ReactElement {
-  const { hasTwoPanes: wide, fontScale } = useWindowSize();
-  const besideField = { paddingTop: labelHeight(fontScale) };
+  const { hasTwoPanes: wide } = useWindowSize();
   const monday = mondayOf(date);
   return (
-    <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
-      <View className={`flex-row gap-2 ${wide ? 'w-96' : ''}`}>
-        <View style={besideField}>
-          <IconButton icon="chevron-left" label="Previous day" repeats onPress={() => onChange(addDays(date, -1))} />
-        </View>
+    <View className={wide ? 'flex-row items-start gap-4' : 'gap-2'}>
+      <View className={`flex-row gap-1 ${wide ? 'w-[416px]' : ''}`}>
+        <IconButton icon="chevron-left" label="Previous day" repeats onPress={() => onChange(addDays(date, -1))} />
         <View className="flex-1">
           <DateField
+            compact
             label="Date"
             value={date}
             max={today}
             onChange={(day) => isDate(day) && day <= today && onChange(day)}
           />
         </View>
-        <View style={besideField}>
-          <IconButton
-            icon="chevron-right"
-            label="Next day"
-            repeats
-            disabled={date >= today}
-            onPress={() => onChange(addDays(date, 1))}
-          />
-        </View>
+        <IconButton
+          icon="chevron-right"
+          label="Next day"
+          repeats
+          disabled={date >= today}
+          onPress={() => onChange(addDays(date, 1))}
+        />
       </View>
-      <View className={`flex-row gap-1 ${wide ? 'flex-1' : ''}`} style={wide && besideField}>
+      <View className={`flex-row gap-1 ${wide ? 'flex-1' : ''}`}>
         {datesFrom(monday, addDays(monday, 6)).map((day, index) => {
           const chosen = day === date;
           const ground = chosen

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { TEXT_STYLES } from '../../theme/type';
 import { Problem } from '../primitives/Problem';
 import { Txt } from '../primitives/Txt';
 
@@ -9,11 +8,6 @@ interface FieldFrameProps {
   error?: string | null;
   hint?: string;
   children: ReactNode;
-}
-
-/** From the top of a field to its box, for lining up what stands beside it. */
-export function labelHeight(fontScale: number): number {
-  return TEXT_STYLES.label.lineHeight * fontScale + 8;
 }
 
 /** The label, edge, hint and error of any field, typed or picked. */

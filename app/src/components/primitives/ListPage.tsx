@@ -13,6 +13,8 @@ interface ListPageProps {
   subtitle?: string;
   /** The first page has nowhere to go back to. */
   first?: boolean;
+  /** For a page that holds a grid. */
+  wide?: boolean;
   action?: ReactNode;
   problem?: string;
   /** Falsy until the page's data has come. */
@@ -20,12 +22,12 @@ interface ListPageProps {
 }
 
 /** A full screen with a title and a way back. Its children bring their own scrolling. */
-export function ListPage({ title, subtitle, first, action, problem, children }: ListPageProps): ReactElement {
+export function ListPage({ title, subtitle, first, wide, action, problem, children }: ListPageProps): ReactElement {
   const navigation = useNavigation();
   const { isShort } = useWindowSize();
   return (
     <SafePage>
-      <View className="w-full max-w-list flex-1 gap-2 self-center px-4">
+      <View className={`w-full flex-1 gap-2 self-center px-4 ${wide ? 'max-w-today' : 'max-w-list'}`}>
         <View className={`flex-row items-center gap-2 ${isShort ? 'pt-2' : 'min-h-20 py-2'}`}>
           {!first && <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />}
           <View className="flex-1">

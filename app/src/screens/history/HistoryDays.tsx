@@ -1,16 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
+import type { Reading } from '@storelog/domain/entries/story';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { DayChooser } from '../../components/forms/DayChooser';
 import { StorePasswordButton } from '../../components/forms/StorePasswordButton';
 import { Empty } from '../../components/primitives/Empty';
+import { TabletReadingSheet } from '../../components/records/TabletReadingSheet';
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
 import { Banner } from '../home/Banner';
-import { DayRow } from './DayRow';
+import { DayList } from './DayList';
 import { useHistoryDay, type LogName } from './useHistoryDay';
 
 interface HistoryDaysProps {
@@ -31,6 +32,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   const now = useNow(MINUTE);
   const today = storeDateAt(setup.store, now);
   const [date, setDate] = useState(today);
+  const [opened, setOpened] = useState<Reading>();
   const { items, loading, isOwnKnowledge, needsPassword, retry } = useHistoryDay(setup, log, date, now);
 
   function inPlaceOfRows(): ReactElement {
@@ -50,26 +52,19 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   }
 
   return (
-    <FlashList
-      tabIndex={0}
-      data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: 24 }}
-      ListHeaderComponent={
-        <View className="gap-2">
-          <DayChooser date={date} today={today} onChange={setDate} />
-          {items && isOwnKnowledge && <Banner tone="waiting" icon="cloud-off" text={OWN_KNOWLEDGE} />}
-        </View>
-      }
-      ListEmptyComponent={inPlaceOfRows()}
-      renderItem={({ item }) => (
-        <View className="pb-2">
-          <DayRow item={item} store={setup.store} />
-        </View>
+    <>
+      <DayList store={setup.store} items={items ?? []} empty={inPlaceOfRows()} onOpen={setOpened}>
+        <DayChooser date={date} today={today} onChange={setDate} />
+        {items && isOwnKnowledge && <Banner tone="waiting" icon="cloud-off" text={OWN_KNOWLEDGE} />}
+      </DayList>
+      {opened && (
+        <TabletReadingSheet
+          period={opened.entry.period}
+          recordId={opened.entry.recordId}
+          store={setup.store}
+          onClosed={() => setOpened(undefined)}
+        />
       )}
-    />
+    </>
   );
 }

@@ -13,5 +13,9 @@ const LOG_TITLES = { temperatures: 'Temperature history', cleaning: 'Cleaning hi
 export function HistoryScreen({ route }: HistoryScreenProps): ReactElement {
   const { log } = route.params;
   const setup = useAppSelector(selectSetup);
-  return <ListPage title={LOG_TITLES[log]}>{setup && <HistoryDays setup={setup} log={log} />}</ListPage>;
+  return (
+    <ListPage title={LOG_TITLES[log]} wide={log === 'temperatures'}>
+      {setup && <HistoryDays setup={setup} log={log} />}
+    </ListPage>
+  );
 }

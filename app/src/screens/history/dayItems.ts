@@ -1,8 +1,10 @@
-import { checkLinesOn, cleaningLines, progressOf, type CheckLine, type CleaningLine } from '@storelog/domain/statuses';
 import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
-import { checksIn, entriesIn, storiesIn } from '@storelog/domain/entries/story';
-import { slotsOn } from '@storelog/domain/schedule';
-import { storeTimeAt, type StoreSetup } from '@storelog/domain/setup';
+import { entriesIn, storiesIn } from '@storelog/domain/entries/story';
+import { identityOf } from '@storelog/domain/entries/verdict';
+import type { Cell, Round, UnitDay } from '@storelog/domain/grid';
+import type { Slot } from '@storelog/domain/schedule';
+import type { StoreSetup } from '@storelog/domain/setup';
+import { cleaningLines, progressOf, type CleaningLine } from '@storelog/domain/statuses';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
 import type { ListedEntry, LogItem } from '@storelog/domain/wire/log';
 import { counted } from '@storelog/domain/wording';
@@ -10,38 +12,23 @@ import { dayText } from '../../theme/format';
 
 /** One row of a day's list. */
 export type DayItem = { key: string } & (
-  | { kind: 'title'; title: string; aside: string }
-  | { kind: 'check'; line: CheckLine }
+  | { kind: 'title'; title: string; aside?: string }
+  | { kind: 'rounds'; rounds: Round[] }
+  | { kind: 'unit'; unit: UnitDay; columns?: Round[] }
+  | { kind: 'gridEnd' }
+  | { kind: 'entry'; entry: ListedEntry; cell?: Cell; asEntered?: boolean }
+  | { kind: 'missed'; slots: Slot[] }
   | { kind: 'cleaning'; line: CleaningLine }
-  | { kind: 'setAside'; entry: ListedEntry }
   | { kind: 'visit'; visit: VisitPublic; date: string }
 );
+
+export function titled(title: string, rows: DayItem[]): DayItem[] {
+  return rows.length === 0 ? [] : [{ kind: 'title', key: title, title }, ...rows];
+}
 
 function progressTitle(title: string, lines: { status: string }[]): DayItem {
   const { done, total } = progressOf(lines);
   return { kind: 'title', key: title, title, aside: `${done} of ${total} done` };
-}
-
-/** These lead their list, so that an unsafe reading among them is not overlooked. */
-function setAsideItems(title: string, entries: ListedEntry[]): DayItem[] {
-  const rows = entries
-    .filter(({ setAside }) => setAside)
-    .map((entry): DayItem => ({ kind: 'setAside', key: `${entry.recordId} ${entry.submissionId}`, entry }));
-  return rows.length === 0 ? [] : [{ kind: 'title', key: title, title, aside: String(rows.length) }, ...rows];
-}
-
-/** A day's checks, a round at a time. */
-export function checkItems({ store, units }: StoreSetup, date: string, items: LogItem[], now: number): DayItem[] {
-  const lines = checkLinesOn(date, slotsOn(store, units, date), checksIn(items), now);
-  const rounds = [...new Set(lines.map((line) => line.slot.dueAt))].flatMap((dueAt): DayItem[] => {
-    const round = lines.filter((line) => line.slot.dueAt === dueAt);
-    return [
-      { ...progressTitle(`${storeTimeAt(store, dueAt)} checks`, round), key: String(dueAt) },
-      ...round.map((line): DayItem => ({ kind: 'check', key: line.slot.id, line })),
-    ];
-  });
-  const readings = entriesIn(items).filter((entry) => 'valueC' in entry);
-  return [...setAsideItems('Set aside', readings), ...rounds];
 }
 
 function periodTitle({ frequency, firstDate, lastDate }: Period, date: string): string {
@@ -60,8 +47,10 @@ export function cleaningItems({ store, tasks }: StoreSetup, date: string, items:
       ...lines.map((line): DayItem => ({ kind: 'cleaning', key: line.taskPeriod.id, line })),
     ];
   });
-  const entries = entriesIn(items).filter((entry) => !('valueC' in entry));
-  return [...setAsideItems('Cleaning set aside', entries), ...periods];
+  const setAside = entriesIn(items)
+    .filter((entry) => entry.setAside && !('valueC' in entry))
+    .map((entry): DayItem => ({ kind: 'entry', key: identityOf(entry), entry }));
+  return [...titled('Cleaning set aside', setAside), ...periods];
 }
 
 /** Everyone who was on site that day, including those who had signed in before it. */

@@ -1,13 +1,16 @@
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
+import { gridOf } from '@storelog/domain/grid';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
+import { useGridRoom } from '../../hooks/useGridRoom';
 import { useLogItems } from '../../hooks/useLogItems';
 import type { TabletRoutes } from '../../navigation/routes';
 import { fetchOlderDay } from '../../state/cache/refresh';
 import { selectDayKnown, selectConnection, selectVisits } from '../../state/selectors';
 import { selectCanSync } from '../../state/session/session';
-import { checkItems, cleaningItems, visitItems, type DayItem } from './dayItems';
+import { checkItems } from './checkItems';
+import { cleaningItems, visitItems, type DayItem } from './dayItems';
 
 export type LogName = TabletRoutes['History']['log'];
 
@@ -30,6 +33,7 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   const canSync = useAppSelector(selectCanSync);
   const logged = useLogItems(periodKeysShownOn(date));
   const visits = useAppSelector(selectVisits);
+  const room = useGridRoom().rounds;
   const [attempt, setAttempt] = useState(0);
   const [loading, setLoading] = useState(true);
 
@@ -45,9 +49,9 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
 
   const items = useMemo(() => {
     if (!known && date !== storeDateAt(setup.store, now)) return null;
-    if (log === 'temperatures') return checkItems(setup, date, logged, now);
+    if (log === 'temperatures') return checkItems(gridOf(setup, date, logged, now), logged, room);
     return log === 'cleaning' ? cleaningItems(setup, date, logged, now) : visitItems(setup, date, visits);
-  }, [known, log, setup, date, now, logged, visits]);
+  }, [known, log, setup, date, now, logged, visits, room]);
 
   return {
     items,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { addDays, isDate } from '@storelog/domain/calendar';
 import { storeDateAt } from '@storelog/domain/setup';
 import type { ExportName } from '@storelog/domain/wire/api';
@@ -14,12 +14,20 @@ import { useExportFileMutation, useStoreQuery } from '../../../state/office/offi
 import { ClockNotice } from '../ClockNotice';
 import { useServerNow } from '../useServerNow';
 
-const FILES: [ExportName, string][] = [
-  ['checks', 'checks'],
-  ['cleaning', 'cleaning'],
-  ['visits', 'visits'],
-  ['set-aside', 'set-aside entries'],
-  ['entries', 'every entry'],
+const FILES: { name: ExportName; title: string; holds: string }[] = [
+  { name: 'checks', title: 'checks', holds: 'One row for each check, done or missed, after any correction.' },
+  { name: 'cleaning', title: 'cleaning', holds: 'One row for each task in each day or week.' },
+  { name: 'visits', title: 'visits', holds: 'Who came and when, with no contact details or signatures.' },
+  {
+    name: 'entries',
+    title: 'every entry',
+    holds: 'All that staff entered, as they entered it. Rechecks, extra readings and undone tasks are here.',
+  },
+  {
+    name: 'set-aside',
+    title: 'set-aside entries',
+    holds: 'Only the entries that could not be the record, such as a second reading of one check.',
+  },
 ];
 
 /** The longest three months, which is what an inspector asks for. */
@@ -78,21 +86,21 @@ export function ExportScreen({ route }: AdminScreenProps<'Export'>): ReactElemen
           max={today}
           error={errors?.to?.[0]}
         />
-        <Txt tone="muted">
-          Each file opens in a spreadsheet, with times on the store’s clock, and stops at today. The visits file has no
-          contact details or signatures. Set-aside entries are those that could not be the record, such as a second
-          reading of one check.
-        </Txt>
-        {FILES.map(([name, contents]) => (
-          <Button
-            key={name}
-            kind="plain"
-            icon="file-download"
-            label={`Export ${contents}`}
-            busy={exporting.isLoading && exporting.originalArgs?.name === name}
-            disabled={errors !== undefined || exporting.isLoading}
-            onPress={() => void download(name)}
-          />
+        <Txt tone="muted">Each file opens in a spreadsheet, with times on the store’s clock, and stops at today.</Txt>
+        {FILES.map(({ name, title, holds }) => (
+          <View key={name} className="gap-1">
+            <Button
+              kind="plain"
+              icon="file-download"
+              label={`Export ${title}`}
+              busy={exporting.isLoading && exporting.originalArgs?.name === name}
+              disabled={errors !== undefined || exporting.isLoading}
+              onPress={() => void download(name)}
+            />
+            <Txt variant="small" tone="muted" className="px-4 text-center">
+              {holds}
+            </Txt>
+          </View>
         ))}
       </ScrollView>
     </ListPage>

@@ -1,16 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
+import type { Reading } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { Chip } from '../../../components/primitives/Chip';
+import { ActivityIndicator } from 'react-native';
 import { Empty } from '../../../components/primitives/Empty';
 import { Problem } from '../../../components/primitives/Problem';
+import { Segments } from '../../../components/primitives/Segments';
+import { ReadingSheet } from '../../../components/records/ReadingSheet';
 import { VisitRow } from '../../../components/records/VisitRow';
 import { COLOURS } from '../../../theme/colours';
-import { DayRow } from '../../history/DayRow';
-import type { DayItem } from '../../history/dayItems';
+import { DayList } from '../../history/DayList';
+import { useServerNow } from '../useServerNow';
 import { EmailPill } from './EmailPill';
-import { isTrouble, RECORD_VIEWS, type RecordView } from './recordItems';
+import { RECORD_VIEWS, troubleCount, type RecordView } from './recordItems';
 import { useRecordViews } from './useRecordViews';
 
 const NOTHING_IN: Record<RecordView, string> = {
@@ -19,6 +20,7 @@ const NOTHING_IN: Record<RecordView, string> = {
   Checks: 'No checks on this day',
   Cleaning: 'No tasks on this day',
   Visits: 'No visitors on this day',
+  Timeline: 'No records on this day',
 };
 
 interface RecordListProps {
@@ -31,49 +33,45 @@ interface RecordListProps {
 
 export function RecordList({ store, date, onOpenVisit, children }: RecordListProps): ReactElement {
   const [view, setView] = useState<RecordView>('All');
-  const { views, problem } = useRecordViews(store, date);
-  const troubles = views?.All.filter(isTrouble).length;
-
-  function rowOf(item: DayItem): ReactElement {
-    if (item.kind !== 'visit') return <DayRow item={item} store={store} showArrival />;
-    const { visit } = item;
-    return (
-      <VisitRow visit={visit} store={store} date={item.date} onPress={() => onOpenVisit(visit.id)}>
-        <EmailPill visit={visit} />
-      </VisitRow>
-    );
-  }
-
-  const header = (
-    <View className="gap-2">
-      {children}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 pt-2">
-        {RECORD_VIEWS.map((name) => (
-          <Chip
-            key={name}
-            label={name === 'Needs attention' && troubles ? `${name} (${troubles})` : name}
-            selected={name === view}
-            onPress={() => setView(name)}
-          />
-        ))}
-      </ScrollView>
-    </View>
-  );
+  const [opened, setOpened] = useState<Reading>();
+  const now = useServerNow();
+  const { views, logged, problem } = useRecordViews(store, date);
+  const troubles = views && troubleCount(views.All);
   const loading = problem ? null : <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />;
 
   return (
     <>
       <Problem message={problem} />
-      <FlashList
-        tabIndex={0}
-        data={views?.[view]}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={views ? <Empty icon="event-note" title={NOTHING_IN[view]} /> : loading}
-        renderItem={({ item }) => <View className="pb-2">{rowOf(item)}</View>}
-      />
+      <DayList
+        showArrival
+        store={store}
+        items={views?.[view] ?? []}
+        onOpen={setOpened}
+        empty={views ? <Empty icon="event-note" title={NOTHING_IN[view]} /> : loading}
+        visitRow={(visit) => (
+          <VisitRow visit={visit} store={store} date={date} onPress={() => onOpenVisit(visit.id)}>
+            <EmailPill visit={visit} />
+          </VisitRow>
+        )}
+      >
+        {children}
+        <Segments
+          choices={RECORD_VIEWS}
+          chosen={view}
+          labelOf={(name) => (name === 'Needs attention' && troubles ? `${name} (${troubles})` : name)}
+          onChoose={setView}
+        />
+      </DayList>
+      {opened && (
+        <ReadingSheet
+          showArrival
+          recordId={opened.entry.recordId}
+          items={logged}
+          store={store}
+          now={now}
+          onClosed={() => setOpened(undefined)}
+        />
+      )}
     </>
   );
 }

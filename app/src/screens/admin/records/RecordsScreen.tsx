@@ -13,12 +13,12 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
   const { data: store, error } = useStoreQuery({ storeId });
   const now = useServerNow();
   const [chosenDate, setChosenDate] = useState<string>();
-  if (!store) return <ListPage title="Records" problem={error?.message} />;
+  if (!store) return <ListPage wide title="Records" problem={error?.message} />;
 
   const today = storeDateAt(store, now);
   const date = chosenDate ?? today;
   return (
-    <ListPage title="Records" subtitle={`${store.name} · ${storeZonesOn(store, date).join(', then ')} time`}>
+    <ListPage wide title="Records" subtitle={`${store.name} · ${storeZonesOn(store, date).join(', then ')} time`}>
       <RecordList
         store={store}
         date={date}

@@ -1,5 +1,7 @@
 import type { Store } from '@storelog/domain/setup';
+import type { LogItem } from '@storelog/domain/wire/log';
 import { useMemo } from 'react';
+import { useGridRoom } from '../../../hooks/useGridRoom';
 import { useDayQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
 import type { DayItem } from '../../history/dayItems';
 import { useServerNow } from '../useServerNow';
@@ -8,12 +10,14 @@ import { recordItems, type RecordView } from './recordItems';
 interface RecordedDay {
   /** Absent until the whole day has come. */
   views?: Record<RecordView, DayItem[]>;
+  logged: LogItem[];
   problem?: string;
 }
 
 export function useRecordViews(store: Store, date: string): RecordedDay {
   const storeId = store.id;
   const now = useServerNow();
+  const room = useGridRoom().rounds;
   const units = useUnitsQuery({ storeId });
   const tasks = useTasksQuery({ storeId });
   // `data` would be the last date's records until this date's have come.
@@ -21,7 +25,7 @@ export function useRecordViews(store: Store, date: string): RecordedDay {
 
   const views = useMemo(() => {
     if (!units.data || !tasks.data || !day) return undefined;
-    return recordItems({ store, units: units.data, tasks: tasks.data }, date, day, now);
-  }, [store, units.data, tasks.data, date, day, now]);
-  return { views, problem: (dayFault ?? units.error ?? tasks.error)?.message };
+    return recordItems({ store, units: units.data, tasks: tasks.data }, date, day, now, room);
+  }, [store, units.data, tasks.data, date, day, now, room]);
+  return { views, logged: day?.items ?? [], problem: (dayFault ?? units.error ?? tasks.error)?.message };
 }
