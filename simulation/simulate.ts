@@ -1,4 +1,5 @@
 import './release';
+import { groupedBy } from '@storelog/domain/lists';
 import { DAY, HOUR, MINUTE } from '@storelog/domain/time';
 import { startChain } from '../server/testing/harness';
 import { audit } from './audit';
@@ -115,7 +116,8 @@ export async function simulate(seed: number, size: Size, tally: Tally) {
       count,
     };
     const broken = await live(world, size);
-    if (broken.length > 0) throw new Error(`${broken.length} broken promises\n${broken.slice(0, 10).join('\n')}`);
+    const examples = [...groupedBy(broken, (line) => line.split(':')[0]).values()].flatMap((kind) => kind.slice(0, 3));
+    if (broken.length > 0) throw new Error(`${broken.length} broken promises\n${examples.join('\n')}`);
     count('entries', world.work.size + world.visits.size);
     count('visits', world.visits.size);
   } catch (cause) {
