@@ -11,14 +11,19 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
 } from 'kysely';
 import type { Logger } from 'pino';
+import { memoise } from '@storelog/domain/memoise';
 import { SECOND } from '@storelog/domain/time';
 import { DiskWatch, isBusy } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
+
+/** Longer statements are bulk inserts, which come in too many sizes to be worth keeping. */
+const LONGEST_KEPT_SQL = 1500;
 
 const LOCK_WAIT = 3 * SECOND;
 const LOCK_POLL = 20;
@@ -50,7 +55,16 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function dialectOf(database: Sqlite.Database): Dialect {
+function dialectOf(handle: Sqlite.Database): Dialect {
+  const kept = memoise((text: string) => handle.prepare(text));
+  const database: SqliteDatabase = {
+    prepare: (text) => (text.length <= LONGEST_KEPT_SQL ? kept(text) : handle.prepare(text)),
+    close: () => handle.close(),
+    // Tells Kysely when SQLite has rolled back by itself. A second rollback would fail, and hide the cause.
+    get inTransaction() {
+      return handle.inTransaction;
+    },
+  };
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new PatientDriver({ database }),
     createAdapter: () => new TransactionalAdapter(),
