@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { isDate } from '@storelog/domain/calendar';
 import { recentPages } from '@storelog/domain/entries/pages';
+import { memoiseWeakly } from '@storelog/domain/memoise';
 import { storeDateAt } from '@storelog/domain/setup';
 import type { Stamps } from '@storelog/domain/wire/log';
 import type { Context } from '../context';
@@ -39,8 +40,11 @@ async function readStamps(queries: Queries, storeId: string, today: string): Pro
   return { stamp: dated(store.stamp, today), setup: dated(store.setup_stamp, today), pages };
 }
 
+/** Once for each look, however many of head office's screens are waiting. */
+const digestOf = memoiseWeakly((stamps: StoreStamps) => hash('sha256', JSON.stringify([...stamps])));
+
 function chainStamp(stamps: StoreStamps, inContact: string[]): string {
-  return hash('sha256', JSON.stringify([...stamps, inContact]), 'base64url');
+  return hash('sha256', JSON.stringify([digestOf(stamps), inContact]), 'base64url');
 }
 
 /** How tablets and head office's screens keep up. */
