@@ -2,19 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { HOUR } from '@storelog/domain/time';
 import { button, expect, expectAccessible, field, openRecords, row, shown, signIn, test, TODAY } from './fixtures';
 import { logBadDay, logFullDay } from './loggedDays';
-import { holdRequests, signOut, unlock, VISIT, visitAt } from './officeActions';
+import { holdRequests, signOut, timedRows, unlock, VISIT, visitAt } from './officeActions';
 
 const TALL = { viewport: { width: 1280, height: 2400 } };
-
-/** The rows that start with a time, from the top down, each as its time, subject and outcome. */
-const timedRows = (page) =>
-  page
-    .getByText(/^\d\d:\d\d$/)
-    .evaluateAll((times) =>
-      times
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((time) => `${time.textContent} ${time.nextSibling.firstChild.innerText}`.replace(/[\s\p{Co}]+/gu, ' ')),
-    );
 
 test('an erasure cannot be cancelled once sent, and reaches another admin’s open visit', async ({
   openAdmin,

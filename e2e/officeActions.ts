@@ -50,6 +50,17 @@ export async function holdRequests(page: Page, url: string) {
   return release;
 }
 
+/** The rows that start with a time, from the top down, each as its time, subject and outcome. */
+export function timedRows(page) {
+  return page
+    .getByText(/^\d\d:\d\d$/)
+    .evaluateAll((times) =>
+      times
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((time) => `${time.textContent} ${time.nextSibling.firstChild.innerText}`.replace(/[\s\p{Co}]+/gu, ' ')),
+    );
+}
+
 export const VISIT = {
   public: { id: 'visit-1', name: 'Dana Whitlock', company: 'Coldline Refrigeration', visitorType: 'supplier' },
   private: {
