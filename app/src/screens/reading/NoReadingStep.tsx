@@ -1,5 +1,5 @@
 import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
-import { NO_READINGS, type NoReading } from '@storelog/domain/readings';
+import { needsAction, NO_READINGS, type NoReading } from '@storelog/domain/readings';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { FormPage } from '../../components/forms/FormPage';
@@ -9,6 +9,7 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { Problem } from '../../components/primitives/Problem';
 import { Txt } from '../../components/primitives/Txt';
 import { PurposeNote } from './PurposeNote';
+import { SAVES_AT_ONCE } from './Question';
 import type { ReadingEntry } from './useReadingEntry';
 
 const CHOICES: Record<NoReading, { icon: Glyph; detail: string }> = {
@@ -48,6 +49,7 @@ export function NoReadingStep({ entry, onBack }: NoReadingStepProps): ReactEleme
             {...CHOICES[noReading]}
             title={NO_READING_NAMES[noReading]}
             accessibilityLabel={NO_READING_NAMES[noReading]}
+            trailing={!needsAction({ valueC: null, noReading }, entry.unit) && SAVES_AT_ONCE}
             onPress={() => entry.saveInstead({ valueC: null, noReading })}
           />
         ))}

@@ -6,6 +6,13 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { Txt } from '../../components/primitives/Txt';
 import { hasAction, toggleAction } from './commonActions';
 
+/** Ends a row in place of its arrow, which would promise another step. */
+export const SAVES_AT_ONCE = (
+  <Txt variant="label" tone="muted">
+    Save
+  </Txt>
+);
+
 interface QuestionProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
   label: string;
@@ -33,6 +40,7 @@ export function Question(props: QuestionProps): ReactElement {
               key={answer}
               title={answer}
               accessibilityLabel={answer}
+              trailing={SAVES_AT_ONCE}
               onPress={() => onAnswered(isGiven ? value : toggled)}
             />
           ) : (

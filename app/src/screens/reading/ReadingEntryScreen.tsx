@@ -30,7 +30,7 @@ export function ReadingEntryScreen({
     showToast(`Saved: ${entry.unit.unitName}`);
     leave();
   });
-  const { pending, held, step } = entry;
+  const { pending, held, step, unfinished } = entry;
   const now = useNow(MINUTE);
   // A reading that was saved in time stands once no other can take its place.
   const readingStands = held !== undefined && !canChange(held, now);
@@ -39,6 +39,11 @@ export function ReadingEntryScreen({
 
   // The last unit's toast would lie over the keys.
   useEffect(() => clearToasts(), [clearToasts]);
+
+  // A note that was left behind by a restart belongs to a reading that has gone.
+  useEffect(() => {
+    if (!unfinished) dispatch(noteCleared());
+  }, [dispatch, unfinished]);
 
   function leave(): void {
     dispatch(noteCleared());

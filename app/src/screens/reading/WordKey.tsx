@@ -14,7 +14,7 @@ export function WordKey({ label, large, onPress }: WordKeyProps): ReactElement {
     <Tappable
       aria-label={label}
       onPress={onPress}
-      className="grow select-none items-center justify-center rounded-row border border-edge px-1 active:bg-selected"
+      className={`grow select-none items-center justify-center rounded-row border border-edge active:bg-selected ${large ? 'px-3' : 'px-1'}`}
     >
       <Txt variant={large ? 'label' : 'small'} maxFontSizeMultiplier={1.2} className="text-center">
         {label}
