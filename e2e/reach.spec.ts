@@ -13,6 +13,7 @@ import {
   tapKeys,
   VISITOR,
 } from './fixtures';
+import { finishWith } from './padActions';
 import { expectInReach, expectInReachAtEverySize, SCREEN_SIZES } from './reach';
 import { test, typeDetails } from './visitorFixtures';
 
@@ -47,9 +48,6 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     }
     await tablet.context().setOffline(true);
     await visit(row(tablet, 'Fridge 5'), 'Type the temperature');
-    await visit(button(tablet, 'No reading'), 'Why is there no reading?');
-    await visit(button(tablet, 'Out of order'), 'Moved the food');
-    await button(tablet, 'Back').tap();
     await tapKeys(tablet, '45');
     await visit(button(tablet, 'Back'), 'Leave without saving?');
     await button(tablet, 'Keep editing').tap();
@@ -85,6 +83,22 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(row(tablet, 'Task 1'), 'Undone by Priya');
     await button(tablet, 'Could not do').tap();
     await visit(button(tablet, 'Save'), 'Reason is required');
+  });
+
+  test('for no reading, a second unsafe one and a correction', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    const visit = tourOf(tablet);
+    await logReading(tablet, 'Fridge 1', '9', 'Priya', 'Closed the door');
+    await row(tablet, 'Done: Fridge 1').tap();
+    await visit(button(tablet, 'Correct'), 'Was 9.0 °C');
+    await visit(button(tablet, 'Change action'), 'Why are you correcting it?');
+    await finishWith(tablet, 'Told the manager', 'Did more about it', 'Save');
+    await row(tablet, 'Recheck Fridge 1').tap();
+    await visit(button(tablet, 'No reading'), 'Why is there no reading?');
+    await visit(button(tablet, 'Out of order'), 'Moved the food');
+    await button(tablet, 'Back').tap();
+    await tapKeys(tablet, '45');
+    await visit(button(tablet, 'Save'), 'Tell the manager now');
   });
 
   test('for visitors', async ({ openTablet }) => {
