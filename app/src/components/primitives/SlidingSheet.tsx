@@ -26,6 +26,9 @@ import { MAX_WIDTHS, RADII } from '../../theme/sizes';
 
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null } as const;
 
+/** The library takes a position of 0 for none, so turning the device would leave a sheet that fills it off the screen. */
+const GAP_ABOVE = 4;
+
 interface SlidingSheetProps {
   label: string;
   /** While it is given, Back and a tap outside call this and leave the sheet open. It must keep its identity. */
@@ -41,7 +44,7 @@ interface SlidingSheetProps {
  */
 export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingSheetProps): ReactElement | null {
   const sheet = useRef<BottomSheet>(null);
-  const { width } = useWindowSize();
+  const { width, height } = useWindowSize();
   const insets = useSafeAreaInsets();
   const [closing, setClosing] = useState(false);
   const close = (): void => setClosing(true);
@@ -87,6 +90,7 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
+        maxDynamicContentSize={height - insets.top - GAP_ABOVE}
         animationConfigs={{ duration: DURATIONS.sheet }}
         style={{
           marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2),
