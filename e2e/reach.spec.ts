@@ -101,6 +101,15 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(tablet, 'Save'), 'Tell the manager now');
   });
 
+  test('for a recheck and the sheets of Today', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    const visit = tourOf(tablet);
+    await logReading(tablet, 'Fridge 1', '9', 'Priya', 'Closed the door');
+    await visit(row(tablet, 'Done: Fridge 1'), 'Action: Closed the door');
+    await visit(button(tablet, 'Close'), 'Recheck Fridge 1');
+    await visit(button(tablet, 'Extra reading'), 'It does not count as a check');
+  });
+
   test('for visitors', async ({ openTablet }) => {
     const tablet = await openTablet();
     const visit = tourOf(tablet);

@@ -1,8 +1,8 @@
 import { isReading, type LoggedReading } from '@storelog/domain/entries/correction';
-import { accountOf, canCorrect, type Step } from '@storelog/domain/entries/readingAccount';
+import { accountOf, canCorrect } from '@storelog/domain/entries/readingAccount';
 import { checkTimeOf, KIND_NAMES, subjectOf } from '@storelog/domain/entries/wording';
 import { storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
-import type { LogItem } from '@storelog/domain/wire/log';
+import type { LoggedEntry, LogItem } from '@storelog/domain/wire/log';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { dayText } from '../../theme/format';
@@ -37,11 +37,15 @@ export function ReadingSheet(props: ReadingSheetProps): ReactElement | null {
   const checkTime = checkTimeOf(first);
   const kind = checkTime ? `${checkTime} check` : isRecheck ? 'Recheck' : KIND_NAMES[first.kind];
   const isMissed = isMarkedMissed || now >= (first.slot?.windowEndsAt ?? Infinity);
+  const isStanding = (entry: LoggedEntry): boolean => entry.submissionId === reading?.entry.submissionId;
 
-  function correctButton(entry: LoggedReading | Step['entry'], name?: string): ReactElement | null {
-    if (!onCorrect || !isReading(entry) || !canCorrect(entry, now)) return null;
-    const look = { label: 'Correct', icon: 'edit', kind: 'plain', className: 'self-start' } as const;
-    return <Button {...look} accessibilityLabel={name} onPress={() => onCorrect(entry)} />;
+  /** One that was set aside can be corrected too, since a mistyped value is unsafe wherever it stands. */
+  function correctButton(entry: LoggedEntry): ReactElement | null {
+    if (!onCorrect || entry.recordId !== recordId || !isReading(entry) || !canCorrect(entry, now)) return null;
+    const button = { icon: 'edit', kind: 'plain', onPress: () => onCorrect(entry) } as const;
+    if (isStanding(entry)) return <Button {...button} label="Correct" />;
+    const name = `Correct this one, by ${entry.staffName} at ${storeTimeAt(store, entry.at)}`;
+    return <Button {...button} label="Correct this one" accessibilityLabel={name} className="mt-1 self-start" />;
   }
 
   return (
@@ -64,12 +68,7 @@ export function ReadingSheet(props: ReadingSheetProps): ReactElement | null {
                   showArrival={showArrival}
                   isLast={index === steps.length - 1}
                 >
-                  {entry.recordId === recordId &&
-                    entry.submissionId !== reading?.entry.submissionId &&
-                    correctButton(
-                      entry,
-                      `Correct the reading by ${entry.staffName} at ${storeTimeAt(store, entry.at)}`,
-                    )}
+                  {!isStanding(entry) && correctButton(entry)}
                 </ReadingStep>
               </View>
             ))}

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsUnsent } from '../../hooks/useIsUnsent';
 import { dayText, momentText, whenText } from '../../theme/format';
+import { Icon } from '../primitives/Icon';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';
 import { excursionText, valueTone } from './readingLook';
@@ -52,6 +53,11 @@ export function ReadingStep(props: ReadingStepProps): ReactElement {
           <Txt variant="label" className="flex-1 py-0.5">
             {whoText(step)}
           </Txt>
+          {excursion ? (
+            <View accessible role="img" aria-label={excursion} className="py-1">
+              <Icon name="warning" size={18} tone="range" />
+            </View>
+          ) : null}
           {isReplaced && <StruckValue valueC={entry.valueC!} variant="row" />}
           {showValue && !isReplaced && (
             <Txt variant="row" tone={valueTone(entry)}>
@@ -70,12 +76,7 @@ export function ReadingStep(props: ReadingStepProps): ReactElement {
             {`Tablet clock corrected: it said ${momentText(store, entry.at - entry.clockCorrectionMs, date)}`}
           </Txt>
         )}
-        {excursion || unsent ? (
-          <View className="flex-row flex-wrap gap-2">
-            {excursion ? <Pill tone="range" icon="warning" label={excursion} /> : null}
-            {unsent && <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" />}
-          </View>
-        ) : null}
+        {unsent && <Pill tone="waiting" icon="cloud-upload" label="Not sent yet" />}
         {children}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { readNumber } from '@storelog/domain/typed';
 import { withMinusSign } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { EXCURSION_WORDS } from '../../components/records/CheckRow';
+import { EXCURSION_WORDS } from '../../components/records/readingLook';
 import { CardFrame } from '../../components/primitives/CardFrame';
 import { Pill } from '../../components/primitives/Pill';
 import { Problem } from '../../components/primitives/Problem';

@@ -8,10 +8,6 @@ interface CountdownProps {
   variant: 'heading' | 'label';
 }
 
-export function minutesAndSeconds(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** A component of its own, so that each second redraws one line of text. */
 export function Countdown({ until, variant }: CountdownProps): ReactElement {
   const seconds = Math.ceil((until - useNow(SECOND)) / SECOND);
@@ -21,5 +17,5 @@ export function Countdown({ until, variant }: CountdownProps): ReactElement {
         Time is up
       </Txt>
     );
-  return <Txt variant={variant}>{`${minutesAndSeconds(seconds)} left`}</Txt>;
+  return <Txt variant={variant}>{`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} left`}</Txt>;
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Txt } from '../../components/primitives/Txt';
 import { valueTone } from '../../components/records/readingLook';
 import { useIsUnsent } from '../../hooks/useIsUnsent';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { excursionMarks, ReadingRow } from './ReadingRow';
 
 export interface DoneReading {
@@ -25,18 +26,19 @@ interface DoneRowProps extends DoneReading {
 export function DoneRow({ reading, behind, isRecheck, queued, store, onPress }: DoneRowProps): ReactElement {
   const { entry, corrections } = reading;
   const unsent = useIsUnsent(queued);
-  const detail = `${isRecheck ? 'Rechecked' : 'Logged'} by ${entry.staffName} at ${storeTimeAt(store, entry.at)}`;
+  const { isTablet } = useWindowSize();
+  const who = `${entry.staffName} at ${storeTimeAt(store, entry.at)}`;
+  const detail = `${isRecheck ? 'Rechecked' : 'Logged'} by ${who}`;
   const marks = excursionMarks(reading);
   if (behind) marks.push({ tone: valueTone(behind), icon: 'warning', label: `Also ${valueText(behind)}` });
   if (entry.refusal) marks.push({ tone: 'fault', icon: 'block', label: 'Set aside' });
-  if (corrections.length > 0)
-    marks.push({ tone: 'muted', icon: 'edit', label: 'Corrected', isMinor: marks.length > 0 });
   if (unsent) marks.push({ tone: 'waiting', icon: 'cloud-upload', label: 'Not sent yet', isMinor: true });
+  if (corrections.length > 0) marks.push({ tone: 'muted', icon: 'edit', label: 'Corrected', isMinor: true });
   // Only a check that is due has a name that starts with its unit's.
   const name = [`Done: ${subjectOf(entry)}`, valueText(reading), ...marks.map(({ label }) => label), detail].join(', ');
   return (
     <ReadingRow title={subjectOf(entry)} reading={reading} marks={marks} button={{ name, onPress }}>
-      <Txt tone="muted">{detail}</Txt>
+      <Txt tone="muted">{isTablet ? detail : who}</Txt>
     </ReadingRow>
   );
 }

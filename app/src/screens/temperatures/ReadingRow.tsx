@@ -15,7 +15,7 @@ export interface Mark {
   tone: Colour;
   icon: Glyph;
   label: string;
-  /** A phone has room for its icon only. */
+  /** Its icon is enough where room is short. */
   isMinor?: boolean;
 }
 
@@ -41,15 +41,17 @@ const BOX = 'flex-row items-center gap-2 rounded-row border bg-card px-4 py-2.5'
 export function ReadingRow(props: ReadingRowProps): ReactElement {
   const { title, reading, marks, note, edge = 'divider', button, children } = props;
   const { isTablet } = useWindowSize();
+  const hasRoom = isTablet && marks.length < 3;
+  const struck = reading && reading.entry.valueC !== reading.valueC && (
+    <StruckValue valueC={reading.entry.valueC!} variant="body" />
+  );
   const lines = (
     <View className="min-w-0 flex-1">
       <View className="min-h-8 flex-row items-center gap-2">
         <Txt variant="row" className="flex-1">
           {title}
         </Txt>
-        {reading && reading.entry.valueC !== reading.valueC && (
-          <StruckValue valueC={reading.entry.valueC!} variant="body" />
-        )}
+        {isTablet && struck}
         {reading && (
           <Txt variant={reading.noReading ? 'row' : 'heading'} tone={valueTone(reading)}>
             {valueText(reading)}
@@ -61,13 +63,14 @@ export function ReadingRow(props: ReadingRowProps): ReactElement {
         {marks.map(({ tone, icon, label, isMinor }) => (
           <View key={label} className="shrink flex-row items-center gap-1">
             <Icon name={icon} size={16} tone={tone} />
-            {(isTablet || !isMinor) && (
+            {(hasRoom || !isMinor) && (
               <Txt variant="small" tone={tone} className="shrink">
                 {label}
               </Txt>
             )}
           </View>
         ))}
+        {!isTablet && struck}
       </View>
       {note ? <Txt tone="muted">{note}</Txt> : null}
     </View>

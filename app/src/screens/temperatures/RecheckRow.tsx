@@ -2,13 +2,12 @@ import { isUnsafe, type Recheck } from '@storelog/domain/entries/unsafeRuns';
 import { valueText } from '@storelog/domain/entries/wording';
 import type { Slot } from '@storelog/domain/schedule';
 import type { StoreTimeline } from '@storelog/domain/setup';
-import { SECOND } from '@storelog/domain/time';
+import { MINUTE, SECOND } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
 import { Txt } from '../../components/primitives/Txt';
 import { valueTone } from '../../components/records/readingLook';
 import { useNow } from '../../hooks/useNow';
 import { whenText } from '../../theme/format';
-import { minutesAndSeconds } from './Countdown';
 import { excursionMarks, ReadingRow } from './ReadingRow';
 
 export interface RecheckToDo {
@@ -27,6 +26,8 @@ export function RecheckRow({ recheck, check, today, store, onPress }: RecheckRow
   const { unit, run, dueAt } = recheck;
   const waitMs = dueAt - useNow(SECOND);
   const isDue = waitMs <= 0;
+  // With seconds, "14:53" would read as a time of day.
+  const minutes = Math.max(1, Math.round(waitMs / MINUTE));
   const unsafe = run.filter(isUnsafe).at(-1)!;
   const title = `Recheck ${unit.name}`;
   const marks = excursionMarks(unsafe, ` ${whenText(store, unsafe.entry.at, today)}`);
@@ -43,7 +44,7 @@ export function RecheckRow({ recheck, check, today, store, onPress }: RecheckRow
       button={{ name, onPress }}
     >
       <Txt variant="row" tone={isDue ? 'due' : 'muted'} className="py-0.5">
-        {isDue ? 'Due now' : `Due in ${minutesAndSeconds(Math.floor(waitMs / SECOND))}`}
+        {isDue ? 'Due now' : `Due in ${minutes} min`}
       </Txt>
     </ReadingRow>
   );
