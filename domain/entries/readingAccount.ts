@@ -4,7 +4,7 @@ import type { ListedEntry, LogItem } from '../wire/log';
 import { correctableUntil, type LoggedReading } from './correction';
 import { checkOf, entriesIn, readingsIn, type Reading } from './story';
 import { isRecheck } from './unitStates';
-import { endsRun, isUnsafe } from './unsafeRuns';
+import { bearsOnRun, endsRun, isUnsafe } from './unsafeRuns';
 
 /** One entry, as a reading's sheet tells it. */
 export interface Step {
@@ -37,7 +37,8 @@ function unsafeUntil(reading: Reading): number {
 function rechecksAfter(reading: Reading, ofUnit: Reading[]): Reading[] {
   const until = unsafeUntil(reading);
   const later = ofUnit
-    .filter(({ entry }) => reading.entry.at < entry.at && entry.at < until && entry.refusal !== 'wrong_clock')
+    .filter(({ entry }) => reading.entry.at < entry.at && entry.at < until)
+    .filter(bearsOnRun)
     .sort((a, b) => a.entry.at - b.entry.at);
   const last = later.findIndex(endsRun);
   return last < 0 ? later : later.slice(0, last + 1);

@@ -3,7 +3,7 @@ import type { Slot } from '../schedule';
 import type { Unit } from '../setup';
 import type { CheckLine } from '../statuses';
 import type { Reading } from './story';
-import { endsRun, unsafeRunOf, type Recheck } from './unsafeRuns';
+import { bearsOnRun, endsRun, unsafeRunOf, type Recheck } from './unsafeRuns';
 
 function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
   return groupedBy(readings, ({ entry }) => entry.unit?.unitId);
@@ -11,7 +11,7 @@ function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
 
 /** Each unit's readings from its last safe one on. Nothing before that can be in an unsafe run, whatever other pages hold. */
 export function sinceLastSafe(readings: Reading[]): Reading[] {
-  return [...byUnit(readings.filter(({ entry }) => entry.refusal !== 'wrong_clock')).values()].flatMap((ofUnit) => {
+  return [...byUnit(readings.filter(bearsOnRun)).values()].flatMap((ofUnit) => {
     const lastSafeAt = Math.max(...ofUnit.filter(endsRun).map(({ entry }) => entry.at));
     return ofUnit.filter(({ entry }) => entry.at >= lastSafeAt);
   });

@@ -14,10 +14,19 @@ export function endsRun(reading: Reading): boolean {
   return !isUnsafe(reading) && reading.noReading !== 'defrost';
 }
 
+/**
+ * A clock that ran ahead must not get the last word. A reading that is still dated in the future has no place in a run.
+ * One that was set aside and dated at its arrival may be older than the run that it would end.
+ */
+export function bearsOnRun(reading: Reading): boolean {
+  const { refusal, at, receivedAt, clockCorrectionMs } = reading.entry;
+  const isDatedAtArrival = refusal !== null && at === receivedAt && clockCorrectionMs < 0;
+  return refusal !== 'wrong_clock' && !(isDatedAtArrival && endsRun(reading));
+}
+
 /** Of one unit's readings, those since it turned unsafe, in order of time. Empty if it is safe or not in use. */
 export function unsafeRunOf(all: Reading[]): Reading[] {
-  // One that is dated in the future would have the last word until that date.
-  const readings = all.filter(({ entry }) => entry.refusal !== 'wrong_clock');
+  const readings = all.filter(bearsOnRun);
   const lastSafeAt = readings.reduce((latest, each) => (endsRun(each) ? Math.max(latest, each.entry.at) : latest), 0);
   const since = readings
     .filter((each) => each.entry.at >= lastSafeAt && !endsRun(each))

@@ -1,8 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isDate } from '@storelog/domain/calendar';
+import { isReading } from '@storelog/domain/entries/correction';
 import { readingsIn, type Reading } from '@storelog/domain/entries/story';
 import { outOfOrderOf, sinceLastSafe } from '@storelog/domain/entries/unitStates';
-import { rechecksOf, unsafeRunOf } from '@storelog/domain/entries/unsafeRuns';
+import { endsRun, rechecksOf, unsafeRunOf } from '@storelog/domain/entries/unsafeRuns';
 import { memoiseWeakly } from '@storelog/domain/memoise';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { selectItemsOnPage, selectPages, selectSetup, selectWrites } from './selectors';
@@ -17,12 +18,28 @@ const selectRecentDates = createSelector(
   },
 );
 
+/** The ids of queued readings that are dated after one of their unit that followed them: the clock was put back. */
+const selectDatedAhead = createSelector([selectWrites], (writes) => {
+  const queued = writes
+    .flatMap((write) => (write.kind === 'entry' && write.clock ? write.entry : []))
+    .filter(isReading);
+  const lastAt = new Map(queued.map(({ unit, at }) => [unit?.unitId, at]));
+  return new Set(queued.flatMap(({ unit, at, submissionId }) => (at > lastAt.get(unit?.unitId)! ? submissionId : [])));
+});
+
 const latestOnPage = memoiseWeakly((items: LogItem[]) => sinceLastSafe(readingsIn(items)));
-const latestOnPages = lruMemoize((...pages: LogItem[][]) => pages.flatMap(latestOnPage));
+const latestOnPages = lruMemoize((ahead: Set<string>, ...pages: LogItem[][]) =>
+  ahead.size === 0
+    ? pages.flatMap(latestOnPage)
+    : readingsIn(pages.flat()).filter((reading) => !(ahead.has(reading.entry.submissionId) && endsRun(reading))),
+);
 
 /** An unsafe run can last for days, so every page counts. Only one that has changed is read again. */
 function selectLatestReadings(state: RootState): Reading[] {
-  return latestOnPages(...selectRecentDates(state).map((date) => selectItemsOnPage(state, date)));
+  return latestOnPages(
+    selectDatedAhead(state),
+    ...selectRecentDates(state).map((date) => selectItemsOnPage(state, date)),
+  );
 }
 
 export const selectRechecks = createSelector([selectSetup, selectLatestReadings], (setup, readings) =>
