@@ -1,4 +1,4 @@
-import { CLOCK_SKEW, isOnTime } from '../clocks';
+import { CLOCK_SKEW, earliestTime, isOnTime } from '../clocks';
 import { needsNote } from '../readings';
 import { CHECK_WINDOW, isOpen, parseSlotId, slotsAround, unitSlotsOn, type Slot } from '../schedule';
 import { asAt, recentRevisions, storeDateAt, zoneOf, type StoreSetup, type StoreTimeline, type Unit } from '../setup';
@@ -69,7 +69,7 @@ export function extraVerdict(extra: EntryOf<'extra'>, { store, units }: StoreSet
 /** A tablet that is days ahead names a check to come. What it measured must not wait for that date to be seen. */
 export function readingVerdict(reading: Reading, setup: StoreSetup): Verdict {
   const verdict = slotVerdict(reading, setup);
-  if (!verdict.refusal) return verdict;
+  if (!verdict.refusal || reading.at < earliestTime(setup.store)) return verdict;
   const takenOn = storeDateAt(setup.store, reading.at);
   return takenOn < verdict.localDate ? { ...verdict, localDate: takenOn } : verdict;
 }

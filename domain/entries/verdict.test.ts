@@ -96,3 +96,8 @@ test('cleaning counts, under its own day, until five minutes after its period', 
     ],
   );
 });
+
+test('a reading whose time is from before its store existed is listed under the date of its check', () => {
+  const { refusal, localDate } = asQueued(sampleReading(9, Date.UTC(2020, 0)), sampleSetup());
+  assert.deepEqual([refusal, localDate], ['outside_window', '2027-01-15']);
+});
