@@ -29,9 +29,10 @@ export const { noticeRaised, noticeDismissed } = noticesSlice.actions;
 export function tellIfSetAside(dispatch: Dispatch, entry: LoggedEntry, story: Story): void {
   const { setAside, submissionId: key, storeId } = listedCopyOf(entry, story);
   if (!setAside) return;
+  const record = recordOf(story);
   const text =
-    setAside === 'already_logged'
-      ? `${alreadyLogged(recordOf(story)!)}. The second entry is kept for head office: ${entryText(entry)}.`
+    setAside === 'already_logged' && record
+      ? `${alreadyLogged(record)}. The second entry is kept for head office: ${entryText(entry)}.`
       : `Not counted: ${entryText(entry)}. ${REFUSALS[setAside]} Head office has kept it.`;
   dispatch(noticeRaised({ key, storeId, text }));
 }
