@@ -55,7 +55,6 @@ export const dayRecords = z.object({
   cleaning: cleaningRecord.array(),
   visits: visitPublic.array(),
 });
-export type DayRecords = z.output<typeof dayRecords>;
 
 const aside = z.object({
   recordId: text.describe("The check's or cleaning record's id"),
