@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { perth, sampleCleaning, sampleFridge, sampleReading, sampleSetup } from '../testing/samples';
 import { DAY, MINUTE } from '../time';
 import { countedIn } from './counts';
-import { checkOf, cleaningOf, entriesIn, readingsIn } from './story';
+import { checkOf, cleaningOf, countedReadingsIn, entriesIn } from './story';
 import { rechecksOf } from './unsafeRuns';
 import { asQueued } from './verdict';
 
@@ -101,7 +101,7 @@ test('an undone task is to do again, and can be undone only inside its period', 
 });
 
 test('a unit needs a recheck from an unsafe reading until a safe one, or until it is out of use', () => {
-  const dueAfter = (...items) => rechecksOf(setup.units, readingsIn(items)).map(({ dueAt }) => dueAt);
+  const dueAfter = (...items) => rechecksOf(setup.units, countedReadingsIn(items)).map(({ dueAt }) => dueAt);
   const warm = reading(9, '09:10', ACTION);
   assert.deepEqual(dueAfter(warm), [at('09:40')]);
   assert.deepEqual(dueAfter(extra(11, '09:45', ACTION), warm), [at('10:15')]);
@@ -117,4 +117,17 @@ test('a unit needs a recheck from an unsafe reading until a safe one, or until i
     assert.deepEqual(dueAfter(warm, ending), []);
   }
   assert.deepEqual(dueAfter(none('defrost', '09:30')), []);
+});
+
+test('a correction to an unsafe value that never got its action leaves the record, but counts and needs a recheck', () => {
+  const first = reading(4, '09:10');
+  const story = [first, correction(first, 11, at('09:20'))];
+  const outcome = (items) => [
+    checkOf(items).valueC,
+    countedIn(items).map(([, count]) => count),
+    rechecksOf(setup.units, countedReadingsIn(items)).map(({ run }) => run[0].valueC),
+  ];
+  assert.deepEqual(outcome(story), [4, ['done', 'outOfRange', 'setAside'], [11]]);
+  const mended = [...story, correction(first, 1.1, at('10:00'))];
+  assert.deepEqual(outcome(mended), [1.1, ['done', 'corrected', 'setAside'], []]);
 });

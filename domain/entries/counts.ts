@@ -1,5 +1,5 @@
 import { isOutOfRange } from '../readings';
-import { checkOf, entriesIn, readingsIn, type Story } from './story';
+import { checkOf, countedReadingsIn, entriesIn, type Story } from './story';
 
 export const COUNTS = ['done', 'missed', 'noReading', 'outOfRange', 'corrected', 'setAside'] as const;
 export type Count = (typeof COUNTS)[number];
@@ -13,7 +13,7 @@ export const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0])) a
 export function countedIn(story: Story): [date: string, count: Count][] {
   const check = checkOf(story);
   const counted: [string, Count][] = check ? [[check.localDate, check.noReading ? 'noReading' : check.status]] : [];
-  for (const { entry, outOfRange, corrections } of readingsIn(story)) {
+  for (const { entry, outOfRange, corrections } of countedReadingsIn(story)) {
     if (outOfRange) counted.push([entry.localDate, 'outOfRange']);
     else if (corrections.some(({ fromC }) => isOutOfRange(fromC, entry.unit!)))
       counted.push([entry.localDate, 'corrected']);

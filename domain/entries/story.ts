@@ -141,6 +141,12 @@ export function readingsIn(items: LogItem[]): Reading[] {
     .map((entry) => ({ entry, ...corrected(entry, corrections.get(entry.recordId) ?? []) }));
 }
 
+/** The same, for counts and unsafe runs. There a correction to an unsafe value counts even if it never got its action. */
+export function countedReadingsIn(items: LogItem[]): Reading[] {
+  const isUnfinished = (item: LogItem): boolean => item.kind === 'correction' && item.refusal === 'note_required';
+  return readingsIn(items.map((item) => (isUnfinished(item) ? { ...item, refusal: null } : item)));
+}
+
 /** The entries among `items` that `others` lacks. */
 export function entriesNotIn(items: LogItem[], others: LogItem[]): LoggedEntry[] {
   const present = new Set(others.filter(isEntry).map(identityOf));

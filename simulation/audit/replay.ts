@@ -19,7 +19,7 @@ function afterthoughtsIn(log: LogItem[]) {
   const reasons = new Map<string, Logged<'could_not_do'>[]>();
   for (const item of log) {
     if (item.kind === 'missed') marks.set(item.recordId, item);
-    else if (item.refusal) continue;
+    else if (item.refusal && item.refusal !== 'note_required') continue;
     else if (item.kind === 'undo') undone.add(item.of);
     else if (item.kind === 'correction') corrections.set(item.of, inOrderOfTime(corrections.get(item.of), item));
     else if (item.kind === 'could_not_do') reasons.set(item.recordId, inOrderOfTime(reasons.get(item.recordId), item));
@@ -48,9 +48,12 @@ export function replay(log: LogItem[]) {
   for (const item of log) {
     if (item.kind === 'missed') continue;
     const { kind, recordId, submissionId, localDate } = item;
-    const measured =
-      kind === 'reading' || kind === 'extra' ? measuredBy(item, corrections.get(submissionId)) : undefined;
-    if (measured?.count) counted.push(line(localDate, measured.count));
+    // A correction that lacks its action changes the counts, but not the record.
+    const changes = corrections.get(submissionId) ?? [];
+    const allowed = changes.filter(({ refusal }) => !refusal);
+    const [measured, counts] =
+      kind === 'reading' || kind === 'extra' ? [measuredBy(item, allowed), measuredBy(item, changes)] : [];
+    if (counts?.count) counted.push(line(localDate, counts.count));
 
     const competes = kind === 'reading' || kind === 'cleaning';
     const reason = competes && records.has(recordId) ? 'already_logged' : item.refusal;

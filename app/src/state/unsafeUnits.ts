@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isDate } from '@storelog/domain/calendar';
 import { isReading } from '@storelog/domain/entries/correction';
-import { readingsIn, type Reading } from '@storelog/domain/entries/story';
+import { countedReadingsIn, type Reading } from '@storelog/domain/entries/story';
 import { outOfOrderOf, sinceLastSafe } from '@storelog/domain/entries/unitStates';
 import { endsRun, rechecksOf, unsafeRunOf } from '@storelog/domain/entries/unsafeRuns';
 import { memoiseWeakly } from '@storelog/domain/memoise';
@@ -27,11 +27,11 @@ const selectDatedAhead = createSelector([selectWrites], (writes) => {
   return new Set(queued.flatMap(({ unit, at, submissionId }) => (at > lastAt.get(unit?.unitId)! ? submissionId : [])));
 });
 
-const latestOnPage = memoiseWeakly((items: LogItem[]) => sinceLastSafe(readingsIn(items)));
+const latestOnPage = memoiseWeakly((items: LogItem[]) => sinceLastSafe(countedReadingsIn(items)));
 const latestOnPages = lruMemoize((ahead: Set<string>, ...pages: LogItem[][]) =>
   ahead.size === 0
     ? pages.flatMap(latestOnPage)
-    : readingsIn(pages.flat()).filter((reading) => !(ahead.has(reading.entry.submissionId) && endsRun(reading))),
+    : countedReadingsIn(pages.flat()).filter((reading) => !(ahead.has(reading.entry.submissionId) && endsRun(reading))),
 );
 
 /** An unsafe run can last for days, so every page counts. Only one that has changed is read again. */
