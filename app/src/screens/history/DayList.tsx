@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Reading } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
 import type { VisitPublic } from '@storelog/domain/visits';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayRow } from './DayRow';
 import type { DayItem } from './dayItems';
@@ -10,6 +10,7 @@ import type { DayItem } from './dayItems';
 /** The rounds stay in sight until the grid's end, which is blank, takes their place. */
 const STICKY: DayItem['kind'][] = ['rounds', 'gridEnd'];
 const IN_GRID: DayItem['kind'][] = [...STICKY, 'unit'];
+const DRAW_AHEAD = 250;
 
 interface DayListProps {
   store: Store;
@@ -24,6 +25,8 @@ interface DayListProps {
 }
 
 export function DayList({ store, items, empty, showArrival, onOpen, visitRow, children }: DayListProps): ReactElement {
+  // A row of cells is costly, so those that are out of sight wait until the rest are on screen.
+  const [isOnScreen, setOnScreen] = useState(false);
   const sticky = useMemo(() => items.flatMap(({ kind }, index) => (STICKY.includes(kind) ? index : [])), [items]);
 
   const drawItem = useCallback(
@@ -46,6 +49,8 @@ export function DayList({ store, items, empty, showArrival, onOpen, visitRow, ch
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       stickyHeaderIndices={sticky}
+      drawDistance={isOnScreen ? DRAW_AHEAD : 0}
+      onLoad={() => setOnScreen(true)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 12 }}
