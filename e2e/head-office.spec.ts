@@ -206,7 +206,7 @@ test('changing check times and closing the store leave the morning as it was', a
   await expect(row(admin, 'Dairy fridge')).toContainText('08:00, 16:00');
   await button(admin, 'Back').tap();
   await row(admin, 'Records').tap();
-  const checks = admin.getByText(/^\d\d:\d\d checks$/).filter({ visible: true });
+  const checks = admin.getByLabel(/^Dairy fridge, \d\d:\d\d check/).filter({ visible: true });
   await expect(checks).toHaveText([/^09:00/, /^16:00/]);
   await button(admin, 'Back').tap();
 
