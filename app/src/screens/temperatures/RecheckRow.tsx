@@ -26,8 +26,8 @@ export function RecheckRow({ recheck, check, today, store, onPress }: RecheckRow
   const { unit, run, dueAt } = recheck;
   const waitMs = dueAt - useNow(SECOND);
   const isDue = waitMs <= 0;
-  // With seconds, "14:53" would read as a time of day.
-  const minutes = Math.max(1, Math.round(waitMs / MINUTE));
+  // With seconds, "14:53" would read as a time of day. The clock is up to a second behind, which must not make it 31.
+  const minutes = Math.max(1, Math.ceil((waitMs - SECOND) / MINUTE));
   const unsafe = run.filter(isUnsafe).at(-1)!;
   const title = `Recheck ${unit.name}`;
   const marks = excursionMarks(unsafe, ` ${whenText(store, unsafe.entry.at, today)}`);
