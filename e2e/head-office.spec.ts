@@ -206,15 +206,16 @@ test('changing check times and closing the store leave the morning as it was', a
   await expect(row(admin, 'Dairy fridge')).toContainText('08:00, 16:00');
   await button(admin, 'Back').tap();
   await row(admin, 'Records').tap();
-  const checks = admin.getByLabel(/^Dairy fridge, \d\d:\d\d check/).filter({ visible: true });
-  await expect(checks).toHaveText([/^09:00/, /^16:00/]);
+  const cells = admin.getByLabel(/^Dairy fridge, \d\d:\d\d check/).filter({ visible: true });
+  const checks = () => cells.evaluateAll((all) => all.map((cell) => cell.ariaLabel));
+  await expect.poll(checks).toEqual(['Dairy fridge, 09:00 check, Missed', 'Dairy fridge, 16:00 check, Later']);
   await button(admin, 'Back').tap();
 
   await row(admin, 'Close store').tap();
   await admin.getByRole('dialog').getByRole('button', { name: 'Close store' }).tap();
   await expect(row(admin, 'Reopen store')).toBeVisible();
   await row(admin, 'Records').tap();
-  await expect(checks).toHaveText([/^09:00/]);
+  await expect.poll(checks).toEqual(['Dairy fridge, 09:00 check, Missed']);
 });
 
 test('an open list or dialog does not stay above the lock', async ({ openAdmin, chain, clock }) => {
