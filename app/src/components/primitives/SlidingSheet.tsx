@@ -44,8 +44,10 @@ interface SlidingSheetProps {
  */
 export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingSheetProps): ReactElement | null {
   const sheet = useRef<BottomSheet>(null);
-  const { width, height } = useWindowSize();
+  const { width } = useWindowSize();
   const insets = useSafeAreaInsets();
+  // Measured, so that it changes after the library's own measure does. The other order can strand the sheet too high.
+  const [room, setRoom] = useState<number>();
   const [closing, setClosing] = useState(false);
   const close = (): void => setClosing(true);
   const finish = useEffectEvent(onClosed);
@@ -81,6 +83,10 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
   if (useContext(LockedContext)) return null;
   return (
     <Portal>
+      <View
+        style={{ position: 'absolute', top: insets.top + GAP_ABOVE, bottom: 0 }}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      />
       <BottomSheet
         {...UNANNOUNCED}
         ref={sheet}
@@ -90,7 +96,7 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
-        maxDynamicContentSize={height - insets.top - GAP_ABOVE}
+        maxDynamicContentSize={room}
         animationConfigs={{ duration: DURATIONS.sheet }}
         style={{
           marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2),
