@@ -1,3 +1,4 @@
+import { DAY } from '@storelog/domain/time';
 import { succeeded } from '../server/testing/client';
 import type { Dice } from './dice';
 import { serverTime, type World } from './world';
@@ -56,7 +57,16 @@ export function createOffice(world: World, dice: Dice) {
     () => revise('tasks', { archived: dice.chance(0.5) }),
   ];
 
+  /** Chance alone would seldom leave an edit in the future. */
+  async function editWhileFarAhead() {
+    const [[id, unitEdits]] = plan().units;
+    if (world.clock.serverLead < DAY || unitEdits.at(-1)!.at > world.clock.now) return;
+    await patch(`units/${id}`, { name: `Dairy ${unitEdits.length}` });
+    note(unitEdits, {});
+  }
+
   async function meddle() {
+    await editWhileFarAhead();
     if (dice.chance(0.12)) {
       world.count('set-up edit');
       await dice.pick(edits)();
