@@ -84,8 +84,16 @@ test("the store list counts each store's own today, and says when a tablet last 
   assert.deepEqual(
     body.map(({ name, today, lastSeenAt }) => [name, today, lastSeenAt]),
     [
-      ['Anaheim', { date: '2026-10-25', done: 0, missed: 0, outOfRange: 0, setAside: 0 }, null],
-      ['Fremantle', { date: MONDAY, done: 2, missed: 1, outOfRange: 1, setAside: 1 }, perth('09:30')],
+      [
+        'Anaheim',
+        { date: '2026-10-25', done: 0, missed: 0, outOfRange: 0, noReading: 0, corrected: 0, setAside: 0 },
+        null,
+      ],
+      [
+        'Fremantle',
+        { date: MONDAY, done: 2, missed: 1, outOfRange: 1, noReading: 0, corrected: 0, setAside: 1 },
+        perth('09:30'),
+      ],
     ],
   );
 });

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClock } from './clock';
 import { takeServerTime } from './connection';
-import { signInVisitor } from './queue/visits';
+import { signInVisitor } from './entries/visits';
 import { selectConnection, selectWaitingCount } from './selectors';
 import { memoryDisk } from './testing/memoryDisk';
 import { selectChecks } from './testing/steppedTablet';
