@@ -4,6 +4,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { createApi, type Contact } from '../services/api';
 import type { Copies, Disk, TextStore } from '../services/disk';
 import { keptTwice } from '../services/keptTwice';
+import { pagesFound } from './cache/cache';
 import { createPageRows } from './cache/cacheRows';
 import { createSender } from './queue/sender';
 import { createClock } from './clock';
@@ -14,7 +15,7 @@ import { writesQueued, writesWithdrawn } from './queue/queue';
 import { isHeld } from './queue/writes';
 import { createQueueRows } from './queue/queueRows';
 import { selectHeld, selectWaitingCount } from './selectors';
-import { selectCanSync, selectSession } from './session/session';
+import { selectCanSync, selectSession, selectStoreId } from './session/session';
 import { signedCall } from './session/signedCall';
 import { createAppStore, type AppStore } from './store';
 
@@ -117,6 +118,8 @@ export function createTablet(deps: TabletDeps): Tablet {
     if (found.length > 0) store.dispatch(writesQueued(found));
     if (gone.length > 0) store.dispatch(writesWithdrawn(gone));
     await store.dispatch(report({ unreadable }));
+    const pages = await pageRows.loadLate();
+    if (pages) store.dispatch(pagesFound({ ...pages, storeId: selectStoreId(store.getState()) }));
   }
 
   function sweep(): Promise<void> {

@@ -66,6 +66,18 @@ export const pagesSlice = createSlice({
         original(state)!.byPeriod,
       );
     },
+    /** Pages that were read from disk late add what they know, for the next fetch to compare. */
+    pagesFound(state, { payload: { storeId, byPeriod } }: PayloadAction<{ storeId: string | null; byPeriod: Pages }>) {
+      let pages = { ...original(state)!.byPeriod };
+      for (const [period, found] of Object.entries(byPeriod)) {
+        if (found.storeId !== storeId) continue;
+        pages = amended({ [period]: found, ...pages }, storeId, period, ({ items, visits }) => ({
+          items: [...items, ...entriesNotIn(found.items, items)],
+          visits: [...visits, ...found.visits.filter(({ id }) => visits.every((held) => held.id !== id))],
+        }));
+      }
+      state.byPeriod = pages;
+    },
     /** A page that is kept but not followed loses its stamp, so that it is fetched again when someone opens it. */
     pagesAged(state, { payload: { followed, keepFrom } }: PayloadAction<{ followed: string[]; keepFrom: string }>) {
       for (const [period, page] of Object.entries(state.byPeriod)) {
@@ -85,5 +97,5 @@ export const setupSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ current: null })),
 });
 
-export const { pageFetched, receiptsCame, pagesAged } = pagesSlice.actions;
+export const { pageFetched, receiptsCame, pagesFound, pagesAged } = pagesSlice.actions;
 export const { setupFetched } = setupSlice.actions;

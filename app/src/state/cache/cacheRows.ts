@@ -16,11 +16,14 @@ function latestPeriodFirst(periods: string[]): string[] {
 export interface PageRows extends Storage {
   /** Takes the oldest page off the disk, to make room. Resolves false if there is none, or it will not go. */
   dropOldest(): Promise<boolean>;
+  /** If the disk could not be listed at start-up, tries again, and gives its pages once. */
+  loadLate(): Promise<Pick<PagesState, 'byPeriod'> | undefined>;
 }
 
 /** An engine for the cache, with serialising off: a row a page, written only when that page has changed. */
 export function createPageRows(disk: Disk): PageRows {
   const onDisk = new Map<string, { page: CachedPage | null; size: number }>();
+  let isLoaded = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   async function load(): Promise<Pick<PagesState, 'byPeriod'>> {
@@ -36,10 +39,13 @@ export function createPageRows(disk: Disk): PageRows {
         onDisk.set(period, { page, size: row.length });
       }),
     );
+    isLoaded = true;
     return { byPeriod };
   }
 
   async function save({ byPeriod, keepFrom }: PagesState): Promise<void> {
+    // After a restore, a page that has yet to be read may hold the last copy of an entry.
+    if (!isLoaded) return;
     const unwanted = new Set(onDisk.keys());
     const changes: (() => Promise<unknown>)[] = [];
     let room = CACHE_CHARACTERS;
@@ -80,5 +86,6 @@ export function createPageRows(disk: Disk): PageRows {
     setItem: (_, state: PagesState) => inTurn(() => save(state)),
     removeItem: () => inTurn(() => save({ byPeriod: {}, keepFrom: '' })),
     dropOldest: () => inTurn(dropOldest),
+    loadLate: async () => (isLoaded ? undefined : load().catch(() => undefined)),
   };
 }

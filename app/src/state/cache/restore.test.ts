@@ -177,6 +177,27 @@ test('what the queue’s disk refuses stays on its page until it has been given 
   assert.equal((await fremantle.checks()).length, 1);
 });
 
+test('a page that could not be read at start-up is not overwritten, and is given back once it can be', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 2 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log(0);
+  await tablet.admit();
+  await tablet.run(2);
+  await tablet.app.persistor.flush();
+  await restore();
+  tablet.disk.before = (operation) => operation === 'list' && fail();
+  await tablet.restart();
+  await tablet.log(1);
+  await tablet.run(2);
+  await tablet.app.persistor.flush();
+  assert.equal((await fremantle.checks()).length, 1);
+
+  tablet.disk.before = () => undefined;
+  await tablet.run(8);
+  assert.deepEqual([(await fremantle.checks()).length, (await fremantle.visits()).length], [2, 1]);
+});
+
 test('a store cannot pass a new visit off as a restored one', async (t) => {
   const fremantle = await startTestTablets(t);
   const { body: grant } = await fremantle.chain.call('POST', '/auth/login', {
