@@ -1,21 +1,9 @@
 import { z } from 'zod/v3';
-import { daysBetween } from '../calendar';
 import { FREQUENCIES, UNIT_TYPES, type SafeRange, type TaskSettings } from '../setup';
 import { knownTimeZone } from '../time';
 import { readCheckTime } from '../typed';
 import { loginKey } from './auth';
-import {
-  asText,
-  calendarDate,
-  celsius,
-  choice,
-  emailAddress,
-  idRule,
-  LIMITS,
-  line,
-  paragraph,
-  passwordRule,
-} from './fields';
+import { asText, celsius, choice, emailAddress, idRule, LIMITS, line, paragraph, passwordRule } from './fields';
 
 /** No `@`, so a store ID can never be mistaken for an admin's email. */
 export const storeIdRule = asText('Store ID')
@@ -120,12 +108,3 @@ export const taskCreateBody = taskFields.extend({ storeId: storeIdRule, submissi
 export const taskEditBody = taskFields.extend({ archived: z.boolean() }).partial();
 export type TaskCreateBody = z.output<typeof taskCreateBody>;
 export type TaskEditBody = z.output<typeof taskEditBody>;
-
-export const exportQuery = z
-  .object({ storeId: storeIdRule, from: calendarDate('From'), to: calendarDate('To') })
-  .superRefine(({ from, to }, context) => {
-    const refuse = (message: string): void => context.addIssue({ code: 'custom', path: ['to'], message });
-    if (to < from) refuse('The last day cannot be before the first');
-    else if (daysBetween(from, to) >= LIMITS.exportDays)
-      refuse(`An export can cover at most ${LIMITS.exportDays} days`);
-  });

@@ -4,14 +4,8 @@ import { z } from 'zod/v3';
 import type { Clocks } from '@storelog/domain/clocks';
 import type { StoreSetup } from '@storelog/domain/setup';
 import { DEVICE_TIME_HEADER } from '@storelog/domain/wire/answers';
-import {
-  API,
-  type AnswerOf,
-  type InputOf,
-  type InputPart,
-  type RouteDefinition,
-  type RouteName,
-} from '@storelog/domain/wire/api';
+import { API, type AnswerOf, type InputOf, type InputPart, type RouteName } from '@storelog/domain/wire/api';
+import type { RouteDefinition } from '@storelog/domain/wire/routes/definition';
 import type { Context } from '../context';
 import type { Caller } from './Caller';
 import { found, parsed, Refusal } from './Refusal';

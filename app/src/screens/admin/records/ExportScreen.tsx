@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { addDays, isDate } from '@storelog/domain/calendar';
 import { storeDateAt } from '@storelog/domain/setup';
 import type { ExportName } from '@storelog/domain/wire/api';
-import { exportQuery } from '@storelog/domain/wire/setup';
+import { exportQuery } from '@storelog/domain/wire/routes/inputs';
 import { Button } from '../../../components/primitives/Button';
 import { DateField } from '../../../components/forms/DateField';
 import { Txt } from '../../../components/primitives/Txt';
