@@ -42,6 +42,28 @@ function sweepStep(context: Context, storeIds: string[], now: number): Promise<{
   });
 }
 
+/** Takes these stores up to `now`, a few at a time, and gives the number of misses that it marked. */
+export async function sweepStores(
+  context: Context,
+  storeIds: string[],
+  now: number,
+  stopping?: AbortSignal,
+): Promise<number> {
+  let missed = 0;
+  for (const some of chunksOf(storeIds, STORES_AT_A_TIME)) {
+    // If the clock is put back meanwhile, the sweep stops there.
+    for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted;) {
+      const step = await sweepStep(context, some, now);
+      missed += step.missed;
+      reached = step.reached;
+      // A request that came during the step takes one turn to be read, and another to be answered.
+      await nextTurn();
+      await nextTurn();
+    }
+  }
+  return missed;
+}
+
 /**
  * Marks as missed whatever has ended with no record. Each store remembers how far it has been swept, so the work
  * depends on the time since then and not on the size of the history, and an outage of any length is caught up.
@@ -55,18 +77,7 @@ export async function sweepMissed(context: Context, stopping: AbortSignal): Prom
     .where('swept_until', '<', now)
     .orderBy('id')
     .execute();
-  let missed = 0;
-  for (const chunk of chunksOf(stores, STORES_AT_A_TIME)) {
-    const storeIds = chunk.map(({ id }) => id);
-    // If the clock is put back meanwhile, the sweep stops there.
-    for (let reached = 0; reached < Math.min(now, context.now()) && !stopping.aborted;) {
-      const step = await sweepStep(context, storeIds, now);
-      missed += step.missed;
-      reached = step.reached;
-      // A request that came during the step takes one turn to be read, and another to be answered.
-      await nextTurn();
-      await nextTurn();
-    }
-  }
+  const storeIds = stores.map(({ id }) => id);
+  const missed = await sweepStores(context, storeIds, now, stopping);
   context.log.info({ stores: stores.length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
 }

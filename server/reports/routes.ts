@@ -9,6 +9,7 @@ import { CHECKS_CSV } from './checksCsv';
 import { CLEANING_CSV } from './cleaningCsv';
 import { csvRoute } from './csvExport';
 import { ENTRIES_CSV, SET_ASIDE_CSV } from './entriesCsv';
+import { storeScores } from './scores';
 import { VISITS_CSV } from './visitsCsv';
 
 export function reportRoutes(context: Context): Route[] {
@@ -22,6 +23,7 @@ export function reportRoutes(context: Context): Route[] {
       ]);
       return { checks: inOrder(checksIn(items)), cleaning: inOrder(cleaningIn(items)), visits };
     }),
+    route('GET /admin/summary', ({ query }) => storeScores(context, query)),
     csvRoute(context, CHECKS_CSV),
     csvRoute(context, CLEANING_CSV),
     csvRoute(context, VISITS_CSV),

@@ -1,10 +1,12 @@
-import { COUNTS, NO_COUNTS } from '@storelog/domain/entries/counts';
 import { storeDateAt, withZoneOffsets, type Store } from '@storelog/domain/setup';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import type { Context } from '../context';
 import { isInContact } from './contact';
 
-const byName = new Intl.Collator('en', { numeric: true });
+export const byName = new Intl.Collator('en', { numeric: true });
+
+const NONE_TODAY = { done: 0, missed: 0, noReading: 0, outOfRange: 0, corrected: 0, setAside: 0 };
+const TODAYS_COUNTS = Object.keys(NONE_TODAY) as (keyof typeof NONE_TODAY)[];
 
 /** Every store with its own today's counts, in order of name. */
 export async function storeSummaries({ database: { queries }, now }: Context): Promise<StoreSummary[]> {
@@ -17,14 +19,14 @@ export async function storeSummaries({ database: { queries }, now }: Context): P
   const instant = now();
   const summaries = rows.map(({ record, at }): StoreSummary => {
     const store: Store = JSON.parse(record);
-    const today = { date: storeDateAt(store, instant), ...NO_COUNTS };
+    const today = { date: storeDateAt(store, instant), ...NONE_TODAY };
     return withZoneOffsets({ ...store, today, lastSeenAt: at, inContact: isInContact(at, instant) }, instant);
   });
   const days = new Map(summaries.map(({ id, today }) => [id, today]));
   for (const date of new Set(summaries.map(({ today }) => today.date))) {
     const pages = await queries
       .selectFrom('pages')
-      .select(['store_id', ...COUNTS])
+      .select(['store_id', ...TODAYS_COUNTS])
       .where('period', '=', date)
       .execute();
     for (const { store_id, ...counts } of pages) {

@@ -1,6 +1,7 @@
 import { dayRecords } from '../answers';
+import { storeScore } from '../scoreAnswers';
 import type { RouteTable } from './definition';
-import { dayQuery, exportQuery } from './inputs';
+import { dayQuery, exportQuery, rangeQuery } from './inputs';
 
 const csvExport = { access: 'admin', query: exportQuery, file: 'text/csv' } as const;
 
@@ -10,6 +11,12 @@ export const REPORT_ROUTES = {
     access: 'signed_in',
     query: dayQuery,
     answer: dayRecords,
+  },
+  'GET /admin/summary': {
+    summary: "Each store's counts for a range of its own dates, in order of name",
+    access: 'admin',
+    query: rangeQuery,
+    answer: storeScore.array(),
   },
   'GET /admin/export/checks.csv': { summary: "A store's checks file for a range of dates", ...csvExport },
   'GET /admin/export/cleaning.csv': { summary: "A store's cleaning file for a range of dates", ...csvExport },

@@ -2,6 +2,7 @@ import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { OperatorError } from '../../OperatorError';
 import type { Queries } from '../tables';
 import { carryAnyEmail } from './anyEmail';
+import { countCleaning } from './cleaningCounts';
 import { moveToOneLog } from './oneLog';
 import { primary, required, type Circumstances } from './parts';
 
@@ -155,6 +156,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '008_trial_writes': createTrialWrites,
   '009_one_log': moveToOneLog,
   '010_any_email': carryAnyEmail,
+  '012_cleaning_counts': countCleaning,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */

@@ -17,6 +17,7 @@ import type { ApiFault } from '../../services/api';
 import type { OfficeCall } from './officeCall';
 
 // Head office's reads and writes. Their answers live in a Redux store of their own, which nothing writes to disk.
+// An area with several of its own adds them from its own file, with `officeApi.injectEndpoints`.
 
 type SetupList = 'stores' | 'units' | 'tasks';
 export type SetupItem = Store | Unit | CleaningTask;
@@ -28,7 +29,7 @@ export type Edit = {
   [List in SetupList]: { list: List; id: string; changes: InputOf<`PATCH /admin/${List}/:id`>['body'] };
 }[SetupList];
 
-interface OfStore {
+export interface OfStore {
   storeId: string;
 }
 
@@ -54,7 +55,7 @@ const createApi = buildCreateApi(
 );
 
 /** Makes a query function of some calls. The office store's extra argument is the `OfficeCall`. */
-function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promise<Answer>) {
+export function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promise<Answer>) {
   return (arg: Arg, { extra }: { extra: unknown }): Promise<{ data: Answer } | { error: ApiFault }> =>
     work(extra as OfficeCall, arg).then(
       (data) => ({ data }),
@@ -62,9 +63,13 @@ function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promise<Answ
     );
 }
 
-// A read is tagged with what one stamp stands for: the chain, a store's set-up or a page. `Failed` gets it retried.
-const TAG_TYPES = ['Chain', 'Setup', 'Page', 'Failed'] as const;
+// A read is tagged with what one stamp stands for: the chain, a store, its set-up or a page. `Failed` gets it retried.
+const TAG_TYPES = ['Chain', 'Store', 'Setup', 'Page', 'Failed'] as const;
 export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
+
+export function storeTag(storeId: string): Tag {
+  return { type: 'Store', id: storeId };
+}
 
 export function setupTag(storeId: string): Tag {
   return { type: 'Setup', id: storeId };
@@ -72,6 +77,16 @@ export function setupTag(storeId: string): Tag {
 
 export function pageTag(storeId: string, period: string): Tag {
   return { type: 'Page', id: `${storeId} ${period}` };
+}
+
+/** For a read that any change in the chain may alter. */
+export function chainTags(_answer: unknown, fault: unknown): Tag[] {
+  return [fault ? 'Failed' : 'Chain'];
+}
+
+/** For a read that any change in one store may alter. */
+export function storeTags(_answer: unknown, fault: unknown, { storeId }: OfStore): Tag[] {
+  return [fault ? 'Failed' : storeTag(storeId)];
 }
 
 function setupTags(_answer: unknown, fault: unknown, { storeId }: OfStore): Tag[] {
@@ -93,7 +108,7 @@ export const officeApi = createApi({
   endpoints: (build) => ({
     stores: build.query<StoreSummary[], void>({
       queryFn: calling((call) => call('GET /admin/stores', {})),
-      providesTags: (_, fault) => [fault ? 'Failed' : 'Chain'],
+      providesTags: chainTags,
     }),
     store: build.query<Store, OfStore>({
       queryFn: calling((call, query) => call('GET /store', { query })),

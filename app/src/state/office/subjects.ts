@@ -1,6 +1,6 @@
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import type { Stamps } from '@storelog/domain/wire/log';
-import { officeApi, pageTag, setupTag, type Tag } from './officeApi';
+import { officeApi, pageTag, setupTag, storeTag, type Tag } from './officeApi';
 import type { CallOptions } from './officeCall';
 import type { OfficeStore } from './officeStore';
 
@@ -45,6 +45,10 @@ export function storeSubject(office: OfficeStore, storeId: string): Subject {
   return {
     restFactor: 0,
     askStamps: (after, options) => office.call('GET /stamps', { query: { storeId, after } }, options),
-    reads: () => [[setupTag(storeId), ({ setup }) => setup], ...periodsRead(office).map(pageRead)],
+    reads: () => [
+      [storeTag(storeId), ({ stamp }) => stamp],
+      [setupTag(storeId), ({ setup }) => setup],
+      ...periodsRead(office).map(pageRead),
+    ],
   };
 }

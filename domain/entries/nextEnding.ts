@@ -1,0 +1,23 @@
+import { addDays } from '../calendar';
+import { CHECK_WINDOW } from '../schedule';
+import { storeDateAt, storeInstant, storeMidnight, type StoreSetup } from '../setup';
+import { MINUTE } from '../time';
+
+/**
+ * No slot or period ends after `after` and before this. It goes by every check time that the store has ever had, owed
+ * or not, which is far quicker than listing the slots.
+ */
+export function nextEnding({ store, units }: StoreSetup, after: number): number {
+  const checkTimes = new Set<string>();
+  for (const { history } of units) for (const then of history) for (const time of then.checkTimes) checkTimes.add(time);
+  const date = storeDateAt(store, after);
+  // A change of zone can move the date by up to two days.
+  const days = store.history.length > 1 ? [-3, -2, -1, 0, 1, 2, 3] : [-1, 0, 1];
+  let next = Infinity;
+  const consider = (end: number): void => void (end > after && (next = Math.min(next, end)));
+  for (const day of days.map((count) => addDays(date, count))) {
+    consider(storeMidnight(store, day));
+    for (const time of checkTimes) consider(Math.ceil(storeInstant(store, day, time) / MINUTE) * MINUTE + CHECK_WINDOW);
+  }
+  return next;
+}
