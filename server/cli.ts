@@ -23,7 +23,7 @@ const program = new Command('storelog')
 program
   .command('serve')
   .description('serve the API and the web app')
-  .option('--demo', 'serve a sample store from ./storelog-demo, and print its sign-in details')
+  .option('--demo', 'serve a sample chain from ./storelog-demo, and print its sign-in details')
   .option('--clock-is-right', 'once, after the clock ran ahead: set aside the entries dated in the future')
   .action(serveCommand);
 

@@ -52,7 +52,7 @@ export function endSession({ database }: Context, { tokenHash, store }: Caller):
 }
 
 /** Notes that these stores' tablets have called, at most once a minute for each. */
-function contactLog({ database, now, log }: Context): (storeIds: string[]) => Promise<void> {
+export function contactLog({ database, now, log }: Context): (storeIds: string[]) => Promise<void> {
   const notedAt = new Map<string, number>();
   return async (storeIds) => {
     const at = now();

@@ -4,6 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 import { TIMETABLE } from '../clock/Jobs';
 import { openDatabase } from '../database/open';
 import { demoInstallation } from '../demo/demoInstallation';
+import { keepDemoGoing } from '../demo/seedDemo';
 import { databaseFrom, listeningFrom, mailFrom } from '../settings';
 import { startServer, type Installation } from '../start';
 
@@ -41,11 +42,13 @@ export async function serveCommand({ demo, clockIsRight }: { demo?: boolean; clo
     logTo: { write: (line) => (!demo || JSON.parse(line).err) && process.stderr.write(line) },
     timetable: TIMETABLE,
   });
+  const sampleStaff = demo ? keepDemoGoing(server.context) : undefined;
 
   let stopped: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // npm passes Ctrl+C on to a process that has already had it from the terminal, so a signal can come twice.
     process.on(signal, () => {
+      clearInterval(sampleStaff);
       stopped ??= server
         .close()
         .then(() => database.queries.destroy())
