@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { ATTENTION_ROUTES } from './routes/attention';
 import type { RouteTable } from './routes/definition';
 import { LOG_ROUTES } from './routes/log';
 import { REPORT_ROUTES } from './routes/reports';
@@ -19,6 +20,7 @@ export const API = {
   ...LOG_ROUTES,
   ...VISIT_ROUTES,
   ...SYNC_ROUTES,
+  ...ATTENTION_ROUTES,
   ...REPORT_ROUTES,
 } satisfies RouteTable;
 

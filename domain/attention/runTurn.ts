@@ -1,0 +1,12 @@
+/** An unsafe run that has just started, or has just turned urgent. */
+export interface RunTurn {
+  turn: 'started' | 'urgent';
+  /** The run's for good, however late readings and corrections change it. It is the `submissionId` of one of its readings. */
+  runKey: string;
+  storeId: string;
+  unitId: string;
+  /** The item that has the run's latest unsafe reading. */
+  itemId: string;
+  /** When the run's latest reading was taken. */
+  at: number;
+}
