@@ -5,20 +5,20 @@ import { checkOf, countedReadingsIn, isEntry, listedCopyOf, storiesIn, type Read
 import { checkTimeOf } from './wording';
 
 function taken({ entry, ...standing }: Reading, story: Story): UnitReading {
-  const { kind, recordId, submissionId, localDate, at, staffName } = entry;
+  const { kind, recordId, submissionId, localDate, at, staffName, receivedAt } = entry;
   const { unitName, minC, maxC } = entry.unit!;
   const checkTime = entry.slot?.checkTime ?? checkTimeOf(entry) ?? null;
   // Nearly every story is one reading, which can stand behind nothing.
   const setAside = story.length === 1 ? entry.refusal : listedCopyOf(entry, story).setAside;
   const known = { kind, recordId, submissionId, localDate, checkTime, at, unitName, minC, maxC, staffName, setAside };
-  return Object.assign(known, standing);
+  return Object.assign(known, standing, { receivedAt });
 }
 
 function missIn(story: Story): UnitReading[] {
   const check = story.every(isEntry) ? undefined : checkOf(story);
   if (check?.status !== 'missed') return [];
-  const { id: recordId, localDate, checkTime, dueAt: at, unitName, minC, maxC } = check;
-  const known = { recordId, localDate, checkTime, at, unitName, minC, maxC };
+  const { id: recordId, localDate, checkTime, dueAt: at, unitName, minC, maxC, receivedAt } = check;
+  const known = { recordId, localDate, checkTime, at, unitName, minC, maxC, receivedAt };
   const nothing = { valueC: null, noReading: null, outOfRange: false, correctiveAction: null, corrections: [] };
   return [{ kind: 'missed', ...known, ...nothing, submissionId: null, staffName: null, setAside: null }];
 }

@@ -15,6 +15,7 @@ export const unitReading = tempCheck
     correctiveAction: true,
     corrections: true,
     staffName: true,
+    receivedAt: true,
   })
   .extend({
     kind: z.enum(['reading', 'extra', 'missed']),

@@ -52,6 +52,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['PUT /cleaning/:id', `${task.id}_${MONDAY}`, OWN_STORE_ONLY, completion],
     ['POST /entries', '', OWN_STORE_ONLY, { kind: 'reading', slotId: `${unit.id}_${MONDAY}_0900`, ...entered }],
     ['GET /entries', day, OWN_STORE_OR_ADMIN],
+    ['GET /units/:id/readings', unit.id + range, OWN_STORE_OR_ADMIN],
     ['GET /log', `?storeId=${storeId}&period=${MONDAY}`, OWN_STORE_OR_ADMIN],
     ['GET /stamps', `?storeId=${storeId}`, OWN_STORE_OR_ADMIN],
     ['GET /admin/stamp', '', ADMIN_ONLY],
@@ -90,10 +91,11 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
   ];
   return table.map(([route, idOrQuery, statuses, body]): Example => {
     const [method, url] = route.split(' ');
+    const [, id, query] = /^([^?]*)(.*)$/.exec(idOrQuery)!;
     return {
       route,
       method,
-      path: url.includes(':id') ? url.replace(':id', idOrQuery) : url + idOrQuery,
+      path: url.replace(':id', id) + query,
       body,
       statuses,
     };

@@ -4,8 +4,9 @@ import { checkBody, cleaningBody, cleaningIdRule, entryBody, slotIdRule } from '
 import { listedEntry } from '../log';
 import { cleaningRecord, tempCheck } from '../recordAnswers';
 import { storeIdRule } from '../setup';
+import { unitReading } from '../unitReadings';
 import type { RouteTable } from './definition';
-import { dayQuery, periodQuery } from './inputs';
+import { checkDateRange, dateRange, dayQuery, idParams, periodQuery, storeQuery } from './inputs';
 
 const writeQuery = z.object({
   with: z.literal('story').optional().describe("Adds `story` to an entry's answer, or to its refusal"),
@@ -29,6 +30,16 @@ export const LOG_ROUTES = {
     access: 'signed_in',
     query: periodQuery,
     answer: cleaningRecord.array(),
+  },
+  'GET /units/:id/readings': {
+    summary: "A unit's readings in order of time, after corrections, extra and set-aside ones too",
+    access: 'signed_in',
+    params: idParams,
+    query: dateRange
+      .merge(storeQuery)
+      .extend({ with: z.literal('missed').optional().describe('Adds a row for each missed check') })
+      .superRefine(checkDateRange),
+    answer: unitReading.array(),
   },
   'GET /admin/set-aside': {
     summary: "A day's entries that could not be the record, each with its reason",
