@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { entriesIn } from '@storelog/domain/entries/story';
+import { groupedBy } from '@storelog/domain/lists';
 import type { Entry } from '@storelog/domain/wire/entries';
 import type { ListedEntry, LoggedEntry, LogItem } from '@storelog/domain/wire/log';
 import { recordsOf, type Queries } from '../database/tables';
@@ -32,19 +33,22 @@ export async function pageAsJson(
   return { items: `[${rows[0].items ?? ''}]`, stamp: rows[0].stamp ?? '' };
 }
 
-/** The entries that are listed under a date, in order of arrival. Some are on other pages, such as their week's. */
-export async function entriesOn(queries: Queries, storeId: string, date: string): Promise<ListedEntry[]> {
+/** The entries that are listed under these dates, by date and then arrival. Some are on other pages, such as their week's. */
+export async function entriesOnDates(queries: Queries, storeId: string, dates: string[]): Promise<ListedEntry[]> {
   const elsewhere = await queries
     .selectFrom('entries')
     .select('period')
     .distinct()
-    .where('other_date', '=', date)
+    .where('other_date', 'in', dates)
     .where('store_id', '=', storeId)
     .execute();
-  const items = await itemsOn(queries, storeId, [date, ...elsewhere.map(({ period }) => period)]);
-  return entriesIn(items)
-    .filter(({ localDate }) => localDate === date)
-    .sort((a, b) => a.receivedAt! - b.receivedAt!);
+  const items = await itemsOn(queries, storeId, [...dates, ...elsewhere.map(({ period }) => period)]);
+  const byDate = groupedBy(entriesIn(items), ({ localDate }) => localDate);
+  return dates.flatMap((date) => byDate.get(date)?.sort((a, b) => a.receivedAt! - b.receivedAt!) ?? []);
+}
+
+export function entriesOn(queries: Queries, storeId: string, date: string): Promise<ListedEntry[]> {
+  return entriesOnDates(queries, storeId, [date]);
 }
 
 /** Of any store. */

@@ -5,7 +5,7 @@ import { chunksOf } from '../database/batched';
 import { sweepStores } from './sweep';
 
 /** Set-ups that are not in memory yet are read and parsed, which holds up other requests. */
-const STORES_AT_A_TIME = 200;
+export const SETUPS_AT_A_TIME = 100;
 
 /**
  * Puts every miss up to now in the log, for one store or the chain, and gives that instant. Whatever counts or lists
@@ -23,7 +23,7 @@ export async function sweptToNow(context: Context, storeId?: string): Promise<nu
     .orderBy('id')
     .execute();
   const behind: string[] = [];
-  for (const some of chunksOf(stores, STORES_AT_A_TIME)) {
+  for (const some of chunksOf(stores, SETUPS_AT_A_TIME)) {
     const setups = await context.setups.asStamped(queries, some);
     behind.push(
       ...some.flatMap(({ id, swept_until }, index) => (nextEnding(setups[index], swept_until) <= now ? id : [])),

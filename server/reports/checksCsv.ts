@@ -1,21 +1,21 @@
-import { slotFiling } from '@storelog/domain/entries/filing';
-import { checkOf, checksIn } from '@storelog/domain/entries/story';
+import { checksIn } from '@storelog/domain/entries/story';
 import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
 import type { TempCheck } from '@storelog/domain/records';
-import { slotsOn } from '@storelog/domain/schedule';
-import { checkLinesOn } from '@storelog/domain/statuses';
 import { celsiusText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import { itemsOn } from '../entries/log';
 import { timeCell, yesNoCell, type CsvLayout } from './csvExport';
-import { ARRIVAL_COLUMNS, statusCell, unswept } from './csvColumns';
+import { ARRIVAL_COLUMNS, positionsOf, statusCell } from './csvColumns';
 
 export const CHECKS_CSV: CsvLayout<TempCheck> = {
   name: 'checks',
-  /** The lines of the Records screen, so that a miss is in the file before any sweep has stored it. */
-  async recordsOn(queries, { store, units, now }, date) {
-    const checks = checksIn(await itemsOn(queries, store.id, [date]));
-    return checkLinesOn(date, slotsOn(store, units, date), checks, now).flatMap(
-      ({ slot, status, record }) => record ?? (status === 'missed' ? checkOf(unswept(slotFiling(slot)))! : []),
+  async recordsOn(queries, { store, units }, dates) {
+    const positions = positionsOf(units);
+    return [...checksIn(await itemsOn(queries, store.id, dates)).values()].sort(
+      (a, b) =>
+        dates.indexOf(a.localDate) - dates.indexOf(b.localDate) ||
+        a.dueAt - b.dueAt ||
+        positions.get(a.unitId)! - positions.get(b.unitId)! ||
+        a.checkTime.localeCompare(b.checkTime),
     );
   },
   timeOf: (check) => check.dueAt,

@@ -1,30 +1,23 @@
 import { mondayOfWeek, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
-import { taskFiling } from '@storelog/domain/entries/filing';
-import { cleaningOf, storiesIn } from '@storelog/domain/entries/story';
+import { cleaningIn } from '@storelog/domain/entries/story';
 import type { CleaningRecord } from '@storelog/domain/records';
-import { cleaningLines } from '@storelog/domain/statuses';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { itemsOn } from '../entries/log';
 import { timeCell, type CsvLayout } from './csvExport';
-import { ARRIVAL_COLUMNS, statusCell, unswept } from './csvColumns';
+import { ARRIVAL_COLUMNS, positionsOf, statusCell } from './csvColumns';
 
 export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
   name: 'cleaning',
   /** Each week that the range touches is listed once, under the first of its days that is in the range. */
-  async recordsOn(queries, { store, tasks, from, now }, date) {
-    const periods = date === from || weekdayOf(date) === 1 ? [weekKeyOf(date), date] : [date];
-    const items = await itemsOn(queries, store.id, periods);
-    const stories = storiesIn(items);
-    return periods
-      .flatMap((key) => cleaningLines(store, tasks, periodByKey(store, key), stories, now))
-      .flatMap(
-        ({ taskPeriod, status, record }) =>
-          record ??
-          (status === 'missed'
-            ? cleaningOf([...(stories.get(taskPeriod.id) ?? []), ...unswept(taskFiling(taskPeriod))])!
-            : []),
-      );
+  async recordsOn(queries, { store, tasks, from }, dates) {
+    const periods = dates.flatMap((date) => (date === from || weekdayOf(date) === 1 ? [weekKeyOf(date), date] : date));
+    const positions = positionsOf(tasks);
+    return [...cleaningIn(await itemsOn(queries, store.id, periods)).values()].sort(
+      (a, b) =>
+        periods.indexOf(a.periodKey) - periods.indexOf(b.periodKey) ||
+        positions.get(a.taskId)! - positions.get(b.taskId)!,
+    );
   },
   timeOf: (record, store) => record.doneAt ?? periodByKey(store, record.periodKey).endsAt,
   columns: {

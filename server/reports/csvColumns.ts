@@ -1,12 +1,9 @@
-import { missedMarkFor, SERVER_DEVICE } from '@storelog/domain/entries/missed';
-import type { Story } from '@storelog/domain/entries/story';
 import type { Outcome } from '@storelog/domain/records';
-import type { Filing } from '@storelog/domain/wire/log';
 import { correctionCell, timeCell, yesNoCell, type CsvLayout } from './csvExport';
 
-/** A miss as the next sweep will store it. */
-export function unswept(filing: Filing): Story {
-  return [missedMarkFor(filing, SERVER_DEVICE, null)];
+/** Where each of a store's units or tasks comes in the round. */
+export function positionsOf(items: { id: string }[]): Map<string, number> {
+  return new Map(items.map(({ id }, position) => [id, position]));
 }
 
 export function statusCell(record: Outcome): string {

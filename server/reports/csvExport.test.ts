@@ -127,7 +127,7 @@ test('a row names the zone that the store had at the time, and gives all its tim
   const file = (name: string) => exported(fremantle, name, MONDAY, '2026-10-28');
   assert.deepEqual(cellsAt(await file('checks'), 1, 13, -1), [
     '2026-10-26,2026-10-28 06:00,Australia/Perth',
-    '2026-10-27,,Australia/Brisbane',
+    '2026-10-27,2026-10-28 08:00,Australia/Brisbane',
   ]);
   assert.deepEqual(cellsAt(await file('cleaning'), -1), ['Australia/Perth', 'Australia/Brisbane']);
   assert.deepEqual(cellsAt(await file('visits'), 6, -1), ['2026-10-28 06:00,Australia/Perth']);

@@ -6,8 +6,7 @@ import {
   subjectOf,
 } from '@storelog/domain/entries/wording';
 import type { ListedEntry } from '@storelog/domain/wire/log';
-import { entriesOn } from '../entries/log';
-import { setAsideOn } from '../entries/setAside';
+import { entriesOnDates } from '../entries/log';
 import { correctionCell, timeCell, yesNoCell, type CsvLayout } from './csvExport';
 
 function entryColumns(whySetAside: string): CsvLayout<ListedEntry>['columns'] {
@@ -35,14 +34,15 @@ function entryColumns(whySetAside: string): CsvLayout<ListedEntry>['columns'] {
 /** Everything that staff entered, as they entered it and in order of arrival. */
 export const ENTRIES_CSV: CsvLayout<ListedEntry> = {
   name: 'entries',
-  recordsOn: (queries, { store }, date) => entriesOn(queries, store.id, date),
+  recordsOn: (queries, { store }, dates) => entriesOnDates(queries, store.id, dates),
   timeOf: (entry) => entry.at,
   columns: entryColumns('Set aside'),
 };
 
 export const SET_ASIDE_CSV: CsvLayout<ListedEntry> = {
   name: 'set-aside',
-  recordsOn: (queries, { store }, date) => setAsideOn(queries, store.id, date),
+  recordsOn: async (queries, { store }, dates) =>
+    (await entriesOnDates(queries, store.id, dates)).filter(({ setAside }) => setAside),
   timeOf: (entry) => entry.at,
   columns: entryColumns('Reason'),
 };

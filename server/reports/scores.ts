@@ -7,43 +7,37 @@ import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
 import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
-import { byName } from '../setup/summaries';
+import { setupsByName } from './setupsByName';
 
 /** A step holds up other requests, so the longer the range, the fewer stores it takes. */
 const PAGES_AT_A_TIME = 4000;
-const STORES_AT_A_TIME = 200;
 
-async function countsByStore(
-  queries: Queries,
-  dates: string[],
-  firstId: string,
-  lastId: string,
-): Promise<Map<string, Counts>> {
-  const rows = await queries
-    .selectFrom('pages')
-    .select('store_id')
-    .select(({ fn }) => COUNTS.map((count) => fn.sum<number>(count).as(count)))
-    .where('period', 'in', dates)
-    .where((page) => page.between('store_id', firstId, lastId))
-    .groupBy('store_id')
-    .execute();
-  return new Map(rows.map(({ store_id, ...counts }) => [store_id, counts]));
+async function countsByStore(queries: Queries, dates: string[]): Promise<Map<string, Counts>> {
+  const stores = await queries.selectFrom('stores').select('id').orderBy('id').execute();
+  const counts = new Map<string, Counts>();
+  for (const some of chunksOf(stores, Math.ceil(PAGES_AT_A_TIME / dates.length))) {
+    const rows = await queries
+      .selectFrom('pages')
+      .select('store_id')
+      .select(({ fn }) => COUNTS.map((count) => fn.sum<number>(count).as(count)))
+      .where('period', 'in', dates)
+      .where((page) => page.between('store_id', some[0].id, some[some.length - 1].id))
+      .groupBy('store_id')
+      .execute();
+    for (const { store_id, ...sums } of rows) counts.set(store_id, sums);
+    await nextTurn();
+  }
+  return counts;
 }
 
 /** Every store, in order of name. It adds up the counts of the range's pages, so older history costs nothing. */
 export async function storeScores(context: Context, { from, to }: DateRange): Promise<StoreScore[]> {
-  const { queries } = context.database;
   await sweptToNow(context);
-  const dates = datesFrom(from, to);
-  const stores = await queries.selectFrom('stores').select(['id', 'setup_stamp']).orderBy('id').execute();
-  const scores: StoreScore[] = [];
-  for (const some of chunksOf(stores, Math.min(STORES_AT_A_TIME, Math.ceil(PAGES_AT_A_TIME / dates.length)))) {
-    const counts = await countsByStore(queries, dates, some[0].id, some[some.length - 1].id);
-    for (const { store } of await context.setups.asStamped(queries, some)) {
-      const { id: storeId, name: storeName, active } = store;
-      scores.push({ storeId, storeName, active, ...(counts.get(storeId) ?? NO_COUNTS) });
-    }
-    await nextTurn();
-  }
-  return scores.sort((a, b) => byName.compare(a.storeName, b.storeName));
+  const counts = await countsByStore(context.database.queries, datesFrom(from, to));
+  return (await setupsByName(context)).map(({ store: { id, name, active } }) => ({
+    storeId: id,
+    storeName: name,
+    active,
+    ...(counts.get(id) ?? NO_COUNTS),
+  }));
 }

@@ -5,7 +5,7 @@ import { visitsWithCards, type VisitWithCard } from '../visits/read';
 /** Made from the public part and the card's status alone, so it cannot hold contact details or a signature. */
 export const VISITS_CSV: CsvLayout<VisitWithCard> = {
   name: 'visits',
-  recordsOn: (queries, { store }, date) => visitsWithCards(queries, store.id, date),
+  recordsOn: (queries, { store }, dates) => visitsWithCards(queries, store.id, dates),
   timeOf: (visit) => visit.inAt,
   columns: {
     Date: (visit) => visit.localDate,

@@ -44,8 +44,12 @@ export interface VisitWithCard extends VisitPublic {
   card: ReturnType<typeof cardStatus> | null;
 }
 
-export async function visitsWithCards(queries: Queries, storeId: string, date: string): Promise<VisitWithCard[]> {
-  const rows = await selectVisits(queries, { store_id: storeId, local_date: date }).select('hidden').execute();
+/** The visits that began on any of these dates. */
+export async function visitsWithCards(queries: Queries, storeId: string, dates: string[]): Promise<VisitWithCard[]> {
+  const rows = await selectVisits(queries, { store_id: storeId })
+    .where('local_date', 'in', dates)
+    .select('hidden')
+    .execute();
   return rows.map((row) => {
     const visit = visitFrom(row);
     const details: VisitPrivate | null = JSON.parse(row.hidden);

@@ -25,4 +25,6 @@ export function checkDateRange({ from, to }: { from?: string; to?: string }, con
 export const dateRange = z.object({ from: calendarDate('From'), to: calendarDate('To') });
 export const rangeQuery = dateRange.superRefine(checkDateRange);
 export const storeRangeQuery = dateRange.merge(storeQuery).superRefine(checkDateRange);
-export const exportQuery = dateRange.extend({ storeId: storeIdRule }).superRefine(checkDateRange);
+export const exportQuery = dateRange
+  .extend({ storeId: storeIdRule.optional().describe('Without it, the file covers every store') })
+  .superRefine(checkDateRange);

@@ -1,0 +1,17 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { StoreSetup } from '@storelog/domain/setup';
+import type { Context } from '../context';
+import { chunksOf } from '../database/batched';
+import { SETUPS_AT_A_TIME } from '../entries/sweptToNow';
+import { byName } from '../setup/summaries';
+
+/** The whole chain. Stores that share a name are in order of id. */
+export async function setupsByName({ database: { queries }, setups }: Context): Promise<StoreSetup[]> {
+  const stores = await queries.selectFrom('stores').select(['id', 'setup_stamp']).orderBy('id').execute();
+  const chain: StoreSetup[] = [];
+  for (const some of chunksOf(stores, SETUPS_AT_A_TIME)) {
+    chain.push(...(await setups.asStamped(queries, some)));
+    await nextTurn();
+  }
+  return chain.sort((a, b) => byName.compare(a.store.name, b.store.name));
+}
