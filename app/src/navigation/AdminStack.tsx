@@ -6,6 +6,7 @@ import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
+import { ScoresScreen } from '../screens/admin/scores/ScoresScreen';
 import { TaskFormScreen } from '../screens/admin/setup/TaskFormScreen';
 import { StoreTasksScreen } from '../screens/admin/setup/StoreTasksScreen';
 import { UnitFormScreen } from '../screens/admin/setup/UnitFormScreen';
@@ -42,6 +43,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="TaskForm" component={TaskFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Records" component={RecordsScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Navigator>
     </AdminLock>

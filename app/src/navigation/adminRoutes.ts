@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '@storelog/domain/dateSpans';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 
 /** A form is handed what it edits, and creates one when handed nothing. */
@@ -12,7 +13,9 @@ export type AdminRoutes = {
   TaskForm: { storeId: string; task?: CleaningTask };
   Records: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
-  Export: { storeId: string };
+  Scores: undefined;
+  /** Without a store, it is the chain's. */
+  Export: { storeId?: string; range?: DateRange };
 };
 
 export type AdminScreenProps<Name extends keyof AdminRoutes> = NativeStackScreenProps<AdminRoutes, Name>;

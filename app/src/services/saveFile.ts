@@ -1,10 +1,17 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { fileTypeOf, type FileContent } from './fileTypes';
 
-/** Hands a CSV file to the share sheet. It stays in the cache, as the receiving app may read it after the sheet closes. */
-export async function saveFile(name: string, text: string): Promise<void> {
+/** Hands a file to the share sheet, once it is whole. It stays in the cache, as the receiving app may read it later. */
+export async function saveFile(name: string, content: FileContent): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text', dialogTitle: name });
+  try {
+    if (typeof content === 'string') file.write(content);
+    else await content.pipeTo(file.writableStream());
+  } catch (fault) {
+    file.delete();
+    throw fault;
+  }
+  await shareAsync(file.uri, { ...fileTypeOf(name), dialogTitle: name });
 }

@@ -7,9 +7,8 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
-import { MINUTE } from '@storelog/domain/time';
 import type { StoreSummary, VisitDetail } from '@storelog/domain/wire/answers';
-import type { ExportName, InputOf } from '@storelog/domain/wire/api';
+import type { InputOf } from '@storelog/domain/wire/api';
 import type { Page } from '@storelog/domain/wire/log';
 import { createContext } from 'react';
 import { createDispatchHook, createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
@@ -157,11 +156,6 @@ export const officeApi = createApi({
       queryFn: calling((call, { visitId: id }) => call('DELETE /admin/visits/:id/personal-data', { params: { id } })),
       invalidatesTags: ['Page'],
     }),
-    exportFile: build.mutation<string, OfStore & { name: ExportName; from: string; to: string }>({
-      queryFn: calling((call, { name, ...query }) =>
-        call(`GET /admin/export/${name}.csv`, { query }, { timeout: 2 * MINUTE }),
-      ),
-    }),
   }),
 });
 
@@ -175,5 +169,4 @@ export const {
   useCreateMutation,
   useEditMutation,
   useEraseVisitorMutation,
-  useExportFileMutation,
 } = officeApi;

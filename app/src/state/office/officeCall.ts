@@ -4,7 +4,7 @@ import { selectOfficeOpen } from '../session/session';
 import { signedCall } from '../session/signedCall';
 import type { AppStore } from '../store';
 
-export type CallOptions = Pick<ApiRequest, 'held' | 'signal' | 'timeout'>;
+export type CallOptions = Pick<ApiRequest, 'adapter' | 'held' | 'signal' | 'timeout'>;
 
 /** Calls a route as the signed-in admin. Rejects with an `ApiFault`. */
 export type OfficeCall = <Name extends RouteName>(

@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { totalOf } from '@storelog/domain/entries/counts';
+import { MEASURES, worstFirst } from '@storelog/domain/ranking';
+import { searchFor } from '@storelog/domain/typed';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { DatesChooser, datesText } from '../../../components/forms/DatesChooser';
+import { Field } from '../../../components/forms/Field';
+import { SelectField, type SelectOption } from '../../../components/forms/SelectField';
+import { Button } from '../../../components/primitives/Button';
+import { Empty } from '../../../components/primitives/Empty';
+import { IconButton } from '../../../components/primitives/IconButton';
+import { ListPage } from '../../../components/primitives/ListPage';
+import { useDateChoice } from '../../../hooks/useDateChoice';
+import { useWindowSize } from '../../../hooks/useWindowSize';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { useScoresQuery } from '../../../state/office/scoresApi';
+import { COLOURS } from '../../../theme/colours';
+import { ClockNotice } from '../ClockNotice';
+import { useChainToday } from '../useChainToday';
+import { ChainTotals } from './ChainTotals';
+import { MEASURE_NAMES, type Order } from './figures';
+import { ScoreHeadings } from './ScoreHeadings';
+import { ScoreRow } from './ScoreRow';
+
+/** The narrowest window that holds the table, at the usual size of text. */
+const TABLE_WIDTH = 760;
+
+const ORDERS: SelectOption<Order>[] = [
+  ...MEASURES.map((measure) => ({ value: measure, label: MEASURE_NAMES[measure], detail: 'Worst first' })),
+  { value: 'name', label: 'Store', detail: 'A to Z' },
+];
+
+export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactElement {
+  const { width, fontScale } = useWindowSize();
+  const inTable = width >= TABLE_WIDTH * fontScale;
+  const dates = useDateChoice('week', useChainToday());
+  // Only these dates' figures, so that none stands under the wrong dates while others load.
+  const { currentData: scores, error } = useScoresQuery(dates.range);
+  const [order, setOrder] = useState<Order>('checks');
+  const [search, setSearch] = useState('');
+
+  const rows = useMemo(() => {
+    const isFound = searchFor(search);
+    const found = (scores ?? []).filter(({ storeName, storeId }) => isFound(`${storeName} ${storeId}`));
+    return order === 'name' ? found : worstFirst(found, order);
+  }, [scores, search, order]);
+
+  const exportChain = (): void => navigation.navigate('Export', { range: dates.range });
+  const action = inTable ? (
+    <Button kind="plain" icon="file-download" label="Export all stores" onPress={exportChain} />
+  ) : (
+    <IconButton icon="file-download" label="Export all stores" onPress={exportChain} />
+  );
+
+  const header = (
+    <View className={inTable ? 'gap-4' : 'gap-4 pb-4'}>
+      <ClockNotice />
+      <DatesChooser dates={dates} />
+      {scores && (
+        <>
+          <ChainTotals totals={totalOf(scores)} />
+          <Field
+            label="Find a store"
+            placeholder="Name or ID"
+            value={search}
+            onChangeText={setSearch}
+            autoCapitalize="none"
+          />
+          {inTable ? (
+            <ScoreHeadings order={order} onOrder={setOrder} />
+          ) : (
+            <SelectField label="Sort by" value={order} options={ORDERS} onChange={setOrder} />
+          )}
+        </>
+      )}
+    </View>
+  );
+
+  const nothing = scores ? (
+    <Empty icon="search-off" title={scores.length > 0 ? 'No stores match' : 'No stores yet'} />
+  ) : error ? null : (
+    <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />
+  );
+
+  return (
+    <ListPage
+      wide
+      title="How stores are doing"
+      subtitle={datesText(dates.range)}
+      action={action}
+      problem={error?.message}
+    >
+      <FlashList
+        ListHeaderComponent={header}
+        ListEmptyComponent={nothing}
+        data={rows}
+        keyExtractor={({ storeId }) => storeId}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <ScoreRow
+            score={item}
+            inTable={inTable}
+            onPress={() => navigation.navigate('Store', { storeId: item.storeId })}
+          />
+        )}
+      />
+    </ListPage>
+  );
+}
