@@ -1,3 +1,4 @@
+import { adminRoutes } from './auth/adminRoutes';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
 import { entryReadRoutes } from './entries/readRoutes';
@@ -17,12 +18,14 @@ export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): 
       await context.database.checkHealth();
       return { status: 'ok' } as const;
     }),
+    route('GET /admin/mail', () => outbox.status()),
     ...authRoutes(context),
+    ...adminRoutes(context),
     ...setupRoutes(context),
     ...entryReadRoutes(context),
-    ...entryWriteRoutes(context),
+    ...entryWriteRoutes(context, outbox),
     ...visitRoutes(context, outbox),
-    ...syncRoutes(context, watch),
+    ...syncRoutes(context, watch, outbox),
     ...reportRoutes(context),
   ];
 }

@@ -87,7 +87,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await database.scrub();
   if (options.clockIsRight) await takeClockAsRight(context);
   const url = await listen(app, options);
-  if (!mail) context.log.warn('SMTP_URL is not set, so visit emails are kept and not sent');
+  if (!mail) context.log.warn('SMTP_URL is not set, so emails are kept and not sent');
 
   await jobs.catchUp();
   if (timetable) jobs.keepTo(timetable);

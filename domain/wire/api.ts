@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
+import { ADMIN_ROUTES } from './routes/admins';
 import { ATTENTION_ROUTES } from './routes/attention';
 import type { RouteTable } from './routes/definition';
+import { EMAIL_ROUTES } from './routes/emails';
 import { LOG_ROUTES } from './routes/log';
 import { REPORT_ROUTES } from './routes/reports';
 import { SETUP_ROUTES } from './routes/setup';
@@ -16,6 +18,8 @@ export const API = {
     answer: z.object({ status: z.literal('ok') }),
   },
   ...SIGN_IN_ROUTES,
+  ...ADMIN_ROUTES,
+  ...EMAIL_ROUTES,
   ...SETUP_ROUTES,
   ...LOG_ROUTES,
   ...VISIT_ROUTES,

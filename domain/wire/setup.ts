@@ -13,7 +13,7 @@ export const storeIdRule = asText('Store ID')
     'Store ID can have up to 40 letters, digits, hyphens and underscores',
   );
 
-const timeZoneRule = line('Time zone', LIMITS.name).transform((name, context) => {
+export const timeZoneRule = line('Time zone', LIMITS.name).transform((name, context) => {
   const zone = knownTimeZone(name);
   if (!zone)
     context.addIssue({ code: 'custom', message: `${name} is not a time zone. Use a name like Australia/Perth` });

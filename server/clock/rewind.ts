@@ -7,7 +7,7 @@ import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 import { sweepAgainFrom } from '../entries/sweep';
 import { randomId } from '../ids';
-import { rewindEmails } from '../mail/Outbox';
+import { rewindEmails } from '../mail/retries';
 import { rewindLog } from './rewindLog';
 
 const STORES_AT_A_TIME = 50;

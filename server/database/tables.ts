@@ -74,6 +74,19 @@ export interface Tables {
     lease: string | null;
     /** Why the last attempt failed. */
     failure: string | null;
+    /** The address, if that was what the mail server would not take. */
+    refused_address: string | null;
+  };
+  /** One row: why the mail server last failed. Null once it has accepted an email since. */
+  mail_server: { failure: string | null };
+  /** An admin has a row once there is something to keep. A switch is 0 or 1, and a null zone is that of most stores. */
+  admin_emails: {
+    login: string;
+    alerts: Generated<number>;
+    digest: Generated<number>;
+    time_zone: string | null;
+    /** The last date whose digest was decided, in the admin's zone. */
+    digest_date: string | null;
   };
   /** One row: the furthest that any server's clock has got, to within seconds. Nothing is dated later. */
   clock: { reached: number };

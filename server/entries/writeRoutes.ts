@@ -1,3 +1,4 @@
+import { isReading } from '@storelog/domain/entries/correction';
 import {
   markLeftBy,
   missedCheckVerdict,
@@ -6,6 +7,7 @@ import {
   type MarkVerdict,
 } from '@storelog/domain/entries/missed';
 import { checkOf, cleaningOf, listedCopyOf, recordOf, type Story } from '@storelog/domain/entries/story';
+import { isUnsafe } from '@storelog/domain/entries/unsafeRuns';
 import { asArrived } from '@storelog/domain/entries/verdict';
 import { REFUSALS } from '@storelog/domain/entries/wording';
 import { alreadyLogged } from '@storelog/domain/records';
@@ -15,6 +17,7 @@ import type { ListedEntry } from '@storelog/domain/wire/log';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { clocksOf, route, setupFor, type Call, type Route } from '../http/route';
+import type { Outbox } from '../mail/Outbox';
 import { appender } from './append';
 import { entryNamedBy } from './log';
 import { OpenStories } from './OpenStories';
@@ -27,8 +30,13 @@ function refusal(code: keyof typeof REFUSALS, story: Story, extras = {}): Refusa
   return new Refusal(code, REFUSALS[code], extras);
 }
 
+/** Any other entry leaves the outbox alone, so that it costs a safe reading nothing. */
+function mayAlert(entry: ListedEntry): boolean {
+  return isReading(entry) ? isUnsafe({ noReading: null, ...entry }) : entry.kind === 'correction';
+}
+
 /** Three doors onto one path. */
-export function entryWriteRoutes(context: Context): Route[] {
+export function entryWriteRoutes(context: Context, outbox: Outbox): Route[] {
   const append = appender(context.database);
 
   async function enter<Answer extends object>(
@@ -44,6 +52,7 @@ export function entryWriteRoutes(context: Context): Route[] {
     const mark = markLeftBy(arrived, story, setup, context.now());
     if (mark) story = await append(mark);
     const entry = listedCopyOf(arrived, story);
+    if (mayAlert(entry)) void outbox.deliver();
     const beside = call.query.with && { story };
     if (entry.setAside) throw refusal(entry.setAside, story, { setAside: true, ...beside });
     // An entry that has been undone since is no record any more, and a resend of it is answered as it first was.

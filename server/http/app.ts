@@ -93,6 +93,7 @@ export async function buildApp(
     trustProxy: options.trustProxy ?? 'loopback',
     return503OnClosing: false,
     exposeHeadRoutes: false,
+    routerOptions: { maxParamLength: LIMITS.email },
     frameworkErrors: sendFailure,
   });
   app.removeAllContentTypeParsers();

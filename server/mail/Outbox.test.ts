@@ -45,7 +45,7 @@ test('an email whose cause is not stored is not sent', async (t) => {
   assert.deepEqual(await deliver(), []);
 });
 
-test('an email that has nothing left to say is dropped for good', async (t) => {
+test('an email that has nothing left to say is dropped, and goes only if it is queued again', async (t) => {
   let stands = false;
   const { queue, deliver, clock } = await greetings(t, async (...call) => (stands ? greet(...call) : null));
   await queue('ann@example.com');
@@ -54,6 +54,16 @@ test('an email that has nothing left to say is dropped for good', async (t) => {
   clock.now += MINUTE;
   await queue('bo@example.com');
   assert.deepEqual(await deliver(), ['bo@example.com']);
+  await queue('ann@example.com');
+  assert.deepEqual(await deliver(), ['bo@example.com', 'ann@example.com']);
+});
+
+test('a subject arrives as it was written, even where it looks like an encoded header', async (t) => {
+  const subject = `=?utf-8?q?Other?= ${'and more '.repeat(12)}=?utf-8?b?QQ==?=`;
+  const { queue, deliver, mail } = await greetings(t, async (_, { about }) => ({ to: about, subject, text: 'Hello' }));
+  await queue('ann@example.com');
+  await deliver();
+  assert.equal(mail.messages[0].subject, subject);
 });
 
 test('an email that cannot be composed holds up no other, and is tried again', async (t) => {

@@ -1,66 +1,28 @@
-import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
-import { DAY, MINUTE, SECOND } from '@storelog/domain/time';
+import type { MailStatus } from '@storelog/domain/wire/emails';
 import type { Context } from '../context';
-import { withStoresLocked } from '../database/storeLock';
-import type { Queries, Tables } from '../database/tables';
-import { randomId } from '../ids';
-import { cancelEmail, emailId, type EmailKey, type EmailKind, type QueuedEmail } from './emails';
-import { sendEmail, type MailSettings } from './smtp';
+import type { EmailKey, EmailKind } from './emails';
+import { Lane } from './Lane';
+import type { MailSettings } from './smtp';
+import { readMailStatus } from './status';
 
-const SENDERS = 4;
-const LEASE = MINUTE;
-const RENEWAL = 10 * SECOND;
-const LONGEST_WAIT = 15 * MINUTE;
-const RETRY_DAYS = 7;
-const GIVEN_UP = `Given up after ${RETRY_DAYS} days.`;
-const NO_MAIL_SERVER = 'No mail server is set up (SMTP_URL).';
-
-type Row = Tables['emails'];
-type Leased = QueuedEmail & Pick<Row, 'id' | 'queued_at' | 'attempts' | 'failure'> & { lease: string };
-type Outcome = Pick<Row, 'due_at' | 'failure'>;
-
-/** After the clock ran ahead: no email waits for the future, and one that was given up before its time is tried again. */
-export async function rewindEmails(transaction: Queries, now: number): Promise<void> {
-  const emails = transaction.updateTable('emails');
-  await emails.set({ queued_at: now }).where('queued_at', '>', now).execute();
-  await emails
-    .set({ due_at: now + LEASE })
-    .where('due_at', '>', now + LEASE)
-    .where('lease', 'is not', null)
-    .execute();
-  await emails
-    .set({ due_at: 0 })
-    .where('lease', 'is', null)
-    .where((row) =>
-      row('due_at', '>', now).or(row('failure', 'like', `${GIVEN_UP}%`).and('queued_at', '>', now - RETRY_DAYS * DAY)),
-    )
-    .execute();
-}
-
-/**
- * Sends the emails that wait in the database. A sender leases an email and renews the lease while it works, so another
- * server takes the email over only if this one has died.
- */
+/** Sends the emails that wait in the database. Each kind has a lane of its own, so no backlog holds up an alert. */
 export class Outbox {
-  private readonly senders = new Set<Promise<void>>();
-  private readonly sending = new Map<string, AbortController>();
-  private calls = 0;
-  private closing = false;
+  private readonly lanes: Lane[];
 
   constructor(
     private readonly context: Context,
     private readonly mail: MailSettings | undefined,
-    private readonly kinds: EmailKind[],
-  ) {}
+    kinds: EmailKind[],
+  ) {
+    this.lanes = kinds.map((kind) => new Lane(context, mail, kind));
+  }
 
   /** Sends whatever is due, and resolves when there is no more. It never rejects. */
   async deliver(): Promise<void> {
-    this.calls++;
-    this.addSender();
-    while (this.senders.size > 0) await Promise.all(this.senders);
+    await Promise.all(this.lanes.map((lane) => lane.deliver()));
   }
 
-  /** Makes failed emails due now, for one store or for all. */
+  /** Makes one store's failed emails due now, or else every email that waits. */
   async bringForward(storeId?: string): Promise<void> {
     await this.context.database.queries.transaction().execute((transaction) =>
       transaction
@@ -68,138 +30,22 @@ export class Outbox {
         .set({ due_at: 0 })
         .where('due_at', '>', 0)
         .where('lease', 'is', null)
-        .$if(storeId !== undefined, (query) => query.where('store_id', '=', storeId!))
+        .$if(storeId !== undefined, (query) => query.where('store_id', '=', storeId!).where('failure', 'is not', null))
         .execute(),
     );
   }
 
+  async status(): Promise<MailStatus> {
+    return this.mail ? readMailStatus(this.context.database.queries) : { state: 'not_set_up' };
+  }
+
   /** Breaks off a send that is under way. */
   abandon(key: EmailKey): void {
-    this.sending.get(emailId(key))?.abort();
+    for (const lane of this.lanes) lane.abandon(key);
   }
 
   /** Gives sends that are under way a moment to finish. The rest are left for the next start. */
   async close(graceMs: number): Promise<void> {
-    this.closing = true;
-    const deadline = setTimeout(() => this.sending.forEach((send) => send.abort()), graceMs);
-    await this.deliver();
-    clearTimeout(deadline);
-  }
-
-  private addSender(): void {
-    if (this.closing || this.senders.size >= SENDERS) return;
-    const sender: Promise<void> = this.sendAll()
-      .catch((err: unknown) => this.context.log.error({ err }, 'The outbox could not be worked'))
-      .finally(() => this.senders.delete(sender));
-    this.senders.add(sender);
-  }
-
-  private async sendAll(): Promise<void> {
-    while (!this.closing) {
-      const { calls } = this;
-      const email = await this.leaseNext();
-      if (email) {
-        this.addSender();
-        await this.sendLeased(email);
-        // An email that is not sent waits for nothing, so a backlog of them would hold up every request.
-        await nextTurn();
-      } else if (calls === this.calls) return;
-    }
-  }
-
-  private async leaseNext(): Promise<Leased | undefined> {
-    const { database, now } = this.context;
-    const lease = randomId();
-    const oldest = database.queries
-      .selectFrom('emails')
-      .select('id')
-      .where('due_at', '<=', now())
-      // If the clock jumps, a lease can run out while its send is still going.
-      .$if(this.sending.size > 0, (query) => query.where('id', 'not in', [...this.sending.keys()]))
-      .orderBy('due_at')
-      .limit(1)
-      .$if(database.engine === 'postgres', (query) => query.forUpdate().skipLocked());
-    const email = await database.queries
-      .updateTable('emails')
-      .set({ lease, due_at: now() + LEASE })
-      .where('id', '=', oldest)
-      .where('due_at', '<=', now())
-      .returning(['id', 'kind', 'about', 'store_id as storeId', 'queued_at', 'attempts', 'failure'])
-      .executeTakeFirst();
-    return email && !this.sending.has(email.id) ? { ...email, lease } : undefined;
-  }
-
-  private async sendLeased(email: Leased): Promise<void> {
-    const send = new AbortController();
-    this.sending.set(email.id, send);
-    const renewal = setInterval(() => this.renew(email).catch(() => {}), RENEWAL);
-    try {
-      const outcome = await this.attempt(email, send.signal);
-      if (outcome) await this.recordPatiently(email, outcome);
-      else await cancelEmail(this.context.database.queries, email);
-    } finally {
-      clearInterval(renewal);
-      this.sending.delete(email.id);
-    }
-  }
-
-  /** The lease is gone if another server has taken the email over or cancelled it. */
-  private async renew(email: Leased): Promise<void> {
-    const { numUpdatedRows } = await this.context.database.queries
-      .updateTable('emails')
-      .set({ due_at: this.context.now() + LEASE })
-      .where((row) => row.and({ id: email.id, lease: email.lease }))
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows) this.abandon(email);
-  }
-
-  private kindOf({ kind }: EmailKey): EmailKind {
-    return this.kinds.find(({ name }) => name === kind)!;
-  }
-
-  /** Gives null if the email has nothing left to say. */
-  private async attempt(email: Leased, cutOff: AbortSignal): Promise<Outcome | null> {
-    const { now, log } = this.context;
-    if (now() - email.queued_at >= RETRY_DAYS * DAY) {
-      return { due_at: null, failure: `${GIVEN_UP} ${email.failure ?? ''}`.trim() };
-    }
-    // There is no point in trying again before a restart, which brings every email forward.
-    if (!this.mail) return { due_at: Number.MAX_SAFE_INTEGER, failure: NO_MAIL_SERVER };
-
-    const message = await this.kindOf(email).compose(this.context, email);
-    if (!message) return null;
-    const failure = await sendEmail(this.mail, email.id, message, cutOff);
-    if (failure === null) return { due_at: null, failure };
-    log.warn({ emailId: email.id, reason: failure }, 'An email was not sent');
-    return { due_at: now() + Math.min(LONGEST_WAIT, MINUTE * 2 ** email.attempts), failure };
-  }
-
-  /** Waits out a database outage, because forgetting that an email went would send it again. */
-  private async recordPatiently(email: Leased, outcome: Outcome): Promise<void> {
-    for (;;) {
-      try {
-        return await this.record(email, outcome);
-      } catch (error) {
-        if (this.closing) throw error;
-        await pause(SECOND);
-      }
-    }
-  }
-
-  private record(email: Leased, outcome: Outcome): Promise<void> {
-    const { database } = this.context;
-    const note = async (transaction: Queries): Promise<void> => {
-      const { numUpdatedRows } = await transaction
-        .updateTable('emails')
-        .set({ ...outcome, lease: null, attempts: email.attempts + 1 })
-        .where('id', '=', email.id)
-        // That an email went stays true, whoever has the lease by now.
-        .$if(outcome.failure !== null, (query) => query.where('lease', '=', email.lease))
-        .executeTakeFirstOrThrow();
-      if (numUpdatedRows) await this.kindOf(email).follow?.(this.context, transaction, email, outcome.failure);
-    };
-    return email.storeId === null
-      ? database.queries.transaction().execute(note)
-      : withStoresLocked(database, [email.storeId], note);
+    await Promise.all(this.lanes.map((lane) => lane.close(graceMs)));
   }
 }

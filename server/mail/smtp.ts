@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import type { Message } from './emails';
 
@@ -9,8 +10,16 @@ export interface MailSettings {
   from?: string;
 }
 
+export interface SendFailure {
+  reason: string;
+  /** Set if the mail server works, but will not take mail for this address. */
+  refusedAddress: string | null;
+}
+
+type SmtpError = Error & { code?: string; responseCode?: number; command?: string };
+
 /** Tablets read this, so it is our own wording. A mail server's may name its hosts and users. */
-function failureText({ code, responseCode, message }: Error & { code?: string; responseCode?: number }): string {
+function failureText({ code, responseCode, message }: SmtpError): string {
   const isPassing = responseCode !== undefined && responseCode < 500;
   if (code === 'EAUTH' && isPassing) return `The mail server cannot take a sign-in just now (${responseCode}).`;
   if (code === 'EAUTH') return 'The mail server refused the user or password in SMTP_URL.';
@@ -19,6 +28,16 @@ function failureText({ code, responseCode, message }: Error & { code?: string; r
   // nodemailer gives every fault of the socket one code, which leaves only Node's wording to go by.
   if (/certificate/i.test(message)) return 'The mail server’s certificate is untrusted, expired or for another name.';
   return `The connection to the mail server failed (${code ?? 'no reason given'}).`;
+}
+
+function refusesAddress({ command, responseCode = 0 }: SmtpError): boolean {
+  // 530 asks for a sign-in, whoever the email is for.
+  return command === 'RCPT TO' && responseCode >= 500 && responseCode !== 530;
+}
+
+/** nodemailer leaves ASCII as it is, and a reader would decode a name that looks like `=?utf-8?q?…?=`. */
+function literally(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'B', 52) : subject;
 }
 
 function isLoopback(url: string): boolean {
@@ -31,7 +50,7 @@ export async function sendEmail(
   id: string,
   message: Message,
   cutOff: AbortSignal,
-): Promise<string | null> {
+): Promise<SendFailure | null> {
   try {
     const transport = createTransport({
       url: settings.url,
@@ -40,11 +59,19 @@ export async function sendEmail(
       connectionTimeout: 30 * SECOND,
       socketTimeout: 5 * MINUTE,
     });
-    // The same at every attempt, so that a mail system can drop the copy that a crash may cause.
-    const messageId = `<${id}@storelog.invalid>`;
-    await transport.sendMail({ ...message, messageId, from: settings.from ?? message.to, signal: cutOff });
+    await transport.sendMail({
+      ...message,
+      subject: literally(message.subject),
+      from: settings.from ?? message.to,
+      // The same at every attempt, so that a mail system can drop the copy that a crash may cause.
+      messageId: `<${id}@storelog.invalid>`,
+      // RFC 3834: no out-of-office replies.
+      headers: { 'Auto-Submitted': 'auto-generated' },
+      signal: cutOff,
+    });
     return null;
   } catch (error) {
-    return failureText(error as Error);
+    const fault = error as SmtpError;
+    return { reason: failureText(fault), refusedAddress: refusesAddress(fault) ? message.to : null };
   }
 }

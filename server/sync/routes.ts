@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { pageAsJson } from '../entries/log';
 import { route, setupFor, type Route } from '../http/route';
+import type { Outbox } from '../mail/Outbox';
 import { storesInContact } from '../setup/contact';
 import { visitsDuring } from '../visits/read';
 import { readStoreStamps, type StampWatch, type StoreStamps } from './StampWatch';
@@ -43,12 +44,13 @@ async function readStamps(queries: Queries, storeId: string, today: string): Pro
 /** Once for each look, however many of head office's screens are waiting. */
 const digestOf = memoiseWeakly((stamps: StoreStamps) => hash('sha256', JSON.stringify([...stamps])));
 
-function chainStamp(stamps: StoreStamps, inContact: string[]): string {
-  return hash('sha256', JSON.stringify([digestOf(stamps), inContact]), 'base64url');
+/** `unstamped` is what else head office's screens show. It is read once a request, so a change shows by the next. */
+function chainStamp(stamps: StoreStamps, unstamped: unknown): string {
+  return hash('sha256', JSON.stringify([digestOf(stamps), unstamped]), 'base64url');
 }
 
 /** How tablets and head office's screens keep up. */
-export function syncRoutes(context: Context, watch: StampWatch): Route[] {
+export function syncRoutes(context: Context, watch: StampWatch, outbox: Outbox): Route[] {
   const { queries } = context.database;
   return [
     route('GET /stamps', async ({ caller, query }) => {
@@ -58,9 +60,9 @@ export function syncRoutes(context: Context, watch: StampWatch): Route[] {
       return !query.after || (await watch.until(isNews)) ? readStamps(queries, store.id, today) : null;
     }),
     route('GET /admin/stamp', async ({ query }) => {
-      const inContact = await storesInContact(context);
-      const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps, inContact) !== query.after));
-      return isNews ? { stamp: chainStamp(await readStoreStamps(queries), inContact) } : null;
+      const unstamped = [await storesInContact(context), await outbox.status()];
+      const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps, unstamped) !== query.after));
+      return isNews ? { stamp: chainStamp(await readStoreStamps(queries), unstamped) } : null;
     }),
     route('GET /log', async ({ caller, query: { storeId, period }, reply }) => {
       const { store } = await setupFor(context, caller, storeId);

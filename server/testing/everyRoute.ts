@@ -65,6 +65,9 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['POST /visits', '', OWN_STORE_ONLY, visit],
     ['PATCH /visits/:id/checkout', visit.public.id, OWN_STORE_ONLY, { outAt: clock.now }],
     ['POST /visits/retry-emails', '', [401, 202, 202, 202]],
+    ['GET /admin/mail', '', ADMIN_ONLY],
+    ['GET /admin/admins', '', ADMIN_ONLY],
+    ['PATCH /admin/admins/:email', 'admin@example.com', ADMIN_ONLY, { alerts: true, digest: true, timeZone: 'UTC' }],
     ['GET /admin/stores', '', ADMIN_ONLY],
     ['POST /admin/stores', '', ADMIN_ONLY, { ...newStore, submissionId: 'first' }],
     [
@@ -95,7 +98,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     return {
       route,
       method,
-      path: url.replace(':id', id) + query,
+      path: url.replace(/:\w+/, id) + query,
       body,
       statuses,
     };

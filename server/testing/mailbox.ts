@@ -1,7 +1,7 @@
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { startLoopbackSmtp } from '../demo/loopbackSmtp';
 
-/** A real SMTP server on a loopback port, which keeps what it accepts. */
+/** A real SMTP server on a loopback port, which keeps what it accepts. It knows nobody at `unknown.example`. */
 export async function startMailbox() {
   const messages: ParsedMail[] = [];
   const held: (() => void)[] = [];
@@ -14,8 +14,11 @@ export async function startMailbox() {
 
   const smtp = await startLoopbackSmtp(async (message) => void messages.push(await simpleParser(message)), {
     onRcptTo: function answer(address, session, done) {
+      const refuse = (responseCode: number) => done(Object.assign(new Error('Refused'), { responseCode }));
       if (mode === 'stall') held.push(() => answer(address, session, done));
-      else done(mode === 'refuse' ? Object.assign(new Error('Try later'), { responseCode: 451 }) : undefined);
+      else if (mode === 'refuse') refuse(451);
+      else if (address.address.endsWith('@unknown.example')) refuse(550);
+      else done();
     },
   });
 
@@ -23,6 +26,8 @@ export async function startMailbox() {
     url: smtp.url,
     /** Every accepted message, parsed by mailparser, oldest first. */
     messages,
+    /** Those of one kind, such as `visit`. */
+    ofKind: (kind: string) => messages.filter(({ messageId }) => messageId?.startsWith(`<${kind}-`)),
     /** Accepts mail, including any that is stalled. This is how it starts. */
     accept: () => become('accept'),
     /** Answers 451 to all mail, including any that is stalled. */

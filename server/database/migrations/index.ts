@@ -1,6 +1,7 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { OperatorError } from '../../OperatorError';
 import type { Queries } from '../tables';
+import { addAdminEmails } from './adminEmails';
 import { carryAnyEmail } from './anyEmail';
 import { countCleaning } from './cleaningCounts';
 import { moveToOneLog } from './oneLog';
@@ -157,6 +158,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '009_one_log': moveToOneLog,
   '010_any_email': carryAnyEmail,
   '012_cleaning_counts': countCleaning,
+  '013_admin_emails': addAdminEmails,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
