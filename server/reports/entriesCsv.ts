@@ -41,8 +41,20 @@ export const ENTRIES_CSV: CsvLayout<ListedEntry> = {
 
 export const SET_ASIDE_CSV: CsvLayout<ListedEntry> = {
   name: 'set-aside',
-  recordsOn: async (queries, { store }, dates) =>
-    (await entriesOnDates(queries, store.id, dates)).filter(({ setAside }) => setAside),
+  /** Few days have any, and reading all the others would leave a chain's file silent for minutes. */
+  async recordsOn(queries, { store }, dates) {
+    const pages = await queries
+      .selectFrom('pages')
+      .select('period')
+      .where('period', 'in', dates)
+      .where('store_id', '=', store.id)
+      .where('setAside', '>', 0)
+      .orderBy('period')
+      .execute();
+    if (pages.length === 0) return [];
+    const entries = await entriesOnDates(queries, store.id, pages.map(({ period }) => period));
+    return entries.filter(({ setAside }) => setAside);
+  },
   timeOf: (entry) => entry.at,
   columns: entryColumns('Reason'),
 };
