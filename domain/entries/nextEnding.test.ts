@@ -17,13 +17,26 @@ test('nothing ends before the next ending, through daylight saving and changes o
   // Around the start of daylight saving in Australia.
   const instant = fc.integer({ min: 0, max: (4 * DAY) / MINUTE }).map((n) => perth('2026-10-02 00:00') + n * MINUTE);
   fc.assert(
-    fc.property(zone, zone, times, times, instant, instant, instant, (was, is, old, checkTimes, moved, edited, after) => {
-      const store = sampleStore(was, [[moved, { timeZone: is }]]);
-      const setup = sampleSetup([sampleFridge(old, [[edited, { checkTimes }]])], [sampleTask(null), sampleTask(1)], store);
-      const next = nextEnding(setup, after);
-      assert.ok(next > after && next < after + 3 * DAY);
-      assert.deepEqual(endingBetween(setup, after, next - 1), []);
-    }),
+    fc.property(
+      zone,
+      zone,
+      times,
+      times,
+      instant,
+      instant,
+      instant,
+      (was, is, old, checkTimes, moved, edited, after) => {
+        const store = sampleStore(was, [[moved, { timeZone: is }]]);
+        const setup = sampleSetup(
+          [sampleFridge(old, [[edited, { checkTimes }]])],
+          [sampleTask(null), sampleTask(1)],
+          store,
+        );
+        const next = nextEnding(setup, after);
+        assert.ok(next > after && next < after + 3 * DAY);
+        assert.deepEqual(endingBetween(setup, after, next - 1), []);
+      },
+    ),
     SEEDED,
   );
 });

@@ -4,7 +4,16 @@ import { connect } from 'node:net';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { succeeded } from '../testing/client';
-import { completionAt, eventually, MONDAY, perth, readingAt, startTestStore, verdictOf, visitAt } from '../testing/testStore';
+import {
+  completionAt,
+  eventually,
+  MONDAY,
+  perth,
+  readingAt,
+  startTestStore,
+  verdictOf,
+  visitAt,
+} from '../testing/testStore';
 import { CHECKS_CSV } from './checksCsv';
 
 const YEAR = 'from=2026-01-01&to=2026-12-31';
@@ -18,14 +27,16 @@ test("each of the chain's files is its stores' files in order of name, under one
   ];
   await chain.createStore({ name: 'Bunbury' });
   for (const { token, unit, task } of stores) {
-    for (const body of [readingAt(clock.now), readingAt(clock.now)]) await chain.call('PUT', `/checks/${unit.id}_${MONDAY}_0900`, { token, body });
+    for (const body of [readingAt(clock.now), readingAt(clock.now)])
+      await chain.call('PUT', `/checks/${unit.id}_${MONDAY}_0900`, { token, body });
     await chain.call('PUT', `/cleaning/${task.id}_${MONDAY}`, { token, body: completionAt(clock.now) });
     await chain.call('POST', '/visits', { token, body: visitAt(clock.now) });
   }
   clock.now = perth('08:00', '2026-12-05');
 
   for (const [name, rowsEach] of Object.entries({ checks: 40, cleaning: 40, visits: 1, entries: 3, 'set-aside': 1 })) {
-    const lines = async (more = '') => (await succeeded(office('GET', `/admin/export/${name}.csv?${YEAR}${more}`))).split('\r\n').slice(0, -1);
+    const lines = async (more = '') =>
+      (await succeeded(office('GET', `/admin/export/${name}.csv?${YEAR}${more}`))).split('\r\n').slice(0, -1);
     const whole = await lines();
     const [first, [, ...second]] = await Promise.all(stores.map(({ store }) => lines(`&storeId=${store.id}`)));
     assert.deepEqual(whole, [...first, ...second]);

@@ -52,7 +52,11 @@ export const SET_ASIDE_CSV: CsvLayout<ListedEntry> = {
       .orderBy('period')
       .execute();
     if (pages.length === 0) return [];
-    const entries = await entriesOnDates(queries, store.id, pages.map(({ period }) => period));
+    const entries = await entriesOnDates(
+      queries,
+      store.id,
+      pages.map(({ period }) => period),
+    );
     return entries.filter(({ setAside }) => setAside);
   },
   timeOf: (entry) => entry.at,

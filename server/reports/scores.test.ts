@@ -2,9 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NO_COUNTS } from '@storelog/domain/entries/counts';
 import { succeeded } from '../testing/client';
-import { completionAt, MONDAY, perth, readingAt, startTestStore, verdictOf, type TestStore } from '../testing/testStore';
+import {
+  completionAt,
+  MONDAY,
+  perth,
+  readingAt,
+  startTestStore,
+  verdictOf,
+  type TestStore,
+} from '../testing/testStore';
 
-const summary = ({ office }: TestStore, from: string, to = from) => succeeded(office('GET', `/admin/summary?from=${from}&to=${to}`));
+const summary = ({ office }: TestStore, from: string, to = from) =>
+  succeeded(office('GET', `/admin/summary?from=${from}&to=${to}`));
 
 /** The first store's counts, without those that are 0. */
 async function counts(fremantle: TestStore, from: string, to = from) {
@@ -12,7 +21,13 @@ async function counts(fremantle: TestStore, from: string, to = from) {
   return Object.fromEntries(Object.entries(score).filter(([name, count]) => name in NO_COUNTS && count));
 }
 
-const entry = (submissionId: string, at: number, rest: object) => ({ submissionId, at, deviceId: 'tablet', staffName: 'Ann', ...rest });
+const entry = (submissionId: string, at: number, rest: object) => ({
+  submissionId,
+  at,
+  deviceId: 'tablet',
+  staffName: 'Ann',
+  ...rest,
+});
 
 test('the summary counts each kind of outcome, and lists every store in order of name', async (t) => {
   const fremantle = await startTestStore(t);
@@ -23,7 +38,9 @@ test('the summary counts each kind of outcome, and lists every store in order of
   await succeeded(tablet('PUT', await slotOf('Mistyped'), readingAt(clock.now, { ...unsafe, submissionId: 'slip' })));
   const correction = { kind: 'correction', of: 'slip', valueC: 3, correctiveAction: null, reason: 'Mistyped' };
   await succeeded(tablet('POST', '/entries', entry('fix', clock.now, correction)));
-  await succeeded(tablet('PUT', await slotOf('Icy'), readingAt(clock.now, { valueC: undefined, noReading: 'defrost' })));
+  await succeeded(
+    tablet('PUT', await slotOf('Icy'), readingAt(clock.now, { valueC: undefined, noReading: 'defrost' })),
+  );
   await slotOf('Forgotten');
   await succeeded(tablet('PUT', cleaningPath, completionAt(clock.now)));
   await chain.createTask(store.id, { name: 'Floors' });
@@ -66,7 +83,13 @@ test('each store is counted by its own dates', async (t) => {
   await chain.createUnit(store.id, { checkTimes: ['16:00'] });
   clock.now = perth('12:00');
   const missedOn = async (date: string) => (await summary(fremantle, date)).map(({ missed }) => missed);
-  assert.deepEqual([await missedOn('2026-10-25'), await missedOn(MONDAY)], [[0, 1], [1, 0]]);
+  assert.deepEqual(
+    [await missedOn('2026-10-25'), await missedOn(MONDAY)],
+    [
+      [0, 1],
+      [1, 0],
+    ],
+  );
 });
 
 test('a weekly task counts under its Sunday, and an undone task no longer counts as done', async (t) => {

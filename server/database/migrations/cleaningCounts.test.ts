@@ -9,7 +9,9 @@ test("an upgraded store's summary counts the cleaning that its export lists", as
   const chain = await startUpgraded(t, releasedDatabase('0.1.0-bad-days'), perth('16:00'));
   const get = (path) => succeeded(chain.call('GET', `${path}from=2026-10-19&to=2026-11-01`, chain.admin));
   const file = await get('/admin/export/cleaning.csv?storeId=fremantle&');
-  const { cleaningDone, cleaningMissed } = (await get('/admin/summary?')).find(({ storeId }) => storeId === 'fremantle');
+  const { cleaningDone, cleaningMissed } = (await get('/admin/summary?')).find(
+    ({ storeId }) => storeId === 'fremantle',
+  );
   assert.deepEqual([cleaningDone, cleaningMissed], [file.match(/,Done,/g).length, file.match(/,Missed,/g).length]);
 });
 
@@ -28,7 +30,8 @@ test('the upgrade counts weeks, undone tasks and second entries as the server do
   const pages = queries.selectFrom('pages').select(['period', 'cleaningDone', 'cleaningMissed']).orderBy('period');
   const counted = await pages.execute();
   assert.deepEqual(counted[0], { period: MONDAY, cleaningDone: 0, cleaningMissed: 1 });
-  for (const count of ['cleaningDone', 'cleaningMissed']) await queries.schema.alterTable('pages').dropColumn(count).execute();
+  for (const count of ['cleaningDone', 'cleaningMissed'])
+    await queries.schema.alterTable('pages').dropColumn(count).execute();
   await countCleaning(queries as never);
   assert.deepEqual(await pages.execute(), counted);
 });
