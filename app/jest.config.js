@@ -12,6 +12,8 @@ const TRANSFORMED = [
   'react-redux',
   'immer',
   'nativewind',
+  'd3-',
+  'internmap',
 ];
 
 function project(platform) {

@@ -1,3 +1,4 @@
+import type { Corrected } from './entries/correction';
 import { checksIn, isEntry, readingsIn, type Reading } from './entries/story';
 import { isRecheck } from './entries/unitStates';
 import { isUnsafe } from './entries/unsafeRuns';
@@ -99,12 +100,12 @@ export function suitsColumns({ rounds, units }: Grid, room: number): boolean {
 }
 
 /** A reading that an inspector would ask about: anything but a safe value, taken in its hour and left as it was. */
-export function isException(cell: Cell): boolean {
-  if (!cell.reading) return false;
-  const { outOfRange, noReading, correctiveAction, corrections } = cell.reading;
-  return (
-    cell.kind !== 'check' || outOfRange || noReading !== null || Boolean(correctiveAction) || corrections.length > 0
-  );
+export function isException({ kind, reading }: Cell): boolean {
+  return reading !== undefined && (kind !== 'check' || hasMoreToTell(reading));
+}
+
+export function hasMoreToTell({ outOfRange, noReading, correctiveAction, corrections }: Corrected): boolean {
+  return outOfRange || noReading !== null || Boolean(correctiveAction) || corrections.length > 0;
 }
 
 /** A correction into range does not put a reading out of head office's sight. */

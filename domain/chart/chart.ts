@@ -4,6 +4,7 @@ import { celsiusText } from '../wording';
 import { bandOf, rangesBetween } from './band';
 import { dateAxisOf, type DateAxis } from './dateAxis';
 import { marksAt } from './paths';
+import { excessOf } from './picking';
 import { traceOf, type ChartPoint } from './trace';
 import { valueAxisOf, type ValueAxis } from './valueAxis';
 
@@ -34,6 +35,8 @@ export interface Chart {
   band: string;
   limits: string;
   line: string;
+  /** The readings are too close for a dot each. */
+  isDense: boolean;
   /** Where the line crosses a miss, a No reading or days of silence. To be dotted. */
   gaps: string;
   /** `missed` and `noReading` are to be stroked, and the others filled. */
@@ -50,9 +53,8 @@ const hasValue = (reading: UnitReading): reading is Valued => reading.valueC !==
 
 /** Where two labels would collide, the value that is further out keeps its own. */
 function wildLabels(points: ChartPoint[], plot: Chart['plot']): Chart['wild'] {
-  const excess = ({ reading: { valueC, minC, maxC } }: ChartPoint): number => Math.max(valueC! - maxC, minC - valueC!);
   const labelled: ChartPoint[] = [];
-  for (const point of [...points].sort((a, b) => excess(b) - excess(a))) {
+  for (const point of [...points].sort((a, b) => excessOf(b.reading) - excessOf(a.reading))) {
     const collides = ({ x, y }: ChartPoint): boolean => y === point.y && Math.abs(x - point.x) < 2 * WILD_LABEL_WIDTH;
     if (!labelled.some(collides)) labelled.push(point);
   }
@@ -103,6 +105,7 @@ export function chartOf({ store, unit, readings, from, to, width, height }: Char
     dateTicks: dates.ticks,
     ...bandOf(ranges, dates, values),
     line,
+    isDense: !isSparse,
     gaps,
     marks: {
       safe: marksAt('safe', safe),

@@ -5,6 +5,7 @@ import { AdminLock } from '../screens/admin/AdminLock';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
+import { UnitHistoryScreen } from '../screens/admin/records/UnitHistoryScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
 import { ScoresScreen } from '../screens/admin/scores/ScoresScreen';
 import { TaskFormScreen } from '../screens/admin/setup/TaskFormScreen';
@@ -42,6 +43,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="Tasks" component={StoreTasksScreen} />
         <Stack.Screen name="TaskForm" component={TaskFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Records" component={RecordsScreen} />
+        <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

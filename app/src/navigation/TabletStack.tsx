@@ -2,10 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { usePreload } from '../components/primitives/lazyScreen';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { Chime } from '../screens/chime/Chime';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ReadingEntryScreen } from '../screens/reading/ReadingEntryScreen';
+import { TabletUnitHistoryScreen } from '../screens/unit/lazyUnitHistory';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
 import { DURATIONS } from '../theme/motion';
 import { HomeTabs } from './HomeTabs';
@@ -14,7 +16,7 @@ import { ScreenBack } from './ScreenBack';
 
 const Stack = createNativeStackNavigator<TabletRoutes>();
 
-const AWAY_FROM_CHECKS: (keyof TabletRoutes)[] = ['History', 'VisitorSignIn'];
+const AWAY_FROM_CHECKS: (keyof TabletRoutes)[] = ['History', 'UnitHistory', 'VisitorSignIn'];
 
 export function TabletStack(): ReactElement {
   useEffect(() => {
@@ -22,6 +24,7 @@ export function TabletStack(): ReactElement {
     activateKeepAwakeAsync().catch(() => undefined);
     return () => void deactivateKeepAwake().catch(() => undefined);
   }, []);
+  usePreload(TabletUnitHistoryScreen);
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
     <Stack.Navigator
@@ -43,6 +46,7 @@ export function TabletStack(): ReactElement {
       <Stack.Screen name="ReadingEntry" component={ReadingEntryScreen} options={GUARDED_SCREEN} />
       <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} options={GUARDED_SCREEN} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="UnitHistory" component={TabletUnitHistoryScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+import type { UnitHistoryParams } from './routes';
 
 /** A form is handed what it edits, and creates one when handed nothing. */
 export type AdminRoutes = {
@@ -12,6 +13,7 @@ export type AdminRoutes = {
   Tasks: { storeId: string };
   TaskForm: { storeId: string; task?: CleaningTask };
   Records: { storeId: string };
+  UnitHistory: UnitHistoryParams;
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
   /** Without a store, it is the chain's. */

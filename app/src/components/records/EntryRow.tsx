@@ -2,12 +2,12 @@ import { checkTimeOf, KIND_NAMES, SET_ASIDE_REASONS, subjectOf, valueText } from
 import type { Cell } from '@storelog/domain/grid';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
 import type { ListedEntry } from '@storelog/domain/wire/log';
-import { celsiusText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { dayText, whenText } from '../../theme/format';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';
 import { excursionText, valueTone } from './readingLook';
+import { ReadingNotes } from './ReadingNotes';
 import { StruckValue } from './StruckValue';
 import { TimedRow } from './TimedRow';
 
@@ -71,13 +71,12 @@ export function EntryRow(props: EntryRowProps): ReactElement {
     <TimedRow time={storeTimeAt(store, entry.at)} title={subjectOf(entry)} outcome={outcome}>
       <Txt tone="muted">{detailOf(props)}</Txt>
       {'reason' in entry && <Txt>{`Reason: ${entry.reason}`}</Txt>}
-      {measured?.correctiveAction ? <Txt>{`Action: ${measured.correctiveAction}`}</Txt> : null}
-      {reading?.corrections.map(({ fromC, toC, staffName, at, reason }, place) => (
-        <Txt key={place}>
-          {fromC === toC ? 'Action corrected' : `Corrected from ${celsiusText(fromC)} to ${celsiusText(toC)}`}
-          {` by ${staffName} ${whenText(store, at, entry.period)}: ${reason}`}
-        </Txt>
-      ))}
+      <ReadingNotes
+        action={measured?.correctiveAction}
+        corrections={reading?.corrections}
+        store={store}
+        date={entry.period}
+      />
     </TimedRow>
   );
 }

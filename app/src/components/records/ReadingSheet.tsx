@@ -5,6 +5,7 @@ import { storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
 import type { LoggedEntry, LogItem } from '@storelog/domain/wire/log';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useOpenUnitHistory } from '../../hooks/useOpenUnitHistory';
 import { dayText } from '../../theme/format';
 import { Button } from '../primitives/Button';
 import { Pill } from '../primitives/Pill';
@@ -30,10 +31,12 @@ interface ReadingSheetProps {
 export function ReadingSheet(props: ReadingSheetProps): ReactElement | null {
   const { recordId, items, store, now, showArrival, onCorrect, onClosed } = props;
   const account = useMemo(() => accountOf(recordId, items), [recordId, items]);
+  const openUnitHistory = useOpenUnitHistory();
   if (!account) return null;
 
   const { reading, isRecheck, isMarkedMissed, steps } = account;
   const first = reading?.entry ?? steps[0].entry;
+  const unitId = first.unit?.unitId;
   const checkTime = checkTimeOf(first);
   const kind = checkTime ? `${checkTime} check` : isRecheck ? 'Recheck' : KIND_NAMES[first.kind];
   const isMissed = isMarkedMissed || now >= (first.slot?.windowEndsAt ?? Infinity);
@@ -46,6 +49,11 @@ export function ReadingSheet(props: ReadingSheetProps): ReactElement | null {
     if (isStanding(entry)) return <Button {...button} label="Correct" />;
     const name = `Correct this one, by ${entry.staffName} at ${storeTimeAt(store, entry.at)}`;
     return <Button {...button} label="Correct this one" accessibilityLabel={name} className="mt-1 self-start" />;
+  }
+
+  function openChart(unitId: string): void {
+    onClosed();
+    openUnitHistory({ storeId: store.id, unitId, date: first.localDate, recordId });
   }
 
   return (
@@ -73,6 +81,7 @@ export function ReadingSheet(props: ReadingSheetProps): ReactElement | null {
               </View>
             ))}
           </View>
+          {unitId && <Button label="See the chart" icon="show-chart" kind="plain" onPress={() => openChart(unitId)} />}
         </>
       )}
     </SlidingSheet>

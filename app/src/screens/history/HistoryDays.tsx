@@ -10,7 +10,7 @@ import { Empty } from '../../components/primitives/Empty';
 import { TabletReadingSheet } from '../../components/records/TabletReadingSheet';
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
-import { Banner } from '../home/Banner';
+import { OwnKnowledgeBanner } from '../home/OwnKnowledgeBanner';
 import { DayList } from './DayList';
 import { useHistoryDay, type LogName } from './useHistoryDay';
 
@@ -26,14 +26,13 @@ const EMPTY_DAYS = {
 } as const;
 
 const NOT_HELD = 'This day is not on the tablet';
-const OWN_KNOWLEDGE = 'Not connected. This is only what this tablet knows. Head office may have more.';
 
 export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
   const now = useNow(MINUTE);
   const today = storeDateAt(setup.store, now);
   const [date, setDate] = useState(today);
   const [opened, setOpened] = useState<Reading>();
-  const { items, loading, isOwnKnowledge, needsPassword, retry } = useHistoryDay(setup, log, date, now);
+  const { items, loading, needsPassword, retry } = useHistoryDay(setup, log, date, now);
 
   function inPlaceOfRows(): ReactElement {
     if (items) return <Empty {...EMPTY_DAYS[log]} />;
@@ -55,7 +54,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
     <>
       <DayList store={setup.store} items={items ?? []} empty={inPlaceOfRows()} onOpen={setOpened}>
         <DayChooser date={date} today={today} onChange={setDate} />
-        {items && isOwnKnowledge && <Banner tone="waiting" icon="cloud-off" text={OWN_KNOWLEDGE} />}
+        {items && <OwnKnowledgeBanner />}
       </DayList>
       {opened && (
         <TabletReadingSheet

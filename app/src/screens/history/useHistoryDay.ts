@@ -18,8 +18,6 @@ interface HistoryDay {
   /** Null while the tablet does not hold a past day: its schedule alone would show every check as missed. */
   items: DayItem[] | null;
   loading: boolean;
-  /** The tablet is out of touch, so other tablets may have logged what it shows as missed. */
-  isOwnKnowledge: boolean;
   /** The sign-in has ended, so no day can be fetched. */
   needsPassword: boolean;
   retry: () => void;
@@ -29,7 +27,7 @@ interface HistoryDay {
 export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now: number): HistoryDay {
   const dispatch = useAppDispatch();
   const known = useAppSelector((state) => selectDayKnown(state, date));
-  const { offline, inStep } = useAppSelector(selectConnection);
+  const { offline } = useAppSelector(selectConnection);
   const canSync = useAppSelector(selectCanSync);
   const logged = useLogItems(periodKeysShownOn(date));
   const visits = useAppSelector(selectVisits);
@@ -56,7 +54,6 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   return {
     items,
     loading: loading && !offline,
-    isOwnKnowledge: offline || !inStep || !canSync,
     needsPassword: !canSync,
     retry: () => setAttempt(attempt + 1),
   };
