@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
+import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -25,9 +26,7 @@ export default function AdminStack(): ReactElement {
     <AdminLock>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => (
-          <OfficeProvider front={state.routes[state.index].params}>{children}</OfficeProvider>
-        )}
+        layout={({ state, children }) => <OfficeProvider front={state.routes[state.index]}>{children}</OfficeProvider>}
         screenLayout={({ route, children }) => (
           <>
             {route.name !== 'Stores' && <ScreenBack />}
@@ -36,6 +35,7 @@ export default function AdminStack(): ReactElement {
         )}
       >
         <Stack.Screen name="Stores" component={StoresScreen} />
+        <Stack.Screen name="Attention" component={AttentionScreen} />
         <Stack.Screen name="StoreForm" component={StoreFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Units" component={StoreUnitsScreen} />

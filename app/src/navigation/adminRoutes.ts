@@ -1,18 +1,20 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+import type { RecordView } from '../screens/admin/records/recordItems';
 import type { UnitHistoryParams } from './routes';
 
 /** A form is handed what it edits, and creates one when handed nothing. */
 export type AdminRoutes = {
   Stores: undefined;
+  Attention: undefined;
   StoreForm: { store?: Store };
   Store: { storeId: string };
   Units: { storeId: string };
   UnitForm: { storeId: string; unit?: Unit };
   Tasks: { storeId: string };
   TaskForm: { storeId: string; task?: CleaningTask };
-  Records: { storeId: string };
+  Records: { storeId: string; date?: string; view?: RecordView };
   UnitHistory: UnitHistoryParams;
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;

@@ -6,7 +6,8 @@ import { Txt } from './Txt';
 interface ChipProps {
   label: string;
   selected?: boolean;
-  icon?: Glyph;
+  /** A tick while it is selected, unless this is another or null. */
+  icon?: Glyph | null;
   onPress: () => void;
 }
 

@@ -9,8 +9,8 @@ import type { AppStore } from '../../state/store';
 import { useKeepFresh } from './useKeepFresh';
 
 interface OfficeProviderProps {
-  /** The parameters of the screen in front. */
-  front: AdminRoutes[keyof AdminRoutes];
+  /** The route of the screen in front. */
+  front: { name: keyof AdminRoutes; params?: AdminRoutes[keyof AdminRoutes] };
   children: ReactNode;
 }
 
@@ -22,7 +22,8 @@ export function OfficeProvider({ front, children }: OfficeProviderProps): ReactE
 
   // After a reset each screen asks again: in vain behind the lock, and for real once it opens.
   useLayoutEffect(() => () => void office.dispatch(officeApi.util.resetApiState()), [office, open]);
-  useKeepFresh(office, front && 'storeId' in front ? front.storeId : undefined);
+  const { name, params } = front;
+  useKeepFresh(office, params && 'storeId' in params ? params.storeId : undefined, name === 'Attention');
 
   return (
     <Provider store={office} context={OfficeContext}>

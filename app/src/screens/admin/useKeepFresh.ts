@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useApp';
 import { onNetworkChange } from '../../services/network';
 import { keepFresh } from '../../state/office/keepFresh';
 import type { OfficeStore } from '../../state/office/officeStore';
-import { chainSubject, storeSubject } from '../../state/office/subjects';
+import { attentionSubject, chainSubject, storeSubject } from '../../state/office/subjects';
 import { selectOfficeOpen } from '../../state/session/session';
 
 function watchAppState(onChange: () => void): () => void {
@@ -12,13 +12,16 @@ function watchAppState(onChange: () => void): () => void {
   return () => listener.remove();
 }
 
-/** Follows this store, or else the chain, while someone can see the screen. */
-export function useKeepFresh(office: OfficeStore, storeId: string | undefined): void {
+/** Follows Needs attention, this store or else the chain, while someone can see the screen. */
+export function useKeepFresh(office: OfficeStore, storeId: string | undefined, onAttention: boolean): void {
   const open = useAppSelector(selectOfficeOpen);
   const inForeground = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   // The list stays open behind a store's screens, so what it has seen is kept for its return.
   const chain = useMemo(() => chainSubject(office), [office]);
-  const subject = useMemo(() => (storeId ? storeSubject(office, storeId) : chain), [office, storeId, chain]);
+  const subject = useMemo(() => {
+    if (onAttention) return attentionSubject(office);
+    return storeId ? storeSubject(office, storeId) : chain;
+  }, [office, storeId, onAttention, chain]);
 
   useEffect(() => {
     if (!open || !inForeground) return;

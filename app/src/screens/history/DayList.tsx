@@ -20,11 +20,22 @@ interface DayListProps {
   showArrival?: boolean;
   onOpen: (reading: Reading) => void;
   visitRow?: (visit: VisitPublic) => ReactElement;
+  /** Comes after the rows. */
+  footer?: ReactElement | null;
   /** Comes first, and scrolls away with the rows. */
   children: ReactNode;
 }
 
-export function DayList({ store, items, empty, showArrival, onOpen, visitRow, children }: DayListProps): ReactElement {
+export function DayList({
+  store,
+  items,
+  empty,
+  showArrival,
+  onOpen,
+  visitRow,
+  footer,
+  children,
+}: DayListProps): ReactElement {
   // A row of cells is costly, so those that are out of sight wait until the rest are on screen.
   const [isOnScreen, setOnScreen] = useState(false);
   const sticky = useMemo(() => items.flatMap(({ kind }, index) => (STICKY.includes(kind) ? index : [])), [items]);
@@ -55,6 +66,7 @@ export function DayList({ store, items, empty, showArrival, onOpen, visitRow, ch
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 12 }}
       ListHeaderComponent={<View className="gap-2 pb-2">{children}</View>}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       renderItem={drawItem}
     />

@@ -1,41 +1,15 @@
 import type { Progress } from '@storelog/domain/statuses';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { Ring } from '../../components/primitives/Ring';
 import { Txt } from '../../components/primitives/Txt';
-import { COLOURS } from '../../theme/colours';
-
-const DIAMETER = 112;
-const BAND = 10;
-const CIRCLE = { cx: DIAMETER / 2, cy: DIAMETER / 2, r: (DIAMETER - BAND) / 2, strokeWidth: BAND, fill: 'none' };
-const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 
 export function RoundRing({ done, total }: Progress): ReactElement {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${done} of ${total} done`}
-      className="items-center justify-center"
-      style={{ width: DIAMETER, height: DIAMETER }}
-    >
-      <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
-        <Svg width={DIAMETER} height={DIAMETER}>
-          <Circle {...CIRCLE} stroke={COLOURS.selected} />
-          {done > 0 && (
-            <Circle
-              {...CIRCLE}
-              stroke={COLOURS.done}
-              strokeLinecap="round"
-              strokeDasharray={[(CIRCUMFERENCE * done) / total, CIRCUMFERENCE]}
-            />
-          )}
-        </Svg>
-      </View>
+    <Ring done={done} total={total} label={`${done} of ${total} done`}>
       <Txt variant="title" maxFontSizeMultiplier={1.2}>
         {done}
       </Txt>
       <Txt variant="small" tone="muted" maxFontSizeMultiplier={1.2}>{`of ${total}`}</Txt>
-    </View>
+    </Ring>
   );
 }

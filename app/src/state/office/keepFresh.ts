@@ -10,8 +10,20 @@ function pause(ms: number): Promise<void> {
   return new Promise((resume) => setTimeout(resume, ms));
 }
 
-async function readsEnded({ dispatch }: OfficeStore): Promise<void> {
+type Reader = Pick<OfficeStore, 'dispatch'>;
+
+async function readsEnded({ dispatch }: Reader): Promise<void> {
   await Promise.all(dispatch(officeApi.util.getRunningQueriesThunk()));
+}
+
+/** Resolves once these have been read again, with how long that took. */
+export async function readAgain(office: Reader, tags: () => Tag[]): Promise<number> {
+  // A read that is under way may be from before the change, and RTK Query would not start it again.
+  await readsEnded(office);
+  const startedAt = performance.now();
+  office.dispatch(officeApi.util.invalidateTags(tags()));
+  await readsEnded(office);
+  return performance.now() - startedAt;
 }
 
 /** With no stamps to compare, anything may have changed. */
@@ -20,13 +32,12 @@ function changedReads({ seen, reads }: Subject, stamps?: SubjectStamps): Tag[] {
 }
 
 async function catchUp(office: OfficeStore, subject: Subject, stamps?: SubjectStamps): Promise<void> {
-  // A read that is under way may be from before the change, and RTK Query would not start it again.
-  await readsEnded(office);
-  const startedAt = performance.now();
-  office.dispatch(officeApi.util.invalidateTags(changedReads(subject, stamps)));
-  subject.seen = stamps;
-  await readsEnded(office);
-  await pause(Math.min((performance.now() - startedAt) * subject.restFactor, LONGEST_REST));
+  const took = await readAgain(office, () => {
+    const changed = changedReads(subject, stamps);
+    subject.seen = stamps;
+    return changed;
+  });
+  await pause(Math.min(took * subject.restFactor, LONGEST_REST));
 }
 
 async function follow(office: OfficeStore, subject: Subject, signal: AbortSignal): Promise<void> {

@@ -62,8 +62,9 @@ export function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promi
     );
 }
 
-// A read is tagged with what one stamp stands for: the chain, a store, its set-up or a page. `Failed` gets it retried.
-const TAG_TYPES = ['Chain', 'Store', 'Setup', 'Page', 'Failed'] as const;
+// A read is tagged with what one stamp stands for: the chain, a store, its set-up or a page. `Failed` gets it retried,
+// and `Attention` is for the part of the chain that a review changes.
+const TAG_TYPES = ['Chain', 'Attention', 'Store', 'Setup', 'Page', 'Failed'] as const;
 export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
 
 export function storeTag(storeId: string): Tag {

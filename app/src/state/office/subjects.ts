@@ -25,8 +25,16 @@ export function chainSubject({ call }: OfficeStore): Subject {
     // In a large chain something has always changed, and the list is costly.
     restFactor: 5,
     askStamps: (after, options) => call('GET /admin/stamp', { query: { after } }, options),
-    reads: () => [['Chain', ({ stamp }) => stamp]],
+    reads: () => [
+      ['Chain', ({ stamp }) => stamp],
+      ['Attention', ({ stamp }) => stamp],
+    ],
   };
+}
+
+/** Needs attention alone, so that it does not wait on the costly reads of the screen behind it. */
+export function attentionSubject(office: OfficeStore): Subject {
+  return { ...chainSubject(office), restFactor: 2, reads: () => [['Attention', ({ stamp }) => stamp]] };
 }
 
 function periodsRead({ getState }: OfficeStore): string[] {

@@ -1,15 +1,18 @@
 import type { Reading } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Empty } from '../../../components/primitives/Empty';
 import { Problem } from '../../../components/primitives/Problem';
 import { Segments } from '../../../components/primitives/Segments';
 import { ReadingSheet } from '../../../components/records/ReadingSheet';
 import { VisitRow } from '../../../components/records/VisitRow';
+import { LockedContext } from '../../../hooks/LockedContext';
 import { COLOURS } from '../../../theme/colours';
 import { DayList } from '../../history/DayList';
+import { useReview } from '../attention/useReview';
 import { useServerNow } from '../useServerNow';
+import { DayReviews } from './DayReviews';
 import { EmailPill } from './EmailPill';
 import { RECORD_VIEWS, troubleCount, type RecordView } from './recordItems';
 import { useRecordViews } from './useRecordViews';
@@ -26,13 +29,16 @@ const NOTHING_IN: Record<RecordView, string> = {
 interface RecordListProps {
   store: Store;
   date: string;
+  firstView?: RecordView;
   onOpenVisit: (visitId: string) => void;
   /** Comes first, and scrolls away with the rows. */
   children: ReactNode;
 }
 
-export function RecordList({ store, date, onOpenVisit, children }: RecordListProps): ReactElement {
-  const [view, setView] = useState<RecordView>('All');
+export function RecordList({ store, date, firstView = 'All', onOpenVisit, children }: RecordListProps): ReactElement {
+  const [view, setView] = useState(firstView);
+  const locked = useContext(LockedContext);
+  const review = useReview();
   const [opened, setOpened] = useState<Reading>();
   const now = useServerNow();
   const { views, logged, problem } = useRecordViews(store, date);
@@ -48,6 +54,7 @@ export function RecordList({ store, date, onOpenVisit, children }: RecordListPro
         items={views?.[view] ?? []}
         onOpen={setOpened}
         empty={views ? <Empty icon="event-note" title={NOTHING_IN[view]} /> : loading}
+        footer={views && !locked ? <DayReviews storeId={store.id} date={date} view={view} review={review} /> : null}
         visitRow={(visit) => (
           <VisitRow visit={visit} store={store} date={date} onPress={() => onOpenVisit(visit.id)}>
             <EmailPill visit={visit} />

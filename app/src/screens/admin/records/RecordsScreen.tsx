@@ -9,10 +9,10 @@ import { useServerNow } from '../useServerNow';
 import { RecordList } from './RecordList';
 
 export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>): ReactElement {
-  const { storeId } = route.params;
+  const { storeId, view } = route.params;
   const { data: store, error } = useStoreQuery({ storeId });
   const now = useServerNow();
-  const [chosenDate, setChosenDate] = useState<string>();
+  const [chosenDate, setChosenDate] = useState(route.params.date);
   if (!store) return <ListPage wide title="Records" problem={error?.message} />;
 
   const today = storeDateAt(store, now);
@@ -22,6 +22,7 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
       <RecordList
         store={store}
         date={date}
+        firstView={view}
         onOpenVisit={(visitId) => navigation.navigate('VisitDetail', { storeId, visitId })}
       >
         <ClockNotice />

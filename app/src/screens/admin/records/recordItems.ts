@@ -1,11 +1,22 @@
 import { gridOf, wasEverUnsafe } from '@storelog/domain/grid';
 import type { StoreSetup } from '@storelog/domain/setup';
+import type { AttentionKind } from '@storelog/domain/wire/attention';
 import type { Page } from '@storelog/domain/wire/log';
 import { checkItems, entryItems, inOrderOfTime, missedItems } from '../../history/checkItems';
 import { cleaningItems, visitItems, type DayItem } from '../../history/dayItems';
 
 export const RECORD_VIEWS = ['All', 'Needs attention', 'Checks', 'Cleaning', 'Visits', 'Timeline'] as const;
 export type RecordView = (typeof RECORD_VIEWS)[number];
+
+/** The view that holds what each kind of item is about. */
+export const VIEW_OF_KIND: Record<AttentionKind, RecordView> = {
+  unsafe: 'Checks',
+  missed_checks: 'Checks',
+  missed_cleaning: 'Cleaning',
+  no_reading: 'Checks',
+  set_aside: 'Needs attention',
+  expired_card: 'Visits',
+};
 
 function isTrouble(item: DayItem): boolean {
   switch (item.kind) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { Pill } from '../../../components/primitives/Pill';
-import { isSilent, lastHeardText } from './attention';
+import { isSilent, lastHeardText } from './contact';
 
 interface StoreRowProps {
   store: StoreSummary;

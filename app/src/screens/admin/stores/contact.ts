@@ -7,11 +7,6 @@ export function isSilent({ active, inContact, lastSeenAt }: StoreSummary, now: n
   return active && !inContact && (lastSeenAt === null || now - lastSeenAt >= HOUR);
 }
 
-export function needsAttention(store: StoreSummary, now: number): boolean {
-  const { missed, outOfRange, setAside } = store.today;
-  return missed + outOfRange + setAside > 0 || isSilent(store, now);
-}
-
 /** The list is read again when a store loses contact, so one that is in contact has been heard since `lastSeenAt`. */
 export function lastHeardText({ inContact, lastSeenAt }: StoreSummary, now: number): string {
   if (lastSeenAt === null) return 'No tablet yet';

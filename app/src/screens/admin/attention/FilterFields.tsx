@@ -1,0 +1,58 @@
+import { ATTENTION_KIND_NAMES } from '@storelog/domain/attention/wording';
+import { ATTENTION_KINDS } from '@storelog/domain/wire/attention';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DatesChooser } from '../../../components/forms/DatesChooser';
+import { SelectField } from '../../../components/forms/SelectField';
+import { Segments } from '../../../components/primitives/Segments';
+import { Txt } from '../../../components/primitives/Txt';
+import { useStoresQuery } from '../../../state/office/officeApi';
+import type { Filters } from './useFilters';
+
+export const STATE_NAMES = { open: 'Open', reviewed: 'Reviewed' };
+const STATES = ['open', 'reviewed'] as const;
+const DATES = ['any', 'today', 'yesterday', 'week', 'month', 'chosen'] as const;
+const KINDS = [
+  { value: '' as const, label: 'All kinds' },
+  ...ATTENTION_KINDS.map((value) => ({ value, label: ATTENTION_KIND_NAMES[value] })),
+];
+
+interface FilterFieldsProps {
+  filters: Filters;
+}
+
+export function FilterFields({ filters }: FilterFieldsProps): ReactElement {
+  const { data } = useStoresQuery();
+  const stores = useMemo(
+    () => [
+      { value: '', label: 'All stores' },
+      ...(data ?? []).map(({ id, name }) => ({ value: id, label: name, detail: id })),
+    ],
+    [data],
+  );
+  const { choose } = filters;
+  return (
+    <View className="gap-4">
+      <Segments
+        choices={STATES}
+        chosen={filters.state}
+        labelOf={(state) => STATE_NAMES[state]}
+        onChoose={(state) => choose({ state })}
+      />
+      <SelectField label="Kind" value={filters.kind} options={KINDS} onChange={(kind) => choose({ kind })} />
+      <SelectField
+        search
+        label="Store"
+        value={filters.storeId}
+        options={stores}
+        onChange={(storeId) => choose({ storeId })}
+      />
+      <View className="gap-2">
+        <Txt variant="label" tone="muted">
+          Dates
+        </Txt>
+        <DatesChooser dates={filters.dates} options={DATES} />
+      </View>
+    </View>
+  );
+}

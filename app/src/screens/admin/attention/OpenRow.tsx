@@ -1,0 +1,74 @@
+import { itemLine } from '@storelog/domain/attention/wording';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/primitives/Button';
+import { Checkbox } from '../../../components/primitives/Checkbox';
+import { Pill } from '../../../components/primitives/Pill';
+import { Tappable } from '../../../components/primitives/Tappable';
+import { Txt } from '../../../components/primitives/Txt';
+import { useWindowSize } from '../../../hooks/useWindowSize';
+import { dayText } from '../../../theme/format';
+import { placeOf, statusOf } from './itemWords';
+import type { Row } from './steadyRows';
+
+/** Every row has room for two lines of its story, so that one whose story grows moves no other. */
+const HEIGHTS = { tablet: 100, phone: 128 };
+
+interface OpenRowProps {
+  row: Row;
+  selected: boolean;
+  onToggle: () => void;
+  onOpen: () => void;
+  onReview: () => void;
+}
+
+export function OpenRow({ row, selected, onToggle, onOpen, onReview }: OpenRowProps): ReactElement {
+  const { isTablet, fontScale } = useWindowSize();
+  const { item, gone } = row;
+  const minHeight = HEIGHTS[isTablet ? 'tablet' : 'phone'] * Math.max(1, fontScale);
+  if (gone) {
+    return (
+      <View className="justify-center rounded-row border border-divider pl-14 pr-4" style={{ minHeight }}>
+        <Txt variant="label" tone="hint" numberOfLines={1}>
+          {placeOf(item)}
+        </Txt>
+        <Txt tone="hint">No longer open</Txt>
+      </View>
+    );
+  }
+
+  const line = itemLine(item);
+  const status = statusOf(item);
+  const name = `${placeOf(item)}: ${line}`;
+  const pill = <Pill {...status} oneLine />;
+  return (
+    <View
+      className={`flex-row rounded-row border ${selected ? 'border-edge bg-field' : 'border-divider bg-card'}`}
+      style={{ minHeight }}
+    >
+      <Checkbox label={`Select ${name}`} checked={selected} onPress={onToggle} />
+      <Tappable
+        aria-label={`${name}. ${status.label}`}
+        onPress={onOpen}
+        className="min-w-0 flex-1 justify-center gap-1 pr-4 active:opacity-70"
+      >
+        <View className="flex-row items-center gap-2">
+          <Txt variant="label" numberOfLines={1} ellipsizeMode="middle" className="shrink">
+            {item.storeName}
+          </Txt>
+          <Txt variant="small" tone="muted" className="shrink-0 grow">
+            {`${dayText(item.date)}${item.earlierReviews.length > 0 ? ' · Open again' : ''}`}
+          </Txt>
+          {isTablet && <View className="max-w-[60%]">{pill}</View>}
+        </View>
+        <Txt numberOfLines={2}>{line}</Txt>
+        {!isTablet && pill}
+      </Tappable>
+      {isTablet && (
+        <View className="justify-center pr-4">
+          <Button kind="plain" label="Review" accessibilityLabel={`Review ${name}`} onPress={onReview} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { itemLine } from '@storelog/domain/attention/wording';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/primitives/Button';
+import { GroupTitle } from '../../../components/primitives/GroupTitle';
+import { Problem } from '../../../components/primitives/Problem';
+import { choiceOf, useDayAttentionQuery } from '../../../state/office/attentionApi';
+import { ItemStory } from '../attention/ItemStory';
+import { ReviewDialog } from '../attention/ReviewDialog';
+import type { Review } from '../attention/useReview';
+import { VIEW_OF_KIND, type RecordView } from './recordItems';
+
+interface DayReviewsProps {
+  storeId: string;
+  date: string;
+  view: RecordView;
+  review: Review;
+}
+
+/** The day's items in Needs attention: each with its reviews, and a way to review one that is open. */
+export function DayReviews({ storeId, date, view, review }: DayReviewsProps): ReactElement {
+  const { currentData, error } = useDayAttentionQuery({ storeId, date });
+  const items = (currentData?.items ?? []).filter(({ kind }) =>
+    ['All', 'Needs attention', VIEW_OF_KIND[kind]].includes(view),
+  );
+  const reviewed = items.filter((item) => item.review).length;
+  return (
+    <View className="gap-2">
+      {items.length > 0 && <GroupTitle title="Reviews" aside={`${reviewed} of ${items.length} reviewed`} />}
+      {items.map((item) => (
+        <View key={item.id} className="flex-row items-center gap-4 rounded-row border border-divider bg-card px-4 py-3">
+          <View className="flex-1">
+            <ItemStory item={item} />
+          </View>
+          {!item.review && (
+            <Button
+              kind="plain"
+              label="Review"
+              accessibilityLabel={`Review ${itemLine(item)}`}
+              onPress={() => review.start([choiceOf(item)])}
+            />
+          )}
+        </View>
+      ))}
+      <Problem message={error?.message} />
+      <ReviewDialog review={review} items={items} />
+    </View>
+  );
+}

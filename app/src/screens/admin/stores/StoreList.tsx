@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { searchFor } from '@storelog/domain/typed';
+import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Field } from '../../../components/forms/Field';
+import { Button } from '../../../components/primitives/Button';
+import { Chip } from '../../../components/primitives/Chip';
+import { Empty } from '../../../components/primitives/Empty';
+import { isSilent } from './contact';
+import { StoreRow } from './StoreRow';
+
+interface StoreListProps {
+  stores: StoreSummary[];
+  now: number;
+  onOpen: (storeId: string) => void;
+  onNew: () => void;
+  /** Comes first, and scrolls away with the rows. */
+  children: ReactNode;
+}
+
+export function StoreList({ stores, now, onOpen, onNew, children }: StoreListProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const [onlySilent, setOnlySilent] = useState(false);
+
+  const found = useMemo(() => {
+    const isFound = searchFor(search);
+    return stores.filter(({ name, id }) => isFound(`${name} ${id}`));
+  }, [stores, search]);
+  const silent = useMemo(() => found.filter((store) => isSilent(store, now)), [found, now]);
+
+  const header = (
+    <View>
+      {children}
+      <Field
+        hideLabel
+        label="Search stores"
+        placeholder="Search stores by name or ID"
+        value={search}
+        onChangeText={setSearch}
+        autoCapitalize="none"
+      />
+      <View className="flex-row flex-wrap items-center justify-end gap-2 py-2">
+        {(silent.length > 0 || onlySilent) && (
+          <View className="grow items-start">
+            <Chip
+              label={`No contact (${silent.length.toLocaleString('en')})`}
+              selected={onlySilent}
+              onPress={() => setOnlySilent(!onlySilent)}
+            />
+          </View>
+        )}
+        <Button kind="plain" label="New store" onPress={onNew} />
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ListHeaderComponent={header}
+        data={onlySilent ? silent : found}
+        keyExtractor={(store) => store.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <Empty icon="search-off" title="No stores match" detail="Change the search or the filter." />
+        }
+        renderItem={({ item }) => <StoreRow store={item} now={now} onPress={() => onOpen(item.id)} />}
+      />
+    </View>
+  );
+}
