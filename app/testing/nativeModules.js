@@ -27,6 +27,10 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {

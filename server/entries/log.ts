@@ -33,8 +33,8 @@ export async function pageAsJson(
   return { items: `[${rows[0].items ?? ''}]`, stamp: rows[0].stamp ?? '' };
 }
 
-/** The entries that are listed under these dates, by date and then arrival. Some are on other pages, such as their week's. */
-export async function entriesOnDates(queries: Queries, storeId: string, dates: string[]): Promise<ListedEntry[]> {
+/** The pages that hold what is listed under these dates. Some entries are on another page, such as their week's. */
+export async function pagesListing(queries: Queries, storeId: string, dates: string[]): Promise<string[]> {
   const elsewhere = await queries
     .selectFrom('entries')
     .select('period')
@@ -42,7 +42,12 @@ export async function entriesOnDates(queries: Queries, storeId: string, dates: s
     .where('other_date', 'in', dates)
     .where('store_id', '=', storeId)
     .execute();
-  const items = await itemsOn(queries, storeId, [...dates, ...elsewhere.map(({ period }) => period)]);
+  return [...dates, ...elsewhere.map(({ period }) => period)];
+}
+
+/** The entries that are listed under these dates, by date and then arrival. */
+export async function entriesOnDates(queries: Queries, storeId: string, dates: string[]): Promise<ListedEntry[]> {
+  const items = await itemsOn(queries, storeId, await pagesListing(queries, storeId, dates));
   const byDate = groupedBy(entriesIn(items), ({ localDate }) => localDate);
   return dates.flatMap((date) => byDate.get(date)?.sort((a, b) => a.receivedAt! - b.receivedAt!) ?? []);
 }

@@ -9,6 +9,7 @@ import { CHECKS_CSV } from './checksCsv';
 import { CLEANING_CSV } from './cleaningCsv';
 import { csvRoute } from './csvExport';
 import { ENTRIES_CSV, SET_ASIDE_CSV } from './entriesCsv';
+import { inspectionRoute } from './inspection/route';
 import { storeScores } from './scores';
 import { VISITS_CSV } from './visitsCsv';
 
@@ -24,6 +25,7 @@ export function reportRoutes(context: Context): Route[] {
       return { checks: inOrder(checksIn(items)), cleaning: inOrder(cleaningIn(items)), visits };
     }),
     route('GET /admin/summary', ({ query }) => storeScores(context, query)),
+    inspectionRoute(context),
     csvRoute(context, CHECKS_CSV),
     csvRoute(context, CLEANING_CSV),
     csvRoute(context, VISITS_CSV),

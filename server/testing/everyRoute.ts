@@ -81,6 +81,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['POST /admin/tasks', '', ADMIN_ONLY, { storeId, ...newTask, submissionId: 'first' }],
     ['PATCH /admin/tasks/:id', task.id, ADMIN_ONLY, { ...newTask, name: 'Hood', archived: false }],
     ['GET /admin/set-aside', day, ADMIN_ONLY],
+    ['GET /report', range, OWN_STORE_OR_ADMIN],
     ['GET /admin/summary', `?from=${MONDAY}&to=${MONDAY}`, ADMIN_ONLY],
     ['GET /admin/export/checks.csv', range, ADMIN_ONLY],
     ['GET /admin/export/cleaning.csv', range, ADMIN_ONLY],

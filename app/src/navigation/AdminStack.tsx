@@ -6,6 +6,7 @@ import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
+import { ReportScreen } from '../screens/admin/records/ReportScreen';
 import { UnitHistoryScreen } from '../screens/admin/records/UnitHistoryScreen';
 import { VisitDetailScreen } from '../screens/admin/records/VisitDetailScreen';
 import { ScoresScreen } from '../screens/admin/scores/ScoresScreen';
@@ -44,6 +45,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="TaskForm" component={TaskFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Records" component={RecordsScreen} />
         <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -7,6 +7,7 @@ import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { Chime } from '../screens/chime/Chime';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ReadingEntryScreen } from '../screens/reading/ReadingEntryScreen';
+import { TabletReportScreen } from '../screens/report/lazyReport';
 import { TabletUnitHistoryScreen } from '../screens/unit/lazyUnitHistory';
 import { VisitorSignInScreen } from '../screens/visitors/VisitorSignInScreen';
 import { DURATIONS } from '../theme/motion';
@@ -16,7 +17,7 @@ import { ScreenBack } from './ScreenBack';
 
 const Stack = createNativeStackNavigator<TabletRoutes>();
 
-const AWAY_FROM_CHECKS: (keyof TabletRoutes)[] = ['History', 'UnitHistory', 'VisitorSignIn'];
+const AWAY_FROM_CHECKS: (keyof TabletRoutes)[] = ['History', 'UnitHistory', 'Report', 'VisitorSignIn'];
 
 export function TabletStack(): ReactElement {
   useEffect(() => {
@@ -25,6 +26,7 @@ export function TabletStack(): ReactElement {
     return () => void deactivateKeepAwake().catch(() => undefined);
   }, []);
   usePreload(TabletUnitHistoryScreen);
+  usePreload(TabletReportScreen);
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
     <Stack.Navigator
@@ -47,6 +49,7 @@ export function TabletStack(): ReactElement {
       <Stack.Screen name="VisitorSignIn" component={VisitorSignInScreen} options={GUARDED_SCREEN} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="UnitHistory" component={TabletUnitHistoryScreen} />
+      <Stack.Screen name="Report" component={TabletReportScreen} />
     </Stack.Navigator>
   );
 }

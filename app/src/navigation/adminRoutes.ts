@@ -16,6 +16,7 @@ export type AdminRoutes = {
   TaskForm: { storeId: string; task?: CleaningTask };
   Records: { storeId: string; date?: string; view?: RecordView };
   UnitHistory: UnitHistoryParams;
+  Report: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
   /** Without a store, it is the chain's. */

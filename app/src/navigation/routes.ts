@@ -10,6 +10,7 @@ export type TabletRoutes = {
   VisitorSignIn: undefined;
   History: { log: 'temperatures' | 'cleaning' | 'visitors' };
   UnitHistory: UnitHistoryParams;
+  Report: undefined;
 };
 
 export type HomeRoutes = { Temperatures: undefined; Cleaning: undefined; Visitors: undefined };

@@ -1,7 +1,7 @@
 import { dayRecords } from '../answers';
 import { storeScore } from '../scoreAnswers';
 import type { RouteTable } from './definition';
-import { dayQuery, exportQuery, rangeQuery } from './inputs';
+import { dayQuery, exportQuery, rangeQuery, storeRangeQuery } from './inputs';
 
 const csvExport = { access: 'admin', query: exportQuery, file: 'text/csv' } as const;
 
@@ -11,6 +11,12 @@ export const REPORT_ROUTES = {
     access: 'signed_in',
     query: dayQuery,
     answer: dayRecords,
+  },
+  'GET /report': {
+    summary: "A store's inspection report for a range of dates, as one HTML file that needs no other",
+    access: 'signed_in',
+    query: storeRangeQuery,
+    file: 'text/html',
   },
   'GET /admin/summary': {
     summary: "Each store's counts for a range of its own dates, in order of name",

@@ -3,6 +3,7 @@ import { exceptionsIn } from '@storelog/domain/chart/exceptions';
 import { keyOf, type Focus } from '@storelog/domain/chart/picking';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import { storeDateAt, type StoreTimeline, type Unit } from '@storelog/domain/setup';
+import { unitChanges } from '@storelog/domain/setupChanges';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
 import { rangeText } from '@storelog/domain/wording';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -13,9 +14,9 @@ import { ListPage } from '../../components/primitives/ListPage';
 import { Txt } from '../../components/primitives/Txt';
 import type { ChartDates } from '../../hooks/useChartDates';
 import { COLOURS } from '../../theme/colours';
+import { dayText } from '../../theme/format';
 import { ExceptionRow } from './ExceptionRow';
 import { SpanChooser } from './SpanChooser';
-import { unitChanges } from './unitChanges';
 
 export interface UnitHistoryProps {
   store: StoreTimeline;
@@ -68,9 +69,9 @@ export function UnitHistory(props: UnitHistoryProps): ReactElement {
             focus={focus}
             emptyText={isPartial ? 'No readings of these dates on this tablet' : 'No readings on these dates'}
           >
-            {unitChanges(store, unit, shown.range).map((change, place) => (
+            {unitChanges(store, unit, shown.range).map(({ at, text }, place) => (
               <Txt key={place} variant="small" tone="hint">
-                {change}
+                {`${dayText(storeDateAt(store, at))}: ${text}`}
               </Txt>
             ))}
           </ChartCard>

@@ -53,6 +53,12 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
             onPress={() => navigation.navigate('Records', { storeId })}
           />
           <ListRow
+            icon="description"
+            title="Inspection report"
+            detail="The last three months, or any dates, to read or print"
+            onPress={() => navigation.navigate('Report', { storeId })}
+          />
+          <ListRow
             icon="file-download"
             title="Export"
             detail="CSV files for a range of dates"

@@ -1,0 +1,11 @@
+import type { Ref } from 'react';
+
+export interface Printable {
+  /** Opens the device's print dialog, which can also save a PDF. */
+  print(): Promise<void>;
+}
+
+export interface ReportFrameProps {
+  html: string;
+  ref: Ref<Printable>;
+}

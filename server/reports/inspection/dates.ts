@@ -1,0 +1,30 @@
+import { deviceNoon } from '@storelog/domain/calendar';
+import type { DateRange } from '@storelog/domain/dateSpans';
+import { memoise } from '@storelog/domain/memoise';
+import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
+import type { SetupChange } from '@storelog/domain/setupChanges';
+
+function dateWriter(options: Intl.DateTimeFormatOptions): (date: string) => string {
+  const format = new Intl.DateTimeFormat('en-AU', { day: 'numeric', month: 'short', ...options });
+  return memoise((date: string) => format.format(deviceNoon(date)).replaceAll(',', ''));
+}
+
+/** "26 Oct 2026". Paper is kept for years, so a date that stands alone has its year. */
+export const fullDate = dateWriter({ year: 'numeric' });
+
+/** "Mon 26 Oct". */
+export const weekDate = dateWriter({ weekday: 'short' });
+
+export function rangeDates({ from, to }: DateRange): string {
+  return from === to ? fullDate(from) : `${fullDate(from)} to ${fullDate(to)}`;
+}
+
+/** "26 Oct 2026, 09:30" on the store's clock. The date is left out if it is the one that the row stands under. */
+export function moment(store: StoreTimeline, instant: number, rowDate?: string): string {
+  const [date, time] = [storeDateAt(store, instant), storeTimeAt(store, instant)];
+  return date === rowDate ? time : `${fullDate(date)}, ${time}`;
+}
+
+export function changesText(store: StoreTimeline, changes: SetupChange[]): string {
+  return changes.map(({ at, text }) => `${moment(store, at)}: ${text}.`).join(' ');
+}

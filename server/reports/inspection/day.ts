@@ -1,0 +1,57 @@
+import { weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
+import { periodByKey } from '@storelog/domain/cleaning';
+import { countsBetween, type Counts } from '@storelog/domain/entries/counts';
+import { entriesIn, storiesIn } from '@storelog/domain/entries/story';
+import { unitReadingsIn } from '@storelog/domain/entries/unitReadings';
+import { groupedBy } from '@storelog/domain/lists';
+import { cleaningLines, type CleaningLine } from '@storelog/domain/statuses';
+import type { VisitPublic } from '@storelog/domain/visits';
+import type { ListedEntry, LogItem } from '@storelog/domain/wire/log';
+import type { UnitReading } from '@storelog/domain/wire/unitReadings';
+import type { Queries } from '../../database/tables';
+import { itemsOn, pagesListing } from '../../entries/log';
+import { visitsOn } from '../../visits/read';
+import type { Scope } from './scope';
+
+export interface UnitDay {
+  unitId: string;
+  items: LogItem[];
+  /** Missed checks too. */
+  readings: UnitReading[];
+  counts: Counts;
+}
+
+/** All that is listed under one date. */
+export interface Day {
+  date: string;
+  entries: ListedEntry[];
+  /** In the order of the round. */
+  units: UnitDay[];
+  /** The counts of the tasks, and of entries that name no known unit. */
+  otherCounts: Counts;
+  /** A week's tasks are under its Sunday, or under the last date of the report if that comes first. */
+  cleaning: CleaningLine[];
+  visits: VisitPublic[];
+}
+
+export async function dayOf(queries: Queries, { store, units, tasks, to, now }: Scope, date: string): Promise<Day> {
+  const periodKeys = weekdayOf(date) === 7 || date === to ? [date, weekKeyOf(date)] : [date];
+  const items = await itemsOn(queries, store.id, [...periodKeys, ...(await pagesListing(queries, store.id, [date]))]);
+  const byUnit = groupedBy(items, ({ unit }) => unit?.unitId);
+  const others = storiesIn(byUnit.get(undefined) ?? []);
+  return {
+    date,
+    entries: entriesIn(items).filter(({ localDate }) => localDate === date),
+    units: units.flatMap(({ id: unitId }) => {
+      const own = byUnit.get(unitId) ?? [];
+      const readings = unitReadingsIn(own, unitId).filter(({ localDate }) => localDate === date);
+      if (readings.length === 0) return [];
+      return { unitId, items: own, readings, counts: countsBetween(storiesIn(own).values(), date, date) };
+    }),
+    otherCounts: countsBetween(others.values(), date, date),
+    cleaning: periodKeys
+      .map((key) => periodByKey(store, key))
+      .flatMap((period) => (period.startsAt <= now ? cleaningLines(store, tasks, period, others, now) : [])),
+    visits: await visitsOn(queries, store.id, date),
+  };
+}

@@ -1,0 +1,93 @@
+import { html } from 'hono/html';
+import { asAt, storeDateAt } from '@storelog/domain/setup';
+import type { AttentionItem } from '@storelog/domain/wire/attention';
+import { arrivalsSection } from './arrivals';
+import { cleaningGrid } from './cleaning';
+import { fullDate, moment, rangeDates } from './dates';
+import { exceptionList } from './exceptions';
+import type { Findings } from './findings';
+import { initialsOf, type Initials } from './initials';
+import { around, typed, type Html } from './markup';
+import { endOf, startOf, type Scope } from './scope';
+import { styleSheet } from './styles';
+import { summary } from './summary';
+import { unitSection } from './temperatures';
+import { visitorList } from './visitors';
+
+/** A saved copy has no headers, so the file itself says that it runs nothing and fetches nothing. */
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+
+const PARTS = { exceptions: 'Exceptions', temperatures: 'Temperatures', cleaning: 'Cleaning', visitors: 'Visitors' };
+
+function zonesText(scope: Scope): string {
+  const { history } = scope.store;
+  const start = startOf(scope);
+  const revisions = [asAt(history, start), ...history.filter(({ from }) => start <= from && from < endOf(scope))];
+  return [...new Set(revisions.map(({ timeZone }) => timeZone))].join(', then ');
+}
+
+function heading(scope: Scope): Html {
+  const { store, from, now } = scope;
+  const firstDate = storeDateAt(store, store.history[0].from);
+  return html`<header>
+    <h1>${typed(store.name)}</h1>
+    <p class="title"><b>Inspection report</b>, ${rangeDates(scope)}</p>
+    <p class="note">
+      All that head office held at ${moment(store, now)}. Times are on the store’s clock (${zonesText(scope)}).
+      ${firstDate > from && `This store’s log begins on ${fullDate(firstDate)}.`}
+    </p>
+    <nav>${Object.entries(PARTS).map(([id, title]) => html`<a href="#${id}">${title}</a>`)}</nav>
+  </header>`;
+}
+
+function part(id: keyof typeof PARTS, content: Iterable<Html>): Iterable<Html> {
+  return around(
+    (inside) =>
+      html`<section id="${id}">
+        <h2>${PARTS[id]}</h2>
+        ${inside}
+      </section>`,
+    content,
+  );
+}
+
+function* unitSections(scope: Scope, { units }: Findings, initials: Initials): Generator<Html> {
+  if (units.size === 0) yield html`<p>No checks were owed or taken on these dates.</p>`;
+  for (const unit of scope.units) {
+    if (units.has(unit.id)) yield* unitSection(scope, unit, units.get(unit.id)!.cells, initials);
+  }
+}
+
+function* contentOf(scope: Scope, findings: Findings, attention: AttentionItem[]): Generator<Html> {
+  const initials = initialsOf(findings.staffNames);
+  yield heading(scope);
+  yield summary(scope, findings, attention, initials);
+  yield* part('exceptions', exceptionList(findings.exceptions));
+  yield* arrivalsSection(findings.arrivals);
+  yield* part('temperatures', unitSections(scope, findings, initials));
+  yield* part('cleaning', cleaningGrid(scope, findings.cleaning, initials));
+  yield* part('visitors', visitorList(scope.store, findings.visits));
+  yield html`<p class="note">End of the report.</p>`;
+}
+
+/** The whole file, piece by piece. */
+export function documentOf(scope: Scope, findings: Findings, attention: AttentionItem[]): Iterable<Html> {
+  const { store, now } = scope;
+  return around(
+    (content) =>
+      html`<!doctype html>
+        <html lang="en">
+          <head>
+            <meta charset="utf-8" />
+            <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
+            <meta name="viewport" content="width=device-width, initial-scale=1" />
+            <title>${store.name}: inspection report, ${rangeDates(scope)}</title>
+            ${styleSheet(store.name, rangeDates(scope), moment(store, now))}
+          </head>
+          <body>
+            <main>${content}</main>
+          </body>
+        </html>`,
+    contentOf(scope, findings, attention),
+  );
+}

@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { datesFrom } from '@storelog/domain/calendar';
+import { NO_COUNTS, totalOf, type Counts } from '@storelog/domain/entries/counts';
+import { groupedBy } from '@storelog/domain/lists';
+import type { VisitPublic } from '@storelog/domain/visits';
+import type { AttentionItem } from '@storelog/domain/wire/attention';
+import type { Queries } from '../../database/tables';
+import { arrivalRows } from './arrivals';
+import { taskCellOf, type TaskCell } from './cleaning';
+import { dayOf } from './day';
+import { exceptionRows } from './exceptions';
+import type { Html } from './markup';
+import { readingCellOf, type ReadingCell } from './readingCell';
+import type { Scope } from './scope';
+
+export interface UnitFindings {
+  counts: Counts;
+  cells: ReadingCell[];
+}
+
+/** All that a report prints. It comes from one reading of the log, so the parts agree while entries go on arriving. */
+export interface Findings {
+  counts: Counts;
+  /** By id, those that have a reading or a miss. */
+  units: Map<string, UnitFindings>;
+  exceptions: Html[];
+  arrivals: Html[];
+  cleaning: TaskCell[];
+  visits: VisitPublic[];
+  staffNames: Set<string>;
+}
+
+/** A day at a time, keeping only what is printed, so that a year neither fills the memory nor holds up other requests. */
+export async function findingsOf(queries: Queries, scope: Scope, attention: AttentionItem[]): Promise<Findings> {
+  const attentionByDate = groupedBy(attention, ({ date }) => date);
+  const findings: Findings = {
+    counts: NO_COUNTS,
+    units: new Map(),
+    exceptions: [],
+    arrivals: [],
+    cleaning: [],
+    visits: [],
+    staffNames: new Set(),
+  };
+  for (const date of datesFrom(scope.from, scope.to)) {
+    const day = await dayOf(queries, scope, date);
+    for (const { unitId, readings, counts } of day.units) {
+      const unit = findings.units.get(unitId) ?? { counts: NO_COUNTS, cells: [] };
+      unit.counts = totalOf([unit.counts, counts]);
+      unit.cells.push(...readings.map(readingCellOf));
+      findings.units.set(unitId, unit);
+    }
+    findings.counts = totalOf([findings.counts, day.otherCounts, ...day.units.map(({ counts }) => counts)]);
+    findings.exceptions.push(...exceptionRows(scope.store, day, attentionByDate.get(date) ?? []));
+    findings.arrivals.push(...arrivalRows(scope.store, day));
+    findings.cleaning.push(...day.cleaning.map(taskCellOf));
+    findings.visits.push(...day.visits);
+    for (const { staffName } of day.entries) findings.staffNames.add(staffName);
+    await nextTurn();
+  }
+  return findings;
+}

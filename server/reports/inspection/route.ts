@@ -1,0 +1,38 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { reportFileName } from '@storelog/domain/reportFileName';
+import type { Context } from '../../context';
+import { sweptToNow } from '../../entries/sweptToNow';
+import { route, setupFor, type Route } from '../../http/route';
+import { documentOf } from './document';
+import { findingsOf } from './findings';
+import type { Html } from './markup';
+
+const CHUNK_LENGTH = 64 * 1024;
+
+/** Other requests get a turn between chunks. */
+async function* inChunks(pieces: Iterable<Html>): AsyncGenerator<string> {
+  let chunk = '';
+  for (const piece of pieces) {
+    chunk += piece;
+    if (chunk.length < CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+    await nextTurn();
+  }
+  yield chunk;
+}
+
+export function inspectionRoute(context: Context): Route {
+  return route('GET /report', async ({ caller, query: { storeId, from, to }, reply }) => {
+    const setup = await setupFor(context, caller, storeId);
+    const { id } = setup.store;
+    const scope = { ...setup, from, to, now: await sweptToNow(context, id) };
+    const attention = [] as never[];
+    const findings = await findingsOf(context.database.queries, scope, attention);
+    reply
+      .type('text/html; charset=utf-8')
+      .header('content-disposition', `inline; filename="${reportFileName(id, scope)}"`);
+    return Readable.from(inChunks(documentOf(scope, findings, attention)));
+  });
+}

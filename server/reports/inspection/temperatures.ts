@@ -1,0 +1,59 @@
+import { html } from 'hono/html';
+import { mondayOf } from '@storelog/domain/calendar';
+import { rangesBetween } from '@storelog/domain/chart/band';
+import { groupedBy } from '@storelog/domain/lists';
+import type { Unit } from '@storelog/domain/setup';
+import { unitChanges } from '@storelog/domain/setupChanges';
+import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
+import { chartSvg } from './chartSvg';
+import { changesText } from './dates';
+import type { Initials } from './initials';
+import { around, table, typed, type Html } from './markup';
+import { readingMarkup, type ReadingCell } from './readingCell';
+import { atEndOf, endOf, startOf, type Scope } from './scope';
+import { daysOfWeek, gridHead, weekBlock } from './weeks';
+
+/** Sorts after every check time. */
+const OTHER = 'other';
+
+/** Every range that the unit had within the report's dates. */
+export function safeRangesText(scope: Scope, unit: Unit): string {
+  return rangesBetween(unit, startOf(scope), endOf(scope)).map(rangeText).join(', then ');
+}
+
+function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Generator<Html> {
+  for (const [monday, week] of groupedBy(cells, ({ localDate }) => mondayOf(localDate))) {
+    const byCheck = groupedBy(week, ({ checkTime }) => checkTime ?? OTHER);
+    const rows = [...byCheck.keys()].sort().map((check) => {
+      const byDate = groupedBy(byCheck.get(check)!, ({ localDate }) => localDate);
+      const days = daysOfWeek(monday).map((date) => {
+        const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, scope.store, initials));
+        return html`<td data-date="${date}">${readings}</td>`;
+      });
+      return html`<tr data-check="${check}">
+        <th scope="row">${check === OTHER ? 'Extra' : check}</th>
+        ${days}
+      </tr>`;
+    });
+    yield weekBlock(monday, scope, rows);
+  }
+}
+
+export function unitSection(scope: Scope, unit: Unit, cells: ReadingCell[], initials: Initials): Iterable<Html> {
+  const { name, type } = atEndOf(scope, unit.history);
+  const ranges = safeRangesText(scope, unit);
+  const changes = changesText(scope.store, unitChanges(scope.store, unit, scope));
+  const head = gridHead(html`${typed(name)} <span>Readings in °C. Safe: ${ranges}</span>`);
+  return around(
+    (weeks) =>
+      html`<section id="unit-${unit.id}" data-unit="${unit.id}">
+        <header>
+          <h3>${typed(name)} <span>${name !== UNIT_TYPE_NAMES[type] && UNIT_TYPE_NAMES[type]}</span></h3>
+          ${changes && html`<p>${changes}</p>`}
+          ${chartSvg(scope, unit, cells, `Chart of the readings of ${name}, which the table below lists`)}
+        </header>
+        ${table('grid', html`${head}${weeks}`)}
+      </section>`,
+    weeksOf(scope, cells, initials),
+  );
+}

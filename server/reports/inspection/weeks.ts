@@ -1,0 +1,38 @@
+import { html } from 'hono/html';
+import { addDays, datesFrom } from '@storelog/domain/calendar';
+import type { DateRange } from '@storelog/domain/dateSpans';
+import { weekDate } from './dates';
+import type { Html } from './markup';
+
+// Both grids are laid out as a calendar: a block for each week, with its seven days across. That holds any number of
+// checks or tasks, and ones that come and go, on paper of one width.
+
+export function daysOfWeek(monday: string): string[] {
+  return datesFrom(monday, addDays(monday, 6));
+}
+
+/** Repeated at the top of each page. */
+export function gridHead(title: Html): Html {
+  return html`<colgroup>
+      <col />
+      <col span="7" />
+    </colgroup>
+    <thead>
+      <tr>
+        <th colspan="8">${title}</th>
+      </tr>
+    </thead>`;
+}
+
+export function weekBlock(monday: string, { from, to }: DateRange, rows: Html[]): Html {
+  const days = daysOfWeek(monday).map((date) =>
+    from <= date && date <= to ? html`<th scope="col">${weekDate(date)}</th>` : html`<td></td>`,
+  );
+  return html`<tbody>
+    <tr class="days">
+      <td>${(monday < from ? from : monday).slice(0, 4)}</td>
+      ${days}
+    </tr>
+    ${rows}
+  </tbody>`;
+}
