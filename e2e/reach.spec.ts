@@ -149,6 +149,9 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await admin.goBack();
     await back();
 
+    await visit(row(admin, 'How stores are doing'), 'Find a store');
+    await back();
+
     await visit(row(admin, 'Fremantle'), 'Set-up');
     await visit(row(admin, 'Export'), 'Export checks');
     await back();

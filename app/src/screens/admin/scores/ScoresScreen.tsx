@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { totalOf } from '@storelog/domain/entries/counts';
 import { MEASURES, worstFirst } from '@storelog/domain/ranking';
 import { searchFor } from '@storelog/domain/typed';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { StoreScore } from '@storelog/domain/wire/scoreAnswers';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { DatesChooser, datesText } from '../../../components/forms/DatesChooser';
 import { Field } from '../../../components/forms/Field';
@@ -26,6 +27,9 @@ import { ScoreRow } from './ScoreRow';
 /** The narrowest window that holds the table, at the usual size of text. */
 const TABLE_WIDTH = 760;
 
+/** The table's headings are its first line, so that they stay in sight. */
+type Line = StoreScore | 'headings';
+
 const ORDERS: SelectOption<Order>[] = [
   ...MEASURES.map((measure) => ({ value: measure, label: MEASURE_NAMES[measure], detail: 'Worst first' })),
   { value: 'name', label: 'Store', detail: 'A to Z' },
@@ -39,12 +43,19 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
   const { currentData: scores, error } = useScoresQuery(dates.range);
   const [order, setOrder] = useState<Order>('checks');
   const [search, setSearch] = useState('');
+  const list = useRef<FlashListRef<Line>>(null);
 
-  const rows = useMemo(() => {
+  const lines = useMemo((): Line[] => {
     const isFound = searchFor(search);
     const found = (scores ?? []).filter(({ storeName, storeId }) => isFound(`${storeName} ${storeId}`));
-    return order === 'name' ? found : worstFirst(found, order);
-  }, [scores, search, order]);
+    const rows = order === 'name' ? found : worstFirst(found, order);
+    return inTable && rows.length > 0 ? ['headings', ...rows] : rows;
+  }, [scores, search, order, inTable]);
+
+  function sortTable(column: Order): void {
+    setOrder(column);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const exportChain = (): void => navigation.navigate('Export', { range: dates.range });
   const action = inTable ? (
@@ -54,7 +65,7 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
   );
 
   const header = (
-    <View className={inTable ? 'gap-4' : 'gap-4 pb-4'}>
+    <View className="gap-4 pb-4">
       <ClockNotice />
       <DatesChooser dates={dates} />
       {scores && (
@@ -67,11 +78,7 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
             onChangeText={setSearch}
             autoCapitalize="none"
           />
-          {inTable ? (
-            <ScoreHeadings order={order} onOrder={setOrder} />
-          ) : (
-            <SelectField label="Sort by" value={order} options={ORDERS} onChange={setOrder} />
-          )}
+          {!inTable && <SelectField label="Sort by" value={order} options={ORDERS} onChange={setOrder} />}
         </>
       )}
     </View>
@@ -94,17 +101,24 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
       <FlashList
         ListHeaderComponent={header}
         ListEmptyComponent={nothing}
-        data={rows}
-        keyExtractor={({ storeId }) => storeId}
+        ref={list}
+        data={lines}
+        keyExtractor={(line) => (line === 'headings' ? '' : line.storeId)}
+        getItemType={(line) => typeof line}
+        stickyHeaderIndices={lines[0] === 'headings' ? [0] : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <ScoreRow
-            score={item}
-            inTable={inTable}
-            onPress={() => navigation.navigate('Store', { storeId: item.storeId })}
-          />
-        )}
+        renderItem={({ item }) =>
+          item === 'headings' ? (
+            <ScoreHeadings order={order} onOrder={sortTable} />
+          ) : (
+            <ScoreRow
+              score={item}
+              inTable={inTable}
+              onPress={() => navigation.navigate('Store', { storeId: item.storeId })}
+            />
+          )
+        }
       />
     </ListPage>
   );

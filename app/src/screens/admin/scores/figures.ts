@@ -26,7 +26,7 @@ export interface Figure {
 function shareFigure(progress: Progress): Figure {
   const { done, total } = progress;
   const text = shareText(progress);
-  if (text === null) return { text: '–', tone: 'hint', detail: 'None due yet', isTrouble: false };
+  if (text === null) return { text: '–', tone: 'hint', detail: 'None to count', isTrouble: false };
   if (done === total) return { text, tone: 'ink', detail: counted(done, 'done', 'done'), isTrouble: false };
   return { text, tone: 'fault', detail: counted(total - done, 'missed', 'missed'), isTrouble: true };
 }
