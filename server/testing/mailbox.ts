@@ -1,7 +1,7 @@
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { startLoopbackSmtp } from '../demo/loopbackSmtp';
 
-/** A real SMTP server on a loopback port, which keeps what it accepts. It knows nobody at `unknown.example`. */
+/** A real SMTP server on a loopback port, which keeps what it accepts. It refuses `unknown.example`, and stalls `slow.example`. */
 export async function startMailbox() {
   const messages: ParsedMail[] = [];
   const held: (() => void)[] = [];
@@ -15,7 +15,8 @@ export async function startMailbox() {
   const smtp = await startLoopbackSmtp(async (message) => void messages.push(await simpleParser(message)), {
     onRcptTo: function answer(address, session, done) {
       const refuse = (responseCode: number) => done(Object.assign(new Error('Refused'), { responseCode }));
-      if (mode === 'stall') held.push(() => answer(address, session, done));
+      if (mode === 'stall' || address.address.endsWith('@slow.example'))
+        held.push(() => answer(address, session, done));
       else if (mode === 'refuse') refuse(451);
       else if (address.address.endsWith('@unknown.example')) refuse(550);
       else done();

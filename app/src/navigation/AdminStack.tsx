@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
 import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
+import { EmailsScreen } from '../screens/admin/emails/EmailsScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -49,6 +50,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Emails" component={EmailsScreen} options={GUARDED_SCREEN} />
       </Stack.Navigator>
     </AdminLock>
   );

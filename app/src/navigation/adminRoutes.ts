@@ -19,6 +19,7 @@ export type AdminRoutes = {
   Report: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
+  Emails: undefined;
   /** Without a store, it is the chain's. */
   Export: { storeId?: string; range?: DateRange };
 };

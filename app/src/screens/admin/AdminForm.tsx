@@ -8,24 +8,23 @@ import { FormPage } from '../../components/forms/FormPage';
 import { Problem } from '../../components/primitives/Problem';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import type { ApiFault } from '../../services/api';
-import type { SetupItem } from '../../state/office/officeApi';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
-import type { Saver } from './useSave';
 
-interface AdminFormProps<Typed extends FieldValues, Body> {
+interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
   title: string;
   form: UseFormReturn<Typed, unknown, Body>;
-  save: Saver<Body>['save'];
+  /** `touched` names the fields that differ from those the form opened with. */
+  save: (body: Body, touched: string[]) => Promise<Saved>;
   /** What to ask before saving this body, if anything. */
   confirmationFor?: (body: Body) => Confirmation | undefined;
   /** Where to go once saved, if not back. */
-  onSaved?: (saved: SetupItem) => void;
+  onSaved?: (saved: Saved) => void;
   children: ReactNode;
 }
 
 /** A full-screen form that keeps what was typed when a save fails, and puts the server's refusal beside its field. */
-export function AdminForm<Typed extends FieldValues, Body extends object>(
-  props: AdminFormProps<Typed, Body>,
+export function AdminForm<Typed extends FieldValues, Body extends object, Saved>(
+  props: AdminFormProps<Typed, Body, Saved>,
 ): ReactElement {
   const { title, form, save, confirmationFor, onSaved, children } = props;
   const navigation = useNavigation();

@@ -65,7 +65,7 @@ export function StoreFormScreen({ navigation, route }: AdminScreenProps<'StoreFo
         control={control}
         name="notifyEmail"
         label="Notification email"
-        hint="Gets a copy of each visitor sign-in."
+        hint="Is told of unsafe readings, missed checks and visitors."
         inputMode="email"
         {...VERBATIM}
       />

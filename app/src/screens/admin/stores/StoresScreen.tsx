@@ -8,6 +8,8 @@ import { ListPage } from '../../../components/primitives/ListPage';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ClockNotice } from '../ClockNotice';
+import { EmailsButton } from '../emails/EmailsButton';
+import { MailNotice } from '../emails/MailNotice';
 import { useServerNow } from '../useServerNow';
 import { ChainCard } from './ChainCard';
 import { StoreList } from './StoreList';
@@ -23,6 +25,7 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
   const chain = (
     <View className="gap-2 pb-4">
       <ClockNotice />
+      <MailNotice />
       <ChainCard />
     </View>
   );
@@ -33,7 +36,12 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
       wide={hasTwoPanes}
       title="Head office"
       subtitle={stores && counted(stores.length, 'store')}
-      action={<SignOutButton />}
+      action={
+        <>
+          <EmailsButton />
+          <SignOutButton />
+        </>
+      }
       problem={problem}
     >
       {stores?.length === 0 ? (
