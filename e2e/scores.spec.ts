@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { button, expect, expectAccessible, field, perth, row, shown, test, TODAY } from './fixtures';
-import { choose, holdRequests } from './officeActions';
+import { choose, holdRequests, unlock } from './officeActions';
 
 const TITLE = 'How stores are doing';
 
@@ -95,4 +95,19 @@ test('an export that is stopped, cut off or answered by a login page saves no fi
   await button(admin, 'Export checks').tap();
   await expect(shown(admin, 'The export stopped half way')).toBeVisible();
   expect(saved).toEqual([]);
+});
+
+test('the lock ends an export, and the screen says so', async ({ openAdmin, chain, clock }) => {
+  const admin = await openAdmin({ serviceWorkers: 'block' });
+  await row(admin, TITLE).tap();
+  await button(admin, 'Export all stores').tap();
+  await holdRequests(admin, '**/checks.csv?*');
+  await button(admin, 'Export checks').tap();
+  await expect(button(admin, 'Stop')).toBeVisible();
+  const dropped = admin.waitForEvent('requestfailed', (request) => request.url().includes('checks.csv'));
+  await clock.set('10:50');
+  await dropped;
+  await unlock(admin, chain.admin.password);
+  await expect(shown(admin, 'locked before the export was done')).toBeVisible();
+  await expect(button(admin, 'Export checks')).toBeEnabled();
 });

@@ -1,5 +1,6 @@
 import type { ExportName } from '@storelog/domain/wire/api';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { LockedContext } from '../../../hooks/LockedContext';
 import { useSaveExportMutation, type ExportScope } from '../../../state/office/exportApi';
 
 const MEGABYTE = 1_000_000;
@@ -13,14 +14,16 @@ interface Exporting {
   stop(): void;
 }
 
-/** One export at a time. Leaving the screen stops it. */
+/** One export at a time. Leaving the screen stops it, and so does the lock, as someone else may have the device by then. */
 export function useExport(): Exporting {
   const [saveExport] = useSaveExportMutation();
   const [running, setRunning] = useState<ExportName>();
   const [megabytes, setMegabytes] = useState(0);
   const [problem, setProblem] = useState<string>();
   const latest = useRef<AbortController>(undefined);
-  useEffect(() => () => latest.current?.abort(), []);
+  const locked = useContext(LockedContext);
+  useEffect(() => () => latest.current?.abort(), [locked]);
+  if (locked && running && !problem) setProblem('Head office locked before the export was done. Try fewer days.');
 
   async function start(name: ExportName, query: ExportScope): Promise<void> {
     latest.current = new AbortController();
@@ -30,7 +33,7 @@ export function useExport(): Exporting {
     setProblem(undefined);
     const onProgress = (bytes: number): void => setMegabytes(Math.floor(bytes / MEGABYTE));
     const { error } = await saveExport({ name, query, signal, onProgress });
-    if (!signal.aborted) setProblem(error?.message);
+    if (!signal.aborted) setProblem((shown) => shown ?? error?.message);
     setRunning(undefined);
   }
 
