@@ -1,7 +1,7 @@
 /** An unsafe run that has just started, or has just turned urgent. */
 export interface RunTurn {
   turn: 'started' | 'urgent';
-  /** The run's for good, however late readings and corrections change it. It is the `submissionId` of one of its readings. */
+  /** The run's for good, however late readings and corrections change it. */
   runKey: string;
   storeId: string;
   unitId: string;
