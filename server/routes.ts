@@ -1,7 +1,9 @@
+import { attentionRoutes } from './attention/routes';
 import { adminRoutes } from './auth/adminRoutes';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
 import { entryReadRoutes } from './entries/readRoutes';
+import { sweptToNow } from './entries/sweptToNow';
 import { entryWriteRoutes } from './entries/writeRoutes';
 import { route, type Route } from './http/route';
 import type { Outbox } from './mail/Outbox';
@@ -26,6 +28,7 @@ export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): 
     ...entryWriteRoutes(context, outbox),
     ...visitRoutes(context, outbox),
     ...syncRoutes(context, watch, outbox),
+    ...attentionRoutes(context, (storeId) => sweptToNow(context, storeId)),
     ...reportRoutes(context),
   ];
 }

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { assertZoneSupport, SECOND } from '@storelog/domain/time';
+import { unlistedStores } from './attention/listPast';
 import { gateFor } from './auth/gate';
 import { takeClockAsRight } from './clock/clockIsRight';
 import { guarded, guardRequests } from './clock/guard';
@@ -86,6 +87,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // The last server may have stopped before it could finish an erasure.
   await database.scrub();
   if (options.clockIsRight) await takeClockAsRight(context);
+  // An upgrade is not over until the past is listed.
+  if ((await unlistedStores(database.queries)).length > 0) await jobs.sweep();
   const url = await listen(app, options);
   if (!mail) context.log.warn('SMTP_URL is not set, so emails are kept and not sent');
 

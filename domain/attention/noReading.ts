@@ -8,12 +8,12 @@ import type { UnitLog } from './UnitLog';
 /** Hot units are often off all day. These should never be. */
 const ALWAYS_ON: UnitType[] = ['fridge', 'freezer', 'coolroom'];
 
-/** A pair across midnight belongs to the later date. */
+/** A pair across midnight belongs to the date of the second. */
 function defrostsInARow(readings: Reading[], date: string): Reading[] {
   return readings.flatMap((second, index) => {
     const first = readings[index - 1];
     if (second.entry.localDate !== date || second.noReading !== 'defrost' || first?.noReading !== 'defrost') return [];
-    return daysBetween(first.entry.localDate, date) <= 1 ? [first, second] : [];
+    return Math.abs(daysBetween(first.entry.localDate, date)) <= 1 ? [first, second] : [];
   });
 }
 
@@ -27,7 +27,7 @@ function unusedAllDay(readings: Reading[], store: StoreTimeline, unit: Unit, dat
   return slots.every(({ id, unitType }) => said.has(id) && ALWAYS_ON.includes(unitType)) ? unused : [];
 }
 
-/** A unit's items of No readings on these dates. The log must hold the day before each, too. */
+/** A unit's items of No readings on these dates. The log must hold the days either side of each, too. */
 export function noReadingOn(dates: Set<string>, store: StoreTimeline, unit: Unit, log: UnitLog): UnitTrouble[] {
   if (log.readings.every(({ noReading }) => !noReading)) return [];
   // Two tablets that tell of one defrost do not make it two.

@@ -1,7 +1,7 @@
-/** An unsafe run that has just started, or has just turned urgent. */
+/** An unsafe run has started, or has turned urgent. Each is said again whenever the run gains an unsafe reading. */
 export interface RunTurn {
   turn: 'started' | 'urgent';
-  /** The run's for good, however late readings and corrections change it. */
+  /** The run's for good, however late readings and corrections change it. It is the `submissionId` of a reading. */
   runKey: string;
   storeId: string;
   unitId: string;

@@ -33,11 +33,11 @@ export function lastUnsafeIn({ readings }: Run): Reading {
   return readings.filter(isUnsafe).at(-1)!;
 }
 
-/** Null once the run has ended. */
+/** Null once the run has ended. A defrost is no recheck, so it puts nothing off. */
 export function urgencyOf(run: Run): UnsafeTrouble['urgency'] {
   if (run.endedBy) return null;
-  const last = run.readings.at(-1)!;
-  if (last.noReading === 'out_of_order') return { why: 'out_of_order', from: 0 };
-  if (lastUnsafeIn(run).entry.at - run.readings[0].entry.at >= URGENT_SPAN) return { why: 'still_unsafe', from: 0 };
-  return { why: 'not_rechecked', from: last.entry.at + URGENT_SILENCE };
+  if (run.readings.at(-1)!.noReading === 'out_of_order') return { why: 'out_of_order', from: 0 };
+  const { at } = lastUnsafeIn(run).entry;
+  if (at - run.readings[0].entry.at >= URGENT_SPAN) return { why: 'still_unsafe', from: 0 };
+  return { why: 'not_rechecked', from: at + URGENT_SILENCE };
 }

@@ -29,7 +29,7 @@ export interface UnsafeTrouble extends OfUnit {
   urgency: { why: Urgency; from: number } | null;
   /** The key of the run that each of its readings is or was in. */
   runKeys: Record<string, string>;
-  /** The keys of the runs that have turned urgent. */
+  /** The keys of the runs that are urgent, or were when they ended. */
   urgentRuns: string[];
 }
 
@@ -75,9 +75,8 @@ export function readingKey({ at, submissionId }: Pick<ItemReading, 'at' | 'submi
 /** A correction to another unsafe value is more trouble. One into range is not. */
 function piecesOfReading(reading: ItemReading, { unit }: UnitTrouble): string[] {
   const key = readingKey(reading);
-  const unsafeValues = reading.corrections.map(({ toC }) => toC).filter((toC) => isOutOfRange(toC, unit));
-  const changed = unsafeValues.filter((toC) => toC !== reading.corrections[0].fromC);
-  return [key, ...changed.map((toC) => `${key} ${toC}`)];
+  const worsened = reading.corrections.filter(({ fromC, toC }) => toC !== fromC && isOutOfRange(toC, unit));
+  return [key, ...worsened.map(({ at, toC }) => `${key} ${at} ${toC}`)];
 }
 
 /** A name for each piece of the trouble. An item opens again when a piece comes that it did not have. */

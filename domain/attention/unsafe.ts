@@ -16,7 +16,8 @@ export function wasEverUnsafe(reading: Reading): boolean {
 
 interface KeyedRun extends Run {
   key: string;
-  isNew: boolean;
+  /** It has an unsafe reading that no run had before. */
+  hasGrown: boolean;
   wasUrgent: boolean;
   urgency: UnsafeTrouble['urgency'];
   /** The date of the item that answers for it. */
@@ -32,8 +33,8 @@ function keyed(runs: Run[], unit: Unit, before: UnsafeTrouble[]): KeyedRun[] {
     const urgentKey = known.find((key) => urgentKeys.has(key));
     return {
       ...run,
-      key: urgentKey ?? known[0] ?? `${unit.id}.${readingKey(run.readings[0].entry)}`,
-      isNew: known.length === 0,
+      key: urgentKey ?? known[0] ?? run.readings[0].entry.submissionId,
+      hasGrown: run.readings.some((each) => isUnsafe(each) && !keys.has(readingKey(each.entry))),
       wasUrgent: urgentKey !== undefined,
       urgency: unit.archived ? null : urgencyOf(run),
       date: lastUnsafeIn(run).entry.localDate,
@@ -66,7 +67,6 @@ export function unsafeOn(
     const inRuns = readings.filter((reading) => runOf.has(reading));
     const own = [...new Set(inRuns.map((reading) => runOf.get(reading)!))];
     const last = own.at(-1);
-    const urgentKeys = own.filter((run) => run.wasUrgent || isUrgent(run)).map(({ key }) => key);
     const endsAt = last ? (last.endedBy?.entry.at ?? GOES_ON) : 0;
     return {
       kind: 'unsafe',
@@ -81,7 +81,7 @@ export function unsafeOn(
         ...earlier?.runKeys,
         ...Object.fromEntries(inRuns.map((reading) => [readingKey(reading.entry), runOf.get(reading)!.key])),
       },
-      urgentRuns: [...new Set([...(earlier?.urgentRuns ?? []), ...urgentKeys])],
+      urgentRuns: own.filter((run) => (run.endedBy ? run.wasUrgent : isUrgent(run))).map(({ key }) => key),
     };
   }
 
@@ -89,8 +89,8 @@ export function unsafeOn(
     const { at } = run.readings.at(-1)!.entry;
     const about = { runKey: run.key, storeId, unitId, itemId: itemId('unsafe', unitId, run.date), at };
     return [
-      ...(run.isNew ? [{ turn: 'started' as const, ...about }] : []),
-      ...(isUrgent(run) && !run.wasUrgent ? [{ turn: 'urgent' as const, ...about }] : []),
+      ...(run.hasGrown ? [{ turn: 'started' as const, ...about }] : []),
+      ...(isUrgent(run) && (run.hasGrown || !run.wasUrgent) ? [{ turn: 'urgent' as const, ...about }] : []),
     ];
   }
 

@@ -5,6 +5,7 @@ import { GOES_ON, timesOf, type Trouble } from '@storelog/domain/attention/troub
 import { CHECK_WINDOW } from '@storelog/domain/schedule';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import type { Queries, Tables } from '../database/tables';
+import { queueRunAlerts } from './queueAlerts';
 
 export type ItemRow = Tables['attention'];
 
@@ -110,7 +111,7 @@ export class Ledger {
     this.changed.add(id);
   }
 
-  /** Gives the rows that have changed. */
+  /** Queues the alerts too. Gives the rows that have changed. */
   async save(): Promise<ItemRow[]> {
     const rows = [...this.changed].map((id) => this.rows.get(id)!);
     for (const some of chunksOf(rows, ROWS_AT_A_TIME)) {
@@ -125,6 +126,7 @@ export class Ledger {
         )
         .execute();
     }
+    if (!this.occasion.isQuiet) await queueRunAlerts(this.transaction, this.turns, this.occasion.now);
     return rows;
   }
 }

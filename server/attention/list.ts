@@ -59,7 +59,13 @@ async function totalsOf(items: Matching, now: number): Promise<Pick<AttentionPag
     .executeTakeFirstOrThrow();
 }
 
-async function newestOf(items: Matching, isUrgent: boolean, asOf: number, most: number, after?: Place): Promise<Place[]> {
+async function newestOf(
+  items: Matching,
+  isUrgent: boolean,
+  asOf: number,
+  most: number,
+  after?: Place,
+): Promise<Place[]> {
   if (most <= 0) return [];
   const rows = await items
     .select(['date', 'position', 'id'])

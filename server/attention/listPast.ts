@@ -33,11 +33,17 @@ async function troubledStories(queries: Queries, storeId: string, periods: strin
     .select('period')
     .where('period', 'in', periods)
     .where('store_id', '=', storeId)
-    .where((page) => page.or((['outOfRange', 'corrected', 'noReading', 'setAside'] as const).map((count) => page(count, '>', 0))));
+    .where((page) =>
+      page.or((['outOfRange', 'corrected', 'noReading', 'setAside'] as const).map((count) => page(count, '>', 0))),
+    );
   const uncounted = onPages
     .select('record_id')
     .where((row) =>
-      row.or([row('submission_id', 'is', null), row('other_date', 'is not', null), row('record_id', 'like', 'entry.%')]),
+      row.or([
+        row('submission_id', 'is', null),
+        row('other_date', 'is not', null),
+        row('record_id', 'like', 'entry.%'),
+      ]),
     );
   const rows = await onPages
     .select('record')

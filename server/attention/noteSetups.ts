@@ -22,7 +22,12 @@ async function unusedToday(queries: Queries, setups: StoreSetup[], now: number):
 }
 
 /** Brings the items into line with set-ups that have just been edited and stamped, in that transaction. */
-export async function noteSetups(context: Context, transaction: Queries, storeIds: string[], now: number): Promise<void> {
+export async function noteSetups(
+  context: Context,
+  transaction: Queries,
+  storeIds: string[],
+  now: number,
+): Promise<void> {
   const setups = await setupsOf(transaction, context.setups, storeIds);
   const ledger = new Ledger(transaction, { now });
   await reworkRuns(ledger, setups, await unusedToday(transaction, setups, now));

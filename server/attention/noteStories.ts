@@ -1,13 +1,13 @@
 import { causesIn, mayHaveCauses, withCauses } from '@storelog/domain/attention/causes';
 import { idOf, type ListedTrouble } from '@storelog/domain/attention/trouble';
 import { wasEverUnsafe } from '@storelog/domain/attention/unsafe';
-import { addDays } from '@storelog/domain/calendar';
 import { countedReadingsIn, type Reading, type Story } from '@storelog/domain/entries/story';
 import { groupedBy } from '@storelog/domain/lists';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { SetupCache } from '../database/SetupCache';
 import type { Queries } from '../database/tables';
 import { Ledger, type Occasion } from './Ledger';
+import { withNeighbours } from './unitLogs';
 import { datesOfRow, reworkUnits, rowsReaching, type UnitDates } from './unitItems';
 
 export interface StoryChange {
@@ -46,8 +46,8 @@ async function unitDatesOf(ledger: Ledger, changes: StoryChange[]): Promise<Unit
     const reached = (rowsByUnit.get(unitId) ?? []).filter(({ until }) => until >= earliest);
     const bearing = reached.length > 0 ? own : own.filter(isNotable);
     if (bearing.length === 0) return [];
-    // A day's last defrost can pair with the next day's first.
-    const dates = bearing.flatMap(({ entry }) => [entry.localDate, addDays(entry.localDate, 1)]);
+    // Defrosts can pair across midnight.
+    const dates = bearing.flatMap(({ entry }) => withNeighbours(entry.localDate));
     return [{ storeId: own[0].entry.storeId, unitId, dates }, ...reached.map(datesOfRow)];
   });
 }

@@ -19,7 +19,12 @@ export const STANDING = ['open', 'reviewed'] as const;
 
 /** By item, oldest first. */
 export async function reviewsOf(queries: Queries, ids: string[]): Promise<Map<string, Tables['reviews'][]>> {
-  const rows = await queries.selectFrom('reviews').selectAll().where('item_id', 'in', ids).orderBy('position').execute();
+  const rows = await queries
+    .selectFrom('reviews')
+    .selectAll()
+    .where('item_id', 'in', ids)
+    .orderBy('position')
+    .execute();
   return groupedBy(rows, ({ item_id }) => item_id);
 }
 
@@ -72,7 +77,12 @@ export async function itemsWithIds(context: Context, ids: string[]): Promise<Att
 }
 
 /** Open or reviewed, oldest first. */
-export async function itemsOfStore(context: Context, storeId: string, from: string, to: string): Promise<AttentionItem[]> {
+export async function itemsOfStore(
+  context: Context,
+  storeId: string,
+  from: string,
+  to: string,
+): Promise<AttentionItem[]> {
   const rows = await context.database.queries
     .selectFrom('attention')
     .select('id')

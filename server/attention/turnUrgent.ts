@@ -16,8 +16,8 @@ export function stampItems(transaction: Queries, rows: Pick<ItemRow, 'store_id' 
   return stampPages(transaction, changes);
 }
 
-/** The list goes by the clock without this. It is here that screens and admins are told of a unit left unread. */
-export async function turnUrgent({ database, setups, now }: Context, stopping: AbortSignal): Promise<void> {
+/** Tells screens and admins of the units left unread too long, and gives their number. The list itself goes by the clock. */
+export async function turnUrgent({ database, setups, now }: Context, stopping: AbortSignal): Promise<number> {
   const due = await database.queries
     .selectFrom('attention')
     .select('store_id')
@@ -25,7 +25,7 @@ export async function turnUrgent({ database, setups, now }: Context, stopping: A
     .orderBy('turns_at')
     .execute();
   for (const storeIds of chunksOf([...new Set(due.map(({ store_id }) => store_id))], STORES_AT_A_TIME)) {
-    if (stopping.aborted) return;
+    if (stopping.aborted) break;
     await withStoresLocked(database, storeIds, async (transaction, stores) => {
       const ledger = new Ledger(transaction, { now: now() });
       await reworkRuns(ledger, await setups.asStamped(transaction, stores));
@@ -33,4 +33,5 @@ export async function turnUrgent({ database, setups, now }: Context, stopping: A
     });
     await nextTurn();
   }
+  return due.length;
 }

@@ -40,7 +40,11 @@ function idsOn(unitId: string, dates: Iterable<string>): string[] {
 
 /** Entries can arrive by a clock that is ahead of the one that a change is made by. */
 async function latestArrivals(queries: Queries, storeIds: string[]): Promise<Map<string, number>> {
-  const rows = await queries.selectFrom('stores').select(['id', 'last_arrival_at']).where('id', 'in', storeIds).execute();
+  const rows = await queries
+    .selectFrom('stores')
+    .select(['id', 'last_arrival_at'])
+    .where('id', 'in', storeIds)
+    .execute();
   return new Map(rows.map(({ id, last_arrival_at }) => [id, last_arrival_at]));
 }
 
@@ -57,7 +61,9 @@ export async function reworkUnits(ledger: Ledger, setups: StoreSetup[], wanted: 
     const logs = await readUnitLogs(transaction, store, datesByUnit, Math.max(occasion.now, arrivals.get(store.id)!));
     for (const unit of units.filter(({ id }) => byUnit.has(id))) {
       const [dates, log] = [datesByUnit.get(unit.id)!, logs.get(unit.id)!];
-      const before = [...dates].flatMap((date) => ledger.troubleOf<UnsafeTrouble>(itemId('unsafe', unit.id, date)) ?? []);
+      const before = [...dates].flatMap(
+        (date) => ledger.troubleOf<UnsafeTrouble>(itemId('unsafe', unit.id, date)) ?? [],
+      );
       const { troubles, turns } = unsafeOn(dates, unit, log, before, occasion.now);
       const found = new Map([...troubles, ...noReadingOn(dates, store, unit, log)].map((each) => [idOf(each), each]));
       for (const id of idsOn(unit.id, dates)) ledger.put(id, found.get(id) ?? null);

@@ -45,6 +45,10 @@ class UnitPages {
   }
 }
 
+export function withNeighbours(date: string): string[] {
+  return [addDays(date, -1), date, addDays(date, 1)];
+}
+
 /** The dates on which a reading that was taken in this span can be listed. */
 function datesAround(store: Store, from: number, to: number): string[] {
   const first = storeDateAt(store, Math.max(from, earliestTime(store)));
@@ -52,7 +56,7 @@ function datesAround(store: Store, from: number, to: number): string[] {
 }
 
 /**
- * For each unit, the log that its items on its dates follow from: those dates, the day before each, and every day of
+ * For each unit, the log that its items on its dates follow from: those dates, their neighbours, and every day of
  * their unsafe runs. So the work depends on the length of a run, and not on the unit's history.
  */
 export async function readUnitLogs(
@@ -62,7 +66,7 @@ export async function readUnitLogs(
   latest: number,
 ): Promise<Map<string, UnitLog>> {
   const pages = new UnitPages(queries, store.id, [...datesByUnit.keys()]);
-  let wanted = [...datesByUnit.values()].flatMap((dates) => [...dates].flatMap((date) => [addDays(date, -1), date]));
+  let wanted = [...datesByUnit.values()].flatMap((dates) => [...dates].flatMap(withNeighbours));
   for (;;) {
     await pages.read(wanted);
     const logs = new Map([...datesByUnit.keys()].map((unitId) => [unitId, new UnitLog(pages.items, unitId)]));

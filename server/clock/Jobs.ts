@@ -1,4 +1,6 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
+import { listPastTrouble } from '../attention/listPast';
+import { turnUrgent } from '../attention/turnUrgent';
 import { lockIdleSessions } from '../auth/adminLock';
 import type { Context } from '../context';
 import { sweepMissed } from '../entries/sweep';
@@ -6,9 +8,9 @@ import type { Outbox } from '../mail/Outbox';
 import { ClockWatch } from './ClockWatch';
 
 /** How often each job runs, in milliseconds. */
-export type Timetable = Record<'sweep' | 'mail' | 'lock', number>;
+export type Timetable = Record<'sweep' | 'mail' | 'lock' | 'urgent', number>;
 
-export const TIMETABLE: Timetable = { sweep: 15 * MINUTE, mail: 15 * SECOND, lock: 15 * SECOND };
+export const TIMETABLE: Timetable = { sweep: 15 * MINUTE, mail: 15 * SECOND, lock: 15 * SECOND, urgent: SECOND / 2 };
 
 /** What the server does unasked. None of it acts while the clock is behind the records. */
 export class Jobs {
@@ -17,6 +19,7 @@ export class Jobs {
   private readonly timers = new Set<NodeJS.Timeout>();
   private readonly running = new Set<Promise<unknown>>();
   private lastSweep: Promise<unknown> = Promise.resolve();
+  private turning: Promise<void> | undefined;
 
   constructor(
     private readonly context: Context,
@@ -43,6 +46,9 @@ export class Jobs {
       if (await this.clock.look()) return;
       await this.clock.idle();
       await sweepMissed(this.context, this.stopping.signal);
+      await listPastTrouble(this.context, this.stopping.signal);
+      await this.turning;
+      await this.turnUrgent();
     });
     this.lastSweep = thisSweep.catch((err: unknown) =>
       this.context.log.error({ err }, 'The sweep failed, and will be tried again'),
@@ -50,10 +56,12 @@ export class Jobs {
     return thisSweep;
   }
 
-  keepTo({ sweep, mail, lock }: Timetable): void {
+  keepTo({ sweep, mail, lock, urgent }: Timetable): void {
     this.every(sweep, () => this.sweep());
     this.every(mail, () => this.run(() => void this.outbox.deliver()));
     this.every(lock, () => this.run(() => lockIdleSessions(this.context)));
+    // It runs too often to log each failure. The sweep does the same work, and logs its own.
+    this.every(urgent, () => this.run(() => this.turnUrgent(), 'debug'));
   }
 
   async close(): Promise<void> {
@@ -62,6 +70,13 @@ export class Jobs {
     await Promise.all(this.running);
     await this.lastSweep;
     await this.clock.idle();
+  }
+
+  /** Joins a look that is under way, as one with many units to turn outlasts its period. */
+  private turnUrgent(): Promise<void> {
+    return (this.turning ??= turnUrgent(this.context, this.stopping.signal)
+      .then((count) => void (count > 0 && this.outbox.deliver()))
+      .finally(() => (this.turning = undefined)));
   }
 
   /** On the clock's round times, as windows end on those. Node's timers ignore the clock, so no wait outlasts a period. */
@@ -77,11 +92,11 @@ export class Jobs {
     this.timers.add(timer);
   }
 
-  private run(job: () => unknown): Promise<unknown> {
+  private run(job: () => unknown, failureLevel: 'error' | 'debug' = 'error'): Promise<unknown> {
     const run: Promise<unknown> = this.clock
       .fault()
       .then((fault) => fault || this.stopping.signal.aborted || job())
-      .catch((err: unknown) => this.context.log.error({ err }, 'A job failed, and will be tried again'))
+      .catch((err: unknown) => this.context.log[failureLevel]({ err }, 'A job failed, and will be tried again'))
       .finally(() => this.running.delete(run));
     this.running.add(run);
     return run;

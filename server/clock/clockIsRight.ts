@@ -1,5 +1,6 @@
 import { isAhead } from '@storelog/domain/clocks';
 import { rewoundVisit } from '@storelog/domain/rewind';
+import { noteVisits } from '../attention/noteVisits';
 import type { Context } from '../context';
 import { withStoresLocked } from '../database/storeLock';
 import { STILL_ON_SITE } from '../database/tables';
@@ -24,6 +25,7 @@ function rewindVisitsAndArrival({ database, setups }: Context, storeId: string, 
       await transaction.updateTable('visits').set(visitRow(visit)).where('id', '=', id).execute();
       await stampDays(transaction, store, before, before.outAt ?? before.inAt);
       await stampDays(transaction, store, visit, now);
+      await noteVisits(transaction, [visit], { now, isQuiet: true });
     }
     await transaction.updateTable('stores').set({ last_arrival_at: now }).where('id', '=', storeId).execute();
   });

@@ -8,6 +8,7 @@ import type { Queries } from '../database/tables';
 import { sweepAgainFrom } from '../entries/sweep';
 import { randomId } from '../ids';
 import { rewindEmails } from '../mail/retries';
+import { rewindAttention } from './rewindAttention';
 import { rewindLog } from './rewindLog';
 
 const STORES_AT_A_TIME = 50;
@@ -66,6 +67,7 @@ export async function rewind(context: Context, reached: number, now: number, sto
   await queries.transaction().execute((transaction) => rewindWaits(transaction, now));
   await rewindSetups(context, storeIds, now);
   await rewindLog(context, storeIds, now, { stopping });
+  await rewindAttention(context, storeIds, now, stopping);
   if (!stopping.aborted)
     await queries.updateTable('clock').set({ reached: now }).where('reached', '=', reached).execute();
 }

@@ -41,7 +41,12 @@ async function reopenRecent(transaction: Queries, store: Store, now: number): Pr
 
 async function rewindTimes(transaction: Queries, storeIds: string[], now: number): Promise<void> {
   const items = transaction.selectFrom('attention').select('id').where('store_id', 'in', storeIds);
-  await transaction.updateTable('reviews').set({ at: now }).where('item_id', 'in', items).where('at', '>', now).execute();
+  await transaction
+    .updateTable('reviews')
+    .set({ at: now })
+    .where('item_id', 'in', items)
+    .where('at', '>', now)
+    .execute();
   const update = transaction.updateTable('attention').where('store_id', 'in', storeIds);
   await update.set({ listed_at: now }).where('listed_at', '>', now).execute();
   // Any run that goes on is then given a new spell.

@@ -6,8 +6,10 @@ import { groupedBy } from '@storelog/domain/lists';
 import { rewoundEntry, rewoundMark } from '@storelog/domain/rewind';
 import type { Store } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
+import { noteStories } from '../attention/noteStories';
 import type { Context } from '../context';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import type { SetupCache } from '../database/SetupCache';
 import { stampPages } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries, Tables } from '../database/tables';
@@ -28,8 +30,8 @@ function isChanged({ before, after }: RewoundRow): boolean {
   return after !== before;
 }
 
-/** `rows` are whole stories, as the counts follow from those. */
-async function save(transaction: Queries, rows: RewoundRow[]): Promise<void> {
+/** `rows` are whole stories, as the counts and what needs attention follow from those. */
+async function save(transaction: Queries, setups: SetupCache, now: number, rows: RewoundRow[]): Promise<void> {
   const gone = rows.flatMap(({ arrival, after }) => (after ? [] : arrival));
   for (const chunk of chunksOf(gone, ROWS_AT_A_TIME)) {
     await transaction.deleteFrom('entries').where('arrival', 'in', chunk).execute();
@@ -38,13 +40,13 @@ async function save(transaction: Queries, rows: RewoundRow[]): Promise<void> {
     if (after) await transaction.updateTable('entries').set(rowOf(after)).where('arrival', '=', arrival).execute();
   }
   const stories = [...groupedBy(rows, ({ before }) => keyOf(before)).values()].filter((story) => story.some(isChanged));
-  const changes = stories.flatMap((story) =>
-    changesBetween(
-      story.map(({ before }) => before),
-      story.flatMap(({ after }) => after ?? []),
-    ),
-  );
+  const changed = stories.map((story) => ({
+    before: story.map(({ before }) => before),
+    after: story.flatMap(({ after }) => after ?? []),
+  }));
+  const changes = changed.flatMap(({ before, after }) => changesBetween(before, after));
   await stampPages(transaction, changes);
+  await noteStories(transaction, setups, changed, { now, isQuiet: true });
 }
 
 async function rewindPages(
@@ -64,6 +66,8 @@ async function rewindPages(
     const rows = await onPages(transaction).select(['arrival', 'record']).orderBy('arrival').execute();
     await save(
       transaction,
+      setups,
+      now,
       rows.map(({ arrival, record }) => {
         const before: LogItem = JSON.parse(record);
         return { arrival, before, after: rewound(before, stores.get(before.storeId)!) };

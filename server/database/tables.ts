@@ -1,5 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
+import type { ItemState } from '@storelog/domain/attention/marks';
 import type { Count } from '@storelog/domain/entries/counts';
+import type { AttentionKind } from '@storelog/domain/wire/attention';
 import type { Grant } from '@storelog/domain/wire/auth';
 
 // A `record` column holds the thing itself, as JSON. The other columns are what queries look rows up by.
@@ -61,6 +63,34 @@ export interface Tables {
   visits: { id: string; store_id: string; local_date: string; in_at: number; out_at: number; record: string };
   /** All that is personal in a visit, as JSON: the name and company, and the private part. */
   visitors: { visit_id: string; shown: string; hidden: string };
+  /** What needs attention. All but `reviewed_mark` follows from the log and the visits. */
+  attention: {
+    id: string;
+    store_id: string;
+    kind: AttentionKind;
+    date: string;
+    /** Its order within its date: the time of the trouble that it was first listed for. It never changes. */
+    position: number;
+    state: ItemState;
+    /** That of its latest trouble, and the furthest that a review has covered. */
+    mark: number;
+    reviewed_mark: number;
+    unit_id: string | null;
+    /** How far a unit's item reaches in time, or when the last missed window ended. */
+    until: number;
+    /** Its latest spell of urgency, which may be to come. Both are 0 if it has had none. */
+    urgent_from: number;
+    urgent_until: number;
+    /** When it turns urgent unless a reading comes. Null once that has been told. */
+    turns_at: number | null;
+    /** Since when it has stood. Null if an upgrade listed it and nothing has come since. */
+    listed_at: number | null;
+    record: string;
+  };
+  /** `note` is JSON, so that it can be blanked. */
+  reviews: { item_id: string; position: number; mark: number; by: string; at: number; note: string };
+  /** The stores from before an upgrade, until their past is in `attention`. */
+  unlisted_stores: { store_id: string };
   /** Every email that was queued. A row holds no message, and outlasts the sending so that its email goes only once. */
   emails: {
     id: string;

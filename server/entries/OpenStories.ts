@@ -3,7 +3,9 @@ import { countedIn } from '@storelog/domain/entries/counts';
 import { isEntry, recordOf, type Story } from '@storelog/domain/entries/story';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Filing, LogItem } from '@storelog/domain/wire/log';
+import { noteStories } from '../attention/noteStories';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import type { SetupCache } from '../database/SetupCache';
 import { stampPages, type PageChange } from '../database/stamps';
 import { recordsOf, type Queries, type Tables } from '../database/tables';
 
@@ -71,11 +73,14 @@ export class OpenStories {
     return true;
   }
 
-  async save(): Promise<void> {
+  /** The counts, the stamps and what needs attention all change with the log. */
+  async save(setups: SetupCache, now: number): Promise<void> {
     for (const chunk of chunksOf(this.added, ROWS_AT_A_TIME)) {
       await this.transaction.insertInto('entries').values(chunk.map(rowOf)).execute();
     }
-    const changes = [...this.grown].flatMap(([key, story]) => changesBetween(this.stored.get(key) ?? [], story));
+    const stories = [...this.grown].map(([key, after]) => ({ before: this.stored.get(key) ?? [], after }));
+    const changes = stories.flatMap(({ before, after }) => changesBetween(before, after));
     await stampPages(this.transaction, changes, this.added.findLast(isEntry)?.receivedAt ?? undefined);
+    await noteStories(this.transaction, setups, stories, { now });
   }
 }

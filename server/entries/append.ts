@@ -1,7 +1,9 @@
 import { isEntry, type Story } from '@storelog/domain/entries/story';
 import { identityOf } from '@storelog/domain/entries/verdict';
 import type { LogItem } from '@storelog/domain/wire/log';
+import type { Context } from '../context';
 import { batched } from '../database/batched';
+import { SetupCache } from '../database/SetupCache';
 import { withStoresLocked } from '../database/storeLock';
 import type { Database, Queries } from '../database/tables';
 import { entriesWithIds } from './log';
@@ -19,18 +21,19 @@ async function firstCopiesOf(transaction: Queries, items: LogItem[]): Promise<Lo
 }
 
 /** Adds items to the log in one commit, and gives each one's story as it then stands. */
-export function appendAll(database: Database, items: LogItem[]): Promise<Story[]> {
+export function appendAll(database: Database, items: LogItem[], setups = new SetupCache()): Promise<Story[]> {
+  const lastArrivalAt = items.reduce((latest, { receivedAt }) => Math.max(latest, receivedAt!), 0);
   const storeIds = items.map(({ storeId }) => storeId);
   return withStoresLocked(database, storeIds, async (transaction) => {
     const firsts = await firstCopiesOf(transaction, items);
     const stories = await OpenStories.read(transaction, firsts);
     for (const [index, item] of items.entries()) if (item === firsts[index]) stories.add(item);
-    await stories.save();
+    await stories.save(setups, lastArrivalAt);
     return firsts.map((first) => stories.of(first));
   });
 }
 
 /** Items that arrive together share a commit, and none is answered before it. */
-export function appender(database: Database): (item: LogItem) => Promise<Story> {
-  return batched((items: LogItem[]) => appendAll(database, items));
+export function appender({ database, setups }: Context): (item: LogItem) => Promise<Story> {
+  return batched((items: LogItem[]) => appendAll(database, items, setups));
 }

@@ -99,7 +99,7 @@ test("a unit made after the server's clock stepped back is still swept", async (
 
 test('the sweep and the mail retries run by themselves', async (t) => {
   const { clock, day, chain, tablet } = await startTestStore(t, {
-    timetable: { sweep: 100, mail: 100, lock: 100 },
+    timetable: { sweep: 100, mail: 100, lock: 100, urgent: 100 },
   });
   chain.mail.refuse();
   await tablet('POST', '/visits', visitAt(clock.now));

@@ -31,7 +31,7 @@ function sweepStep(context: Context, storeIds: string[], now: number): Promise<{
     );
     const stories = await OpenStories.read(transaction, ended);
     const marked = ended.filter((filing) => stories.add(missedMarkFor(filing, SERVER_DEVICE, now)));
-    await stories.save();
+    await stories.save(context.setups, now);
     await transaction
       .updateTable('stores')
       .set({ swept_until: reached })

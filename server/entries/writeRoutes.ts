@@ -37,7 +37,7 @@ function mayAlert(entry: ListedEntry): boolean {
 
 /** Three doors onto one path. */
 export function entryWriteRoutes(context: Context, outbox: Outbox): Route[] {
-  const append = appender(context.database);
+  const append = appender(context);
 
   async function enter<Answer extends object>(
     call: Call<RecordWrite | 'POST /entries'>,

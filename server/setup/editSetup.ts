@@ -1,4 +1,5 @@
 import type { StoreSetup } from '@storelog/domain/setup';
+import { noteSetups } from '../attention/noteSetups';
 import type { Context } from '../context';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
@@ -22,6 +23,7 @@ export function editSetup<Result>(
       .set({ setup_stamp: randomId(), stamp: randomId(), swept_until: Math.min(store.swept_until, now - 1) })
       .where('id', '=', storeId)
       .execute();
+    await noteSetups(context, transaction, [storeId], now);
     return result;
   });
 }

@@ -27,6 +27,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
   await succeeded(tablet('POST', '/visits', visit));
   await tablet('PUT', slotPath, readingAt(clock.now));
   await tablet('PUT', cleaningPath, completionAt(clock.now));
+  await tablet('PUT', `/checks/${unit.id}_${MONDAY}_0500`, readingAt(clock.now));
 
   const storeId = store.id;
   const { status, loggedAt, ...rest } = reading;
@@ -82,6 +83,8 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['PATCH /admin/tasks/:id', task.id, ADMIN_ONLY, { ...newTask, name: 'Hood', archived: false }],
     ['GET /admin/set-aside', day, ADMIN_ONLY],
     ['GET /report', range, OWN_STORE_OR_ADMIN],
+    ['GET /admin/attention', `${range}&state=all`, ADMIN_ONLY],
+    ['POST /admin/reviews', '', [401, 403, 403, 204], { ids: [`set_aside.${storeId}.${MONDAY}`], note: 'Rang' }],
     ['GET /admin/summary', `?from=${MONDAY}&to=${MONDAY}`, ADMIN_ONLY],
     ['GET /admin/export/checks.csv', range, ADMIN_ONLY],
     ['GET /admin/export/cleaning.csv', range, ADMIN_ONLY],

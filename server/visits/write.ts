@@ -3,15 +3,16 @@ import { recentDates } from '@storelog/domain/entries/pages';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { checkedOut, newVisit, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
 import type { RestoredVisitBody, VisitBody } from '@storelog/domain/wire/visits';
+import { eraseReviewNotes, noteVisits } from '../attention/noteVisits';
 import type { Context } from '../context';
+import { blanked } from '../database/blanked';
 import { stampPages } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
 import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
 import { cancelEmail, queueEmail } from '../mail/emails';
 import { storesOwnVisit, visitDetail } from './read';
 
-// When rows grow, shrink or go, SQLite moves their neighbours and can leave copies behind, even with secure_delete.
-// So all that is personal is kept apart in `visitors`, whose rows are only ever added, or overwritten at the same size.
+// All that is personal is kept apart in `visitors`, where it can be blanked without a trace.
 
 type VisitKey = Pick<VisitPublic, 'storeId' | 'id'>;
 
@@ -30,11 +31,6 @@ export function visitRow(visit: VisitPublic): Tables['visits'] {
     out_at: visit.outAt ?? STILL_ON_SITE,
     record: JSON.stringify({ ...visit, name: '', company: '' }),
   };
-}
-
-/** JSON's null, padded to the size of what it replaces. */
-function blanked(json: string): string {
-  return 'null'.padEnd(Buffer.byteLength(json));
 }
 
 /** A visit shows on each day of its stay, which may have been thought to last until today. */
@@ -73,6 +69,7 @@ function addVisit(
       await queueEmail(transaction, { kind: VISIT_EMAIL, about: visit.id, storeId: store.id }, visit.receivedAt!);
     }
     await stampDays(transaction, store, visit, visit.receivedAt!, visit.receivedAt!);
+    if (visit.cardExpired) await noteVisits(transaction, [visit], { now: visit.receivedAt! });
     return visit;
   });
 }
@@ -147,6 +144,7 @@ export async function eraseVisitor(context: Context, id: string): Promise<void> 
       .set({ shown: blanked(shown), hidden: blanked(hidden) })
       .where('visit_id', '=', id)
       .execute();
+    await eraseReviewNotes(transaction, id);
     await cancelEmail(transaction, { kind: VISIT_EMAIL, about: id });
     await amendVisit(context, transaction, detail.public, (visit) => ({
       ...visit,

@@ -3,6 +3,7 @@ import { OperatorError } from '../../OperatorError';
 import type { Queries } from '../tables';
 import { addAdminEmails } from './adminEmails';
 import { carryAnyEmail } from './anyEmail';
+import { createAttention } from './attention';
 import { countCleaning } from './cleaningCounts';
 import { moveToOneLog } from './oneLog';
 import { primary, required, type Circumstances } from './parts';
@@ -157,6 +158,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '008_trial_writes': createTrialWrites,
   '009_one_log': moveToOneLog,
   '010_any_email': carryAnyEmail,
+  '011_attention': createAttention,
   '012_cleaning_counts': countCleaning,
   '013_admin_emails': addAdminEmails,
 };
