@@ -5,6 +5,8 @@ import { storeMidnight, type StoreTimeline } from '../setup';
 const MONTH = new Intl.DateTimeFormat('en-AU', { month: 'short' });
 const LABEL_WIDTH = 56;
 const MONTH_WIDTH = 44;
+/** A label that is centred any nearer to the end would be cut off. */
+const LEAST_END_ROOM = 16;
 
 export interface DateAxis {
   start: number;
@@ -63,7 +65,7 @@ export function dateAxisOf(
   const dates = datesFrom(from, to);
   const ticks = labelsFor(dates, (right - left) / dates.length).map(({ date, text, shift }) => {
     const x = xOf(storeMidnight(store, date));
-    return { x, labelX: shift ? x + shift : Math.min(x, right - LABEL_WIDTH / 4), text };
+    return { x, labelX: x + shift, text };
   });
-  return { start, end, xOf, ticks };
+  return { start, end, xOf, ticks: ticks.filter(({ labelX }) => labelX <= right - LEAST_END_ROOM) };
 }

@@ -9,9 +9,8 @@ function isException(reading: UnitReading): boolean {
 }
 
 function saysTheSame(a: UnitReading, b: UnitReading): boolean {
-  const isBare = ({ valueC, correctiveAction, setAside }: UnitReading): boolean =>
-    valueC === null && !correctiveAction && !setAside;
-  return isBare(a) && isBare(b) && a.noReading === b.noReading;
+  const hasNoValue = [a, b].every(({ valueC, setAside }) => valueC === null && !setAside);
+  return hasNoValue && a.noReading === b.noReading && a.correctiveAction === b.correctiveAction;
 }
 
 /** Newest first. Misses or No readings in a row are one, so that a lost week does not bury an unsafe reading. */

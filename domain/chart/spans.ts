@@ -8,7 +8,7 @@ export function rangeEnding(to: string, span: ChartSpan): DateRange {
   return span === 'year' ? { from: addDays(to, -364), to } : rangeOf(span, { today: to, latest: to });
 }
 
-/** The last day of a span that shows `date`. Undefined if the span that ends today does. */
-export function endShowing(date: string, span: ChartSpan, today: string): string | undefined {
-  return date >= rangeEnding(today, span).from ? undefined : addDays(date, 3);
+/** The last day of a week that has `date` in its middle. Undefined if the week that ends today shows it. */
+export function endShowing(date: string, today: string): string | undefined {
+  return date >= rangeEnding(today, 'week').from ? undefined : addDays(date, 3);
 }

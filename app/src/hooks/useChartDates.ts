@@ -15,7 +15,7 @@ export interface ChartDates {
 /** The dates of a unit's chart, at first a week that shows `date`. A span that ends today moves on at midnight. */
 export function useChartDates(today: string, date = today): ChartDates {
   const [span, setSpan] = useState<ChartSpan>('week');
-  const [end, setEnd] = useState(() => endShowing(date, 'week', today));
+  const [end, setEnd] = useState(() => endShowing(date, today));
   const range = useMemo(() => rangeEnding(end ?? today, span), [end, today, span]);
   return {
     span,

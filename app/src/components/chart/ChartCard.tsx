@@ -10,9 +10,9 @@ import { Txt } from '../primitives/Txt';
 import { ChartKey } from './ChartKey';
 import { ChartPlot } from './ChartPlot';
 import { PickedReading } from './PickedReading';
-import { extentText, tallyWords } from './tallyWords';
+import { tallyWords } from './tallyWords';
 
-const HEIGHTS = { short: 190, phone: 240, tablet: 300 };
+const HEIGHTS = { short: 170, phone: 240, tablet: 300 };
 
 interface ChartCardProps extends Omit<ChartInput, 'width' | 'height'> {
   focus: Focus;
@@ -27,9 +27,8 @@ export function ChartCard({ focus, emptyText, children, ...input }: ChartCardPro
   const { isTablet, isShort } = useWindowSize();
   const [pickedKey, setPickedKey] = useState<string>();
   const pick = useCallback((reading: UnitReading) => setPickedKey(keyOf(reading)), []);
-  const tally = useMemo(() => tallyOf(readings), [readings]);
+  const lines = useMemo(() => tallyWords(tallyOf(readings)), [readings]);
   const picked = (pickedKey && readings.find((each) => keyOf(each) === pickedKey)) || firstShown(readings, focus);
-  const words = [...tallyWords(tally).map(([, text]) => text), extentText(tally)].filter(Boolean);
   return (
     <CardFrame className={`gap-2 py-4 ${isTablet ? 'px-6' : 'px-3'}`}>
       {picked ? (
@@ -42,11 +41,11 @@ export function ChartCard({ focus, emptyText, children, ...input }: ChartCardPro
       <ChartPlot
         {...input}
         height={HEIGHTS[isShort ? 'short' : isTablet ? 'tablet' : 'phone']}
-        label={`Chart. ${words.join('. ')}.`}
+        label={`Chart. ${lines.map(({ text }) => text).join('. ')}.`}
         picked={picked}
         onPick={pick}
       />
-      {picked && <ChartKey tally={tally} />}
+      {picked && <ChartKey lines={lines} />}
       {children}
     </CardFrame>
   );

@@ -31,14 +31,16 @@ export function PickedReading({ store, readings, picked, onPick }: PickedReading
   return (
     <View className="flex-row items-center">
       <View accessible role="status" aria-live="polite" testID="picked-reading" className="min-w-0 flex-1">
-        <Txt variant="heading" tone={tone} numberOfLines={1}>
-          {isMissed ? 'Missed' : valueText(picked)}
-          <Txt variant="label" tone={tone}>
-            {marks.length > 0 && `  ${marks.join(' · ')}`}
+        <View className="flex-row items-baseline gap-3">
+          <Txt variant="heading" tone={tone} numberOfLines={1} className="shrink-0">
+            {isMissed ? 'Missed' : valueText(picked)}
           </Txt>
-        </Txt>
+          <Txt variant="label" tone={tone} numberOfLines={1} className="shrink">
+            {marks.join(' · ')}
+          </Txt>
+        </View>
         <Txt tone="muted" numberOfLines={1}>
-          {[momentText(store, picked.at), picked.staffName].filter(Boolean).join(' · ')}
+          {[momentText(store, picked.at), picked.staffName, picked.correctiveAction].filter(Boolean).join(' · ')}
         </Txt>
       </View>
       <IconButton

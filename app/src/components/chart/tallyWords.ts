@@ -2,20 +2,23 @@ import type { Tally } from '@storelog/domain/chart/tally';
 import { celsiusText, counted } from '@storelog/domain/wording';
 import type { Mark } from './markLooks';
 
-/** Each mark that the chart has, with how many. That nothing was unsafe is worth saying too. */
-export function tallyWords({ values, unsafe, missed, noReading, outOfOrder }: Tally): [Mark, string][] {
-  const words: [Mark, string, isShown: boolean][] = [
-    ['safe', counted(values, 'reading'), true],
-    ['unsafe', `${unsafe ? unsafe.toLocaleString('en') : 'None'} out of range`, values > 0],
-    ['missed', counted(missed, 'missed', 'missed'), missed > 0],
-    ['noReading', counted(noReading, 'with no reading', 'with no reading'), noReading > 0],
-    ['outOfOrder', counted(outOfOrder, 'out of order', 'out of order'), outOfOrder > 0],
-  ];
-  return words.flatMap(([mark, text, isShown]) => (isShown ? [[mark, text]] : []));
+export interface TallyLine {
+  mark?: Mark;
+  text: string;
 }
 
-export function extentText({ values, extent }: Tally): string | undefined {
-  return extent && values > 1
-    ? `Lowest ${celsiusText(extent.lowestC)}, highest ${celsiusText(extent.highestC)}`
-    : undefined;
+/** Each mark that the chart has, with how many, and then what the readings come to. */
+export function tallyWords({ values, unsafe, missed, noReading, outOfOrder, extent }: Tally): TallyLine[] {
+  const named = (mark: Mark, count: number, words: string): TallyLine[] =>
+    count > 0 ? [{ mark, text: counted(count, words, words) }] : [];
+  return [
+    { mark: 'safe', text: counted(values, 'reading') },
+    ...(values > 0 && unsafe === 0 ? [{ text: 'None out of range' }] : named('unsafe', unsafe, 'out of range')),
+    ...named('missed', missed, 'missed'),
+    ...named('noReading', noReading, 'with no reading'),
+    ...named('outOfOrder', outOfOrder, 'out of order'),
+    ...(extent && values > 1
+      ? [{ text: `Lowest ${celsiusText(extent.lowestC)}, highest ${celsiusText(extent.highestC)}` }]
+      : []),
+  ];
 }

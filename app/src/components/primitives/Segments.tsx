@@ -23,7 +23,7 @@ export function Segments<Choice extends string>(props: SegmentsProps<Choice>): R
             accessibilityState={{ selected }}
             aria-pressed={selected}
             onPress={() => onChoose(choice)}
-            className={`min-h-14 max-w-full grow items-center justify-center rounded-full border-4 border-field px-4 active:opacity-70 ${selected ? 'bg-action' : ''}`}
+            className={`min-h-14 min-w-16 max-w-full grow items-center justify-center rounded-full border-4 border-field px-2 active:opacity-70 ${selected ? 'bg-action' : ''}`}
           >
             <Txt variant="label" tone={selected ? 'onaction' : 'muted'}>
               {labelOf(choice)}

@@ -8,7 +8,7 @@ import { Icon } from '../primitives/Icon';
 import { Tappable } from '../primitives/Tappable';
 import { Txt } from '../primitives/Txt';
 
-const BOX = 'min-h-14 flex-row items-center gap-1 rounded-field px-1';
+const BOX = 'min-h-14 flex-row items-center gap-2 rounded-field px-1';
 
 interface GridUnitNameProps {
   unit: UnitDay;
@@ -29,7 +29,7 @@ export function GridUnitName({ unit: { unitId, cells }, store, standsAlone }: Gr
   const name = inTurn(asItWas.map(({ unitName }) => unitName)) || 'Unknown unit';
   const range = inTurn(asItWas.map(rangeText)) || 'No safe range';
   const words = (
-    <View className={`flex-1 ${standsAlone ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}`}>
+    <View className={`shrink ${standsAlone ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}`}>
       <Txt variant={standsAlone ? 'row' : 'label'} className="shrink">
         {name}
       </Txt>

@@ -32,7 +32,7 @@ export function TabletUnitHistory({ store, unit, focus }: TabletUnitHistoryProps
     <Banner
       tone="waiting"
       icon="cloud-off"
-      text={`Not connected. This tablet holds only the days from ${dayText(onlyFrom)}. Head office has the rest.`}
+      text={`${offline ? 'Not connected. ' : ''}This tablet holds only the days from ${dayText(onlyFrom)}. Head office has the rest.`}
     >
       {canSync ? !offline && <Button label="Try again" kind="plain" onPress={retry} /> : <StorePasswordButton />}
     </Banner>

@@ -99,7 +99,7 @@ export function UnitHistory(props: UnitHistoryProps): ReactElement {
         ListEmptyComponent={
           listed?.length && !isPartial ? (
             <Txt tone="muted" className="p-6 text-center">
-              No exceptions. Every check was done, and in range.
+              Nothing was missed or out of range.
             </Txt>
           ) : null
         }
