@@ -5,8 +5,9 @@ import type { ChartPoint } from './trace';
 
 /** A finger is aimed along the dates, and hides what is under it. */
 const HEIGHT_WEIGHT = 0.4;
-/** A mark draws a touch to it from further away than a point of the line does. */
+/** A mark that is under the fingertip counts as nearer than it is, or the line around it would always win. */
 const MARK_WEIGHT = 0.4;
+const FINGERTIP = 28;
 
 export function keyOf({ recordId, submissionId }: UnitReading): string {
   return `${recordId} ${submissionId}`;
@@ -25,7 +26,7 @@ function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | u
 /** The point that a touch means. */
 export function pointAt(points: ChartPoint[], touch: Spot): ChartPoint | undefined {
   return leastBy(points, ({ x, y, reading }) => {
-    const isMark = reading.outOfRange || reading.valueC === null;
+    const isMark = (reading.outOfRange || reading.valueC === null) && Math.hypot(x - touch.x, y - touch.y) <= FINGERTIP;
     return Math.hypot(x - touch.x, (y - touch.y) * HEIGHT_WEIGHT) * (isMark ? MARK_WEIGHT : 1);
   });
 }

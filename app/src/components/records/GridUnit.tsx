@@ -37,7 +37,7 @@ export function GridUnit({ unit, columns, store, onOpen }: GridUnitProps): React
     );
   }
   return (
-    <View className="pb-1">
+    <View className="gap-1 pb-1">
       <GridUnitName standsAlone unit={unit} store={store} />
       <View className="-m-0.5 flex-row flex-wrap">
         {cells.map((cell, place) => (

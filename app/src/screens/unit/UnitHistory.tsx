@@ -6,7 +6,7 @@ import { storeDateAt, type StoreTimeline, type Unit } from '@storelog/domain/set
 import { unitChanges } from '@storelog/domain/setupChanges';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
 import { rangeText } from '@storelog/domain/wording';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { ChartCard } from '../../components/chart/ChartCard';
 import { GroupTitle } from '../../components/primitives/GroupTitle';
@@ -49,9 +49,7 @@ function useShown({ readings, dates: { range }, problem }: UnitHistoryProps): Sh
 export function UnitHistory(props: UnitHistoryProps): ReactElement {
   const { store, storeName, unit, dates, focus, readings, isPartial, problem, notice } = props;
   const shown = useShown(props);
-  // The chart is painted first.
-  const listed = useDeferredValue(shown?.readings);
-  const exceptions = useMemo(() => exceptionsIn(listed ?? []), [listed]);
+  const exceptions = useMemo(() => exceptionsIn(shown?.readings ?? []), [shown]);
   const isLoading = !readings && !problem;
   const subtitle = [unit.archived && 'Archived', storeName, `Safe range ${rangeText(unit)}`];
 
@@ -97,7 +95,7 @@ export function UnitHistory(props: UnitHistoryProps): ReactElement {
         contentContainerStyle={{ paddingBottom: 12 }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          listed?.length && !isPartial ? (
+          shown?.readings.length && !isPartial ? (
             <Txt tone="muted" className="p-6 text-center">
               Nothing was missed or out of range.
             </Txt>
