@@ -47,6 +47,40 @@ test('the first start tells three months of stories, and sends only the latest m
   assert.ok(length > 0 && length < 10, `${length} emails`);
 });
 
+test('older sample trouble is reviewed, so a handful of items are open and one is urgent', async (t) => {
+  const demo = await demoChain(t, PERTH, START);
+  const listed = async (query: string) => (await demo.office('GET', `/admin/attention?limit=200&${query}`)).items;
+  await demo.start();
+  assert.deepEqual(
+    (await listed('')).map(({ kind, storeId, urgent }) => (urgent ? 'urgent' : `${storeId} ${kind}`)).sort(),
+    [
+      'custard unsafe',
+      'demo expired_card',
+      'demo unsafe',
+      'pickle missed_checks',
+      'pickle missed_checks',
+      'pickle missed_cleaning',
+      'pickle missed_cleaning',
+      'urgent',
+    ],
+  );
+  const reviewed = await listed('state=reviewed');
+  assert.ok(reviewed.length > 50);
+  assert.ok(reviewed.every(({ at, review }) => review.note && at < review.at && review.at < START));
+
+  const tablet = await demo.signInAtHome();
+  const [slot] = await demo.due();
+  await tablet('PUT', `/checks/${slot.id}`, readingAt(START, { valueC: 30, correctiveAction: 'Shut the door' }));
+  await demo.start(START + 10 * DAY);
+  const open = await listed('');
+  assert.ok(open.length < 8, `${open.length} are open`);
+  assert.equal(open.filter(({ urgent }) => urgent).length, 1);
+  assert.deepEqual(
+    (await listed(`to=${addDays(MONDAY, 6)}`)).map(({ readings }) => readings[0].valueC),
+    [30],
+  );
+});
+
 test('a start next week fills the gap, and leaves what the user entered or changed', async (t) => {
   const demo = await demoChain(t, PERTH, START);
   await demo.start();
