@@ -41,8 +41,9 @@ function isPlainValue(reading: Valued | undefined): boolean {
   return reading !== undefined && reading.valueC !== null && replacedValues(reading).length === 0;
 }
 
-/** "9.1, then 11.4 °C". Of a long series it gives the first and the last. */
-export function readingsText(readings: Valued[]): string {
+/** "9.1, then 11.4 °C". Of a long series it gives the first and the last, and a repeated No reading once. */
+export function readingsText(all: Valued[]): string {
+  const readings = all.filter(({ noReading }, index) => !noReading || noReading !== all[index - 1]?.noReading);
   const texts = readings.map((reading, index) => {
     if (reading.noReading) return NO_READING_NAMES[reading.noReading].toLowerCase();
     const sharesDegrees = isPlainValue(reading) && isPlainValue(readings[index + 1]);

@@ -57,8 +57,8 @@ const item = z.object({
   count: whole.describe('How many readings, checks, tasks or entries it is about'),
   urgent: flag,
   review: review.nullable().describe('Null while it is open'),
-  earlierReviews: review.array().describe('Those that more trouble has followed, oldest first'),
-  mark: whole.describe('Grows as more of its trouble arrives. A review may send it back in `seen`'),
+  earlierReviews: review.array().describe('Those that more trouble or another review has followed, oldest first'),
+  mark: whole.describe('That of its latest trouble. A review may send it back in `seen`'),
 });
 
 export const attentionItem = z.discriminatedUnion('kind', [

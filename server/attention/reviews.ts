@@ -19,7 +19,7 @@ const REVIEWED_COLUMNS = ['id', 'store_id', 'kind', 'date', 'mark', 'reviewed_ma
 type Reviewed = Pick<ItemRow, (typeof REVIEWED_COLUMNS)[number]>;
 
 /** A review of an item's trouble up to a mark. */
-export interface ItemReview extends Review {
+interface ItemReview extends Review {
   item: Reviewed;
   upTo: number;
 }

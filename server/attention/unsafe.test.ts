@@ -151,3 +151,16 @@ test('an unsafe reading from a tablet that is days ahead is listed on the day th
   await extra(3);
   assert.equal((await items(UNSAFE))[0].endedBy.valueC, 3);
 });
+
+test('an unsafe reading from a tablet whose clock was reset is listed, paged past and ended like any other', async (t) => {
+  const { check, extra, page, items, unit } = await start(t);
+  await check(`${unit.id}_1970-01-01_0900`, 9.5, 3_600_000);
+  const first = await page('limit=1');
+  const rest = await items(`after=${first.next}`);
+  assert.deepEqual(
+    [...first.items, ...rest].map(({ kind }) => kind),
+    ['unsafe', 'set_aside'],
+  );
+  await extra(3);
+  assert.equal((await items(UNSAFE))[0].endedBy.valueC, 3);
+});
