@@ -1,20 +1,27 @@
 import { html } from 'hono/html';
 import { chartOf } from '@storelog/domain/chart/chart';
 import { marksAt, type Shape } from '@storelog/domain/chart/paths';
+import type { DateRange } from '@storelog/domain/dateSpans';
 import type { Unit } from '@storelog/domain/setup';
 import type { Html } from './markup';
 import { UNSHOWN, type ReadingCell } from './readingCell';
-import type { Scope } from './scope';
+import { loggedDates, type Scope } from './scope';
 
 const SIZE = { width: 1000, height: 190 };
 
-export function chartSvg({ store, from, to }: Scope, unit: Unit, cells: ReadingCell[], label: string): Html {
+/** A new store's few days fill the chart. `cells` is in order of date, and a wrong clock can put one outside those days. */
+function chartDates(scope: Scope, cells: ReadingCell[]): DateRange {
+  const { from, to } = loggedDates(scope);
+  const [first, last] = [cells[0].localDate, cells.at(-1)!.localDate];
+  return { from: first < from ? first : from, to: last > to ? last : to };
+}
+
+export function chartSvg(scope: Scope, unit: Unit, cells: ReadingCell[], label: string): Html {
   const { plot, valueTicks, dateTicks, band, limits, line, gaps, marks, wild } = chartOf({
-    store,
+    store: scope.store,
     unit,
     readings: cells.map((cell) => Object.assign({}, cell, UNSHOWN)).sort((a, b) => a.at - b.at),
-    from,
-    to,
+    ...chartDates(scope, cells),
     ...SIZE,
   });
   const rules = [

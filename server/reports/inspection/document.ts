@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { asAt, storeDateAt } from '@storelog/domain/setup';
+import { asAt } from '@storelog/domain/setup';
 import type { AttentionItem } from '@storelog/domain/wire/attention';
 import { arrivalsSection } from './arrivals';
 import { cleaningGrid } from './cleaning';
@@ -8,7 +8,7 @@ import { exceptionList } from './exceptions';
 import type { Findings } from './findings';
 import { initialsOf, type Initials } from './initials';
 import { around, typed, type Html } from './markup';
-import { endOf, startOf, type Scope } from './scope';
+import { endOf, loggedDates, startOf, type Scope } from './scope';
 import { styleSheet } from './styles';
 import { summary } from './summary';
 import { unitSection } from './temperatures';
@@ -28,16 +28,18 @@ function zonesText(scope: Scope): string {
 
 function heading(scope: Scope): Html {
   const { store, from, now } = scope;
-  const firstDate = storeDateAt(store, store.history[0].from);
-  return html`<header>
-    <h1>${typed(store.name)}</h1>
-    <p class="title"><b>Inspection report</b>, ${rangeDates(scope)}</p>
-    <p class="note">
-      All that head office held at ${moment(store, now)}. Times are on the store’s clock (${zonesText(scope)}).
-      ${firstDate > from && `This store’s log begins on ${fullDate(firstDate)}.`}
-    </p>
-    <nav>${Object.entries(PARTS).map(([id, title]) => html`<a href="#${id}">${title}</a>`)}</nav>
-  </header>`;
+  const firstDate = loggedDates(scope).from;
+  return html`<header id="top">
+      <h1>${typed(store.name)}</h1>
+      <p class="title"><b>Inspection report</b>, ${rangeDates(scope)}</p>
+      <p class="note">
+        All that head office held at ${moment(store, now)}. Times are on the store’s clock (${zonesText(scope)}).
+        ${firstDate > from && `This store’s log begins on ${fullDate(firstDate)}.`}
+      </p>
+    </header>
+    <nav>
+      <a href="#top">Summary</a>${Object.entries(PARTS).map(([id, title]) => html`<a href="#${id}">${title}</a>`)}
+    </nav>`;
 }
 
 function part(id: keyof typeof PARTS, content: Iterable<Html>): Iterable<Html> {

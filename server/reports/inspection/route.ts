@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { reportFileName } from '@storelog/domain/reportFileName';
+import { itemsOfStore } from '../../attention/read';
 import type { Context } from '../../context';
 import { sweptToNow } from '../../entries/sweptToNow';
 import { route, setupFor, type Route } from '../../http/route';
@@ -28,7 +29,7 @@ export function inspectionRoute(context: Context): Route {
     const setup = await setupFor(context, caller, storeId);
     const { id } = setup.store;
     const scope = { ...setup, from, to, now: await sweptToNow(context, id) };
-    const attention = [] as never[];
+    const attention = await itemsOfStore(context, id, from, to);
     const findings = await findingsOf(context.database.queries, scope, attention);
     reply
       .type('text/html; charset=utf-8')

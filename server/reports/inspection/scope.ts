@@ -1,6 +1,13 @@
 import { addDays } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
-import { asAt, storeMidnight, type Revision, type SetupHistory, type StoreSetup } from '@storelog/domain/setup';
+import {
+  asAt,
+  storeDateAt,
+  storeMidnight,
+  type Revision,
+  type SetupHistory,
+  type StoreSetup,
+} from '@storelog/domain/setup';
 
 /** What one report covers: a store, a range of dates, and all that had happened by `now`. */
 export interface Scope extends StoreSetup, DateRange {
@@ -18,4 +25,10 @@ export function endOf({ store, to }: Scope): number {
 /** A report calls a unit or a task what it was called on its last date. */
 export function atEndOf<Settings>(scope: Scope, history: SetupHistory<Settings>): Revision<Settings> {
   return asAt(history, endOf(scope));
+}
+
+/** The report's dates, less those before the store was made and those still to come. */
+export function loggedDates({ store, from, to, now }: Scope): DateRange {
+  const [first, today] = [storeDateAt(store, store.history[0].from), storeDateAt(store, now)];
+  return { from: first > from ? first : from, to: today < to ? today : to };
 }

@@ -28,7 +28,7 @@ s { text-decoration-thickness: 0.5pt; }
 .key mark { padding: 0 0.1em; }
 
 .headlines { display: flex; flex-wrap: wrap; gap: 0.8em 1.2em; margin: 1em 0; padding-top: 0.7em; border-top: 1.5pt solid; }
-.headlines div { flex: 1 1 9em; }
+.headlines div { flex: 1 1 7em; }
 .headlines dt { white-space: nowrap; font-size: 0.95em; font-weight: bold; }
 .headlines dd { font-size: 0.89em; }
 .headlines dd b { display: block; font-size: 2.1em; line-height: 1.25; }
@@ -71,19 +71,31 @@ nav { display: none; }
 @media screen {
   body { max-width: 66em; margin: auto; padding: 1em; font-size: 16px; }
   a { text-decoration: underline; }
-  nav { display: flex; flex-wrap: wrap; gap: 0.5em; margin-top: 0.8em; }
+  nav { display: flex; gap: 0.5em; padding: 0.5em 0; overflow-x: auto; background: #fff; white-space: nowrap; }
   nav a { padding: 0.8em 1.1em; border: 1px solid; border-radius: 2em; text-decoration: none; }
+  .headlines { margin-top: 0.3em; }
   #units tbody tr > * { vertical-align: middle; padding-block: 0; }
   .counts a { display: inline-block; padding: 0.9em 0; }
   .scrolls { overflow-x: auto; }
   .listing { min-width: 46em; }
-  .grid { min-width: 58em; font-size: 0.82em; }
+  .chart { min-width: 680px; }
+  .grid { min-width: 680px; font-size: clamp(11px, 1.35vw, 14px); }
   .grid tbody th, .grid td { padding-block: 0.25em; }
   .grid col:first-child { width: 3.6em; }
   section[data-unit] { content-visibility: auto; contain-intrinsic-size: auto 120em; }
 }
+@media screen and (min-height: 550px) {
+  :root { scroll-padding-top: 4em; }
+  nav { position: sticky; top: 0; z-index: 1; }
+}
 @media screen and (max-width: 600px) {
   h1 { font-size: 1.6em; }
+  .exceptions { min-width: 0; }
+  .exceptions thead { display: none; }
+  .exceptions :is(tbody, tr, th, td) { display: block; }
+  .exceptions tr { padding: 0.5em 0; border-bottom: 1px solid #999; }
+  #exceptions tr > * { width: auto; padding: 0.1em 0; border: 0; }
+  .exceptions tr > :nth-child(2) { font-weight: bold; }
 }`;
 
 /** Only letters and digits stand as they are, so no name can end the string or the style sheet. */

@@ -50,7 +50,9 @@ export function unitSection(scope: Scope, unit: Unit, cells: ReadingCell[], init
         <header>
           <h3>${typed(name)} <span>${name !== UNIT_TYPE_NAMES[type] && UNIT_TYPE_NAMES[type]}</span></h3>
           ${changes && html`<p>${changes}</p>`}
-          ${chartSvg(scope, unit, cells, `Chart of the readings of ${name}, which the table below lists`)}
+          <div class="scrolls">
+            ${chartSvg(scope, unit, cells, `Chart of the readings of ${name}, which the table below lists`)}
+          </div>
         </header>
         ${table('grid', html`${head}${weeks}`)}
       </section>`,

@@ -20,7 +20,7 @@ export function ReportFrame({ html, ref }: ReportFrameProps): ReactElement {
   return (
     <WebView
       aria-label="Inspection report"
-      source={{ html }}
+      source={{ html, baseUrl: 'about:blank' }}
       originWhitelist={['about:*']}
       javaScriptEnabled={false}
       cacheEnabled={false}

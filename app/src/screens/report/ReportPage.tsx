@@ -1,4 +1,4 @@
-import { rangeOf } from '@storelog/domain/dateSpans';
+import { rangeOf, type DateRange } from '@storelog/domain/dateSpans';
 import { reportFileName } from '@storelog/domain/reportFileName';
 import { counted } from '@storelog/domain/wording';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -20,6 +20,9 @@ interface ReportPageProps {
   store: { id: string; name: string };
   /** The store's date. */
   today: string;
+  /** Until dates are chosen, the report is of the last three months. */
+  chosen: DateRange | undefined;
+  onChoose: (range: DateRange) => void;
   /** What to show while there is no report, if there is more to say than that it is coming or has failed. */
   explain?: (fault: ApiFault | undefined) => ReactNode;
 }
@@ -29,10 +32,10 @@ const KEEP =
     ? ({ label: 'Save', icon: 'file-download' } as const)
     : ({ label: 'Share', icon: 'share' } as const);
 
-/** The inspection report, to read, print or keep. It opens on the last three months. */
-export function ReportPage({ store, today, explain }: ReportPageProps): ReactElement {
+/** The inspection report, to read, print or keep. */
+export function ReportPage({ store, today, chosen, onChoose, explain }: ReportPageProps): ReactElement {
   const { isTablet } = useWindowSize();
-  const [range, setRange] = useState(() => rangeOf('quarter', { today, latest: today }));
+  const range = chosen ?? rangeOf('quarter', { today, latest: today });
   const [choosing, setChoosing] = useState(false);
   const [problem, setProblem] = useState<string>();
   const { report, fault, retry } = useReport(store.id, range);
@@ -91,7 +94,7 @@ export function ReportPage({ store, today, explain }: ReportPageProps): ReactEle
         {!isTablet && buttons}
       </View>
       {choosing && (
-        <ReportDatesDialog range={range} today={today} onChoose={setRange} onClose={() => setChoosing(false)} />
+        <ReportDatesDialog range={range} today={today} onChoose={onChoose} onClose={() => setChoosing(false)} />
       )}
     </ListPage>
   );

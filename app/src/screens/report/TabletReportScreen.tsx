@@ -1,7 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '@storelog/domain/dateSpans';
 import { OFFLINE_DAYS, storeDateAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StorePasswordButton } from '../../components/forms/StorePasswordButton';
 import { Button } from '../../components/primitives/Button';
 import { Empty } from '../../components/primitives/Empty';
@@ -20,6 +21,7 @@ export function TabletReportScreen({
   const store = useAppSelector(selectSetup)?.store;
   const { offline } = useAppSelector(selectConnection);
   const now = useNow(MINUTE, 'serverNow');
+  const [chosen, setChosen] = useState<DateRange>();
   if (!store) return null;
 
   function explain(fault: ApiFault | undefined): ReactNode {
@@ -30,5 +32,7 @@ export function TabletReportScreen({
     return offline && <Empty icon="cloud-off" title="The report needs a connection" detail={OFFLINE} action={action} />;
   }
 
-  return <ReportPage store={store} today={storeDateAt(store, now)} explain={explain} />;
+  return (
+    <ReportPage store={store} today={storeDateAt(store, now)} chosen={chosen} onChoose={setChosen} explain={explain} />
+  );
 }

@@ -1,5 +1,6 @@
+import type { DateRange } from '@storelog/domain/dateSpans';
 import { storeDateAt } from '@storelog/domain/setup';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ListPage } from '../../../components/primitives/ListPage';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { useStoreQuery } from '../../../state/office/officeApi';
@@ -9,6 +10,8 @@ import { useServerNow } from '../useServerNow';
 export function ReportScreen({ route }: AdminScreenProps<'Report'>): ReactElement {
   const { data: store, error } = useStoreQuery(route.params);
   const now = useServerNow();
+  // Here it outlasts the lock, which takes the store and its report away.
+  const [chosen, setChosen] = useState<DateRange>();
   if (!store) return <ListPage title="Inspection report" problem={error?.message} />;
-  return <ReportPage store={store} today={storeDateAt(store, now)} />;
+  return <ReportPage store={store} today={storeDateAt(store, now)} chosen={chosen} onChoose={setChosen} />;
 }
