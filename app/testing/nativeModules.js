@@ -29,8 +29,6 @@ jest.mock('expo-network', () => ({
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {

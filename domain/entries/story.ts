@@ -55,7 +55,7 @@ export function checkOf(story: Story): TempCheck | undefined {
         staffName: null,
         loggedAt: null,
       };
-  // Here and in `slotIn`, a spread would double the time that a day's checks take to read.
+  // Here, in `slotIn` and in `listed`, a spread would double the time that a day's checks take to read.
   return Object.assign(slot, outcomeOf(standing, story), taken);
 }
 
@@ -87,11 +87,10 @@ function listed(entry: LoggedEntry, story: Story): ListedEntry {
   const isBehind =
     isForRecord(entry) && standing && isEntry(standing) && story.indexOf(standing) < story.indexOf(entry);
   const valueC = 'valueC' in entry ? entry.valueC : null;
-  return {
-    ...entry,
+  return Object.assign({}, entry, {
     setAside: isBehind ? 'already_logged' : entry.refusal,
     outOfRange: valueC !== null && entry.unit !== undefined && isOutOfRange(valueC, entry.unit),
-  };
+  });
 }
 
 /** How an entry stands in a story that has it, or would stand if it came next. */

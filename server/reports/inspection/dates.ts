@@ -15,7 +15,7 @@ export const fullDate = dateWriter({ year: 'numeric' });
 /** "Mon 26 Oct". */
 export const weekDate = dateWriter({ weekday: 'short' });
 
-export function rangeDates({ from, to }: DateRange): string {
+export function datesCovered({ from, to }: DateRange): string {
   return from === to ? fullDate(from) : `${fullDate(from)} to ${fullDate(to)}`;
 }
 

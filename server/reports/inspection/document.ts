@@ -3,7 +3,7 @@ import { asAt } from '@storelog/domain/setup';
 import type { AttentionItem } from '@storelog/domain/wire/attention';
 import { arrivalsSection } from './arrivals';
 import { cleaningGrid } from './cleaning';
-import { fullDate, moment, rangeDates } from './dates';
+import { fullDate, moment, datesCovered } from './dates';
 import { exceptionList } from './exceptions';
 import type { Findings } from './findings';
 import { initialsOf, type Initials } from './initials';
@@ -31,7 +31,7 @@ function heading(scope: Scope): Html {
   const firstDate = loggedDates(scope).from;
   return html`<header id="top">
       <h1>${typed(store.name)}</h1>
-      <p class="title"><b>Inspection report</b>, ${rangeDates(scope)}</p>
+      <p class="title"><b>Inspection report</b>, ${datesCovered(scope)}</p>
       <p class="note">
         All that head office held at ${moment(store, now)}. Times are on the store’s clock (${zonesText(scope)}).
         ${firstDate > from && `This store’s log begins on ${fullDate(firstDate)}.`}
@@ -83,8 +83,8 @@ export function documentOf(scope: Scope, findings: Findings, attention: Attentio
             <meta charset="utf-8" />
             <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
             <meta name="viewport" content="width=device-width, initial-scale=1" />
-            <title>${store.name}: inspection report, ${rangeDates(scope)}</title>
-            ${styleSheet(store.name, rangeDates(scope), moment(store, now))}
+            <title>${store.name}: inspection report, ${datesCovered(scope)}</title>
+            ${styleSheet(store.name, datesCovered(scope), moment(store, now))}
           </head>
           <body>
             <main>${content}</main>

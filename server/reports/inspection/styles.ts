@@ -41,11 +41,12 @@ tbody th { font-weight: normal; }
 .listing thead th { border-bottom: 1pt solid; vertical-align: bottom; overflow-wrap: normal; }
 .listing td:not(:nth-child(2), :nth-child(3)) { overflow-wrap: normal; }
 .listing:not(.counts) tbody th { width: 6.2em; white-space: nowrap; }
+.counts tr > :nth-child(2) { width: 8em; }
 .counts tr > :nth-child(n + 3) { width: 5.2em; padding: 0.2em 0 0.2em 0.8em; text-align: right; }
 .exceptions { table-layout: fixed; }
 .exceptions tr > :nth-child(1) { width: 6.2em; }
 .exceptions tr > :nth-child(2) { width: 16%; }
-.exceptions tr > :nth-child(n + 4):last-child { width: 26%; overflow-wrap: anywhere; }
+.exceptions tr > :nth-child(n + 4):last-child { width: 23%; overflow-wrap: anywhere; }
 .exceptions td span { display: block; font-size: 0.88em; }
 .exceptions td:nth-child(3) p { padding-left: 2.8em; text-indent: -2.8em; }
 .exceptions p + p { margin-top: 0.15em; }

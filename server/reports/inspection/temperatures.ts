@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { mondayOf } from '@storelog/domain/calendar';
+import { addDays, daysBetween } from '@storelog/domain/calendar';
 import { rangesBetween } from '@storelog/domain/chart/band';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Unit } from '@storelog/domain/setup';
@@ -10,7 +10,7 @@ import { changesText } from './dates';
 import type { Initials } from './initials';
 import { around, table, typed, type Html } from './markup';
 import { readingMarkup, type ReadingCell } from './readingCell';
-import { atEndOf, endOf, startOf, type Scope } from './scope';
+import { atEndOf, endOf, loggedDates, startOf, type Scope } from './scope';
 import { daysOfWeek, gridHead, weekBlock } from './weeks';
 
 /** Sorts after every check time. */
@@ -21,12 +21,15 @@ export function safeRangesText(scope: Scope, unit: Unit): string {
   return rangesBetween(unit, startOf(scope), endOf(scope)).map(rangeText).join(', then ');
 }
 
+/** Weeks run from the first date and not from Monday, so that only the last can be part empty. */
 function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Generator<Html> {
-  for (const [monday, week] of groupedBy(cells, ({ localDate }) => mondayOf(localDate))) {
+  const { from } = loggedDates(scope);
+  const weekStartOf = (date: string): string => addDays(from, 7 * Math.floor(daysBetween(from, date) / 7));
+  for (const [first, week] of groupedBy(cells, ({ localDate }) => weekStartOf(localDate))) {
     const byCheck = groupedBy(week, ({ checkTime }) => checkTime ?? OTHER);
     const rows = [...byCheck.keys()].sort().map((check) => {
       const byDate = groupedBy(byCheck.get(check)!, ({ localDate }) => localDate);
-      const days = daysOfWeek(monday).map((date) => {
+      const days = daysOfWeek(first).map((date) => {
         const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, scope.store, initials));
         return html`<td data-date="${date}">${readings}</td>`;
       });
@@ -35,7 +38,7 @@ function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Gener
         ${days}
       </tr>`;
     });
-    yield weekBlock(monday, scope, rows);
+    yield weekBlock(first, scope, rows);
   }
 }
 

@@ -7,8 +7,8 @@ import type { Html } from './markup';
 // Both grids are laid out as a calendar: a block for each week, with its seven days across. That holds any number of
 // checks or tasks, and ones that come and go, on paper of one width.
 
-export function daysOfWeek(monday: string): string[] {
-  return datesFrom(monday, addDays(monday, 6));
+export function daysOfWeek(first: string): string[] {
+  return datesFrom(first, addDays(first, 6));
 }
 
 /** Repeated at the top of each page. */
@@ -24,13 +24,13 @@ export function gridHead(title: Html): Html {
     </thead>`;
 }
 
-export function weekBlock(monday: string, { from, to }: DateRange, rows: Html[]): Html {
-  const days = daysOfWeek(monday).map((date) =>
+export function weekBlock(first: string, { from, to }: DateRange, rows: Html[]): Html {
+  const days = daysOfWeek(first).map((date) =>
     from <= date && date <= to ? html`<th scope="col">${weekDate(date)}</th>` : html`<td></td>`,
   );
   return html`<tbody>
     <tr class="days">
-      <td>${(monday < from ? from : monday).slice(0, 4)}</td>
+      <td>${(first < from ? from : first).slice(0, 4)}</td>
       ${days}
     </tr>
     ${rows}

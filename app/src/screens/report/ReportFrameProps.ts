@@ -1,3 +1,4 @@
+import type { DateRange } from '@storelog/domain/dateSpans';
 import type { Ref } from 'react';
 
 export interface Printable {
@@ -7,5 +8,6 @@ export interface Printable {
 
 export interface ReportFrameProps {
   html: string;
+  dates: DateRange;
   ref: Ref<Printable>;
 }

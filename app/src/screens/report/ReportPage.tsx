@@ -86,7 +86,7 @@ export function ReportPage({ store, today, chosen, onChoose, explain }: ReportPa
         )}
         {report ? (
           <View className="flex-1 overflow-hidden rounded-field">
-            <ReportFrame ref={frame} html={report.html} />
+            <ReportFrame ref={frame} html={report.html} dates={range} />
           </View>
         ) : (
           <ScrollView contentContainerClassName="grow">{explain?.(fault) || inPlaceOfReport()}</ScrollView>
