@@ -98,8 +98,8 @@ test('11. Email: a sign-in sends one email with name, company, type, time and ca
   await expect.poll(async () => (await office.visits())[0]?.emailStatus).toBe('sent');
   const [{ inAt }] = await office.visits();
   await chain.sendMail();
-  expect(chain.mail.messages).toHaveLength(1);
-  const [email] = chain.mail.messages;
+  expect(chain.mail.ofKind('visit')).toHaveLength(1);
+  const [email] = chain.mail.ofKind('visit');
   expect(email.to).toMatchObject({ text: fremantle.store.notifyEmail });
   for (const fact of [VISITOR.name, VISITOR.company, 'Contractor', storeTimeAt(fremantle.store, inAt), 'Card: Valid']) {
     expect(email.text).toContain(fact);

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { assertZoneSupport, SECOND } from '@storelog/domain/time';
 import { unlistedStores } from './attention/listPast';
+import { ALERT_EMAILS } from './alerts';
 import { gateFor } from './auth/gate';
 import { takeClockAsRight } from './clock/clockIsRight';
 import { guarded, guardRequests } from './clock/guard';
@@ -78,7 +79,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { database, mail, timetable, startedAt, graceMs = 5 * SECOND } = options;
   assertZoneSupport();
   const context = { ...contextFor(database, options.now, options.logTo), ...(startedAt && { startedAt }) };
-  const outbox = new Outbox(context, mail, [visitEmails]);
+  const outbox = new Outbox(context, mail, [...ALERT_EMAILS, visitEmails]);
   const watch = new StampWatch(database.queries);
   const jobs = new Jobs(context, outbox, mail !== undefined);
   const routes = apiRoutes(context, outbox, watch).map((route) => guarded(route, jobs.clock));

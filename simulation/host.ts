@@ -33,7 +33,10 @@ export function createHost(world: World, devices: Device[]) {
     await serverClock.wander();
     await backups.attend();
     if (dice.chance(0.7)) await chain.sweep();
-    return !isBehindItsRecords(world);
+    if (isBehindItsRecords(world)) return false;
+    // A sweep leaves emails under way, and a seed repeats only if nothing runs in the background.
+    await chain.server().outbox.deliver();
+    return true;
   }
 
   async function recover() {

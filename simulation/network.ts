@@ -28,7 +28,8 @@ export function createNetwork(world: World, dice: Dice, kill: () => void, beingG
     });
     noteAnswer(world, config, reply, beingGivenBack);
     // An email's outcome changes stamps, so a seed repeats only if none is sent in the background.
-    if (config.url!.startsWith('/visits') && reply.status < 300) await world.chain.server().outbox.deliver();
+    const mayHaveWoken = config.method !== 'get' && (reply.status < 300 || reply.body?.setAside);
+    if (mayHaveWoken) await world.chain.server().outbox.deliver();
     await world.afterRequest();
     return { status: reply.status, headers: reply.headers, data: reply.body };
   }

@@ -16,7 +16,7 @@ export function wasEverUnsafe(reading: Reading): boolean {
 
 interface KeyedRun extends Run {
   key: string;
-  /** It has an unsafe reading that no run had before. */
+  /** It has an unsafe reading that is new, or had been corrected into range. */
   hasGrown: boolean;
   wasUrgent: boolean;
   urgency: UnsafeTrouble['urgency'];
@@ -28,13 +28,14 @@ interface KeyedRun extends Run {
 function keyed(runs: Run[], unit: Unit, before: UnsafeTrouble[]): KeyedRun[] {
   const keys = new Map(before.flatMap(({ runKeys }) => Object.entries(runKeys)));
   const urgentKeys = new Set(before.flatMap(({ urgentRuns }) => urgentRuns));
+  const wereUnsafe = new Set(before.flatMap(({ readings }) => readings.filter(isUnsafe).map(readingKey)));
   return runs.map((run) => {
     const known = run.readings.flatMap(({ entry }) => keys.get(readingKey(entry)) ?? []);
     const urgentKey = known.find((key) => urgentKeys.has(key));
     return {
       ...run,
       key: urgentKey ?? known[0] ?? run.readings[0].entry.submissionId,
-      hasGrown: run.readings.some((each) => isUnsafe(each) && !keys.has(readingKey(each.entry))),
+      hasGrown: run.readings.some((each) => isUnsafe(each) && !wereUnsafe.has(readingKey(each.entry))),
       wasUrgent: urgentKey !== undefined,
       urgency: unit.archived ? null : urgencyOf(run),
       date: lastUnsafeIn(run).entry.localDate,

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
+import { queueSweepEmails } from '../alerts';
 import { listPastTrouble } from '../attention/listPast';
 import { turnUrgent } from '../attention/turnUrgent';
 import { lockIdleSessions } from '../auth/adminLock';
@@ -49,6 +50,9 @@ export class Jobs {
       await listPastTrouble(this.context, this.stopping.signal);
       await this.turning;
       await this.turnUrgent();
+      if (this.stopping.signal.aborted) return;
+      await queueSweepEmails(this.context);
+      void this.outbox.deliver();
     });
     this.lastSweep = thisSweep.catch((err: unknown) =>
       this.context.log.error({ err }, 'The sweep failed, and will be tried again'),

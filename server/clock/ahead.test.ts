@@ -119,7 +119,7 @@ for (const [days, fate] of [
     chain.mail.accept();
     await sweepAt(fremantle, perth('09:40'));
     await chain.server().outbox.deliver();
-    assert.deepEqual([(await day()).visits[0].emailStatus, chain.mail.messages.length], ['sent', 1]);
+    assert.deepEqual([(await day()).visits[0].emailStatus, chain.mail.ofKind('visit').length], ['sent', 1]);
   });
 }
 

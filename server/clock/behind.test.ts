@@ -65,7 +65,7 @@ test('a server whose clock is behind its records changes nothing, says why once,
   clock.now = perth('09:32');
   const check = await succeeded(log());
   assert.deepEqual([check.loggedAt, check.clockCorrectionMs], [perth('09:31'), 0]);
-  await eventually('the waiting email has gone', () => chain.mail.messages.length === 1);
+  await eventually('the waiting email has gone', () => chain.mail.ofKind('visit').length === 1);
 });
 
 test('a clock that steps back by 5 minutes or less stops nothing', async (t) => {

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { rewoundHistory } from '@storelog/domain/rewind';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+import { forgetEarlyEmails } from '../alerts';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
 import { withStoresLocked } from '../database/storeLock';
@@ -54,6 +55,7 @@ async function rewindWaits(transaction: Queries, now: number): Promise<void> {
   await transaction.updateTable('wrong_passwords').set({ last_at: now }).where('last_at', '>', now).execute();
   await transaction.updateTable('last_seen').set({ at: now }).where('at', '>', now).execute();
   await transaction.updateTable('sessions').set({ created_at: now }).where('created_at', '>', now).execute();
+  await forgetEarlyEmails(transaction, now);
   await rewindEmails(transaction, now);
 }
 

@@ -32,7 +32,7 @@ test('a database from release 0.1.0 opens with its sign-ins, records and unsent 
   assert.equal(setAside.body[0].sent.valueC, 9.5);
   assert.equal((await chain.call('GET', '/checks?date=2026-10-27', { token })).body[0].status, 'missed');
   await chain.sendMail();
-  assert.equal(chain.mail.messages.length, 1);
+  assert.equal(chain.mail.ofKind('visit').length, 1);
 });
 
 for (const [state, outAt, onSite, visitsByDay] of [

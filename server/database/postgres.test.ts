@@ -153,7 +153,13 @@ describe('several servers on one PostgreSQL', { skip: !POSTGRES_URL && 'needs np
       await survivor.sendMail();
       const expected = (await onSite()).map(({ id }) => `<visit-${id}@storelog.invalid>`);
       assert.equal(expected.length, 33);
-      assert.deepEqual(survivor.mail.messages.map((email) => email.messageId).sort(), expected.sort());
+      assert.deepEqual(
+        survivor.mail
+          .ofKind('visit')
+          .map((email) => email.messageId)
+          .sort(),
+        expected.sort(),
+      );
     }),
   );
 
@@ -171,12 +177,12 @@ describe('several servers on one PostgreSQL', { skip: !POSTGRES_URL && 'needs np
     assert.equal(verdictOf(await tablet('GET', '/health')), '503 unavailable');
     await assert.rejects(chain.sweep());
     chain.mail.accept();
-    await eventually('the email has arrived', () => chain.mail.messages.length);
+    await eventually('the email has arrived', () => chain.mail.ofKind('visit').length);
 
     await cluster.start();
     assert.equal(verdictOf(await tablet('PUT', slotPath, reading)), '200');
     clock.now += 10 * MINUTE;
     await chain.sendMail();
-    assert.deepEqual([(await day()).visits[0].emailStatus, chain.mail.messages.length], ['sent', 1]);
+    assert.deepEqual([(await day()).visits[0].emailStatus, chain.mail.ofKind('visit').length], ['sent', 1]);
   });
 });

@@ -106,6 +106,9 @@ test('the sweep and the mail retries run by themselves', async (t) => {
   await eventually('the email has failed', async () => (await day()).visits[0].emailStatus === 'failed');
   chain.mail.accept();
   clock.now = perth('10:00');
-  await eventually('both jobs have run', async () => chain.mail.messages.length > 0 && (await day()).checks.length > 0);
-  assert.deepEqual([(await day()).checks[0].status, chain.mail.messages.length], ['missed', 1]);
+  await eventually(
+    'both jobs have run',
+    async () => chain.mail.ofKind('visit').length > 0 && (await day()).checks.length > 0,
+  );
+  assert.deepEqual([(await day()).checks[0].status, chain.mail.ofKind('visit').length], ['missed', 1]);
 });

@@ -133,7 +133,8 @@ export class Lane {
   private async attempt(email: Leased, cutOff: AbortSignal): Promise<Outcome | null> {
     const { now, log } = this.context;
     if (isTooOldToTry(email.queued_at, now())) {
-      return { due_at: null, failure: `${GIVEN_UP} ${email.failure ?? ''}`.trim() };
+      // Where nothing follows its fate it is forgotten, so that trouble which goes on can queue it again.
+      return this.kind.follow ? { due_at: null, failure: `${GIVEN_UP} ${email.failure ?? ''}`.trim() } : null;
     }
     // There is no point in trying again before a restart, which brings every email forward.
     if (!this.mail) return { due_at: Number.MAX_SAFE_INTEGER, failure: NO_MAIL_SERVER };

@@ -86,7 +86,7 @@ test('a mail server that is set up after months gets only the emails of the last
   t.after(withMail.close);
   await withMail.server().outbox.deliver();
   assert.deepEqual(
-    withMail.mail.messages.map(({ subject }) => subject),
+    withMail.mail.ofKind('visit').map(({ subject }) => subject),
     ['Visitor at Fremantle: This week'],
   );
 });

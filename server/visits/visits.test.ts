@@ -54,7 +54,7 @@ test('a sign-in with a known id changes nothing and sends no second email', asyn
     (await day()).visits.map(({ name }) => name),
     ['Priya Raman'],
   );
-  assert.equal(chain.mail.messages.length, 1);
+  assert.equal(chain.mail.ofKind('visit').length, 1);
 });
 
 test('a visitor stays on site past midnight, and the first check-out wins', async (t) => {
@@ -113,7 +113,7 @@ test('erasure keeps the times, stops an unsent email and survives a replay', asy
   const { status, body } = await tablet('POST', '/visits', visit);
   assert.deepEqual([status, body.name, body.company, body.erased, body.inAt], [200, '', '', true, clock.now]);
   await chain.sendMail();
-  assert.deepEqual(chain.mail.messages, []);
+  assert.deepEqual(chain.mail.ofKind('visit'), []);
   assert.deepEqual((await office('GET', `/admin/visits/${visit.public.id}`)).body, { public: body, private: null });
 });
 

@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import type { World } from '../world';
+import { auditAlerts } from './alerts';
 import { auditEntries } from './entries';
 import { leftInTheFuture } from './future';
 import { auditMisses } from './misses';
@@ -17,6 +18,7 @@ export async function audit(world: World, devices: Device[]) {
     ...auditEntries(world, log),
     ...auditMisses(world, log),
     ...(await auditVisits(world)),
+    ...auditAlerts(world),
     ...(await auditRecords(world, log)),
     ...(await leftInTheFuture(world)),
     ...(await auditTablets(world, devices)),

@@ -63,7 +63,7 @@ test('a lost reply makes one record, one email and no notice', async (t) => {
     [1, 1, 1, 0],
   );
   await fremantle.chain.sendMail();
-  assert.equal(fremantle.chain.mail.messages.length, 1);
+  assert.equal(fremantle.chain.mail.ofKind('visit').length, 1);
   assert.deepEqual([tablet.read(selectWaitingCount), tablet.read(selectNotices)], [0, []]);
 });
 
@@ -215,7 +215,7 @@ test('a failed email is tried again when the tablet next starts, and not before'
   const sentAfter = async (ticks) => {
     await tablet.run(ticks);
     await server().outbox.deliver();
-    return mail.messages.length;
+    return mail.ofKind('visit').length;
   };
   await sentAfter(1);
   mail.accept();

@@ -13,7 +13,7 @@ async function emailAfterUpgradeAt(t: TestContext, now: number) {
   await chain.restart();
   await chain.sendMail();
   const { emailStatus, emailError } = (await chain.call('GET', `/admin/visits/${VISIT_ID}`, chain.admin)).body.public;
-  return [emailStatus, emailError, chain.mail.messages.map(({ messageId, subject }) => [messageId, subject])];
+  return [emailStatus, emailError, chain.mail.ofKind('visit').map(({ messageId, subject }) => [messageId, subject])];
 }
 
 test('an unsent email of release 0.1.0 goes once, under the Message-ID of its earlier attempts', async (t) => {

@@ -57,7 +57,7 @@ test('after a restore, any tablet of the store gives back the day as it was, wit
     givenBack.map(({ restored }) => restored),
     visits.map(({ id }) => (id === stayer.id ? undefined : true)),
   );
-  assert.deepEqual([fremantle.chain.mail.messages.length, witness.read(selectNotices)], [2, []]);
+  assert.deepEqual([fremantle.chain.mail.ofKind('visit').length, witness.read(selectNotices)], [2, []]);
 });
 
 test('what is to be given back stays in sight, and outlives a restart before it is sent', async (t) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MailStatus } from '@storelog/domain/wire/emails';
 import { counted } from '@storelog/domain/wording';
-import { Button } from '../../../components/primitives/Button';
+import { IconButton } from '../../../components/primitives/IconButton';
 import { useMailStatusQuery, useRetryEmailsMutation } from '../../../state/office/emailsApi';
 import { Banner } from '../../home/Banner';
 
@@ -27,7 +27,7 @@ export function MailNotice(): ReactElement | null {
   return (
     <Banner tone="fault" icon="unsubscribe" text={troubleText(status)}>
       {status.state !== 'not_set_up' && (
-        <Button kind="plain" label="Try now" busy={isLoading} onPress={() => void retry()} />
+        <IconButton icon="refresh" label="Try now" disabled={isLoading} onPress={() => void retry()} />
       )}
     </Banner>
   );

@@ -1,0 +1,24 @@
+import type { Context } from '../context';
+import type { Queries } from '../database/tables';
+import type { EmailKind } from '../mail/emails';
+import { DIGEST_EMAIL, digestEmails, queueDigests } from './digestEmails';
+import { MISSED_EMAIL, missedEmails, queueMissedEmails } from './missedEmails';
+import { unsafeEmails } from './unsafeEmails';
+import { urgentEmails } from './urgentEmails';
+
+export const ALERT_EMAILS: EmailKind[] = [unsafeEmails, urgentEmails, missedEmails, digestEmails];
+
+/** Queues the emails that follow from how things stand after a sweep. Any number of servers may do so at once. */
+export async function queueSweepEmails(context: Context): Promise<void> {
+  await queueMissedEmails(context);
+  await queueDigests(context);
+}
+
+/** After the clock ran ahead: a date that has not come yet has not had its emails. */
+export async function forgetEarlyEmails(transaction: Queries, now: number): Promise<void> {
+  await transaction
+    .deleteFrom('emails')
+    .where('kind', 'in', [MISSED_EMAIL, DIGEST_EMAIL])
+    .where('queued_at', '>', now)
+    .execute();
+}
