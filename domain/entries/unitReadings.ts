@@ -1,17 +1,32 @@
-import { isOutOfRange } from '../readings';
 import type { LogItem } from '../wire/log';
 import type { UnitReading } from '../wire/unitReadings';
 import { checkOf, countedReadingsIn, isEntry, listedCopyOf, storiesIn, type Reading, type Story } from './story';
 import { checkTimeOf } from './wording';
 
-function taken({ entry, ...standing }: Reading, story: Story): UnitReading {
+function taken(reading: Reading, story: Story): UnitReading {
+  const { entry, valueC, noReading, outOfRange, correctiveAction, corrections } = reading;
   const { kind, recordId, submissionId, localDate, at, staffName, receivedAt } = entry;
   const { unitName, minC, maxC } = entry.unit!;
-  const checkTime = entry.slot?.checkTime ?? checkTimeOf(entry) ?? null;
-  // Nearly every story is one reading, which can stand behind nothing.
-  const setAside = story.length === 1 ? entry.refusal : listedCopyOf(entry, story).setAside;
-  const known = { kind, recordId, submissionId, localDate, checkTime, at, unitName, minC, maxC, staffName, setAside };
-  return Object.assign(known, standing, { receivedAt });
+  return {
+    kind,
+    recordId,
+    submissionId,
+    localDate,
+    checkTime: entry.slot?.checkTime ?? checkTimeOf(entry) ?? null,
+    at,
+    unitName,
+    minC,
+    maxC,
+    valueC,
+    noReading,
+    outOfRange,
+    correctiveAction,
+    corrections,
+    staffName,
+    receivedAt,
+    // Nearly every story is one reading, which can stand behind nothing.
+    setAside: story.length === 1 ? entry.refusal : listedCopyOf(entry, story).setAside,
+  };
 }
 
 function missIn(story: Story): UnitReading[] {
@@ -25,11 +40,8 @@ function missIn(story: Story): UnitReading[] {
 
 /** One unit's readings, as the counts have them, and its missed checks, in order of time. `items` are whole stories. */
 export function unitReadingsIn(items: LogItem[], unitId: string): UnitReading[] {
-  return [...storiesIn(items.filter(({ unit }) => unit?.unitId === unitId)).values()]
-    .flatMap((story) => [...missIn(story), ...countedReadingsIn(story).map((reading) => taken(reading, story))])
-    .sort((a, b) => a.at - b.at);
-}
-
-export function wasCorrectedIntoRange(reading: UnitReading): boolean {
-  return !reading.outOfRange && reading.corrections.some(({ fromC }) => isOutOfRange(fromC, reading));
+  const own = items.filter(({ unit }) => unit?.unitId === unitId);
+  const stories = storiesIn(own);
+  const readings = countedReadingsIn(own).map((reading) => taken(reading, stories.get(reading.entry.recordId)!));
+  return [...[...stories.values()].flatMap(missIn), ...readings].sort((a, b) => a.at - b.at);
 }
