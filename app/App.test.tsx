@@ -1,57 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { instantOf } from '@storelog/domain/time';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
 import { Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { fill, gone, pause, serveChain, tap, TODAY } from './testing/drive';
 
-const TODAY = '2026-10-28';
 const PHONE = '0412 555 019';
 
-let server;
-let chain;
-
-configure({ asyncUtilTimeout: 20_000 });
-
-beforeAll(async () => {
-  const realNow = Date.now;
-  const shiftMs = instantOf('Australia/Perth', TODAY, '09:30') - realNow();
-  Date.now = () => realNow() + shiftMs;
-  server = fork(path.join(__dirname, 'testing/serve.ts'), [String(shiftMs)], { execArgv: ['--import', 'tsx'] });
-  [chain] = await once(server, 'message');
-  process.env.EXPO_PUBLIC_API_URL = chain.url;
-});
-
-afterAll(async () => {
-  server.disconnect();
-  await once(server, 'exit');
-});
+const chain = serveChain();
 
 async function atHeadOffice(route) {
   const headers = { authorization: `Bearer ${chain.adminToken}` };
   return (await axios.get(chain.url + route, { headers, params: { storeId: chain.storeId, date: TODAY } })).data;
-}
-
-async function tap(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(target));
-}
-
-async function fill(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(input, text));
-}
-
-function pause(ms) {
-  return act(() => new Promise((resolve) => setTimeout(resolve, ms)));
-}
-
-async function gone(name) {
-  await waitFor(() => expect(screen.queryByRole('button', { name }) === null).toBe(true));
 }
 
 /** A sheet slides in, and so can slide out, only once the device has reported its sizes. */

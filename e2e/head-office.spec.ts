@@ -143,7 +143,7 @@ test('an out-of-range reading is found from the store list, and exported', async
 
   await button(admin, 'Back').tap();
   await button(admin, 'Back').tap();
-  await shown(admin, 'Needs attention (1)').tap();
+  await expect(row(admin, 'Needs attention')).toContainText('1 open');
   await expect(row(admin, 'Fremantle')).toContainText('1 out of range');
   await expectAccessible(admin);
 });

@@ -48,16 +48,16 @@ test('the screen in front waits on one request, and reads only what has changed'
 
   await logReading({ chain, fremantle }, unit, 'Noor');
   await expect(shown(admin, 'Noor')).toBeVisible();
-  expect(await readsUntilHeld()).toEqual(['/entries', '/log']);
+  expect(await readsUntilHeld()).toEqual(['/admin/attention', '/entries', '/log']);
   await chain.createUnit(fremantle.store.id, { name: 'Deli fridge' });
   await expect(shown(admin, 'Deli fridge')).toBeVisible();
-  expect(await readsUntilHeld()).toEqual(['/store', '/tasks', '/units']);
+  expect(await readsUntilHeld()).toEqual(['/admin/attention', '/store', '/tasks', '/units']);
 
   await button(admin, 'Back').tap();
   await expect(row(admin, 'Edit store')).toBeVisible();
   await button(admin, 'Back').tap();
   await expect(row(admin, 'Fremantle')).toContainText('1 done');
-  expect(await readsUntilHeld('/admin/stamp')).toEqual(['/admin/stores']);
+  expect(await readsUntilHeld('/admin/stamp')).toEqual(['/admin/attention', '/admin/stores', '/admin/summary']);
 });
 
 test('an idle form asks again when its hold ends, reads nothing, and stops in the background', async ({

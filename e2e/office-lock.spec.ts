@@ -2,21 +2,12 @@ import type { Page } from '@playwright/test';
 import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
 import { saveAdmin } from '../server/auth/accounts';
 import { button, expect, expectAccessible, field, openRecords, row, shown, signIn, test } from './fixtures';
-import { unlock, VISIT, visitAt } from './officeActions';
+import { memoryOf, unlock, VISIT, visitAt } from './officeActions';
 import { storedText } from './storage';
 
 async function tokenOf(admin: Page) {
   await expect.poll(() => storedText(admin)).toContain('token');
   return /token\W+:\\*"([\w-]+)/.exec(await storedText(admin))![1];
-}
-
-/** Every string that the page's scripts can still reach. */
-async function memoryOf(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  const chunks: string[] = [];
-  devtools.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
-  await devtools.send('HeapProfiler.takeHeapSnapshot');
-  return chunks.join('');
 }
 
 test('the idle lock locks the token, and leaves nothing of an open visit in the page or in memory', async ({

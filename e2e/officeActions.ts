@@ -50,6 +50,15 @@ export async function holdRequests(page: Page, url: string) {
   return release;
 }
 
+/** Every string that the page's scripts can still reach. */
+export async function memoryOf(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const chunks: string[] = [];
+  devtools.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
+  await devtools.send('HeapProfiler.takeHeapSnapshot');
+  return chunks.join('');
+}
+
 /** The rows that start with a time, from the top down, each as its time, subject and outcome. */
 export function timedRows(page) {
   return page

@@ -134,6 +134,18 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(tablet, 'Submit'), 'Card expired');
   });
 
+  test('in Needs attention', async ({ openAdmin, clock }) => {
+    await clock.set('09:30', '2026-10-30');
+    const admin = await openAdmin();
+    const visit = tourOf(admin);
+    await visit(row(admin, 'Needs attention'), 'Select all');
+    await admin.getByRole('checkbox', { name: 'Select all' }).tap();
+    await visit(button(admin, 'Review selected'), 'Mark reviewed');
+    await button(admin, 'Mark reviewed').tap();
+    await visit(button(admin, 'Filter'), 'Any date');
+    await visit(button(admin, 'Reviewed'), 'Reviewed by');
+  });
+
   test('at head office', async ({ openAdmin }) => {
     const admin = await openAdmin();
     const visit = tourOf(admin);

@@ -8,7 +8,8 @@ async function serve() {
   await chain.createUnit(store.id, { name: 'Dairy fridge', type: 'fridge', minC: 0, maxC: 5, checkTimes: ['09:00'] });
   await chain.createTask(store.id, { name: 'Sanitise slicer', method: 'Unplug it first.', frequency: 'daily' });
   process.on('disconnect', () => void chain.close());
-  process.send!({ url: chain.url, storeId: store.id, password, adminToken: chain.admin.token });
+  const { token, login, password: adminPassword } = chain.admin;
+  process.send!({ url: chain.url, storeId: store.id, password, adminToken: token, adminLogin: login, adminPassword });
 }
 
 void serve();

@@ -78,27 +78,22 @@ export function AttentionList({ filter, selection, review, empty }: AttentionLis
   return (
     <View className="flex-1 gap-2 pb-2" onTouchStart={onTouch} onPointerMove={onTouch}>
       {hasTwoPanes && bar}
-      {rows.length > 0 ? (
-        <FlashList
-          ref={list}
-          data={rows}
-          keyExtractor={({ item }) => item.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          onScroll={onScroll}
-          onEndReached={live.readMore}
-          onEndReachedThreshold={SCREENS_AHEAD}
-          ListFooterComponent={read?.next ? loading : null}
-          renderItem={({ item: row }) => (
-            <View className="pb-2" pointerEvents={justMoved ? 'none' : 'auto'}>
-              {drawRow(row)}
-            </View>
-          )}
-        />
-      ) : read ? (
-        empty
-      ) : (
-        !live.problem && loading
-      )}
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ item }) => item.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={onScroll}
+        onEndReached={live.readMore}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        ListEmptyComponent={read ? empty : live.problem ? null : loading}
+        ListFooterComponent={read?.next ? loading : null}
+        renderItem={({ item: row }) => (
+          <View className="pb-2" pointerEvents={justMoved ? 'none' : 'auto'}>
+            {drawRow(row)}
+          </View>
+        )}
+      />
       {problem}
       {!hasTwoPanes && bar}
       <ReviewDialog review={review} items={read?.items ?? []} onSaved={takeOut} />

@@ -2,16 +2,19 @@ import { ATTENTION_KIND_NAMES } from '@storelog/domain/attention/wording';
 import { ATTENTION_KINDS } from '@storelog/domain/wire/attention';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DatesChooser } from '../../../components/forms/DatesChooser';
+import { DateRangeFields } from '../../../components/forms/DateRangeFields';
+import { DATE_OPTION_NAMES } from '../../../components/forms/DatesChooser';
 import { SelectField } from '../../../components/forms/SelectField';
 import { Segments } from '../../../components/primitives/Segments';
-import { Txt } from '../../../components/primitives/Txt';
 import { useStoresQuery } from '../../../state/office/officeApi';
 import type { Filters } from './useFilters';
 
 export const STATE_NAMES = { open: 'Open', reviewed: 'Reviewed' };
 const STATES = ['open', 'reviewed'] as const;
-const DATES = ['any', 'today', 'yesterday', 'week', 'month', 'chosen'] as const;
+const DATES = (['any', 'today', 'yesterday', 'week', 'month', 'chosen'] as const).map((value) => ({
+  value,
+  label: DATE_OPTION_NAMES[value],
+}));
 const KINDS = [
   { value: '' as const, label: 'All kinds' },
   ...ATTENTION_KINDS.map((value) => ({ value, label: ATTENTION_KIND_NAMES[value] })),
@@ -30,7 +33,7 @@ export function FilterFields({ filters }: FilterFieldsProps): ReactElement {
     ],
     [data],
   );
-  const { choose } = filters;
+  const { choose, dates } = filters;
   return (
     <View className="gap-4">
       <Segments
@@ -47,12 +50,8 @@ export function FilterFields({ filters }: FilterFieldsProps): ReactElement {
         options={stores}
         onChange={(storeId) => choose({ storeId })}
       />
-      <View className="gap-2">
-        <Txt variant="label" tone="muted">
-          Dates
-        </Txt>
-        <DatesChooser dates={filters.dates} options={DATES} />
-      </View>
+      <SelectField label="Dates" value={dates.option} options={DATES} onChange={dates.choose} />
+      {dates.option === 'chosen' && <DateRangeFields dates={dates} />}
     </View>
   );
 }

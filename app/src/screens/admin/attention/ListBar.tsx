@@ -21,7 +21,8 @@ export function ListBar({ live, selection, onShowWaiting, onReview }: ListBarPro
   const { rows, waiting, read } = live;
   const total = (read?.total ?? 0) - waiting.length;
   const chosen = selection?.chosen.size ?? 0;
-  const words = chosen > 0 ? `${chosen.toLocaleString('en')} selected` : `Select all ${total.toLocaleString('en')}`;
+  const count = chosen > 0 ? `${chosen.toLocaleString('en')} selected` : `Select all ${total.toLocaleString('en')}`;
+  const words = selection?.busy ? 'Selecting…' : count;
   const urgent = waiting.filter((item) => item.urgent).length;
 
   function chooseAllOrNone({ busy, clear, chooseAll }: Selection): void {

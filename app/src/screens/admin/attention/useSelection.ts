@@ -18,40 +18,52 @@ export interface Selection {
 interface Chosen {
   filter: AttentionFilter;
   chosen: Map<string, Choice>;
-  busy: boolean;
+  /** The read of further items that is to be added when it ends. */
+  reading?: Promise<unknown>;
   problem?: string;
 }
 
-const NONE = { chosen: new Map<string, Choice>(), busy: false };
+function byId(choices: Choice[]): Map<string, Choice> {
+  return new Map(choices.map((choice) => [choice.id, choice]));
+}
 
 /** What is ticked, each item as it was then. Another filter starts with nothing, so nothing chosen is out of sight. */
 export function useSelection(filter: AttentionFilter): Selection {
-  const [state, setState] = useState<Chosen>({ filter, ...NONE });
-  if (state.filter !== filter) setState({ filter, ...NONE });
+  const [state, setState] = useState<Chosen>({ filter, chosen: new Map() });
+  const clear = (): void => setState({ filter, chosen: new Map() });
+  if (state.filter !== filter) clear();
   const [chooseRest] = useChooseRestMutation();
 
   function change(edit: (chosen: Map<string, Choice>) => void): void {
     setState((before) => {
       const chosen = new Map(before.chosen);
       edit(chosen);
-      return { filter, chosen, busy: false };
+      return { ...before, chosen, problem: undefined };
+    });
+  }
+
+  async function chooseAll(shown: AttentionItem[], after: string | null): Promise<void> {
+    const reading = after === null ? undefined : chooseRest({ ...filter, after });
+    setState({ filter, chosen: byId(shown.map(choiceOf)), reading });
+    if (!reading) return;
+    const { data = [], error } = await reading;
+    const shownIds = new Set(shown.map(({ id }) => id));
+    const rest = data.filter(({ id }) => !shownIds.has(id));
+    setState((latest) => {
+      if (latest.reading !== reading) return latest;
+      // Some of them, after Select all, would be taken for all.
+      if (error) return { filter, chosen: new Map(), problem: error.message };
+      return { filter, chosen: byId([...rest, ...latest.chosen.values()]) };
     });
   }
 
   return {
-    ...state,
+    chosen: state.chosen,
+    busy: state.reading !== undefined,
+    problem: state.problem,
     toggle: (item) => change((chosen) => chosen.delete(item.id) || chosen.set(item.id, choiceOf(item))),
     remove: (items) => change((chosen) => items.forEach(({ id }) => chosen.delete(id))),
-    clear: () => setState({ filter, ...NONE }),
-    async chooseAll(shown, after) {
-      const asked = { filter, ...NONE, busy: true };
-      setState(asked);
-      const rest = after === null ? { data: [] } : await chooseRest({ ...filter, after });
-      const choices = rest.data ? [...rest.data, ...shown.map(choiceOf)] : [];
-      const chosen = new Map(choices.map((choice) => [choice.id, choice]));
-      const problem = 'error' in rest ? rest.error?.message : undefined;
-      // Anything that the admin has done since then stands.
-      setState((latest) => (latest === asked ? { filter, chosen, busy: false, problem } : latest));
-    },
+    clear,
+    chooseAll,
   };
 }

@@ -25,7 +25,7 @@ interface Kept extends Rows {
 export function useSteadyRows(read: AttentionPage | undefined, inUse: boolean): SteadyRows {
   const [kept, setKept] = useState<Kept>({ rows: [], waiting: [], needsMore: false, inUse });
   if (read && (read !== kept.read || inUse !== kept.inUse)) {
-    const next = inUse ? inPlace(kept.rows, read) : inOrder(read);
+    const next = inUse && read.items.length > 0 ? inPlace(kept.rows, read) : inOrder(read);
     setKept({ ...next, read, inUse, moved: haveMoved(kept.rows, next.rows) ? next.rows : kept.moved });
   }
 
@@ -42,7 +42,8 @@ export function useSteadyRows(read: AttentionPage | undefined, inUse: boolean): 
     remove(reviewed) {
       const marks = new Map(reviewed.map(({ id, mark }) => [id, mark]));
       const stays = ({ item, gone }: Row): boolean => !gone && item.mark > (marks.get(item.id) ?? 0);
-      setKept((before) => ({ ...before, ...(before.read && inPlace(before.rows.filter(stays), before.read)) }));
+      // The read that shows the review may not have been drawn yet, so the rows are worked out again from the latest.
+      setKept((before) => ({ ...before, rows: before.rows.filter(stays), read: undefined }));
     },
   };
 }

@@ -10,7 +10,7 @@ import { VisitRow } from '../../../components/records/VisitRow';
 import { LockedContext } from '../../../hooks/LockedContext';
 import { COLOURS } from '../../../theme/colours';
 import { DayList } from '../../history/DayList';
-import { useReview } from '../attention/useReview';
+import type { Review } from '../attention/useReview';
 import { useServerNow } from '../useServerNow';
 import { DayReviews } from './DayReviews';
 import { EmailPill } from './EmailPill';
@@ -30,15 +30,22 @@ interface RecordListProps {
   store: Store;
   date: string;
   firstView?: RecordView;
+  review: Review;
   onOpenVisit: (visitId: string) => void;
   /** Comes first, and scrolls away with the rows. */
   children: ReactNode;
 }
 
-export function RecordList({ store, date, firstView = 'All', onOpenVisit, children }: RecordListProps): ReactElement {
+export function RecordList({
+  store,
+  date,
+  firstView = 'All',
+  review,
+  onOpenVisit,
+  children,
+}: RecordListProps): ReactElement {
   const [view, setView] = useState(firstView);
   const locked = useContext(LockedContext);
-  const review = useReview();
   const [opened, setOpened] = useState<Reading>();
   const now = useServerNow();
   const { views, logged, problem } = useRecordViews(store, date);

@@ -4,6 +4,7 @@ import { DayChooser } from '../../../components/forms/DayChooser';
 import { ListPage } from '../../../components/primitives/ListPage';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { useStoreQuery } from '../../../state/office/officeApi';
+import { useReview } from '../attention/useReview';
 import { ClockNotice } from '../ClockNotice';
 import { useServerNow } from '../useServerNow';
 import { RecordList } from './RecordList';
@@ -13,6 +14,7 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
   const { data: store, error } = useStoreQuery({ storeId });
   const now = useServerNow();
   const [chosenDate, setChosenDate] = useState(route.params.date);
+  const review = useReview();
   if (!store) return <ListPage wide title="Records" problem={error?.message} />;
 
   const today = storeDateAt(store, now);
@@ -23,6 +25,7 @@ export function RecordsScreen({ navigation, route }: AdminScreenProps<'Records'>
         store={store}
         date={date}
         firstView={view}
+        review={review}
         onOpenVisit={(visitId) => navigation.navigate('VisitDetail', { storeId, visitId })}
       >
         <ClockNotice />

@@ -7,6 +7,7 @@ import { Field } from '../../../components/forms/Field';
 import { Button } from '../../../components/primitives/Button';
 import { Chip } from '../../../components/primitives/Chip';
 import { Empty } from '../../../components/primitives/Empty';
+import { Txt } from '../../../components/primitives/Txt';
 import { isSilent } from './contact';
 import { StoreRow } from './StoreRow';
 
@@ -30,27 +31,33 @@ export function StoreList({ stores, now, onOpen, onNew, children }: StoreListPro
   const silent = useMemo(() => found.filter((store) => isSilent(store, now)), [found, now]);
 
   const header = (
-    <View>
+    <View className="gap-2 pb-2">
       {children}
-      <Field
-        hideLabel
-        label="Search stores"
-        placeholder="Search stores by name or ID"
-        value={search}
-        onChangeText={setSearch}
-        autoCapitalize="none"
-      />
-      <View className="flex-row flex-wrap items-center justify-end gap-2 py-2">
-        {(silent.length > 0 || onlySilent) && (
-          <View className="grow items-start">
-            <Chip
-              label={`No contact (${silent.length.toLocaleString('en')})`}
-              selected={onlySilent}
-              onPress={() => setOnlySilent(!onlySilent)}
-            />
-          </View>
-        )}
+      <View className="flex-row items-center gap-2">
+        <Txt variant="row" role="heading" className="flex-1 px-1">
+          Stores today
+        </Txt>
         <Button kind="plain" label="New store" onPress={onNew} />
+      </View>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Field
+            hideLabel
+            label="Search stores"
+            placeholder="Search stores"
+            value={search}
+            onChangeText={setSearch}
+            autoCapitalize="none"
+          />
+        </View>
+        {(stores.some((store) => isSilent(store, now)) || onlySilent) && (
+          <Chip
+            label={`No contact (${silent.length.toLocaleString('en')})`}
+            icon={null}
+            selected={onlySilent}
+            onPress={() => setOnlySilent(!onlySilent)}
+          />
+        )}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { Pill } from '../../../components/primitives/Pill';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { isSilent, lastHeardText } from './contact';
 
 interface StoreRowProps {
@@ -12,11 +13,12 @@ interface StoreRowProps {
 }
 
 export function StoreRow({ store, now, onPress }: StoreRowProps): ReactElement {
+  const { isTablet } = useWindowSize();
   const { done, missed, noReading, outOfRange, corrected, setAside } = store.today;
   return (
     <View className="pb-2">
       <ListRow
-        icon="storefront"
+        icon={isTablet ? 'storefront' : undefined}
         title={store.name}
         detail={`${store.id} · ${lastHeardText(store, now)}`}
         onPress={onPress}
