@@ -2,7 +2,7 @@ import { html } from 'hono/html';
 import { typed, type Html } from './markup';
 
 /** A grid's cell has room for this many letters beside its value and time. */
-const LONGEST_WHOLE_NAME = 8;
+const LONGEST_WHOLE_NAME = 6;
 const MOST_INITIALS = 3;
 
 const LETTERS = new Intl.Segmenter();
@@ -15,7 +15,7 @@ function shortened(name: string): string {
   const words = name.split(/[\s-]+/).filter(Boolean);
   if (words.length < 2)
     return `${lettersOf(name)
-      .slice(0, 2 * MOST_INITIALS)
+      .slice(0, LONGEST_WHOLE_NAME - 1)
       .join('')}.`;
   return words
     .slice(0, MOST_INITIALS)

@@ -58,7 +58,7 @@ test('an unsafe reading is told with its action, its rechecks and every review',
   assert.deepEqual(texts(report, '[data-kind=unsafe] p'), [
     '09:31 ▲9.1 °C · 09:00 check · Mai Action: Closed the door',
     '10:05 ▲11.4 °C · recheck · Mai Action: Moved stock',
-    '27 Oct 2026, 09:10 3.0 °C · back in range · Tom',
+    'Back in range: 27 Oct 2026, 09:10 · 3.0 °C · Tom',
     'Rang the store admin@example.com, 26 Oct 2026, 09:31',
     'Mechanic booked admin@example.com, 26 Oct 2026, 10:05',
   ]);
@@ -225,7 +225,7 @@ test('long names get initials, in any script, that are nobody else’s', () => {
   assert.deepEqual(Object.fromEntries(initialsOf(new Set(names))), {
     'Alexandria Papadopoulos': 'AP2',
     'Anand Patel': 'AP3',
-    Bartholomew: 'Bartho.',
+    Bartholomew: 'Barth.',
     'Иван Петров': 'ИП',
   });
 });

@@ -45,8 +45,8 @@ tbody th { font-weight: normal; }
 .counts tr > :nth-child(n + 3) { width: 5.2em; padding: 0.2em 0 0.2em 0.8em; text-align: right; }
 .exceptions { table-layout: fixed; }
 .exceptions tr > :nth-child(1) { width: 6.2em; }
-.exceptions tr > :nth-child(2) { width: 16%; }
-.exceptions tr > :nth-child(n + 4):last-child { width: 23%; overflow-wrap: anywhere; }
+.exceptions tr > :nth-child(2) { width: 16.5%; }
+.exceptions tr > :nth-child(n + 4):last-child { width: 32%; overflow-wrap: anywhere; }
 .exceptions td span { display: block; font-size: 0.88em; }
 .exceptions td:nth-child(3) p { padding-left: 2.8em; text-indent: -2.8em; }
 .exceptions p + p { margin-top: 0.15em; }

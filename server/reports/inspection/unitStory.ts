@@ -70,6 +70,6 @@ export function unitStory(store: Store, day: UnitDay, entries: ValuedEntry[], en
       return entryLine(store, date, entry, html`${said}${entryNotes(entry)}`);
     });
   if (!endedBy || told.has(endedBy.submissionId)) return lines;
-  const ending = [valueText(endedBy), endedBy.noReading ? null : 'back in range', typed(endedBy.staffName)];
-  return [...lines, html`<p><time>${moment(store, endedBy.at, date)}</time> ${joined(ending, ' · ')}</p>`];
+  const ending = joined([moment(store, endedBy.at, date), valueText(endedBy), typed(endedBy.staffName)], ' · ');
+  return [...lines, html`<p><i>${endedBy.noReading ? 'Then' : 'Back in range'}:</i> ${ending}</p>`];
 }
