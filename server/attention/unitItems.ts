@@ -72,10 +72,19 @@ export async function reworkUnits(ledger: Ledger, setups: StoreSetup[], wanted: 
   }
 }
 
-/** Works out again the items of every run that goes on in these stores, and any `others`. */
+/**
+ * Works out again the items of the runs that go on in these stores, and any `others`. A unit that broke and was archived
+ * has such a run for ever, so it is passed over once it has stopped being urgent.
+ */
 export async function reworkRuns(ledger: Ledger, setups: StoreSetup[], others: UnitDates[] = []): Promise<void> {
-  const unitIds = setups.flatMap(({ units }) => units.map(({ id }) => id));
+  const units = setups.flatMap((setup) => setup.units);
+  const unitIds = units.map(({ id }) => id);
   const rows = await rowsReaching(ledger.transaction, unitIds, GOES_ON);
   ledger.hold(rows);
-  await reworkUnits(ledger, setups, [...rows.map(datesOfRow), ...others]);
+  const wanted = new Set([
+    ...units.flatMap(({ id, archived }) => (archived ? [] : id)),
+    ...rows.flatMap(({ unit_id, urgent_until }) => (urgent_until === GOES_ON ? unit_id : [])),
+    ...others.map(({ unitId }) => unitId),
+  ]);
+  await reworkUnits(ledger, setups, [...rows.filter(({ unit_id }) => wanted.has(unit_id)).map(datesOfRow), ...others]);
 }
