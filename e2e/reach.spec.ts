@@ -154,6 +154,8 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     };
     await expect(row(admin, 'Fremantle')).toBeVisible();
     await expectInReachAtEverySize(admin, 'Stores');
+    await visit(button(admin, 'My emails'), 'Morning digest');
+    await back();
     await visit(button(admin, 'New store'), 'Notification email');
     await field(admin, 'Time zone').tap();
     await field(admin, 'Search').fill('australia');
