@@ -95,8 +95,9 @@ test('head office chooses the dates and saves the file, and the lock takes the r
   expect(download.suggestedFilename()).toBe(`${fremantle.store.id}-inspection-${TODAY}-to-${TODAY}.html`);
   expect(readFileSync(await download.path(), 'utf8')).toMatch(/^<!doctype html>[^]*Threw out the ham[^]*<\/html>$/);
 
-  // Reading is not idleness.
+  // Reading is not idleness. The edit brings a call, which keeps the server's own 15 minutes from running out.
   await clock.set('15:30');
+  await Promise.all([admin.waitForResponse(/\/store\?/), chain.createTask(fremantle.store.id, { name: 'Bins' })]);
   await title.tap();
   await clock.set('15:40');
   await admin.waitForTimeout(1500);

@@ -51,7 +51,7 @@ tbody th { font-weight: normal; }
 .exceptions td:nth-child(3) p { padding-left: 2.8em; text-indent: -2.8em; }
 .exceptions p + p { margin-top: 0.15em; }
 
-.grid { table-layout: fixed; font-size: 0.78em; line-height: 1.2; }
+.grid { table-layout: fixed; font-size: 0.78em; line-height: 1.1; }
 .grid col:first-child { width: 3.2em; }
 .grid.tasks col:first-child { width: 22%; }
 .grid thead th { padding: 0.3em 0 0.15em; font-size: 1.1em; }
@@ -76,6 +76,7 @@ nav { display: none; }
   nav a { padding: 0.8em 1.1em; border: 1px solid; border-radius: 2em; text-decoration: none; }
   .headlines { margin-top: 0.3em; }
   #units tbody tr > * { vertical-align: middle; padding-block: 0; }
+  .counts tbody th { min-width: 9em; }
   .counts a { display: inline-block; padding: 0.9em 0; }
   .scrolls { overflow-x: auto; }
   .listing { min-width: 46em; }
@@ -97,6 +98,7 @@ nav { display: none; }
   .exceptions tr { padding: 0.5em 0; border-bottom: 1px solid #999; }
   #exceptions tr > * { width: auto; padding: 0.1em 0; border: 0; }
   .exceptions tr > :nth-child(2) { font-weight: bold; }
+  .review::before { content: 'Head office: '; font-style: italic; }
 }`;
 
 /** Only letters and digits stand as they are, so no name can end the string or the style sheet. */

@@ -45,9 +45,9 @@ function headlines({ counts, visits }: Findings, attention: AttentionItem[]): Ht
       detail: html`${count('cleaningDone')} done, ${count('cleaningMissed')} missed`,
     },
     {
-      title: 'Reviewed by head office',
+      title: 'Reviewed',
       figure: toReview.length > 0 ? `${reviewed} of ${toReview.length}` : NOTHING_OWED,
-      detail: toReview.length > 0 ? 'exceptions that call for a review' : 'Nothing called for a review',
+      detail: toReview.length > 0 ? 'exceptions that went to head office' : 'Nothing called for a review',
     },
     { title: 'Visits', figure: visits.length, detail: `${expired} with an expired card` },
   ];
