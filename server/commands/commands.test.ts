@@ -76,9 +76,11 @@ test('the demo has checks due in the user’s zone, saves its mail, keeps its si
 
   await succeeded(first.call('POST', '/visits', { token, body: visitAt(Date.now()) }));
   const mailFolder = printed('Mail folder');
-  await eventually('the email is saved', async () =>
-    readdirSync(mailFolder).some((file) => readFileSync(join(mailFolder, file), 'utf8').includes('Name: Priya Raman')),
-  );
+  for (const words of [/Name: Priya Raman/, /^Subject: .*Urgent/m]) {
+    await eventually(`an email has ${words}`, async () =>
+      readdirSync(mailFolder).some((file) => words.test(readFileSync(join(mailFolder, file), 'utf8'))),
+    );
+  }
 
   await first.call('PATCH', `/admin/stores/${store.id}`, {
     token: adminToken,
