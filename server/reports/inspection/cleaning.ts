@@ -1,11 +1,12 @@
 import { html } from 'hono/html';
 import { mondayOf } from '@storelog/domain/calendar';
+import { dayText } from '@storelog/domain/dateWording';
 import { groupedBy } from '@storelog/domain/lists';
 import { storeDateAt, storeTimeAt, type Frequency } from '@storelog/domain/setup';
 import { taskChanges } from '@storelog/domain/setupChanges';
 import type { CleaningLine } from '@storelog/domain/statuses';
 import { isLate, LATE_SIGN } from './arrivals';
-import { changesText, weekDate } from './dates';
+import { changesText } from './dates';
 import { signed, type Initials } from './initials';
 import { around, table, typed, type Html } from './markup';
 import { MISSED } from './readingCell';
@@ -36,7 +37,7 @@ function taskMarkup({ store }: Scope, cell: TaskCell | undefined, initials: Init
   const isWeekly = frequency === 'weekly';
   const outcome = done
     ? [
-        isWeekly && `${weekDate(storeDateAt(store, done.at))} `,
+        isWeekly && `${dayText(storeDateAt(store, done.at))} `,
         html`<time>${storeTimeAt(store, done.at)}</time>${done.isLate && LATE_SIGN} ${signed(done.by, initials)}`,
       ]
     : [status === 'missed' ? MISSED : 'Still to do'];

@@ -4,16 +4,10 @@ import { memoise } from '@storelog/domain/memoise';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
 import type { SetupChange } from '@storelog/domain/setupChanges';
 
-function dateWriter(options: Intl.DateTimeFormatOptions): (date: string) => string {
-  const format = new Intl.DateTimeFormat('en-AU', { day: 'numeric', month: 'short', ...options });
-  return memoise((date: string) => format.format(deviceNoon(date)).replaceAll(',', ''));
-}
+const FULL = new Intl.DateTimeFormat('en-AU', { day: 'numeric', month: 'short', year: 'numeric' });
 
 /** "26 Oct 2026". Paper is kept for years, so a date that stands alone has its year. */
-export const fullDate = dateWriter({ year: 'numeric' });
-
-/** "Mon 26 Oct". */
-export const weekDate = dateWriter({ weekday: 'short' });
+export const fullDate = memoise((date: string) => FULL.format(deviceNoon(date)));
 
 export function datesCovered({ from, to }: DateRange): string {
   return from === to ? fullDate(from) : `${fullDate(from)} to ${fullDate(to)}`;

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { addDays, datesFrom } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
-import { weekDate } from './dates';
+import { dayText } from '@storelog/domain/dateWording';
 import type { Html } from './markup';
 
 // Both grids are laid out as a calendar: a block for each week, with its seven days across. That holds any number of
@@ -26,7 +26,7 @@ export function gridHead(title: Html): Html {
 
 export function weekBlock(first: string, { from, to }: DateRange, rows: Html[]): Html {
   const days = daysOfWeek(first).map((date) =>
-    from <= date && date <= to ? html`<th scope="col">${weekDate(date)}</th>` : html`<td></td>`,
+    from <= date && date <= to ? html`<th scope="col">${dayText(date)}</th>` : html`<td></td>`,
   );
   return html`<tbody>
     <tr class="days">
