@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { fill, gone, pause, serveChain, tap, TODAY } from './testing/drive';
+import { fill, gone, layOut, pause, serveChain, tap, TODAY } from './testing/drive';
 
 const PHONE = '0412 555 019';
 
@@ -13,19 +13,6 @@ const chain = serveChain();
 async function atHeadOffice(route) {
   const headers = { authorization: `Bearer ${chain.adminToken}` };
   return (await axios.get(chain.url + route, { headers, params: { storeId: chain.storeId, date: TODAY } })).data;
-}
-
-/** A sheet slides in, and so can slide out, only once the device has reported its sizes. */
-async function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 750, height: 600 } };
-  const views = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').map(({ props }) => props);
-  await act(async () => {
-    for (const view of views) {
-      view.onLayout?.({ nativeEvent, persist() {} });
-      view.onContentSizeChange?.(750, 400);
-    }
-  });
-  await pause(500);
 }
 
 /** Android opens a system dialog, and iOS shows wheels inside the app's own. */

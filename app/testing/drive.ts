@@ -47,3 +47,16 @@ export function pause(ms: number) {
 export async function gone(name: string | RegExp) {
   await waitFor(() => expect(screen.queryByRole('button', { name }) === null).toBe(true));
 }
+
+/** A sheet slides in and a chart is drawn only once the device has reported its sizes. */
+export async function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 750, height: 600 } };
+  const views = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').map(({ props }) => props);
+  await act(async () => {
+    for (const view of views) {
+      view.onLayout?.({ nativeEvent, persist() {} });
+      view.onContentSizeChange?.(750, 400);
+    }
+  });
+  await pause(500);
+}

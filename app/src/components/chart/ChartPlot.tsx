@@ -33,7 +33,7 @@ export function ChartPlot(props: ChartPlotProps): ReactElement {
       const point = chart && pointAt(chart.points, touch);
       if (point) onPick(point.reading);
     };
-    const drag = Gesture.Pan()
+    const drag = Gesture.Pan().withTestId('chart-drag')
       .runOnJS(true)
       .activeOffsetX([-SLIP, SLIP])
       .failOffsetY([-2 * SLIP, 2 * SLIP]);
