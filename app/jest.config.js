@@ -23,6 +23,8 @@ function project(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/testing/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/testing/failOnWarnings.js', '<rootDir>/testing/nativeModules.js'],
+    // The preset's own pattern leaves out this extension, which d3 has.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
