@@ -55,6 +55,8 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await button(tablet, 'Closed the door').tap();
     await visit(button(tablet, 'Save'), 'Offline');
     await visit(button(tablet, 'History'), 'Temperature history');
+    await visit(row(tablet, 'Chart of Fridge 5'), '1 out of range');
+    await button(tablet, 'Back').tap();
     await button(tablet, 'Back').tap();
 
     await visit(tablet.getByRole('tab', { name: 'Cleaning' }), 'Daily');

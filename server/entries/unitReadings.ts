@@ -7,6 +7,7 @@ import type { LogItem } from '@storelog/domain/wire/log';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
 import { chunksOf } from '../database/batched';
 import { recordsOf, type Queries } from '../database/tables';
+import { pagesListing } from './log';
 
 /** Other requests get a turn between these. */
 const PAGES_AT_A_TIME = 64;
@@ -38,16 +39,9 @@ export async function unitReadingsBetween(
   unit: Unit,
   { from, to }: DateRange,
 ): Promise<UnitReading[]> {
-  const dates = datesFrom(from, to);
-  const elsewhere = await queries
-    .selectFrom('entries')
-    .select('period')
-    .distinct()
-    .where('other_date', 'in', dates)
-    .where('store_id', '=', unit.storeId)
-    .execute();
+  const pages = new Set(await pagesListing(queries, unit.storeId, datesFrom(from, to)));
   const readings: UnitReading[][] = [];
-  for (const periods of chunksOf([...new Set([...dates, ...elsewhere.map(({ period }) => period)])], PAGES_AT_A_TIME)) {
+  for (const periods of chunksOf([...pages], PAGES_AT_A_TIME)) {
     readings.push(unitReadingsIn(await unitItemsOn(queries, unit, periods), unit.id));
     await nextTurn();
   }
