@@ -20,6 +20,7 @@ test('a fridge that stays unsafe is emailed once to each admin who wants it, wha
   await eventually('both have arrived', () => chain.mail.ofKind('urgent').length === 2);
   clock.now += 30 * MINUTE;
   await read('out_of_order');
+  await chain.sendMail();
   await chain.restart();
   const subject = 'Urgent at Fremantle: Dairy fridge 9.1, then 11.4 °C, unsafe since 09:30';
   assert.deepEqual(await subjects('urgent'), [subject, subject]);
