@@ -55,6 +55,8 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await button(tablet, 'Closed the door').tap();
     await visit(button(tablet, 'Save'), 'Offline');
     await visit(button(tablet, 'History'), 'Temperature history');
+    await visit(button(tablet, 'Inspection report'), 'needs a connection');
+    await button(tablet, 'Back').tap();
     await visit(row(tablet, 'Chart of Fridge 5'), '1 out of range');
     await button(tablet, 'Back').tap();
     await button(tablet, 'Back').tap();
@@ -169,6 +171,10 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await back();
 
     await visit(row(admin, 'Fremantle'), 'Set-up');
+    await visit(row(admin, 'Inspection report'), 'Print');
+    await visit(button(admin, 'Dates'), 'Show report');
+    await button(admin, 'Cancel').tap();
+    await back();
     await visit(row(admin, 'Export'), 'Export checks');
     await back();
     await visit(row(admin, 'Units'), 'New unit');
