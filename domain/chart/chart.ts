@@ -5,7 +5,7 @@ import { bandOf, rangesBetween } from './band';
 import { dateAxisOf, type DateAxis } from './dateAxis';
 import { marksAt } from './paths';
 import { excessOf } from './picking';
-import { traceOf, type ChartPoint } from './trace';
+import { traceOf, type PlacedReading } from './trace';
 import { valueAxisOf, type ValueAxis } from './valueAxis';
 
 /** Room for labels of up to 14 points. */
@@ -44,7 +44,7 @@ export interface Chart {
   /** The values that are off the scale, to be written beside their arrows. `y` is the middle of the text. */
   wild: { x: number; y: number; text: string; anchor: 'start' | 'end' }[];
   /** Where each reading stands, in order of time. */
-  points: ChartPoint[];
+  points: PlacedReading[];
 }
 
 type Valued = UnitReading & { valueC: number };
@@ -52,10 +52,11 @@ type Valued = UnitReading & { valueC: number };
 const hasValue = (reading: UnitReading): reading is Valued => reading.valueC !== null;
 
 /** Where two labels would collide, the value that is further out keeps its own. */
-function wildLabels(points: ChartPoint[], plot: Chart['plot']): Chart['wild'] {
-  const labelled: ChartPoint[] = [];
+function wildLabels(points: PlacedReading[], plot: Chart['plot']): Chart['wild'] {
+  const labelled: PlacedReading[] = [];
   for (const point of [...points].sort((a, b) => excessOf(b.reading) - excessOf(a.reading))) {
-    const collides = ({ x, y }: ChartPoint): boolean => y === point.y && Math.abs(x - point.x) < 2 * WILD_LABEL_WIDTH;
+    const collides = ({ x, y }: PlacedReading): boolean =>
+      y === point.y && Math.abs(x - point.x) < 2 * WILD_LABEL_WIDTH;
     if (!labelled.some(collides)) labelled.push(point);
   }
   return labelled.map(({ x, y, reading }) => {
@@ -84,7 +85,7 @@ export function chartOf({ store, unit, readings, from, to, width, height }: Char
     y: hasValue(reading) ? values.yOf(reading.valueC) : laneY(reading),
     reading,
   }));
-  const where = (holds: (reading: UnitReading) => boolean): ChartPoint[] =>
+  const where = (holds: (reading: UnitReading) => boolean): PlacedReading[] =>
     points.filter(({ reading }) => holds(reading));
   const { line, gaps, lone } = traceOf(points);
   const valued = where(hasValue);

@@ -1,7 +1,7 @@
 import { isUnsafe } from '../entries/unsafeRuns';
 import type { UnitReading } from '../wire/unitReadings';
 import type { Spot } from './paths';
-import type { ChartPoint } from './trace';
+import type { PlacedReading } from './trace';
 
 /** A finger is aimed along the dates, and hides what is under it. */
 const HEIGHT_WEIGHT = 0.4;
@@ -24,7 +24,7 @@ function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | u
 }
 
 /** The point that a touch means. */
-export function pointAt(points: ChartPoint[], touch: Spot): ChartPoint | undefined {
+export function pointAt(points: PlacedReading[], touch: Spot): PlacedReading | undefined {
   return leastBy(points, ({ x, y, reading }) => {
     const isMark = (reading.outOfRange || reading.valueC === null) && Math.hypot(x - touch.x, y - touch.y) <= FINGERTIP;
     return Math.hypot(x - touch.x, (y - touch.y) * HEIGHT_WEIGHT) * (isMark ? MARK_WEIGHT : 1);

@@ -3,7 +3,7 @@ import { DAY } from '../time';
 import type { UnitReading } from '../wire/unitReadings';
 import { pathThrough, type Spot } from './paths';
 
-export interface ChartPoint extends Spot {
+export interface PlacedReading extends Spot {
   reading: UnitReading;
 }
 
@@ -13,9 +13,9 @@ const LONGEST_SILENCE = 2 * DAY;
 const COLUMN_WIDTH = 3;
 
 /** Runs of values with nothing unknown between them. A set-aside reading is no part of the line. */
-function runsOf(points: ChartPoint[]): ChartPoint[][] {
-  const runs: ChartPoint[][] = [];
-  let last: ChartPoint | undefined;
+function runsOf(points: PlacedReading[]): PlacedReading[][] {
+  const runs: PlacedReading[][] = [];
+  let last: PlacedReading | undefined;
   let isBroken = false;
   for (const point of points) {
     if (point.reading.setAside) continue;
@@ -32,7 +32,7 @@ function runsOf(points: ChartPoint[]): ChartPoint[][] {
 }
 
 /** Keeps both ends, and the highest and lowest of each narrow column, so that no peak is lost. */
-function thinned(run: ChartPoint[]): ChartPoint[] {
+function thinned(run: PlacedReading[]): PlacedReading[] {
   const kept = new Set([run[0], run[run.length - 1]]);
   for (const column of groupedBy(run, ({ x }) => Math.floor(x / COLUMN_WIDTH)).values()) {
     kept.add(column.reduce((a, b) => (b.y < a.y ? b : a)));
@@ -42,9 +42,9 @@ function thinned(run: ChartPoint[]): ChartPoint[] {
 }
 
 /** The line, the bridges over its gaps, and the points that are too far from any other to be seen as a line. */
-export function traceOf(points: ChartPoint[]): { line: string; gaps: string; lone: ChartPoint[] } {
+export function traceOf(points: PlacedReading[]): { line: string; gaps: string; lone: PlacedReading[] } {
   const runs = runsOf(points);
-  const isShort = (run: ChartPoint[]): boolean => run[run.length - 1].x - run[0].x < COLUMN_WIDTH;
+  const isShort = (run: PlacedReading[]): boolean => run[run.length - 1].x - run[0].x < COLUMN_WIDTH;
   return {
     line: runs.map((run) => (run.length > 1 ? pathThrough(thinned(run)) : '')).join(''),
     gaps: runs
