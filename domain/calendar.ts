@@ -29,9 +29,7 @@ export function datesFrom(first: string, last: string): string[] {
 }
 
 /** 1 for Monday to 7 for Sunday. */
-export function weekdayOf(date: string): number {
-  return new Date(date).getUTCDay() || 7;
-}
+export const weekdayOf: (date: string) => number = memoise((date: string) => new Date(date).getUTCDay() || 7);
 
 export function mondayOf(date: string): string {
   return addDays(date, 1 - weekdayOf(date));

@@ -23,13 +23,12 @@ test('a sweep after an outage finds every day that ended in it', () => {
   );
 });
 
-test('a period is owed by the set-up at its end', () => {
+test('a period is owed by the task at its end', () => {
   assert.equal(isOwed(store, sampleTask(null, [], noon), friday), true);
   assert.equal(isOwed(store, sampleTask(null, [], friday.endsAt), friday), false);
   assert.equal(isOwed(store, sampleTask(null, [[noon, { archived: true }]]), friday), false);
   assert.equal(isOwed(store, sampleTask(null, [[friday.endsAt, { archived: true }]]), friday), true);
   assert.equal(isOwed(store, sampleTask(null, [[noon, { frequency: 'weekly', weekday: 1 }]]), friday), false);
-  assert.equal(isOwed(sampleStore('Australia/Perth', [[noon, { active: false }]]), sampleTask(null), friday), false);
 });
 
 test('a day on which the clocks change is 23 or 25 hours long', () => {

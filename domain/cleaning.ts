@@ -1,4 +1,5 @@
 import { addDays, datesFrom, isDate, mondayOf, mondayOfWeek, weekdayOf, weekKeyOf } from './calendar';
+import { traded } from './hours';
 import { asAt, storeDateAt, storeMidnight, type CleaningTask, type Frequency, type StoreTimeline } from './setup';
 
 /** A store's day or ISO week. */
@@ -73,15 +74,20 @@ export function taskPeriodOf(task: CleaningTask, period: Period): TaskPeriod {
   };
 }
 
-/** A period is owed if, at its end, the task was in use with that frequency and the store was open. */
-export function isOwed(store: StoreTimeline, task: CleaningTask, period: Period): boolean {
+/** At the period's end, the task was in use with that frequency. */
+export function isInUse(task: CleaningTask, period: Period): boolean {
   const taskThen = asAt(task.history, period.endsAt);
-  return (
-    task.history[0].from < period.endsAt &&
-    !taskThen.archived &&
-    taskThen.frequency === period.frequency &&
-    asAt(store.history, period.endsAt).active
-  );
+  return task.history[0].from < period.endsAt && !taskThen.archived && taskThen.frequency === period.frequency;
+}
+
+/** A store owes a period's cleaning if any of its days traded. */
+export function owesCleaning(store: StoreTimeline, { firstDate, lastDate, endsAt }: Period): boolean {
+  if (asAt(store.history, endsAt).excusesCleaning) return false;
+  return datesFrom(firstDate, lastDate).some((date) => traded(store, date));
+}
+
+export function isOwed(store: StoreTimeline, task: CleaningTask, period: Period): boolean {
+  return isInUse(task, period) && owesCleaning(store, period);
 }
 
 /** The owed task periods that end after `after` and no later than `until`: what a sweep has to look at. */
@@ -96,5 +102,6 @@ export function taskPeriodsEndingBetween(
       periodOf(store, 'daily', date),
       ...(weekdayOf(date) === 7 ? [periodOf(store, 'weekly', date)] : []),
     ])
-    .flatMap((period) => tasks.filter((task) => isOwed(store, task, period)).map((task) => taskPeriodOf(task, period)));
+    .filter((period) => owesCleaning(store, period))
+    .flatMap((period) => tasks.filter((task) => isInUse(task, period)).map((task) => taskPeriodOf(task, period)));
 }

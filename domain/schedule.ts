@@ -1,6 +1,7 @@
 import type { z } from 'zod/v3';
 import { addDays, datesFrom, isDate } from './calendar';
-import { asAt, storeInstant, zoneOf, type StoreTimeline, type Unit } from './setup';
+import { isWithinHours } from './hours';
+import { asAt, storeInstant, zoneChangesIn, zoneOf, type StoreTimeline, type Unit } from './setup';
 import { HOUR, localDateAt, MINUTE } from './time';
 import type * as wire from './wire/recordAnswers';
 
@@ -34,7 +35,7 @@ export function unitSlotsOn(store: StoreTimeline, unit: Unit, localDate: string)
       const dueAt = Math.ceil(storeInstant(store, localDate, checkTime) / MINUTE) * MINUTE;
       const windowEndsAt = dueAt + CHECK_WINDOW;
       if (windowEndsAt <= unit.history[0].from) continue;
-      if (!asAt(store.history, dueAt).active || asAt(unit.history, dueAt) !== unitThen) continue;
+      if (asAt(unit.history, dueAt) !== unitThen || !isWithinHours(store, localDate, checkTime, dueAt)) continue;
       slots.push({
         id: slotId(unit.id, localDate, checkTime),
         storeId: store.id,
@@ -60,7 +61,7 @@ export function slotsOn(store: StoreTimeline, units: Unit[], localDate: string):
 
 /** The dates that can hold a slot due in this span, in any zone that the store has had. */
 function datesDueBetween(store: StoreTimeline, from: number, to: number): string[] {
-  const zones = store.history.map((storeThen) => zoneOf(store, storeThen));
+  const zones = zoneChangesIn(store.history).map((storeThen) => zoneOf(store, storeThen));
   const ends = zones.flatMap((zone) => [localDateAt(zone, from), localDateAt(zone, to)]).sort();
   return datesFrom(ends[0], ends[ends.length - 1]);
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { z } from 'zod/v3';
 import { addDays } from './calendar';
+import { memoiseWeakly } from './memoise';
 import { DAY, instantOf, localDateAt, localTimeAt, offsetsAround, type Zone } from './time';
 import type * as wire from './wire/setupAnswers';
 
@@ -17,6 +18,9 @@ export type Revision<Settings> = Settings & { from: number };
 export type SetupHistory<Settings> = Revision<Settings>[];
 
 export type StoreSettings = z.output<typeof wire.storeSettings>;
+export type StoreRevision = z.output<typeof wire.storeRevision>;
+export type DayHours = z.output<typeof wire.dayHours>;
+export type OpeningHours = z.output<typeof wire.openingHours>;
 export type Store = z.output<typeof wire.store>;
 export type SafeRange = z.output<typeof wire.safeRange>;
 export type UnitSettings = z.output<typeof wire.unitSettings>;
@@ -78,9 +82,14 @@ export function storeTimeAt(store: StoreTimeline, instant: number): string {
   return localTimeAt(zoneOf(store, asAt(store.history, instant)), instant);
 }
 
+/** The first revision and each that changed the zone. Going by these, other edits make no sum of times slower. */
+export const zoneChangesIn = memoiseWeakly((history: StoreRevision[]) =>
+  history.filter(({ timeZone }, index) => timeZone !== history[index - 1]?.timeZone),
+);
+
 /** When the store's clock first read this time or later. If a change of zone jumps over it, that is just after it. */
 export function storeInstant(store: StoreTimeline, date: string, time: string): number {
-  const { history } = store;
+  const history = zoneChangesIn(store.history);
   for (let index = 0; ; index++) {
     const instant = instantOf(zoneOf(store, history[index]), date, time);
     if (instant <= (history[index + 1]?.from ?? Infinity)) {

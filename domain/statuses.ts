@@ -1,5 +1,5 @@
 import { addDays } from './calendar';
-import { taskPeriodOf, isOwed, type TaskPeriod, type Period } from './cleaning';
+import { isInUse, owesCleaning, taskPeriodOf, type TaskPeriod, type Period } from './cleaning';
 import { cleaningOf, couldNotDoIn, type Story } from './entries/story';
 import { taskStepsIn } from './entries/taskSteps';
 import type { CleaningRecord, TempCheck } from './records';
@@ -92,19 +92,20 @@ export function checkLinesOn(date: string, slots: Slot[], records: Map<string, T
     .sort((a, b) => a.slot.dueAt - b.slot.dueAt);
 }
 
-/** A period's owed tasks, and any others that were done in it all the same. */
+/** A period's owed tasks, and any others that were done in it all the same. `listsAll` adds those that still could be. */
 export function cleaningLines(
   store: StoreTimeline,
   tasks: CleaningTask[],
   period: Period,
   stories: Map<string, Story>,
   now: number,
+  listsAll = owesCleaning(store, period),
 ): CleaningLine[] {
   return tasks.flatMap((task): CleaningLine[] => {
     const taskPeriod = taskPeriodOf(task, period);
     const story = stories.get(taskPeriod.id) ?? [];
     const record = cleaningOf(story);
-    if (!record && !isOwed(store, task, period)) return [];
+    if (!record && !(listsAll && isInUse(task, period))) return [];
     const status = record?.status ?? (now < period.endsAt ? 'todo' : 'missed');
     const taskName = record?.taskName ?? taskPeriod.taskName;
     const reason = status === 'done' ? undefined : couldNotDoIn(story)?.reason;

@@ -1,6 +1,6 @@
 import { addDays } from '../calendar';
 import { CHECK_WINDOW } from '../schedule';
-import { storeDateAt, storeInstant, storeMidnight, type StoreSetup } from '../setup';
+import { storeDateAt, storeInstant, storeMidnight, zoneChangesIn, type StoreSetup } from '../setup';
 import { MINUTE } from '../time';
 
 /**
@@ -12,7 +12,7 @@ export function nextEnding({ store, units }: StoreSetup, after: number): number 
   for (const { history } of units) for (const then of history) for (const time of then.checkTimes) checkTimes.add(time);
   const date = storeDateAt(store, after);
   // A change of zone can move the date by up to two days.
-  const days = store.history.length > 1 ? [-3, -2, -1, 0, 1, 2, 3] : [-1, 0, 1];
+  const days = zoneChangesIn(store.history).length > 1 ? [-3, -2, -1, 0, 1, 2, 3] : [-1, 0, 1];
   let next = Infinity;
   const consider = (end: number): void => void (end > after && (next = Math.min(next, end)));
   for (const day of days.map((count) => addDays(date, count))) {

@@ -1,12 +1,7 @@
-import {
-  revised,
-  type CleaningTask,
-  type StoreSettings,
-  type TaskSettings,
-  type Unit,
-  type UnitSettings,
-} from '../setup';
+import { revised, type CleaningTask, type TaskSettings, type Unit, type UnitSettings } from '../setup';
+import { editedStore, newStore } from '../storeEdits';
 import type { EntryOf } from '../wire/entries';
+import type { StoreChanges } from '../wire/setup';
 
 export const SEEDED = { seed: 20270115, numRuns: 200 };
 
@@ -27,8 +22,17 @@ function edited<Settings extends object>(first: Settings, createdAt: number, edi
   return { ...settings, history };
 }
 
-export function sampleStore(timeZone = 'Australia/Perth', edits: Edit<StoreSettings>[] = []) {
-  return { id: 'hay', ...edited<StoreSettings>({ timeZone, active: true }, LONG_AGO, edits) };
+export function sampleStore(
+  timeZone = 'Australia/Perth',
+  edits: Edit<StoreChanges>[] = [],
+  first = {},
+  createdAt = LONG_AGO,
+) {
+  const made = newStore(
+    { id: 'hay', name: 'Hay Street', notifyEmail: 'hay@example.com', timeZone, active: true, ...first },
+    createdAt,
+  );
+  return edits.reduce((store, [at, changes]) => editedStore(store, changes, at), made);
 }
 
 export function sampleFridge(checkTimes: string[], edits: Edit<UnitSettings>[] = [], createdAt = LONG_AGO): Unit {
@@ -46,7 +50,7 @@ export function sampleTask(
 }
 
 export function sampleSetup(units = [sampleFridge(['09:00'])], tasks = [sampleTask(null)], store = sampleStore()) {
-  return { store: { name: 'Hay Street', notifyEmail: 'hay@example.com', createdAt: LONG_AGO, ...store }, units, tasks };
+  return { store, units, tasks };
 }
 
 let entriesMade = 0;

@@ -14,6 +14,7 @@ export const LIMITS = {
   note: 500,
   method: 4000,
   checkTimes: 48,
+  closedDates: 366,
   rangeDays: 366,
   shortestPassword: 8,
   longestPassword: 128,

@@ -4,6 +4,7 @@ import { knownTimeZone } from '../time';
 import { readCheckTime } from '../typed';
 import { loginKey } from './auth';
 import { asText, celsius, choice, emailAddress, idRule, LIMITS, line, paragraph, passwordRule } from './fields';
+import { closedDatesRule, openingHoursRule } from './hours';
 
 /** No `@`, so a store ID can never be mistaken for an admin's email. */
 export const storeIdRule = asText('Store ID')
@@ -30,7 +31,10 @@ export const storeFields = z.object({
   active: z.boolean(),
 });
 
+const hoursFields = { openingHours: openingHoursRule.optional(), closedDates: closedDatesRule.optional() };
+
 export const storeCreateBody = storeFields.extend({
+  ...hoursFields,
   id: storeIdRule.optional(),
   active: z.boolean().default(true),
   copyFrom: storeIdRule.optional(),
@@ -38,10 +42,17 @@ export const storeCreateBody = storeFields.extend({
 });
 export type StoreCreateBody = z.output<typeof storeCreateBody>;
 
-/** A blank password means unchanged. */
-export const storeEditBody = storeFields
-  .extend({ password: z.preprocess((password) => (password === '' ? undefined : password), passwordRule.optional()) })
+/** Any edit of a store but its password. `closedDates` replaces the list, and the other two amend it. */
+export const storeChanges = storeFields
+  .omit({ password: true })
+  .extend({ ...hoursFields, addClosedDates: closedDatesRule, removeClosedDates: closedDatesRule })
   .partial();
+export type StoreChanges = z.output<typeof storeChanges>;
+
+/** A blank password means unchanged. */
+export const storeEditBody = storeChanges.extend({
+  password: z.preprocess((password) => (password === '' ? undefined : password), passwordRule.optional()).optional(),
+});
 export type StoreEditBody = z.output<typeof storeEditBody>;
 
 /** Times as people type them, given back as sorted `HH:MM`. */

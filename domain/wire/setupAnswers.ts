@@ -18,7 +18,24 @@ export const zoneOffsets = z.object({
     .describe('In order, with no gap'),
 });
 
-export const storeSettings = z.object({ timeZone: text, active: flag });
+export const dayHours = z.tuple([time, time]).describe('When it opens and closes, both included');
+
+export const openingHours = dayHours.nullable().array().length(7).describe('From Monday. A null day is closed');
+
+export const storeSettings = z.object({
+  timeZone: text,
+  active: flag,
+  openingHours: openingHours.nullish().describe('With none, the store is always open'),
+});
+
+export const storeRevision = storeSettings.extend({
+  ...revision,
+  closedDatesAdded: date.array().optional(),
+  closedDatesRemoved: date.array().optional(),
+  excusesCleaning: flag
+    .optional()
+    .describe('A closure by a release without opening hours, under which no day or week that ends is owed'),
+});
 
 export const store = z.object({
   id: text,
@@ -26,7 +43,8 @@ export const store = z.object({
   notifyEmail: text,
   createdAt: instant,
   ...storeSettings.shape,
-  history: storeSettings.extend(revision).array().min(1).describe(HISTORY),
+  closedDates: date.array().optional().describe('In order. Those that have passed go once the list is full'),
+  history: storeRevision.array().min(1).describe(HISTORY),
   /** They are added to the server's answers, and are never in its database. */
   zoneOffsets: zoneOffsets
     .array()

@@ -1,5 +1,8 @@
-import { revised, type Store } from '@storelog/domain/setup';
-import type { StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
+import type { Store } from '@storelog/domain/setup';
+import { editedStore, newStore } from '@storelog/domain/storeEdits';
+import { LIMITS } from '@storelog/domain/wire/fields';
+import { TOO_MANY_CLOSED_DATES } from '@storelog/domain/wire/hours';
+import type { StoreChanges, StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
 import { hashPassword, saveAccount, type Account } from '../auth/accounts';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
@@ -16,9 +19,8 @@ function storeAccount(storeId: string, passwordHash: string): Account {
 }
 
 async function insertStore(transaction: Queries, body: StoreCreateBody, now: number): Promise<Store> {
-  const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active } = body;
-  const history = revised([], { timeZone, active }, now);
-  const store: Store = { id, name, timeZone, notifyEmail, active, createdAt: now, history };
+  const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active, openingHours, closedDates } = body;
+  const store = newStore({ id, name, timeZone, notifyEmail, active, openingHours, closedDates }, now);
   const { numInsertedOrUpdatedRows } = await transaction
     .insertInto('stores')
     .values({
@@ -51,14 +53,17 @@ export async function createStore(context: Context, body: StoreCreateBody): Prom
   );
 }
 
+/** The store after an edit, or a refusal that names it. */
+export function changedStore(store: Store, changes: StoreChanges, now: number): Store {
+  const edited = editedStore(store, changes, now);
+  if (edited.closedDates!.length <= LIMITS.closedDates) return edited;
+  throw new Refusal('invalid', `${store.name}: ${TOO_MANY_CLOSED_DATES}`, { field: 'closedDates' });
+}
+
 export async function editStore(context: Context, id: string, { password, ...fields }: StoreEditBody): Promise<Store> {
   const passwordHash = password && (await hashPassword(password));
   return editSetup(context, id, async (transaction, setup, now) => {
-    const merged = { ...setup.store, ...fields };
-    const store = {
-      ...merged,
-      history: revised(merged.history, { timeZone: merged.timeZone, active: merged.active }, now),
-    };
+    const store = changedStore(setup.store, fields, now);
     await transaction
       .updateTable('stores')
       .set({ record: JSON.stringify(store) })

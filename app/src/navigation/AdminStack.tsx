@@ -4,6 +4,8 @@ import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
 import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
 import { EmailsScreen } from '../screens/admin/emails/EmailsScreen';
+import { ClosedDatesScreen } from '../screens/admin/hours/ClosedDatesScreen';
+import { OpeningHoursScreen } from '../screens/admin/hours/OpeningHoursScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -40,6 +42,8 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="Attention" component={AttentionScreen} />
         <Stack.Screen name="StoreForm" component={StoreFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Store" component={StoreScreen} />
+        <Stack.Screen name="OpeningHours" component={OpeningHoursScreen} options={GUARDED_SCREEN} />
+        <Stack.Screen name="ClosedDates" component={ClosedDatesScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Units" component={StoreUnitsScreen} />
         <Stack.Screen name="UnitForm" component={UnitFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Tasks" component={StoreTasksScreen} />

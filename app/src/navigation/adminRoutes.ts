@@ -10,6 +10,8 @@ export type AdminRoutes = {
   Attention: undefined;
   StoreForm: { store?: Store };
   Store: { storeId: string };
+  OpeningHours: { store: Store };
+  ClosedDates: { store: Store };
   Units: { storeId: string };
   UnitForm: { storeId: string; unit?: Unit };
   Tasks: { storeId: string };

@@ -6,6 +6,7 @@ import { carryAnyEmail } from './anyEmail';
 import { createAttention } from './attention';
 import { countCleaning } from './cleaningCounts';
 import { moveToOneLog } from './oneLog';
+import { addOpeningHours } from './openingHours';
 import { primary, required, type Circumstances } from './parts';
 
 async function createSetup({ schema }: Kysely<unknown>): Promise<void> {
@@ -161,6 +162,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '011_attention': createAttention,
   '012_cleaning_counts': countCleaning,
   '013_admin_emails': addAdminEmails,
+  '014_opening_hours': addOpeningHours,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormField } from '../../../components/forms/FormField';
-import { Chip } from '../../../components/primitives/Chip';
 import { Txt } from '../../../components/primitives/Txt';
+import { AmOrPm } from '../AmOrPm';
 import { typedCheckTimes } from '../formRules';
 
 interface CheckTimesFieldProps<Typed extends FieldValues, Body> {
@@ -34,14 +34,7 @@ export function CheckTimesField<Typed extends FieldValues, Body>(
       />
       {understood && <Txt variant="label" aria-live="polite">{`Checks at ${understood.join(', ')}`}</Txt>}
       {typed.map(
-        (time, place) =>
-          amOrPm(time) && (
-            <View key={place} className="flex-row flex-wrap items-center gap-2">
-              <Txt variant="label" className="pr-2">{`${time}: am or pm?`}</Txt>
-              <Chip label={`${time}am`} onPress={() => answer(place, `${time}am`)} />
-              <Chip label={`${time}pm`} onPress={() => answer(place, `${time}pm`)} />
-            </View>
-          ),
+        (time, place) => amOrPm(time) && <AmOrPm key={place} time={time} onAnswer={(clear) => answer(place, clear)} />,
       )}
     </View>
   );

@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { isClosedNow } from '@storelog/domain/hours';
+import { openingHoursText } from '@storelog/domain/hoursWording';
+import { storeDateAt } from '@storelog/domain/setup';
 import { counted } from '@storelog/domain/wording';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
 import { ListRow } from '../../../components/primitives/ListRow';
@@ -8,16 +11,20 @@ import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
 import { useEditMutation, useStoreQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { comingDatesText } from '../hours/datesText';
+import { useServerNow } from '../useServerNow';
 
 const CLOSING = {
   title: 'Close this store?',
-  consequence: 'No checks or cleaning fall due while it is closed. Its records are kept, and you can reopen it.',
+  consequence:
+    'No more checks fall due until you reopen it. Cleaning is still owed for a day or week in which it was open at noon. Its records are kept.',
   action: 'Close store',
 };
 
 const REOPENING = {
   title: 'Reopen this store?',
-  consequence: 'Checks fall due again from the next check time, and cleaning from today.',
+  consequence:
+    'Checks fall due again from the next check time, and cleaning from the first day that it is open at noon.',
   action: 'Reopen store',
 };
 
@@ -31,6 +38,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
   const units = useUnitsQuery({ storeId });
   const tasks = useTasksQuery({ storeId });
   const [edit] = useEditMutation();
+  const now = useServerNow();
   const [asking, setAsking] = useState<typeof CLOSING>();
 
   const setActive = (active: boolean): Promise<unknown> =>
@@ -78,6 +86,18 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
             onPress={() => navigation.navigate('Tasks', { storeId })}
           />
           <ListRow
+            icon="schedule"
+            title="Opening hours"
+            detail={openingHoursText(store.openingHours)}
+            onPress={() => navigation.navigate('OpeningHours', { store })}
+          />
+          <ListRow
+            icon="event-busy"
+            title="Closed dates"
+            detail={comingDatesText(store.closedDates ?? [], storeDateAt(store, now))}
+            onPress={() => navigation.navigate('ClosedDates', { store })}
+          />
+          <ListRow
             icon="edit"
             title="Edit store"
             detail={`${store.timeZone} · ${store.notifyEmail}`}
@@ -87,7 +107,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
             <ListRow
               icon="pause-circle-outline"
               title="Close store"
-              detail="Open now"
+              detail={isClosedNow(store, now) ? 'Outside its hours now' : 'Open now'}
               onPress={() => setAsking(CLOSING)}
             />
           ) : (
