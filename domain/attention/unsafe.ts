@@ -16,7 +16,7 @@ export function wasEverUnsafe(reading: Reading): boolean {
 
 interface KeyedRun extends Run {
   key: string;
-  /** It has an unsafe reading that is new, or had been corrected into range. */
+  /** It has just been parted from another, or has an unsafe reading that is new or had been corrected into range. */
   hasGrown: boolean;
   wasUrgent: boolean;
   urgency: UnsafeTrouble['urgency'];
@@ -24,18 +24,31 @@ interface KeyedRun extends Run {
   date: string;
 }
 
-/** A run takes the key of any earlier run that had one of its readings, so that nobody is told of it twice. */
+/**
+ * A run takes the key of any earlier run that had one of its readings, so that nobody is told of it twice. Where a safe
+ * reading has since cut that run in two, the part with the reading that started it keeps the key, and the other is new.
+ */
 function keyed(runs: Run[], unit: Unit, before: UnsafeTrouble[]): KeyedRun[] {
   const keys = new Map(before.flatMap(({ runKeys }) => Object.entries(runKeys)));
   const urgentKeys = new Set(before.flatMap(({ urgentRuns }) => urgentRuns));
   const wereUnsafe = new Set(before.flatMap(({ readings }) => readings.filter(isUnsafe).map(readingKey)));
+  const claims = new Map(
+    runs.map((run) => [run, new Set(run.readings.flatMap(({ entry }) => keys.get(readingKey(entry)) ?? []))]),
+  );
+
+  function keeperOf(key: string): Run {
+    const parts = runs.filter((run) => claims.get(run)!.has(key));
+    return parts.find(({ readings }) => readings.some(({ entry }) => entry.submissionId === key)) ?? parts[0];
+  }
+
   return runs.map((run) => {
-    const known = run.readings.flatMap(({ entry }) => keys.get(readingKey(entry)) ?? []);
+    const known = [...claims.get(run)!].filter((key) => keeperOf(key) === run);
     const urgentKey = known.find((key) => urgentKeys.has(key));
     return {
       ...run,
       key: urgentKey ?? known[0] ?? run.readings[0].entry.submissionId,
-      hasGrown: run.readings.some((each) => isUnsafe(each) && !wereUnsafe.has(readingKey(each.entry))),
+      hasGrown:
+        known.length === 0 || run.readings.some((each) => isUnsafe(each) && !wereUnsafe.has(readingKey(each.entry))),
       wasUrgent: urgentKey !== undefined,
       urgency: unit.archived ? null : urgencyOf(run),
       date: lastUnsafeIn(run).entry.localDate,

@@ -31,8 +31,7 @@ export async function readRun(context: Context, { about, storeId }: QueuedEmail)
   });
   const logs = await readUnitLogs(queries, store, new Map([[unitId, new Set(troubles.map(({ date }) => date))]]), now);
   const hasKey = ({ entry }: Reading): boolean => troubles.some(({ runKeys }) => runKeys[readingKey(entry)] === runKey);
-  // A safe reading that arrives late can cut a run in two.
-  const run = logs.get(unitId)!.runs.findLast(({ readings }) => readings.some(hasKey));
+  const run = logs.get(unitId)!.runs.find(({ readings }) => readings.some(hasKey));
   if (!run || !isNews(run.readings.at(-1)!.entry.at, now)) return null;
   return { ...run, store, unit: units.find(({ id }) => id === unitId)!, unsafe: run.readings.filter(isUnsafe), now };
 }

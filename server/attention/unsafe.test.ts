@@ -122,6 +122,37 @@ test('a run is told of once, though it grows backwards and its first reading is 
   assert.deepEqual(await alerts(), { unsafe: 2, urgent: 1 });
 });
 
+test('a run that a correction parts from an earlier one has alerts of its own', async (t) => {
+  const { clock, extra, correct, alerts } = await start(t);
+  await extra(9.1);
+  clock.now = perth('10:00');
+  const slip = await extra(45);
+  clock.now = perth('15:00');
+  await extra(9.5);
+  assert.deepEqual(await alerts(), { unsafe: 1, urgent: 1 });
+  await correct(slip, 4.5);
+  assert.deepEqual(await alerts(), { unsafe: 2, urgent: 1 });
+  for (const time of ['15:30', '16:00']) {
+    clock.now = perth(time);
+    await extra(11.4);
+    assert.deepEqual(await alerts(), { unsafe: 2, urgent: 2 });
+  }
+});
+
+test('an earlier run that arrives late is told of, and the one that goes on is not told of again', async (t) => {
+  const { chain, clock, extra } = await start(t);
+  const subjects = async () => {
+    await chain.sendMail();
+    return chain.mail.ofKind('unsafe').map(({ subject }) => subject.replace(/ at .*fridge/, ''));
+  };
+  clock.now = perth('15:00');
+  await extra(9.5);
+  await subjects();
+  await extra(8, perth('09:30'));
+  await extra(4, perth('10:00'));
+  assert.deepEqual(await subjects(), ['Unsafe 9.5 °C. Recheck by 15:30', 'Was unsafe 8.0 °C. Now safe at 4.0 °C']);
+});
+
 test('a reading that is corrected into range stays with both values, and opens again if it is corrected back', async (t) => {
   const { clock, extra, correct, items, listed, review } = await start(t);
   const typo = await extra(45);
