@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { readingsIn } from './entries/story';
+import { wasEverUnsafe } from './entries/unsafeRuns';
 import { asQueued } from './entries/verdict';
-import { gridOf, isException, suitsColumns, wasEverUnsafe } from './grid';
+import { gridOf, isException, suitsColumns } from './grid';
 import { perth, sampleFridge, sampleReading, sampleSetup, SEEDED } from './testing/samples';
 import { MINUTE } from './time';
 

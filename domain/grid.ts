@@ -1,9 +1,7 @@
 import type { Corrected } from './entries/correction';
 import { checksIn, isEntry, readingsIn, type Reading } from './entries/story';
 import { isRecheck } from './entries/unitStates';
-import { isUnsafe } from './entries/unsafeRuns';
 import { groupedBy } from './lists';
-import { isOutOfRange } from './readings';
 import { slotsOn } from './schedule';
 import type { StoreSetup } from './setup';
 import { checkLinesOn, type CheckLine } from './statuses';
@@ -106,9 +104,4 @@ export function isException({ kind, reading }: Cell): boolean {
 
 export function hasMoreToTell({ outOfRange, noReading, correctiveAction, corrections }: Corrected): boolean {
   return outOfRange || noReading !== null || Boolean(correctiveAction) || corrections.length > 0;
-}
-
-/** A correction into range does not put a reading out of head office's sight. */
-export function wasEverUnsafe(reading: Reading): boolean {
-  return isUnsafe(reading) || reading.corrections.some(({ fromC }) => isOutOfRange(fromC, reading.entry.unit!));
 }

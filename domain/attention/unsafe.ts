@@ -1,18 +1,11 @@
 import type { Reading } from '../entries/story';
-import { bearsOnRun, isUnsafe } from '../entries/unsafeRuns';
+import { bearsOnRun, isUnsafe, wasEverUnsafe } from '../entries/unsafeRuns';
 import { groupedBy } from '../lists';
-import { isOutOfRange } from '../readings';
 import type { Unit } from '../setup';
 import { lastUnsafeIn, urgencyOf, type Run } from './runs';
 import type { RunTurn } from './runTurn';
 import { GOES_ON, itemId, readingKey, type UnsafeTrouble } from './trouble';
 import type { UnitLog } from './UnitLog';
-
-/** A correction into range does not take a reading off the list. */
-export function wasEverUnsafe(reading: Reading): boolean {
-  const { entry, corrections } = reading;
-  return isUnsafe(reading) || corrections.some(({ fromC }) => entry.unit && isOutOfRange(fromC, entry.unit));
-}
 
 interface KeyedRun extends Run {
   key: string;

@@ -1,4 +1,5 @@
 import { groupedBy } from '../lists';
+import { isOutOfRange } from '../readings';
 import type { Unit } from '../setup';
 import { MINUTE } from '../time';
 import type { Reading } from './story';
@@ -7,6 +8,12 @@ export const RECHECK_AFTER = 30 * MINUTE;
 
 export function isUnsafe({ outOfRange, noReading }: Pick<Reading, 'outOfRange' | 'noReading'>): boolean {
   return outOfRange || noReading === 'out_of_order';
+}
+
+/** A correction into range does not put a reading out of head office's sight. */
+export function wasEverUnsafe(reading: Reading): boolean {
+  const { entry, corrections } = reading;
+  return isUnsafe(reading) || corrections.some(({ fromC }) => entry.unit && isOutOfRange(fromC, entry.unit));
 }
 
 /** A defrost says nothing about the food, so it ends nothing. */

@@ -1,7 +1,7 @@
 import { causesIn, mayHaveCauses, withCauses } from '@storelog/domain/attention/causes';
 import { idOf, type ListedTrouble } from '@storelog/domain/attention/trouble';
-import { wasEverUnsafe } from '@storelog/domain/attention/unsafe';
 import { countedReadingsIn, type Reading, type Story } from '@storelog/domain/entries/story';
+import { wasEverUnsafe } from '@storelog/domain/entries/unsafeRuns';
 import { groupedBy } from '@storelog/domain/lists';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { SetupCache } from '../database/SetupCache';

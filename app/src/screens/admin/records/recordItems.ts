@@ -1,4 +1,5 @@
-import { gridOf, wasEverUnsafe } from '@storelog/domain/grid';
+import { wasEverUnsafe } from '@storelog/domain/entries/unsafeRuns';
+import { gridOf } from '@storelog/domain/grid';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { AttentionKind } from '@storelog/domain/wire/attention';
 import type { Page } from '@storelog/domain/wire/log';
