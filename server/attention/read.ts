@@ -97,7 +97,10 @@ export async function itemsOfStore(
   return itemsWithIds(context, ids);
 }
 
-/** Items of missed checks that have stood since `listedBy`, and whose last window ended, `at`, in the last 24 hours. */
+/**
+ * Items of missed checks that have stood since `listedBy`, and whose last window ended, `at`, in the last 24 hours. They
+ * are in order of id, so that two servers that queue their emails together cannot deadlock.
+ */
 export function standingMisses(
   queries: Queries,
   listedBy: number,
@@ -111,5 +114,6 @@ export function standingMisses(
     .where('kind', '=', 'missed_checks')
     .where('listed_at', '<=', listedBy)
     .where('until', '>=', now - DAY)
+    .orderBy('id')
     .execute();
 }
