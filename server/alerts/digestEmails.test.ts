@@ -98,3 +98,14 @@ test('a digest that was held up is dropped once everything has been reviewed', a
   chain.mail.accept();
   assert.deepEqual(await subjects('digest'), []);
 });
+
+test('a digest that a clock ahead sent in the night does not stand in for the morning’s', async (t) => {
+  const { read, sweepAt, subjects } = await quietMonday(t);
+  await read(9.1);
+  await sweepAt('09:00', TUESDAY);
+  await sweepAt('01:05', TUESDAY);
+  assert.equal((await subjects('digest')).length, 1);
+  await sweepAt('07:00', TUESDAY);
+  await sweepAt('07:15', TUESDAY);
+  assert.equal((await subjects('digest')).length, 2);
+});

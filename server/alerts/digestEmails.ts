@@ -38,6 +38,14 @@ export async function queueDigests(context: Context): Promise<void> {
   });
 }
 
+/** After the clock ran ahead: a morning that has not come yet is still to be decided. */
+export async function forgetEarlyMornings(transaction: Queries, now: number): Promise<void> {
+  for (const { email, timeZone } of await allAdmins(transaction)) {
+    if (digestDateAt(timeZone, now)) continue;
+    await transaction.updateTable('admin_emails').set({ digest_date: null }).where('login', '=', email).execute();
+  }
+}
+
 /** The counts that the summary adds up. The sweep that queued the digest has left no miss of yesterday's out of them. */
 async function chainTotals(queries: Queries, date: string): Promise<Counts> {
   return totalOf(await queries.selectFrom('pages').select(COUNTS).where('period', '=', date).execute());

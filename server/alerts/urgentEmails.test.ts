@@ -84,3 +84,20 @@ test('an urgent email that was held up is dropped once the unit is safe or archi
   }
   assert.equal(chain.mail.ofKind('unsafe').length, 2);
 });
+
+for (const [rightTime, count] of [
+  ['09:40', 2],
+  ['11:40', 1],
+] as const) {
+  test(`an urgent email by a clock that was ahead counts only if it was true at ${rightTime}`, async (t) => {
+    const { read, subjects, sweepAt, chain, clock } = await startAlertStore(t);
+    await read(9.1);
+    await sweepAt('17:30');
+    assert.equal((await subjects('urgent')).length, 1);
+    assert.match(chain.mail.ofKind('urgent')[0].text, /it is under Reviewed/);
+    await sweepAt(rightTime);
+    clock.now += 10 * MINUTE;
+    await read(11.4);
+    assert.equal((await subjects('urgent')).length, count);
+  });
+}

@@ -1,8 +1,12 @@
 import { urgencyOf } from '@storelog/domain/attention/runs';
+import { GOES_ON } from '@storelog/domain/attention/trouble';
 import { MINUTE } from '@storelog/domain/time';
 import type { Urgency } from '@storelog/domain/wire/attention';
+import { keptIn } from '../attention/Ledger';
 import { URGENT_EMAIL } from '../attention/queueAlerts';
+import { rowsReaching } from '../attention/unitItems';
 import { alertedAdmins } from '../auth/admins';
+import type { Queries } from '../database/tables';
 import type { EmailKind, Message } from '../mail/emails';
 import { ADMIN_FOOTER, letter, storeFooter } from './letter';
 import { readRun, type RunNews } from './readRun';
@@ -35,7 +39,10 @@ function urgentMessage(to: string, news: RunNews, urgency: Urgency): Message {
     subject: `Urgent at ${store.name}: ${short}`,
     text: letter(
       [full],
-      [`Contact the store (${store.notifyEmail}). Then review the item under Needs attention.`],
+      [
+        `Contact the store (${store.notifyEmail}). Then review the item under Needs attention.`,
+        urgency === 'not_rechecked' && 'If it was reviewed before it turned urgent, it is under Reviewed.',
+      ],
       ...readingParagraphs(news),
       [storeFooter(store), ADMIN_FOOTER],
     ),
@@ -54,3 +61,21 @@ export const urgentEmails: EmailKind = {
     return urgency && urgency.from <= news.now ? urgentMessage(to, news, urgency.why) : null;
   },
 };
+
+/** After the clock ran ahead: a run that only that clock made urgent has not had its email. */
+export async function forgetFalseUrgency(transaction: Queries, now: number): Promise<void> {
+  const early = await transaction
+    .selectFrom('emails')
+    .select(['id', 'about'])
+    .where('kind', '=', URGENT_EMAIL)
+    .where('queued_at', '>', now)
+    .execute();
+  for (const { id, about } of early) {
+    const [unitId, runKey] = about.split('.');
+    const isFalse = (await rowsReaching(transaction, [unitId], GOES_ON)).some((row) => {
+      const { trouble } = keptIn(row);
+      return trouble?.kind === 'unsafe' && trouble.urgentRuns.at(-1) === runKey && (trouble.urgency?.from ?? 0) > now;
+    });
+    if (isFalse) await transaction.deleteFrom('emails').where('id', '=', id).execute();
+  }
+}
