@@ -1,4 +1,4 @@
-import type { Store } from '@storelog/domain/setup';
+import type { Store, StoreSetup } from '@storelog/domain/setup';
 import { editedStore, newStore } from '@storelog/domain/storeEdits';
 import { LIMITS } from '@storelog/domain/wire/fields';
 import { TOO_MANY_CLOSED_DATES } from '@storelog/domain/wire/hours';
@@ -14,7 +14,7 @@ import { copyLists } from './unitsAndTasks';
 
 const STORE_ID_LENGTH = 6;
 
-function storeAccount(storeId: string, passwordHash: string): Account {
+export function storeAccount(storeId: string, passwordHash: string): Account {
   return { login: storeId, role: 'store', store_id: storeId, password_hash: passwordHash };
 }
 
@@ -38,19 +38,33 @@ async function insertStore(transaction: Queries, body: StoreCreateBody, now: num
   return insertStore(transaction, body, now);
 }
 
+/** All that making a store writes: the store, its sign-in, and copies of the units and tasks of `source`. */
+export async function addStore(
+  transaction: Queries,
+  body: StoreCreateBody,
+  { passwordHash, source }: { passwordHash: string; source?: StoreSetup },
+  now: number,
+): Promise<Store> {
+  const store = await insertStore(transaction, body, now);
+  await saveAccount(transaction, storeAccount(store.id, passwordHash));
+  if (source) await copyLists(transaction, source, store.id, store.createdAt);
+  return store;
+}
+
+export async function storeToCopy({ database, setups }: Context, id?: string): Promise<StoreSetup | undefined> {
+  return id ? found(await setups.current(database.queries, id), 'store to copy', 'copyFrom') : undefined;
+}
+
 export async function createStore(context: Context, body: StoreCreateBody): Promise<Store> {
-  const { copyFrom, submissionId } = body;
-  const { queries } = context.database;
-  const source = copyFrom && found(await context.setups.current(queries, copyFrom), 'store to copy', 'copyFrom');
+  const source = await storeToCopy(context, body.copyFrom);
   const passwordHash = await hashPassword(body.password);
-  return queries.transaction().execute((transaction) =>
-    createOnce(transaction, 'stores', submissionId, async () => {
-      const store = await insertStore(transaction, body, context.now());
-      await saveAccount(transaction, storeAccount(store.id, passwordHash));
-      if (source) await copyLists(transaction, source, store.id, store.createdAt);
-      return store;
-    }),
-  );
+  return context.database.queries
+    .transaction()
+    .execute((transaction) =>
+      createOnce(transaction, 'stores', body.submissionId, () =>
+        addStore(transaction, body, { passwordHash, source }, context.now()),
+      ),
+    );
 }
 
 /** The store after an edit, or a refusal that names it. */
