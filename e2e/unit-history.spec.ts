@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { datesFrom } from '@storelog/domain/calendar';
 import {
   button,
   devToolsOf,
@@ -46,6 +47,7 @@ async function oldFridge({ chain, clock }) {
   const warm = { valueC: 11.4, correctiveAction: 'Moved stock' };
   await extraAt({ chain, fremantle: store }, unit, perth('12:00', '2026-09-01'), warm);
   await extraAt({ chain, fremantle: store }, unit, perth('13:00', '2026-09-01'), { valueC: 3 });
+  await chain.sweep();
   return { ...store, unit };
 }
 
@@ -120,7 +122,9 @@ test('after a restart offline it shows the days that the tablet holds and its qu
   const { store, password } = await oldFridge({ chain, clock });
   const tablet = await openDevice();
   await signIn(tablet, store.id, password);
-  await expect.poll(() => storedText(tablet)).toContain('2026-W42');
+  for (const date of datesFrom('2026-10-14', '2026-10-27')) {
+    await expect.poll(() => storedText(tablet)).toContain(`${date}_0900`);
+  }
   await tablet.waitForFunction(() => navigator.serviceWorker.controller);
   await tablet.context().setOffline(true);
   await logReading(tablet, 'Dairy fridge', '4.5');
