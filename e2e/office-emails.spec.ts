@@ -47,16 +47,17 @@ test('an admin turns their alerts off and moves their digest to another zone', a
   await chain.createStore();
   const admin = await openAdmin();
   const alertsOff = admin.getByRole('group', { name: 'Urgent alerts' }).getByRole('button', { name: 'Off' });
-  await button(admin, 'My emails').tap();
+  await button(admin, 'Set-up').tap();
+  await row(admin, 'My emails').tap();
   await expect(shown(admin, 'Australia/Perth')).toBeVisible();
   await alertsOff.tap();
   await choose(admin, 'Time zone', 'Sydney', 'sydney');
   await button(admin, 'Save').tap();
-  await expect(field(admin, 'Search stores')).toBeVisible();
+  await expect(row(admin, 'My emails')).toContainText('The morning digest only');
   expect((await chain.call('GET', '/admin/admins', chain.admin)).body).toEqual([
     { email: chain.admin.login, alerts: false, digest: true, timeZone: 'Australia/Sydney' },
   ]);
 
-  await button(admin, 'My emails').tap();
+  await row(admin, 'My emails').tap();
   await expect(alertsOff).toHaveAttribute('aria-pressed', 'true');
 });

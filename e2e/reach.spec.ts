@@ -158,8 +158,9 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     };
     await expect(row(admin, 'Fremantle')).toBeVisible();
     await expectInReachAtEverySize(admin, 'Stores');
-    await visit(button(admin, 'My emails'), 'Morning digest');
-    await back();
+    await visit(button(admin, 'Set-up'), 'My emails');
+    await visit(row(admin, 'My emails'), 'Time zone of the digest');
+    await back(2);
     await visit(button(admin, 'New store'), 'Notification email');
     await field(admin, 'Time zone').tap();
     await field(admin, 'Search').fill('australia');

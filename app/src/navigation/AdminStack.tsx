@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
 import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
+import { ChainSetupScreen } from '../screens/admin/ChainSetupScreen';
 import { EmailsScreen } from '../screens/admin/emails/EmailsScreen';
 import { ClosedDatesScreen } from '../screens/admin/hours/ClosedDatesScreen';
 import { OpeningHoursScreen } from '../screens/admin/hours/OpeningHoursScreen';
@@ -54,6 +55,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="ChainSetup" component={ChainSetupScreen} />
         <Stack.Screen name="Emails" component={EmailsScreen} options={GUARDED_SCREEN} />
       </Stack.Navigator>
     </AdminLock>

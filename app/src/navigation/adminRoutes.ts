@@ -21,6 +21,7 @@ export type AdminRoutes = {
   Report: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
+  ChainSetup: undefined;
   Emails: undefined;
   /** Without a store, it is the chain's. */
   Export: { storeId?: string; range?: DateRange };

@@ -4,7 +4,7 @@ import { DIGEST_TIME } from '@storelog/domain/attention/alerts';
 import type { Admin } from '@storelog/domain/wire/admins';
 import { FormSelect } from '../../../components/forms/FormSelect';
 import { Txt } from '../../../components/primitives/Txt';
-import { useEditAdminMutation } from '../../../state/office/emailsApi';
+import { useEditAdminMutation } from '../../../state/office/adminsApi';
 import { AdminForm } from '../AdminForm';
 import { timeZoneOptions } from '../stores/timeZones';
 import { EmailSwitch } from './EmailSwitch';

@@ -4,11 +4,11 @@ import { counted } from '@storelog/domain/wording';
 import { SignOutButton } from '../../../components/forms/SignOutButton';
 import { Button } from '../../../components/primitives/Button';
 import { Empty } from '../../../components/primitives/Empty';
+import { IconButton } from '../../../components/primitives/IconButton';
 import { ListPage } from '../../../components/primitives/ListPage';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ClockNotice } from '../ClockNotice';
-import { EmailsButton } from '../emails/EmailsButton';
 import { MailNotice } from '../emails/MailNotice';
 import { useServerNow } from '../useServerNow';
 import { ChainCard } from './ChainCard';
@@ -38,7 +38,7 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
       subtitle={stores && counted(stores.length, 'store')}
       action={
         <>
-          <EmailsButton />
+          <IconButton icon="settings" label="Set-up" onPress={() => navigation.navigate('ChainSetup')} />
           <SignOutButton />
         </>
       }

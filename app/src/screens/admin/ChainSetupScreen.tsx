@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { GroupTitle } from '../../components/primitives/GroupTitle';
+import { ListPage } from '../../components/primitives/ListPage';
+import { ListRow } from '../../components/primitives/ListRow';
+import type { AdminScreenProps } from '../../navigation/adminRoutes';
+import { useAdmins } from './admins/useAdmins';
+import { emailsText } from './emails/emailsText';
+
+/** What concerns the whole chain or the signed-in admin, and is not needed every day. */
+export function ChainSetupScreen({ navigation }: AdminScreenProps<'ChainSetup'>): ReactElement {
+  const { me, problem } = useAdmins();
+
+  return (
+    <ListPage title="Set-up" problem={problem}>
+      <ScrollView contentContainerClassName="gap-2 pb-8">
+        <GroupTitle title="Records" />
+        <ListRow
+          icon="file-download"
+          title="Export"
+          detail="CSV files of every store"
+          onPress={() => navigation.navigate('Export', {})}
+        />
+        <GroupTitle title="Access" />
+        <ListRow
+          icon="mail-outline"
+          title="My emails"
+          detail={me ? emailsText(me) : ' '}
+          onPress={() => navigation.navigate('Emails')}
+        />
+      </ScrollView>
+    </ListPage>
+  );
+}
