@@ -1,4 +1,5 @@
 import { button, expect, field, logReading, openTab, row, shown, signVisitorIn, tapKeys, VISITOR } from './fixtures';
+import { pressBack } from './officeActions';
 import { reachSignature, test } from './visitorFixtures';
 
 test.beforeEach(async ({ chain, fremantle }) => {
@@ -96,9 +97,9 @@ test('at head office Forward reopens no saved form, and Back leaves the app only
 
   await admin.goForward();
   await expect(row(admin, 'Cream')).toBeVisible();
-  await admin.goBack();
+  await pressBack(admin);
   await expect(row(admin, 'Records')).toBeVisible();
-  await admin.goBack();
+  await pressBack(admin);
   await expect(button(admin, 'New store')).toBeVisible();
   await admin.goBack();
   await expect(admin).toHaveURL('about:blank');

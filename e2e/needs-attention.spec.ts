@@ -11,7 +11,7 @@ import {
   shown,
   test,
 } from './fixtures';
-import { choose, dropNextReply, memoryOf, unlock } from './officeActions';
+import { choose, dropNextReply, memoryOf, pressBack, unlock } from './officeActions';
 import { storedText } from './storage';
 import { logTrouble, MONDAY } from './troubledChain';
 
@@ -139,7 +139,7 @@ test('a note outlasts Back, a lost reply and the lock, and nothing that was read
   await expect(box(admin, '1 selected')).toBeVisible();
   await button(admin, 'Review selected').tap();
   await field(admin, 'Note').fill('Engineer booked');
-  await admin.goBack();
+  await pressBack(admin);
   await button(admin, 'Keep editing').tap();
 
   expect(await storedText(admin)).not.toMatch(/Moved stock|Engineer booked/);
@@ -159,9 +159,9 @@ test('a note outlasts Back, a lost reply and the lock, and nothing that was read
   ]);
 
   await box(admin, 'Select all 2').tap();
-  await admin.goBack();
+  await pressBack(admin);
   await expect(box(admin, 'Select all 2')).toBeVisible();
-  await admin.goBack();
+  await pressBack(admin);
   await expect(button(admin, 'New store')).toBeVisible();
 });
 

@@ -57,7 +57,12 @@ test('the screen in front waits on one request, and reads only what has changed'
   await expect(row(admin, 'Edit store')).toBeVisible();
   await button(admin, 'Back').tap();
   await expect(row(admin, 'Fremantle')).toContainText('1 done');
-  expect(await readsUntilHeld('/admin/stamp')).toEqual(['/admin/attention', '/admin/stores', '/admin/summary']);
+  expect(await readsUntilHeld('/admin/stamp')).toEqual([
+    '/admin/attention',
+    '/admin/mail',
+    '/admin/stores',
+    '/admin/summary',
+  ]);
 });
 
 test('an idle form asks again when its hold ends, reads nothing, and stops in the background', async ({

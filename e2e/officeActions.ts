@@ -31,6 +31,13 @@ export async function signOut(page: Page, password: string) {
   await page.getByText('Use the details that head office gave you.').waitFor();
 }
 
+/** The app returns to its last blank entry after each Back. A press before that, as no hand could make, would be lost. */
+export async function pressBack(page: Page) {
+  const position = await page.evaluate(() => history.state.position);
+  await page.goBack();
+  await page.waitForFunction((last) => history.state?.position === last, position);
+}
+
 /** The server gets the next write to this address, and the page never hears its answer. */
 export async function dropNextReply(page: Page, url: string) {
   let dropped = false;
