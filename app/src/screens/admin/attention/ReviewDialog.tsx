@@ -1,6 +1,5 @@
 import { needsReviewNote } from '@storelog/domain/attention/reviews';
-import { ATTENTION_KIND_NAMES } from '@storelog/domain/attention/wording';
-import { ATTENTION_KINDS, type AttentionItem } from '@storelog/domain/wire/attention';
+import type { AttentionItem } from '@storelog/domain/wire/attention';
 import { counted } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,12 +7,12 @@ import { DiscardDialog } from '../../../components/forms/DiscardDialog';
 import { Field } from '../../../components/forms/Field';
 import { Button } from '../../../components/primitives/Button';
 import { Dialog } from '../../../components/primitives/Dialog';
-import { Pill } from '../../../components/primitives/Pill';
 import { Problem } from '../../../components/primitives/Problem';
 import { Txt } from '../../../components/primitives/Txt';
 import type { Choice } from '../../../state/office/attentionApi';
 import { ItemStory } from './ItemStory';
 import { placeOf } from './itemWords';
+import { KindCounts } from './KindCounts';
 import type { Review } from './useReview';
 
 interface ReviewDialogProps {
@@ -21,20 +20,6 @@ interface ReviewDialogProps {
   /** The items that have been read, as they are now. */
   items: AttentionItem[];
   onSaved?: (reviewed: Choice[]) => void;
-}
-
-function KindCounts({ choices }: { choices: Choice[] }): ReactElement {
-  const urgent = choices.filter((choice) => choice.urgent).length;
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {urgent > 0 && <Pill tone="fault" icon="priority-high" label={`Urgent: ${urgent.toLocaleString('en')}`} />}
-      {ATTENTION_KINDS.map((kind) => {
-        const count = choices.filter((choice) => choice.kind === kind).length;
-        const label = `${ATTENTION_KIND_NAMES[kind]}: ${count.toLocaleString('en')}`;
-        return count > 0 && <Pill key={kind} tone={kind === 'unsafe' ? 'range' : 'muted'} label={label} />;
-      })}
-    </View>
-  );
 }
 
 /** One note for one item or for many. A request cannot be called back, so there is no way out while one is under way. */

@@ -1,0 +1,25 @@
+import { ATTENTION_KIND_NAMES } from '@storelog/domain/attention/wording';
+import { ATTENTION_KINDS } from '@storelog/domain/wire/attention';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pill } from '../../../components/primitives/Pill';
+import type { Choice } from '../../../state/office/attentionApi';
+
+interface KindCountsProps {
+  choices: Choice[];
+}
+
+/** What a review of many covers, so that nothing unsafe passes among the misses unnoticed. */
+export function KindCounts({ choices }: KindCountsProps): ReactElement {
+  const urgent = choices.filter((choice) => choice.urgent).length;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {urgent > 0 && <Pill tone="fault" icon="priority-high" label={`Urgent: ${urgent.toLocaleString('en')}`} />}
+      {ATTENTION_KINDS.map((kind) => {
+        const count = choices.filter((choice) => choice.kind === kind).length;
+        const label = `${ATTENTION_KIND_NAMES[kind]}: ${count.toLocaleString('en')}`;
+        return count > 0 && <Pill key={kind} tone={kind === 'unsafe' ? 'range' : 'muted'} label={label} />;
+      })}
+    </View>
+  );
+}
