@@ -8,6 +8,7 @@ import { entryWriteRoutes } from './entries/writeRoutes';
 import { route, type Route } from './http/route';
 import type { Outbox } from './mail/Outbox';
 import { reportRoutes } from './reports/routes';
+import { importRoutes } from './setup/importRoutes';
 import { setupRoutes } from './setup/routes';
 import { syncRoutes } from './sync/routes';
 import type { StampWatch } from './sync/StampWatch';
@@ -24,6 +25,7 @@ export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): 
     ...authRoutes(context),
     ...adminRoutes(context),
     ...setupRoutes(context),
+    ...importRoutes(context),
     ...entryReadRoutes(context),
     ...entryWriteRoutes(context, outbox),
     ...visitRoutes(context, outbox),

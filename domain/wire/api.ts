@@ -3,6 +3,7 @@ import { ADMIN_ROUTES } from './routes/admins';
 import { ATTENTION_ROUTES } from './routes/attention';
 import type { RouteTable } from './routes/definition';
 import { EMAIL_ROUTES } from './routes/emails';
+import { IMPORT_ROUTES } from './routes/imports';
 import { LOG_ROUTES } from './routes/log';
 import { REPORT_ROUTES } from './routes/reports';
 import { SETUP_ROUTES } from './routes/setup';
@@ -21,6 +22,7 @@ export const API = {
   ...ADMIN_ROUTES,
   ...EMAIL_ROUTES,
   ...SETUP_ROUTES,
+  ...IMPORT_ROUTES,
   ...LOG_ROUTES,
   ...VISIT_ROUTES,
   ...SYNC_ROUTES,

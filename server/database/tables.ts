@@ -33,6 +33,18 @@ export interface Tables {
   tasks: SetupRow;
   /** The answer to each `submissionId` that created something in the list of stores, or in one store's units or tasks. */
   creations: { list: string; submission_id: string; record: string };
+  /** The store that each row of a list became. */
+  imported_stores: {
+    key: string;
+    store_id: string;
+    /** As the row had it. */
+    name: string;
+    /** The run that last gave it a password, and a digest of that password's hash, which shows a later change. */
+    run_id: string;
+    password_digest: string;
+    /** 1 once that run's passwords have been saved. */
+    handed_over: number;
+  };
   accounts: { login: string; role: Grant['role']; store_id: string | null; password_hash: string };
   sessions: {
     token_hash: string;

@@ -5,6 +5,7 @@ import { addAdminEmails } from './adminEmails';
 import { carryAnyEmail } from './anyEmail';
 import { createAttention } from './attention';
 import { countCleaning } from './cleaningCounts';
+import { createImportedStores } from './importedStores';
 import { moveToOneLog } from './oneLog';
 import { addOpeningHours } from './openingHours';
 import { primary, required, type Circumstances } from './parts';
@@ -163,6 +164,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '012_cleaning_counts': countCleaning,
   '013_admin_emails': addAdminEmails,
   '014_opening_hours': addOpeningHours,
+  '015_imported_stores': createImportedStores,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
