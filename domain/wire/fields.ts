@@ -7,6 +7,7 @@ import { withMinusSign } from '../wording';
 
 export const LIMITS = {
   requestBytes: 256 * 1024,
+  manyRequestBytes: 1024 * 1024,
   signatureBytes: 32 * 1024,
   staffName: 40,
   name: 60,

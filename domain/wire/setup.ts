@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
-import { FREQUENCIES, UNIT_TYPES, type SafeRange, type TaskSettings } from '../setup';
+import type { WholeTask } from '../itemEdits';
+import { FREQUENCIES, UNIT_TYPES, type SafeRange, type TaskSettings, type UnitSettings } from '../setup';
 import { knownTimeZone } from '../time';
 import { readCheckTime } from '../typed';
 import { loginKey } from './auth';
@@ -84,12 +85,13 @@ export function requireOrderedRange(range: SafeRange, context: z.RefinementCtx):
   context.addIssue({ code: 'custom', path: ['maxC'], message: 'Maximum must be higher than the minimum' });
 }
 
-/** A whole unit. An edit is merged with the stored unit and then has to pass this. */
-export const wholeUnit = unitFields.extend({ archived: z.boolean() }).superRefine(requireOrderedRange);
+/** What a stored unit has to pass with an edit merged in. Each field has passed its own rule. */
+export const wholeUnit = z.custom<UnitSettings>().superRefine(requireOrderedRange);
 export const unitCreateBody = unitFields
   .extend({ storeId: storeIdRule, submissionId })
   .superRefine(requireOrderedRange);
 export const unitEditBody = unitFields.extend({ archived: z.boolean() }).partial();
+export type UnitFields = z.output<typeof unitFields>;
 export type UnitCreateBody = z.output<typeof unitCreateBody>;
 export type UnitEditBody = z.output<typeof unitEditBody>;
 
@@ -113,9 +115,10 @@ export function requireWeekday<Task extends Pick<TaskSettings, 'frequency' | 'we
   return task;
 }
 
-/** A whole task. An edit is merged with the stored task and then has to pass this. */
-export const wholeTask = taskFields.extend({ archived: z.boolean() }).transform(requireWeekday);
+/** What a stored task has to pass with an edit merged in. Each field has passed its own rule. */
+export const wholeTask = z.custom<WholeTask>().transform(requireWeekday);
 export const taskCreateBody = taskFields.extend({ storeId: storeIdRule, submissionId }).transform(requireWeekday);
 export const taskEditBody = taskFields.extend({ archived: z.boolean() }).partial();
+export type TaskFields = z.output<typeof taskFields>;
 export type TaskCreateBody = z.output<typeof taskCreateBody>;
 export type TaskEditBody = z.output<typeof taskEditBody>;

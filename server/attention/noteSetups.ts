@@ -1,8 +1,6 @@
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
-import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { Ledger } from './Ledger';
-import { setupsOf } from './noteStories';
 import { reworkRuns, type UnitDates } from './unitItems';
 
 /** An edit can change which checks make up today, and so whether a unit was not in use at every one. */
@@ -22,13 +20,7 @@ async function unusedToday(queries: Queries, setups: StoreSetup[], now: number):
 }
 
 /** Brings the items into line with set-ups that have just been edited and stamped, in that transaction. */
-export async function noteSetups(
-  context: Context,
-  transaction: Queries,
-  storeIds: string[],
-  now: number,
-): Promise<void> {
-  const setups = await setupsOf(transaction, context.setups, storeIds);
+export async function noteSetups(transaction: Queries, setups: StoreSetup[], now: number): Promise<void> {
   const ledger = new Ledger(transaction, { now });
   await reworkRuns(ledger, setups, await unusedToday(transaction, setups, now));
   await ledger.save();

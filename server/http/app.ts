@@ -53,10 +53,13 @@ async function readBody(_request: FastifyRequest, bytes: Buffer): Promise<unknow
   }
 }
 
-function refusalFor(error: FastifyError | Refusal): Refusal | null {
+function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413)
-    return new Refusal('too_large', `A request can be at most ${LIMITS.requestBytes / 1024} KB.`);
+    return new Refusal(
+      'too_large',
+      `A request can be at most ${(request.routeOptions.bodyLimit / 1024).toLocaleString('en')} KB.`,
+    );
   if (error.code === 'FST_ERR_MAX_PARAM_LENGTH') return new Refusal('invalid', 'The id is too long.', { field: 'id' });
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : null;
 }
@@ -78,7 +81,7 @@ export async function buildApp(
   }
 
   function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
-    const { failure, headers } = refusalFor(error) ?? unavailable(error, request);
+    const { failure, headers } = refusalFor(error, request) ?? unavailable(error, request);
     // A file can fail after its headers were chosen.
     reply.removeHeader('content-disposition').removeHeader('content-encoding');
     stamped(reply).code(STATUS_OF[failure.error.code]).headers(headers).type('application/json').send(failure);
@@ -108,10 +111,11 @@ export async function buildApp(
   // It takes only the routes that follow. The web build is compressed when it is built.
   await app.register(compress, COMPRESSION);
 
-  for (const { method, url, access, params, query, body, status, handle } of routes) {
+  for (const { method, url, access, params, query, body, bodyLimit, status, handle } of routes) {
     app.route({
       method,
       url,
+      bodyLimit,
       // Before the body is read, so that a stranger learns nothing from how it is judged.
       async onRequest(request) {
         if (access === 'anyone') return;

@@ -13,6 +13,8 @@ import { addStore, storeAccount, storeToCopy } from './stores';
 
 /** One row on its way in. */
 interface Arrival extends Pick<ImportBody, 'runId' | 'evenHandedOver'> {
+  /** The admin's login. */
+  by: string;
   row: ImportRow;
   passwordHash: string;
   source?: StoreSetup;
@@ -51,7 +53,7 @@ async function storeRow(transaction: Queries, arrival: Arrival, now: number): Pr
   if (held.password_digest !== claim.password_digest) return replacePassword(transaction, arrival);
 
   const { openingHours, closedDates } = arrival.source?.store ?? {};
-  await addStore(transaction, { ...fields, id, active: false, openingHours, closedDates }, arrival, now);
+  await addStore(transaction, arrival.by, { ...fields, id, active: false, openingHours, closedDates }, arrival, now);
   return 'made';
 }
 
@@ -67,13 +69,17 @@ async function importRow(context: Context, arrival: Arrival): Promise<ImportOutc
 }
 
 /** One hash and one short transaction at a time, so that tablets' sign-ins and requests get in between. */
-export async function importStores(context: Context, body: ImportBody): Promise<AnswerOf<'POST /admin/import'>> {
+export async function importStores(
+  context: Context,
+  by: string,
+  body: ImportBody,
+): Promise<AnswerOf<'POST /admin/import'>> {
   const { stores, copyFrom, ...run } = body;
   const source = await storeToCopy(context, copyFrom);
   const outcomes = [];
   for (const row of stores) {
     const passwordHash = await hashPassword(row.password);
-    outcomes.push({ key: row.key, outcome: await importRow(context, { ...run, row, passwordHash, source }) });
+    outcomes.push({ key: row.key, outcome: await importRow(context, { ...run, by, row, passwordHash, source }) });
   }
   return outcomes;
 }

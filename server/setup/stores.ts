@@ -1,16 +1,15 @@
-import type { Store, StoreSetup } from '@storelog/domain/setup';
-import { editedStore, newStore } from '@storelog/domain/storeEdits';
-import { LIMITS } from '@storelog/domain/wire/fields';
-import { TOO_MANY_CLOSED_DATES } from '@storelog/domain/wire/hours';
-import type { StoreChanges, StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
+import type { CleaningTask, Store, StoreSetup, Unit } from '@storelog/domain/setup';
+import { newStore } from '@storelog/domain/storeEdits';
+import type { StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
 import { hashPassword, saveAccount, type Account } from '../auth/accounts';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { found, Refusal } from '../http/Refusal';
 import { randomCode, randomId } from '../ids';
 import { createOnce } from './createOnce';
-import { editSetup } from './editSetup';
-import { copyLists } from './unitsAndTasks';
+import { Draft } from './Draft';
+import { editSetup } from './editSetups';
+import { saveChanges, type ItemList, type SavedChange } from './saveChanges';
 
 const STORE_ID_LENGTH = 6;
 
@@ -38,16 +37,35 @@ async function insertStore(transaction: Queries, body: StoreCreateBody, now: num
   return insertStore(transaction, body, now);
 }
 
+/** Gives a new store another's units and tasks as they stand, in their order and without their past. */
+function copiesOf(source: StoreSetup, store: Store): SavedChange[] {
+  const draft = new Draft({ store, units: [], tasks: [] }, store.createdAt);
+  function copy<Item extends Unit | CleaningTask>(list: ItemList, items: Item[], add: (item: Item) => Item): void {
+    for (const item of items.filter(({ archived }) => !archived)) {
+      if (draft.has(list, item.name)) {
+        const message = `${source.store.name} has two ${list} named ${item.name}. Rename one before you copy it`;
+        throw new Refusal('name_taken', message, { field: 'copyFrom' });
+      }
+      add(item);
+    }
+  }
+  copy('units', source.units, (unit) => draft.addUnit(unit));
+  copy('tasks', source.tasks, (task) => draft.addTask(task));
+  return draft.changes;
+}
+
 /** All that making a store writes: the store, its sign-in, and copies of the units and tasks of `source`. */
 export async function addStore(
   transaction: Queries,
+  by: string,
   body: StoreCreateBody,
   { passwordHash, source }: { passwordHash: string; source?: StoreSetup },
   now: number,
 ): Promise<Store> {
   const store = await insertStore(transaction, body, now);
   await saveAccount(transaction, storeAccount(store.id, passwordHash));
-  if (source) await copyLists(transaction, source, store.id, store.createdAt);
+  const made: SavedChange = { list: 'stores', storeId: store.id, before: null, after: store };
+  await saveChanges(transaction, { by, at: now, changes: [made, ...(source ? copiesOf(source, store) : [])] });
   return store;
 }
 
@@ -55,35 +73,23 @@ export async function storeToCopy({ database, setups }: Context, id?: string): P
   return id ? found(await setups.current(database.queries, id), 'store to copy', 'copyFrom') : undefined;
 }
 
-export async function createStore(context: Context, body: StoreCreateBody): Promise<Store> {
+export async function createStore(context: Context, by: string, body: StoreCreateBody): Promise<Store> {
   const source = await storeToCopy(context, body.copyFrom);
   const passwordHash = await hashPassword(body.password);
   return context.database.queries
     .transaction()
     .execute((transaction) =>
       createOnce(transaction, 'stores', body.submissionId, () =>
-        addStore(transaction, body, { passwordHash, source }, context.now()),
+        addStore(transaction, by, body, { passwordHash, source }, context.now()),
       ),
     );
 }
 
-/** The store after an edit, or a refusal that names it. */
-export function changedStore(store: Store, changes: StoreChanges, now: number): Store {
-  const edited = editedStore(store, changes, now);
-  if (edited.closedDates!.length <= LIMITS.closedDates) return edited;
-  throw new Refusal('invalid', `${store.name}: ${TOO_MANY_CLOSED_DATES}`, { field: 'closedDates' });
-}
-
-export async function editStore(context: Context, id: string, { password, ...fields }: StoreEditBody): Promise<Store> {
+export async function editStore(context: Context, by: string, id: string, body: StoreEditBody): Promise<Store> {
+  const { password, ...changes } = body;
   const passwordHash = password && (await hashPassword(password));
-  return editSetup(context, id, async (transaction, setup, now) => {
-    const store = changedStore(setup.store, fields, now);
-    await transaction
-      .updateTable('stores')
-      .set({ record: JSON.stringify(store) })
-      .where('id', '=', id)
-      .execute();
+  return editSetup(context, by, id, async (draft, transaction) => {
     if (passwordHash) await saveAccount(transaction, storeAccount(id, passwordHash));
-    return store;
+    return draft.editStore(changes, Boolean(passwordHash));
   });
 }

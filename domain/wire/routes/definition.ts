@@ -9,6 +9,8 @@ export interface RouteDefinition {
   params?: Rule<unknown>;
   query?: Rule<unknown>;
   body?: Rule<unknown>;
+  /** The largest body, where that is not `LIMITS.requestBytes`. */
+  bodyLimit?: number;
   /** The JSON of success. */
   answer?: Rule<unknown>;
   /** The media type of success, where it is a file. */

@@ -1,4 +1,14 @@
 import { z } from 'zod/v3';
+import { LIMITS } from '../fields';
+import {
+  manyAdded,
+  manyChanged,
+  manyStoresBody,
+  manyTasksBody,
+  manyUnitsBody,
+  taskForManyBody,
+  unitForManyBody,
+} from '../many';
 import {
   storeCreateBody,
   storeEditBody,
@@ -11,6 +21,8 @@ import {
 import { cleaningTask, store, storeSummary, unit } from '../setupAnswers';
 import type { RouteTable } from './definition';
 import { idParams, storeQuery } from './inputs';
+
+const OF_MANY = { access: 'admin', bodyLimit: LIMITS.manyRequestBytes } as const;
 
 export const SETUP_ROUTES = {
   'GET /store': {
@@ -74,5 +86,35 @@ export const SETUP_ROUTES = {
     params: idParams,
     body: taskEditBody,
     answer: cleaningTask,
+  },
+  'PATCH /admin/stores': {
+    summary: 'Edit, close or open many stores, all or none',
+    ...OF_MANY,
+    body: manyStoresBody,
+    answer: manyChanged,
+  },
+  'PATCH /admin/units': {
+    summary: 'Edit or archive many units, all or none',
+    ...OF_MANY,
+    body: manyUnitsBody,
+    answer: manyChanged,
+  },
+  'PATCH /admin/tasks': {
+    summary: 'Edit or archive many cleaning tasks, all or none',
+    ...OF_MANY,
+    body: manyTasksBody,
+    answer: manyChanged,
+  },
+  'POST /admin/units/many': {
+    summary: 'Add a unit to many stores, from its next slot',
+    ...OF_MANY,
+    body: unitForManyBody,
+    answer: manyAdded,
+  },
+  'POST /admin/tasks/many': {
+    summary: 'Add a cleaning task to many stores',
+    ...OF_MANY,
+    body: taskForManyBody,
+    answer: manyAdded,
   },
 } satisfies RouteTable;

@@ -1,0 +1,63 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { CleaningTask, StoreSetup, Unit } from '@storelog/domain/setup';
+import type { Context } from '../context';
+import { chunksOf } from '../database/batched';
+import { Refusal } from '../http/Refusal';
+import { Draft } from './Draft';
+import { editSetups } from './editSetups';
+
+/** Working on these holds up other requests, so they are few. */
+const STORES_AT_A_TIME = 50;
+
+/**
+ * The set-ups of these stores, or of all, in order of ID. Reading them before anything is locked leaves the
+ * transaction only those to read that have changed since.
+ */
+export async function readSetups(context: Context, field: string, storeIds?: string[]): Promise<StoreSetup[]> {
+  const { queries } = context.database;
+  const all = await queries.selectFrom('stores').select(['id', 'setup_stamp']).orderBy('id').execute();
+  const unfound = new Set(storeIds);
+  const stores = storeIds ? all.filter(({ id }) => unfound.delete(id)) : all;
+  const [unknown] = unfound;
+  if (unknown) throw new Refusal('not_found', `There is no store with the ID ${unknown}.`, { field });
+
+  const setups: StoreSetup[] = [];
+  for (const some of chunksOf(stores, STORES_AT_A_TIME)) {
+    setups.push(...(await context.setups.asStamped(queries, some)));
+    await nextTurn();
+  }
+  return setups;
+}
+
+/** Runs one step of a change to many, so that its refusal says which store, and which unit or task, is at fault. */
+export function naming(draft: Draft, item: Unit | CleaningTask | null, step: () => unknown): void {
+  const { store } = draft.setup;
+  try {
+    step();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { code, message, field } = error.failure.error;
+    const place = `${store.name} (${store.id})`;
+    throw new Refusal(code, `Nothing was changed. ${item ? `${item.name} at ${place}` : place}: ${message}`, { field });
+  }
+}
+
+/** Has `edit` change a draft of each store, and gives the drafts. Unless it is a preview, all are saved or none. */
+export async function editEach(
+  context: Context,
+  by: string,
+  setups: StoreSetup[],
+  isPreview: boolean | undefined,
+  edit: (draft: Draft) => void,
+): Promise<Draft[]> {
+  async function editAll(drafts: Draft[]): Promise<Draft[]> {
+    for (const some of chunksOf(drafts, STORES_AT_A_TIME)) {
+      for (const draft of some) edit(draft);
+      await nextTurn();
+    }
+    return drafts;
+  }
+  if (isPreview || setups.length === 0) return editAll(setups.map((setup) => new Draft(setup, context.now())));
+  const storeIds = setups.map(({ store }) => store.id);
+  return editSetups(context, by, storeIds, editAll);
+}
