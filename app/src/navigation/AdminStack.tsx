@@ -7,6 +7,10 @@ import { ChainSetupScreen } from '../screens/admin/ChainSetupScreen';
 import { EmailsScreen } from '../screens/admin/emails/EmailsScreen';
 import { ClosedDatesScreen } from '../screens/admin/hours/ClosedDatesScreen';
 import { OpeningHoursScreen } from '../screens/admin/hours/OpeningHoursScreen';
+import { ChooseStoresScreen } from '../screens/admin/many/ChooseStoresScreen';
+import { ManyDatesScreen } from '../screens/admin/many/ManyDatesScreen';
+import { ManyHoursScreen } from '../screens/admin/many/ManyHoursScreen';
+import { ManyStoresScreen } from '../screens/admin/many/ManyStoresScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -49,6 +53,10 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="UnitForm" component={UnitFormScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Tasks" component={StoreTasksScreen} />
         <Stack.Screen name="TaskForm" component={TaskFormScreen} options={GUARDED_SCREEN} />
+        <Stack.Screen name="ChooseStores" component={ChooseStoresScreen} />
+        <Stack.Screen name="ManyStores" component={ManyStoresScreen} />
+        <Stack.Screen name="ManyHours" component={ManyHoursScreen} options={GUARDED_SCREEN} />
+        <Stack.Screen name="ManyDates" component={ManyDatesScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Records" component={RecordsScreen} />
         <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -4,6 +4,13 @@ import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import type { RecordView } from '../screens/admin/records/recordItems';
 import type { UnitHistoryParams } from './routes';
 
+interface ChosenStores {
+  storeIds: string[];
+}
+
+/** The store that a unit or task is in, or those that a new one is for. */
+export type ItemPlace = { storeId: string } | ChosenStores;
+
 /** A form is handed what it edits, and creates one when handed nothing. */
 export type AdminRoutes = {
   Stores: undefined;
@@ -13,9 +20,13 @@ export type AdminRoutes = {
   OpeningHours: { store: Store };
   ClosedDates: { store: Store };
   Units: { storeId: string };
-  UnitForm: { storeId: string; unit?: Unit };
+  UnitForm: ItemPlace & { unit?: Unit };
   Tasks: { storeId: string };
-  TaskForm: { storeId: string; task?: CleaningTask };
+  TaskForm: ItemPlace & { task?: CleaningTask };
+  ChooseStores: undefined;
+  ManyStores: ChosenStores;
+  ManyHours: ChosenStores;
+  ManyDates: ChosenStores;
   Records: { storeId: string; date?: string; view?: RecordView };
   UnitHistory: UnitHistoryParams;
   Report: { storeId: string };

@@ -15,8 +15,8 @@ interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
   form: UseFormReturn<Typed, unknown, Body>;
   /** `touched` names the fields that differ from those the form opened with. */
   save: (body: Body, touched: string[]) => Promise<Saved>;
-  /** What to ask before saving this body, if anything. */
-  confirmationFor?: (body: Body) => Confirmation | undefined;
+  /** What to ask before saving this body, if anything. It can fail as a save does. */
+  confirmationFor?: (body: Body, touched: string[]) => Confirmation | undefined | Promise<Confirmation | undefined>;
   /** Where to go once saved, if not back. */
   onSaved?: (saved: Saved) => void;
   children: ReactNode;
@@ -32,24 +32,25 @@ export function AdminForm<Typed extends FieldValues, Body extends object, Saved>
   const guard = useBackGuard(isDirty, isSubmitting);
   const [asking, setAsking] = useState<{ confirmation: Confirmation; body: Body }>();
 
-  async function send(body: Body): Promise<void> {
-    try {
-      const saved = await save(body, Object.keys(dirtyFields));
-      guard.allowLeaving();
-      if (onSaved) onSaved(saved);
-      else navigation.goBack();
-    } catch (error) {
-      const { field, message } = error as ApiFault;
-      const place = field && field in form.getValues() ? (field as Path<Typed>) : 'root';
-      form.setError(place, { message }, { shouldFocus: true });
-    }
+  function showFault({ field, message }: ApiFault): void {
+    const place = field && field in form.getValues() ? (field as Path<Typed>) : 'root';
+    form.setError(place, { message }, { shouldFocus: true });
   }
 
-  const submit = form.handleSubmit(async (body) => {
-    const confirmation = confirmationFor?.(body);
+  async function send(body: Body): Promise<void> {
+    const saved = await save(body, Object.keys(dirtyFields));
+    guard.allowLeaving();
+    if (onSaved) onSaved(saved);
+    else navigation.goBack();
+  }
+
+  async function askOrSend(body: Body): Promise<void> {
+    const confirmation = await confirmationFor?.(body, Object.keys(dirtyFields));
     if (confirmation) setAsking({ confirmation, body });
     else await send(body);
-  });
+  }
+
+  const submit = form.handleSubmit((body) => askOrSend(body).catch(showFault));
 
   const footer = (
     <View className="gap-2">
@@ -68,7 +69,7 @@ export function AdminForm<Typed extends FieldValues, Body extends object, Saved>
       {asking && (
         <ConfirmDialog
           {...asking.confirmation}
-          onConfirm={() => send(asking.body)}
+          onConfirm={() => send(asking.body).catch(showFault)}
           onClose={() => setAsking(undefined)}
         />
       )}

@@ -14,6 +14,13 @@ export function ChainSetupScreen({ navigation }: AdminScreenProps<'ChainSetup'>)
   return (
     <ListPage title="Set-up" problem={problem}>
       <ScrollView contentContainerClassName="gap-2 pb-8">
+        <GroupTitle title="Stores" />
+        <ListRow
+          icon="checklist"
+          title="Change many stores"
+          detail="Add a unit or task, set hours and closed dates, open or close"
+          onPress={() => navigation.navigate('ChooseStores')}
+        />
         <GroupTitle title="Records" />
         <ListRow
           icon="file-download"

@@ -5,22 +5,19 @@ import { WEEKDAYS } from '@storelog/domain/calendar';
 import { FREQUENCIES } from '@storelog/domain/setup';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
 import { FormField } from '../../../components/forms/FormField';
+import { FormSelect } from '../../../components/forms/FormSelect';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { taskFormRule, type TaskForm } from '../formRules';
-import { useSave } from '../useSave';
-import { FormSelect } from '../../../components/forms/FormSelect';
+import { ApplyToField } from '../many/ApplyToField';
+import { useItemForm } from './useItemForm';
 
 const HOW_OFTEN = FREQUENCIES.map((frequency) => ({ value: frequency, label: FREQUENCY_NAMES[frequency] }));
 const PLANNED_DAYS = WEEKDAYS.map((label, index) => ({ value: String(index + 1), label }));
 
 export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactElement {
-  const { storeId, task } = route.params;
-  const { save } = useSave<TaskForm>({
-    id: task?.id,
-    toCreate: (body) => ({ list: 'tasks', body: { ...body, storeId } }),
-    toEdit: (id, changes) => ({ list: 'tasks', id, changes }),
-  });
+  const { task, ...place } = route.params;
+  const { page, applyTo } = useItemForm<TaskForm>('task', place, task);
 
   const form = useForm({
     resolver: standardSchemaResolver(taskFormRule),
@@ -35,7 +32,7 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
   const weekly = useWatch({ control, name: 'frequency' }) === 'weekly';
 
   return (
-    <AdminForm title={task ? 'Edit task' : 'New task'} form={form} save={save}>
+    <AdminForm {...page} form={form}>
       <FormField control={control} name="name" label="Name" />
       <FormField
         control={control}
@@ -47,6 +44,7 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
       />
       <FormSelect control={control} name="frequency" label="Frequency" options={HOW_OFTEN} />
       {weekly && <FormSelect control={control} name="weekday" label="Weekday" options={PLANNED_DAYS} />}
+      {task && <ApplyToField control={control} item={task} {...applyTo} />}
     </AdminForm>
   );
 }

@@ -6,13 +6,14 @@ import { USUAL_RANGES } from '@storelog/domain/readings';
 import { UNIT_TYPES, type UnitType } from '@storelog/domain/setup';
 import { rangeText, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import { FormField } from '../../../components/forms/FormField';
+import { FormSelect } from '../../../components/forms/FormSelect';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { AdminForm } from '../AdminForm';
 import { unitFormRule, type UnitForm } from '../formRules';
-import { useSave } from '../useSave';
+import { ApplyToField } from '../many/ApplyToField';
 import { CheckTimesField } from './CheckTimesField';
-import { FormSelect } from '../../../components/forms/FormSelect';
+import { useItemForm } from './useItemForm';
 
 const TYPES = UNIT_TYPES.map((type) => ({ value: type, label: UNIT_TYPE_NAMES[type] }));
 
@@ -24,12 +25,8 @@ const SIGNED_KEYPAD = Platform.select({
 } as const);
 
 export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactElement {
-  const { storeId, unit } = route.params;
-  const { save } = useSave<UnitForm>({
-    id: unit?.id,
-    toCreate: (body) => ({ list: 'units', body: { ...body, storeId } }),
-    toEdit: (id, changes) => ({ list: 'units', id, changes }),
-  });
+  const { unit, ...place } = route.params;
+  const { page, applyTo } = useItemForm<UnitForm>('unit', place, unit);
 
   const range = unit ?? USUAL_RANGES.fridge;
   const form = useForm({
@@ -54,7 +51,7 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
   }
 
   return (
-    <AdminForm title={unit ? 'Edit unit' : 'New unit'} form={form} save={save}>
+    <AdminForm {...page} form={form}>
       <FormField control={control} name="name" label="Name" />
       <CheckTimesField control={control} name="checkTimes" />
       <FormSelect control={control} name="type" label="Type" options={TYPES} onPicked={offerUsualRange} />
@@ -66,6 +63,7 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
         keyboardType={SIGNED_KEYPAD}
         hint={`The usual range for this type is ${rangeText(usual)}.`}
       />
+      {unit && <ApplyToField control={control} item={unit} {...applyTo} />}
       {unit && (
         <Txt tone="muted">Changes apply from the next check. Earlier checks keep their own times and range.</Txt>
       )}
