@@ -43,7 +43,7 @@ export function isWithinHours(store: StoreTimeline, date: string, time: string, 
 }
 
 /** The store had been made by the end of that date. */
-export function existedOn(store: StoreTimeline, date: string): boolean {
+function existedOn(store: StoreTimeline, date: string): boolean {
   return store.history[0].from < storeMidnight(store, addDays(date, 1));
 }
 
@@ -55,6 +55,16 @@ export function traded(store: StoreTimeline, date: string): boolean {
 /** A day of the store's life that did not trade. */
 export function isClosedDay(store: StoreTimeline, date: string): boolean {
   return !traded(store, date) && existedOn(store, date);
+}
+
+/** The store was there on some of these dates, and traded on none. */
+export function isClosedThroughout(store: StoreTimeline, dates: string[]): boolean {
+  return existedOn(store, dates[dates.length - 1]) && !dates.some((date) => traded(store, date));
+}
+
+/** A time of a day in the store's life lay outside its hours. */
+export function isClosedAt(store: StoreTimeline, date: string, time: string): boolean {
+  return !isWithinHours(store, date, time, storeInstant(store, date, time)) && existedOn(store, date);
 }
 
 /**

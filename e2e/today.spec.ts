@@ -141,7 +141,7 @@ test('a closed store takes an extra reading of its fortieth unit, which ends Out
   await chain.call('PATCH', `/admin/stores/${id}`, { token: chain.admin.token, body: { active: false } });
   await clock.set('11:00');
   const tablet = await openTablet({ viewport: { width: 390, height: 844 } });
-  await expect(shown(tablet, 'This store is closed')).toBeVisible();
+  await expect(shown(tablet, 'Store closed')).toBeVisible();
   await expect(row(tablet, 'Out of order: Fridge 40, since 09:30')).toBeVisible();
   await expect(row(tablet, 'Recheck')).toHaveCount(0);
 

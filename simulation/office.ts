@@ -1,10 +1,21 @@
-import { DAY } from '@storelog/domain/time';
+import { addDays } from '@storelog/domain/calendar';
+import { DAY, localDateAt } from '@storelog/domain/time';
 import { succeeded } from '../server/testing/client';
-import type { Dice } from './dice';
+import { createDice, type Dice } from './dice';
 import { serverTime, type World } from './world';
 
 /** They include the hours that daylight saving skips and repeats, and a window that crosses midnight. */
 export const CHECK_TIMES = ['00:00', '02:00', '02:30', '09:00', '13:00', '17:30', '23:30'];
+
+/** Most ends fall on a check time, since both are included. */
+const DAY_HOURS = [
+  null,
+  ['00:00', '23:59'],
+  ['00:00', '17:30'],
+  ['02:30', '23:30'],
+  ['09:00', '13:00'],
+  ['07:00', '21:00'],
+];
 
 /** Head office, which edits the store's set-up through the API and notes each edit in the plan. */
 export function createOffice(world: World, dice: Dice) {
@@ -47,6 +58,28 @@ export function createOffice(world: World, dice: Dice) {
     note(plan().store, { active });
   }
 
+  const hoursDice = createDice(`${world.seed}/hours`);
+
+  async function setHours() {
+    world.count('opening hours changed');
+    const openingHours = hoursDice.chance(0.4) ? null : Array.from({ length: 7 }, () => hoursDice.pick(DAY_HOURS));
+    await patch(`stores/${storeId}`, { openingHours });
+    note(plan().store, { openingHours });
+  }
+
+  /** It may be yesterday or today, which must change nothing that has fallen due. */
+  async function toggleClosedDate() {
+    const { closedDates } = plan().store.at(-1)!;
+    const near = addDays(localDateAt(plan().timeZone, world.clock.now), hoursDice.between(-1, 1));
+    const date = hoursDice.chance(0.5) ? (closedDates.at(-1) ?? near) : near;
+    const isClosed = closedDates.includes(date);
+    world.count(isClosed ? 'closed date removed' : 'closed date added');
+    await patch(`stores/${storeId}`, { [isClosed ? 'removeClosedDates' : 'addClosedDates']: [date] });
+    note(plan().store, {
+      closedDates: isClosed ? closedDates.filter((other) => other !== date) : [...closedDates, date].sort(),
+    });
+  }
+
   const edits = [
     addUnit,
     addTask,
@@ -71,6 +104,8 @@ export function createOffice(world: World, dice: Dice) {
       world.count('set-up edit');
       await dice.pick(edits)();
     }
+    if (hoursDice.chance(0.04)) await setHours();
+    if (hoursDice.chance(0.06)) await toggleClosedDate();
     const { active } = plan().store.at(-1)!;
     if (dice.chance(active ? 0.004 : 0.15)) {
       if (active) world.count('store closure');

@@ -7,9 +7,15 @@ const STEP = 30 * MINUTE;
 /** Settings as the simulated head office saved them, oldest first and timed by the server's clock. */
 export type Edits<Settings> = (Settings & { at: number })[];
 
+export interface StorePlan {
+  active: boolean;
+  openingHours: (string[] | null)[] | null;
+  closedDates: string[];
+}
+
 export interface Plan {
   timeZone: string;
-  store: Edits<{ active: boolean }>;
+  store: Edits<StorePlan>;
   units: Map<string, Edits<{ checkTimes: string[]; minC: number; maxC: number; archived: boolean }>>;
   tasks: Map<string, Edits<{ frequency: string; archived: boolean }>>;
 }
@@ -21,6 +27,11 @@ export interface Window {
 
 function inForce<Settings>(edits: Edits<Settings>, instant: number) {
   return edits.findLast(({ at }) => at < instant) ?? edits[0];
+}
+
+function hoursOf({ active, openingHours, closedDates }: StorePlan, date: string) {
+  if (!active || closedDates.includes(date)) return null;
+  return openingHours ? openingHours[(new Date(date).getUTCDay() + 6) % 7] : ['00:00', '24:00'];
 }
 
 /** Each half hour that the zone's clock reaches or skips, with the first instant at which it reads that or later. */
@@ -49,11 +60,15 @@ function weekEndingAt(mondayWall: number) {
 /** When each owed slot and period opens and closes, by record id. Only those that have closed by `until`. */
 export function owedBy(plan: Plan, until: number) {
   const owed = new Map<string, Window>();
-  const midnights: { instant: number; date: string }[] = [];
+  const days: { instant: number; date: string; traded: boolean }[] = [];
   for (const { instant, wall, date, time } of wallMarks(plan.timeZone, plan.store[0].at - 192 * HOUR, until)) {
-    if (time === '00:00') midnights.push({ instant, date });
-    if (!inForce(plan.store, instant).active) continue;
-    for (const [id, edits] of plan.units) {
+    const hours = hoursOf(inForce(plan.store, instant), date);
+    if (time === '00:00') {
+      if (days.length > 0 && instant <= plan.store[0].at) days.at(-1)!.traded = false;
+      days.push({ instant, date, traded: false });
+    }
+    if (time === '12:00' && days.length > 0) days.at(-1)!.traded = hours !== null;
+    for (const [id, edits] of hours && hours[0] <= time && time <= hours[1] ? plan.units : []) {
       const { archived, checkTimes } = inForce(edits, instant);
       const closesAt = instant + HOUR;
       if (archived || !checkTimes.includes(time) || closesAt <= edits[0].at || closesAt > until) continue;
@@ -64,7 +79,9 @@ export function owedBy(plan: Plan, until: number) {
       const { archived, frequency } = inForce(edits, instant);
       const weekly = frequency === 'weekly';
       if (archived || instant <= edits[0].at || (weekly && new Date(wall).getUTCDay() !== 1)) continue;
-      const start = midnights.at(weekly ? -8 : -2)!;
+      const period = days.slice(weekly ? -8 : -2, -1);
+      if (!period.some(({ traded }) => traded)) continue;
+      const [start] = period;
       owed.set(`${id}_${weekly ? weekEndingAt(wall) : start.date}`, { opensAt: start.instant, closesAt: instant });
     }
   }

@@ -86,7 +86,12 @@ export async function simulate(seed: number, size: Size, tally: Tally) {
   const count = (event: string, times = 1) => void (tally[event] = (tally[event] ?? 0) + times);
   try {
     const { store, password } = await chain.createStore({ timeZone });
-    const plan: Plan = { timeZone, store: [{ at: clock.now, active: true }], units: new Map(), tasks: new Map() };
+    const plan: Plan = {
+      timeZone,
+      store: [{ at: clock.now, active: true, openingHours: null, closedDates: [] }],
+      units: new Map(),
+      tasks: new Map(),
+    };
     const world: World = {
       seed,
       clock,

@@ -9,6 +9,7 @@ const SEEDS = [5, 4];
 const EVENTS = [
   ['dropped reply', 'timeout', '5xx', 'disk error', 'tablet restart', 'server outage and restart', 'set-up edit'],
   ['no reading', 'extra', 'correction', 'undo', 'could_not_do'].map((kind) => `entered: ${kind}`),
+  ['opening hours changed', 'closed date added', 'closed date removed', 'set aside: not_scheduled'],
   ['visits', 'missed record replaced', 'set aside: already_logged'],
   ['tablet clock out', 'tablet clock a day ahead', 'tablet clock reset to 2020', 'head office’s time used'],
   ['server clock ahead', 'server clock behind', 'server clock rewound', '--clock-is-right', 'request refused'],

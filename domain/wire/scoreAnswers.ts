@@ -6,6 +6,7 @@ export const storeScore = z.object({
   storeId: text,
   storeName: text,
   active: flag,
+  closed: flag.describe('It traded on none of these dates'),
   done: whole.describe('Checks with a value'),
   missed: whole,
   noReading: whole.describe('Checks that were answered with No reading'),

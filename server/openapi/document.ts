@@ -47,6 +47,12 @@ function jsonSchemaOf(rule: z.ZodTypeAny, defining?: string): JsonSchema {
   const { $schema, ...schema } = zodToJsonSchema(rule, {
     $refStrategy: 'none',
     removeAdditionalStrategy: 'strict',
+    // The library writes draft 7, whose tuples OpenAPI 3.1 spells differently.
+    postProcess(made) {
+      if (!made || !('items' in made) || !Array.isArray(made.items)) return made;
+      const { items, ...rest } = made;
+      return { ...rest, prefixItems: items };
+    },
     override(definition) {
       // The server never answers with a null here.
       if (definition === receivedAt._def) return { type: 'integer', description: receivedAt.description };

@@ -49,8 +49,16 @@ test('the summary counts each kind of outcome, and lists every store in order of
 
   const checks = { done: 2, missed: 1, outOfRange: 1, corrected: 1, noReading: 1, setAside: 0 };
   assert.deepEqual(await summary(fremantle, MONDAY), [
-    { storeId: albany.id, storeName: 'Albany', active: false, ...NO_COUNTS },
-    { storeId: store.id, storeName: 'Fremantle', active: true, ...checks, cleaningDone: 1, cleaningMissed: 1 },
+    { storeId: albany.id, storeName: 'Albany', active: false, closed: true, ...NO_COUNTS },
+    {
+      storeId: store.id,
+      storeName: 'Fremantle',
+      active: true,
+      closed: false,
+      ...checks,
+      cleaningDone: 1,
+      cleaningMissed: 1,
+    },
   ]);
 });
 

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { datesFrom } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import { COUNTS, NO_COUNTS, type Counts } from '@storelog/domain/entries/counts';
+import { isClosedThroughout } from '@storelog/domain/hours';
 import type { StoreScore } from '@storelog/domain/wire/scoreAnswers';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
@@ -33,11 +34,13 @@ async function countsByStore(queries: Queries, dates: string[]): Promise<Map<str
 /** Every store, in order of name. It adds up the counts of the range's pages, so older history costs nothing. */
 export async function storeScores(context: Context, { from, to }: DateRange): Promise<StoreScore[]> {
   await sweptToNow(context);
-  const counts = await countsByStore(context.database.queries, datesFrom(from, to));
-  return (await setupsByName(context)).map(({ store: { id, name, active } }) => ({
-    storeId: id,
-    storeName: name,
-    active,
-    ...(counts.get(id) ?? NO_COUNTS),
+  const dates = datesFrom(from, to);
+  const counts = await countsByStore(context.database.queries, dates);
+  return (await setupsByName(context)).map(({ store }) => ({
+    storeId: store.id,
+    storeName: store.name,
+    active: store.active,
+    closed: isClosedThroughout(store, dates),
+    ...(counts.get(store.id) ?? NO_COUNTS),
   }));
 }

@@ -5,7 +5,7 @@ import type { Device } from '../device';
 import type { World } from '../world';
 import { read } from './read';
 
-/** Every tablet must have emptied its queue, and have the same days as the server. */
+/** Every tablet must have emptied its queue, and have the same days as the server and the hours that head office set. */
 export async function auditTablets(world: World, devices: Device[]) {
   const broken: string[] = [];
   const stamps: Stamps = await read(world, `/stamps?storeId=${world.storeId}`);
@@ -16,7 +16,12 @@ export async function auditTablets(world: World, devices: Device[]) {
   const today = [...served.keys()].map(firstDateOf).sort().at(-1)!;
 
   for (const [index, { app, disk, durable }] of devices.entries()) {
-    const { queue, pages } = app.store.getState();
+    const { queue, pages, setup } = app.store.getState();
+    const [held, planned] = [setup.current?.store, world.stored.plan.store.at(-1)].map((store) => [
+      store?.openingHours,
+      store?.closedDates,
+    ]);
+    if (!isDeepStrictEqual(held, planned)) broken.push(`Stale hours: on tablet ${index + 1}`);
     const waiting = Math.max(disk.queueKeys().length, durable.queueKeys().length, Object.keys(queue.writes).length);
     if (waiting > 0) broken.push(`Queue not empty: tablet ${index + 1} has ${waiting}`);
     for (const [period, { items, visits }] of served) {

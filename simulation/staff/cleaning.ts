@@ -1,4 +1,4 @@
-import { cleaningDateAt, isOwed, periodOf, taskPeriodOf, type TaskPeriod } from '@storelog/domain/cleaning';
+import { cleaningDateAt, isInUse, periodOf, taskPeriodOf, type TaskPeriod } from '@storelog/domain/cleaning';
 import { cleaningOf, isEntry } from '@storelog/domain/entries/story';
 import { markDone } from '../../app/src/state/entries/cleaning';
 import { selectStory } from '../../app/src/state/selectors';
@@ -16,7 +16,7 @@ export async function clean(hands: Hands) {
   const { setup, dice, now, getState, make } = hands;
   for (const task of setup.tasks) {
     const period = periodOf(setup.store, task.frequency, cleaningDateAt(setup.store, now()));
-    if (!isOwed(setup.store, task, period) || !dice.chance(task.frequency === 'daily' ? 0.1 : 0.02)) continue;
+    if (!isInUse(task, period) || !dice.chance(task.frequency === 'daily' ? 0.1 : 0.02)) continue;
     const taskPeriod = taskPeriodOf(task, period);
     const story = selectStory(getState(), { period: period.periodKey, recordId: taskPeriod.id });
     const done = story.filter(isEntry).find(({ submissionId }) => submissionId === cleaningOf(story)?.submissionId);

@@ -2,6 +2,7 @@ import { checkGroups, type CheckGroups } from '@storelog/domain/statuses';
 import { addDays } from '@storelog/domain/calendar';
 import { checksIn } from '@storelog/domain/entries/story';
 import { dueCountOf } from '@storelog/domain/entries/unitStates';
+import { isClosedNow, nextOpening, type Opening } from '@storelog/domain/hours';
 import { slotsAround } from '@storelog/domain/schedule';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { MINUTE, SECOND } from '@storelog/domain/time';
@@ -17,6 +18,8 @@ export interface ChecksToday {
   setup: StoreSetup;
   today: string;
   groups: CheckGroups;
+  /** Null while the store is open. */
+  closed: { until: Opening | null } | null;
   /** Yesterday's, today's and tomorrow's pages of the log. */
   items: LogItem[];
 }
@@ -29,11 +32,12 @@ export function useTodaysChecks(): ChecksToday | null {
   const today = setup && storeDateAt(setup.store, now);
   const slots = useMemo(() => (setup && today ? slotsAround(setup.store, setup.units, today) : []), [setup, today]);
   const items = useLogItems(today ? [-1, 0, 1].map((days) => addDays(today, days)) : []);
-  return useMemo(
-    () =>
-      setup && today ? { setup, today, items, groups: checkGroups(setup.store, slots, checksIn(items), now) } : null,
-    [setup, today, slots, items, now],
-  );
+  return useMemo(() => {
+    if (!setup || !today) return null;
+    const { store } = setup;
+    const closed = isClosedNow(store, now) ? { until: nextOpening(store, now) } : null;
+    return { setup, today, items, closed, groups: checkGroups(store, slots, checksIn(items), now) };
+  }, [setup, today, slots, items, now]);
 }
 
 /** Checks and rechecks together. Only a recheck can fall due between minutes. */

@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import { mondayOf } from '@storelog/domain/calendar';
 import { dayText } from '@storelog/domain/dateWording';
+import { isClosedDay } from '@storelog/domain/hours';
 import { groupedBy } from '@storelog/domain/lists';
 import { storeDateAt, storeTimeAt, type Frequency } from '@storelog/domain/setup';
 import { taskChanges } from '@storelog/domain/setupChanges';
@@ -10,8 +11,8 @@ import { changesText } from './dates';
 import { signed, type Initials } from './initials';
 import { around, table, typed, type Html } from './markup';
 import { MISSED } from './readingCell';
-import { atEndOf, type Scope } from './scope';
-import { daysOfWeek, gridHead, weekBlock } from './weeks';
+import { atEndOf, loggedDates, type Scope } from './scope';
+import { CLOSED, daysOfWeek, gridHead, weekBlock } from './weeks';
 
 /** One task in one day or week. */
 export interface TaskCell {
@@ -31,8 +32,12 @@ export function taskCellOf({ taskPeriod, status, record }: CleaningLine): TaskCe
   return { id, taskId, taskName, frequency, firstDate, status, done };
 }
 
-function taskMarkup({ store }: Scope, cell: TaskCell | undefined, initials: Initials): Html {
-  if (!cell) return html`<td></td>`;
+function emptyMarkup(scope: Scope, date: string): Html {
+  const { from, to } = loggedDates(scope);
+  return html`<td>${from <= date && date <= to && isClosedDay(scope.store, date) && CLOSED}</td>`;
+}
+
+function taskMarkup({ store }: Scope, cell: TaskCell, initials: Initials): Html {
   const { id, status, done, frequency } = cell;
   const isWeekly = frequency === 'weekly';
   const outcome = done
@@ -54,7 +59,7 @@ function* weeksOf(scope: Scope, cells: TaskCell[], initials: Initials): Generato
       const days = dates.map((date) => ofTask.find(({ firstDate }) => firstDate === date));
       return html`<tr>
         <th scope="row">${typed(ofTask[0].taskName)}</th>
-        ${days.map((cell) => taskMarkup(scope, cell, initials))}
+        ${days.map((cell, day) => (cell ? taskMarkup(scope, cell, initials) : emptyMarkup(scope, dates[day])))}
       </tr>`;
     });
     yield weekBlock(monday, scope, rows);

@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
-import { asAt } from '@storelog/domain/setup';
+import { closedDaysText, openingHoursText } from '@storelog/domain/hoursWording';
+import { asAt, type StoreRevision } from '@storelog/domain/setup';
 import type { AttentionItem } from '@storelog/domain/wire/attention';
 import { arrivalsSection } from './arrivals';
 import { cleaningGrid } from './cleaning';
@@ -19,11 +20,31 @@ const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 const PARTS = { exceptions: 'Exceptions', temperatures: 'Temperatures', cleaning: 'Cleaning', visitors: 'Visitors' };
 
-function zonesText(scope: Scope): string {
+/** The store's set-up as the dates began, and each edit during them. */
+function revisionsIn(scope: Scope): StoreRevision[] {
   const { history } = scope.store;
   const start = startOf(scope);
-  const revisions = [asAt(history, start), ...history.filter(({ from }) => start <= from && from < endOf(scope))];
-  return [...new Set(revisions.map(({ timeZone }) => timeZone))].join(', then ');
+  return [asAt(history, start), ...history.filter(({ from }) => start <= from && from < endOf(scope))];
+}
+
+function zonesText(scope: Scope): string {
+  return [...new Set(revisionsIn(scope).map(({ timeZone }) => timeZone))].join(', then ');
+}
+
+/** What explains the checks and cleaning that were not owed. A store that was always open has none. */
+function hoursNote(scope: Scope): Html | false {
+  const revisions = revisionsIn(scope);
+  const texts = revisions.map(({ openingHours }) => openingHoursText(openingHours));
+  const hours = revisions.flatMap(({ from }, index) => {
+    if (texts[index] === texts[index - 1]) return [];
+    return index === 0 ? `${texts[index]}.` : `From ${moment(scope.store, from)}: ${texts[index]}.`;
+  });
+  const hasHours = revisions.some(({ openingHours }) => openingHours);
+  const closed = closedDaysText(scope.store, loggedDates(scope), fullDate);
+  if (!hasHours && !closed) return false;
+  return html`<p class="note" id="hours">
+    ${hasHours && html`<b>Opening hours.</b> ${hours.join(' ')}`} ${closed && html`<b>Closed:</b> ${closed}.`}
+  </p>`;
 }
 
 function heading(scope: Scope): Html {
@@ -36,6 +57,7 @@ function heading(scope: Scope): Html {
         All that head office held at ${moment(store, now)}. Times are on the store’s clock (${zonesText(scope)}).
         ${firstDate > from && `This store’s log begins on ${fullDate(firstDate)}.`}
       </p>
+      ${hoursNote(scope)}
     </header>
     <nav>
       <a href="#top">Summary</a>${Object.entries(PARTS).map(([id, title]) => html`<a href="#${id}">${title}</a>`)}

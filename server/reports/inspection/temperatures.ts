@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import { addDays, daysBetween } from '@storelog/domain/calendar';
 import { rangesBetween } from '@storelog/domain/chart/band';
+import { isClosedAt } from '@storelog/domain/hours';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Unit } from '@storelog/domain/setup';
 import { unitChanges } from '@storelog/domain/setupChanges';
@@ -11,7 +12,7 @@ import type { Initials } from './initials';
 import { around, table, typed, type Html } from './markup';
 import { readingMarkup, type ReadingCell } from './readingCell';
 import { atEndOf, endOf, loggedDates, startOf, type Scope } from './scope';
-import { daysOfWeek, gridHead, weekBlock } from './weeks';
+import { CLOSED, daysOfWeek, gridHead, weekBlock } from './weeks';
 
 /** Sorts after every check time. */
 const OTHER = 'other';
@@ -23,7 +24,7 @@ export function safeRangesText(scope: Scope, unit: Unit): string {
 
 /** Weeks run from the first date and not from Monday, so that only the last can be part empty. */
 function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Generator<Html> {
-  const { from } = loggedDates(scope);
+  const { from, to } = loggedDates(scope);
   const weekStartOf = (date: string): string => addDays(from, 7 * Math.floor(daysBetween(from, date) / 7));
   for (const [first, week] of groupedBy(cells, ({ localDate }) => weekStartOf(localDate))) {
     const byCheck = groupedBy(week, ({ checkTime }) => checkTime ?? OTHER);
@@ -31,7 +32,8 @@ function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Gener
       const byDate = groupedBy(byCheck.get(check)!, ({ localDate }) => localDate);
       const days = daysOfWeek(first).map((date) => {
         const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, scope.store, initials));
-        return html`<td data-date="${date}">${readings}</td>`;
+        const isClosed = !readings && check !== OTHER && date <= to && isClosedAt(scope.store, date, check);
+        return html`<td data-date="${date}">${isClosed ? CLOSED : readings}</td>`;
       });
       return html`<tr data-check="${check}">
         <th scope="row">${check === OTHER ? 'Extra' : check}</th>

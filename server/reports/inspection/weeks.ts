@@ -11,6 +11,9 @@ export function daysOfWeek(first: string): string[] {
   return datesFrom(first, addDays(first, 6));
 }
 
+/** Stands in a cell that is empty because the store was closed. */
+export const CLOSED = html`<i>Closed</i>`;
+
 /** Repeated at the top of each page. */
 export function gridHead(title: Html): Html {
   return html`<colgroup>

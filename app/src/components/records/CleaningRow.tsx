@@ -1,5 +1,6 @@
 import { isLate, type CleaningLine } from '@storelog/domain/statuses';
 import { WEEKDAYS } from '@storelog/domain/calendar';
+import { owesCleaning } from '@storelog/domain/cleaning';
 import { storeDateAt, type StoreTimeline } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
@@ -23,6 +24,7 @@ interface CleaningRowProps {
 
 const STATUS_LOOKS = {
   todo: { label: 'To do', tone: 'due', icon: 'radio-button-unchecked' },
+  notDue: { label: 'Not due', tone: 'muted', icon: 'remove' },
   late: { label: 'Late', tone: 'fault', icon: 'schedule' },
   done: { label: 'Done', tone: 'done', icon: 'check' },
   missed: { label: 'Missed', tone: 'fault', icon: 'close' },
@@ -41,7 +43,8 @@ export function CleaningRow({ line, store, onPress, showArrival }: CleaningRowPr
   const unsent = useIsUnsent(steps.find(({ receivedAt }) => receivedAt === null));
   const icon = taskPeriod.frequency === 'weekly' ? 'date-range' : 'cleaning-services';
   const today = storeDateAt(store, useNow(MINUTE));
-  const look = STATUS_LOOKS[isLate(line, today) ? 'late' : status];
+  const isExcused = status === 'todo' && !owesCleaning(store, taskPeriod);
+  const look = STATUS_LOOKS[isExcused ? 'notDue' : isLate(line, today) ? 'late' : status];
   const tellsStory = !onPress && hasStory(line);
   // It takes the detail's one line, so that the rows below stay where they are.
   const whyNot = onPress && line.reason && `Could not do: ${line.reason}`;

@@ -1,4 +1,5 @@
 import { chimeAt } from '@storelog/domain/chime';
+import { isClosedNow } from '@storelog/domain/hours';
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
@@ -23,7 +24,9 @@ export function Chime({ withToast }: ChimeProps): null {
   const toasts = useToasts();
   const unlogged = useUnlogged();
   const memory = useAppSelector(selectChimeMemory);
-  const turn = unlogged && chimeAt(unlogged.now, unlogged.today, unlogged, memory);
+  // Nobody is there to hear of a recheck, so it has its turn as the store opens.
+  const toSound = unlogged && isClosedNow(unlogged.store, unlogged.now) ? { ...unlogged, rechecks: [] } : unlogged;
+  const turn = toSound && chimeAt(toSound.now, toSound.today, toSound, memory);
   const hasNews = turn !== null && !isEqual(turn.memory, memory);
   const isLate = turn?.sounds.some((moment) => unlogged!.now - moment >= MINUTE);
 

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Empty } from '../../components/primitives/Empty';
 import { useWindowSize } from '../../hooks/useWindowSize';
+import { Banner } from '../home/Banner';
 import { CleaningGroup } from './CleaningGroup';
 import { TaskSheet } from './TaskSheet';
 import { UndoToast } from './UndoToast';
@@ -26,17 +27,23 @@ export function CleaningScreen(): ReactElement | null {
 
   if (!today) return null;
 
-  const { setup, daily, weekly } = today;
+  const { setup, isClosedToday, daily, weekly } = today;
   const group = { store: setup.store, inReach, onOpen: open, className: hasTwoPanes ? 'flex-1' : '' };
-  const whyNone = setup.store.active
-    ? 'Head office sets up the cleaning tasks.'
-    : 'Head office has marked this store as closed.';
   return (
     <View className="flex-1 bg-page">
       {daily.length + weekly.length === 0 ? (
-        <Empty icon="cleaning-services" title="No tasks" detail={whyNone} />
+        <Empty icon="cleaning-services" title="No tasks" detail="Head office sets up the cleaning tasks." />
       ) : (
         <ScrollView testID="tasks" contentContainerClassName="pb-8">
+          {isClosedToday && (
+            <View className="w-full max-w-today self-center px-4 pt-2">
+              <Banner
+                tone="muted"
+                icon="event-busy"
+                text="Today counts as closed. You can still log any cleaning that you do."
+              />
+            </View>
+          )}
           <View className={`w-full max-w-today gap-6 self-center px-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
             <CleaningGroup title="Daily" lines={daily} {...group} />
             <CleaningGroup title="This week" lines={weekly} {...group} />

@@ -1,6 +1,7 @@
 import { cleaningLines, type CleaningLine } from '@storelog/domain/statuses';
 import { cleaningDateAt, periodKeysShownOn, periodOf } from '@storelog/domain/cleaning';
 import { storiesIn } from '@storelog/domain/entries/story';
+import { isClosedDay } from '@storelog/domain/hours';
 import type { Frequency, StoreSetup } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { useAppSelector } from '../../hooks/useApp';
@@ -10,9 +11,10 @@ import { selectSetup } from '../../state/selectors';
 
 interface CleaningToday extends Record<Frequency, CleaningLine[]> {
   setup: StoreSetup;
+  isClosedToday: boolean;
 }
 
-/** Today's and this week's tasks, to do before done. Null until the store's set-up has arrived. */
+/** Today's and this week's tasks, owed or not, to do before done. Null until the store's set-up has arrived. */
 export function useCleaningToday(): CleaningToday | null {
   const setup = useAppSelector(selectSetup);
   const now = useNow(5 * SECOND);
@@ -22,8 +24,8 @@ export function useCleaningToday(): CleaningToday | null {
 
   const { store, tasks } = setup;
   const linesOf = (frequency: Frequency): CleaningLine[] =>
-    cleaningLines(store, tasks, periodOf(store, frequency, today), stories, now).sort(
+    cleaningLines(store, tasks, periodOf(store, frequency, today), stories, now, true).sort(
       (a, b) => Number(a.status === 'done') - Number(b.status === 'done'),
     );
-  return { setup, daily: linesOf('daily'), weekly: linesOf('weekly') };
+  return { setup, isClosedToday: isClosedDay(store, today), daily: linesOf('daily'), weekly: linesOf('weekly') };
 }

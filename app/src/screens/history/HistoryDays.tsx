@@ -11,6 +11,7 @@ import { TabletReadingSheet } from '../../components/records/TabletReadingSheet'
 import { useNow } from '../../hooks/useNow';
 import { COLOURS } from '../../theme/colours';
 import { OwnKnowledgeBanner } from '../home/OwnKnowledgeBanner';
+import { ClosedNote } from './ClosedNote';
 import { DayList } from './DayList';
 import { useHistoryDay, type LogName } from './useHistoryDay';
 
@@ -54,6 +55,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
     <>
       <DayList store={setup.store} items={items ?? []} empty={inPlaceOfRows()} onOpen={setOpened}>
         <DayChooser date={date} today={today} onChange={setDate} />
+        <ClosedNote store={setup.store} date={date} />
         {items && <OwnKnowledgeBanner />}
       </DayList>
       {opened && (

@@ -25,14 +25,14 @@ export type CheckItem = { key: string } & (
 
 /** Rechecks lead. A unit that is out of order comes last, unless its due check says so already. */
 export function toDoItems(checks: ChecksToday, rechecks: Recheck[], outOfOrder: OutOfOrder[]): CheckItem[] {
-  const { setup, today, groups } = checks;
+  const { setup, today, groups, closed } = checks;
   const { due, closesAt, next, round } = groups;
   const summary: Summary = {
     closesAt,
     next,
     round,
     today,
-    isClosed: !setup.store.active,
+    closed,
     hasRechecks: rechecks.length > 0,
     hasUnits: setup.units.some((unit) => !unit.archived),
   };

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { exceptionsIn } from '@storelog/domain/chart/exceptions';
 import { keyOf, type Focus } from '@storelog/domain/chart/picking';
 import type { DateRange } from '@storelog/domain/dateSpans';
+import { closedDaysText } from '@storelog/domain/hoursWording';
 import { storeDateAt, type StoreTimeline, type Unit } from '@storelog/domain/setup';
 import { unitChanges } from '@storelog/domain/setupChanges';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
@@ -50,6 +51,7 @@ export function UnitHistory(props: UnitHistoryProps): ReactElement {
   const { store, storeName, unit, dates, focus, readings, isPartial, problem, notice } = props;
   const shown = useShown(props);
   const exceptions = useMemo(() => exceptionsIn(shown?.readings ?? []), [shown]);
+  const closedDays = useMemo(() => shown && closedDaysText(store, shown.range, dayText), [store, shown]);
   const isLoading = !readings && !problem;
   const subtitle = [unit.archived && 'Archived', storeName, `Safe range ${rangeText(unit)}`];
 
@@ -67,6 +69,7 @@ export function UnitHistory(props: UnitHistoryProps): ReactElement {
             focus={focus}
             emptyText={isPartial ? 'No readings of these dates on this tablet' : 'No readings on these dates'}
           >
+            {closedDays ? <Txt variant="small" tone="hint">{`Closed: ${closedDays}`}</Txt> : null}
             {unitChanges(store, unit, shown.range).map(({ at, text }, place) => (
               <Txt key={place} variant="small" tone="hint">
                 {`${dayText(storeDateAt(store, at))}: ${text}`}

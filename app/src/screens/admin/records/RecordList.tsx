@@ -9,6 +9,7 @@ import { ReadingSheet } from '../../../components/records/ReadingSheet';
 import { VisitRow } from '../../../components/records/VisitRow';
 import { LockedContext } from '../../../hooks/LockedContext';
 import { COLOURS } from '../../../theme/colours';
+import { ClosedNote } from '../../history/ClosedNote';
 import { DayList } from '../../history/DayList';
 import type { Review } from '../attention/useReview';
 import { useServerNow } from '../useServerNow';
@@ -69,6 +70,7 @@ export function RecordList({
         )}
       >
         {children}
+        <ClosedNote store={store} date={date} />
         <Segments
           choices={RECORD_VIEWS}
           chosen={view}

@@ -23,10 +23,10 @@ export interface Figure {
   isTrouble: boolean;
 }
 
-function shareFigure(progress: Progress): Figure {
+function shareFigure(progress: Progress, closed = false): Figure {
   const { done, total } = progress;
   const text = shareText(progress);
-  if (text === null) return { text: '–', tone: 'hint', detail: 'None to count', isTrouble: false };
+  if (text === null) return { text: '–', tone: 'hint', detail: closed ? 'Closed' : 'None to count', isTrouble: false };
   if (done === total) return { text, tone: 'ink', detail: counted(done, 'done', 'done'), isTrouble: false };
   return { text, tone: 'fault', detail: counted(total - done, 'missed', 'missed'), isTrouble: true };
 }
@@ -36,13 +36,13 @@ function countFigure(count: number, tone: Colour): Figure {
 }
 
 /** A store's counts, or the chain's, as they are shown. */
-export function figuresOf(counts: Counts): Record<Measure, Figure> {
+export function figuresOf(counts: Counts & { closed?: boolean }): Record<Measure, Figure> {
   return {
-    checks: shareFigure(checksOnTime(counts)),
+    checks: shareFigure(checksOnTime(counts), counts.closed),
     unsafe: countFigure(counts.outOfRange, 'range'),
     corrected: countFigure(counts.corrected, 'ink'),
     noReading: countFigure(counts.noReading, 'ink'),
-    cleaning: shareFigure(cleaningOnTime(counts)),
+    cleaning: shareFigure(cleaningOnTime(counts), counts.closed),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isClosedDay } from '@storelog/domain/hours';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { Pill } from '../../../components/primitives/Pill';
@@ -25,6 +26,7 @@ export function StoreRow({ store, now, onPress }: StoreRowProps): ReactElement {
       >
         <View className="flex-row flex-wrap gap-2 pt-1">
           {!store.active && <Pill tone="muted" label="Closed" />}
+          {store.active && isClosedDay(store, store.today.date) && <Pill tone="muted" label="Closed today" />}
           <Pill tone={done ? 'done' : 'muted'} label={`${done} done`} />
           {missed > 0 && <Pill tone="fault" label={`${missed} missed`} />}
           {outOfRange > 0 && <Pill tone="range" label={`${outOfRange} out of range`} />}

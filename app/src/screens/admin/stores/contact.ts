@@ -1,10 +1,12 @@
+import { isClosedNow } from '@storelog/domain/hours';
 import { HOUR, MINUTE, DAY } from '@storelog/domain/time';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { counted } from '@storelog/domain/wording';
 
 /** An hour of silence from an open store is a whole check window that may have been lost. */
-export function isSilent({ active, inContact, lastSeenAt }: StoreSummary, now: number): boolean {
-  return active && !inContact && (lastSeenAt === null || now - lastSeenAt >= HOUR);
+export function isSilent(store: StoreSummary, now: number): boolean {
+  const { inContact, lastSeenAt } = store;
+  return !inContact && (lastSeenAt === null || now - lastSeenAt >= HOUR) && !isClosedNow(store, now);
 }
 
 /** The list is read again when a store loses contact, so one that is in contact has been heard since `lastSeenAt`. */
