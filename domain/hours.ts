@@ -77,18 +77,19 @@ export function isClosedNow(store: StoreTimeline, now: number): boolean {
   return !isWithinHours(store, storeDateAt(store, now), storeTimeAt(store, now), LATEST);
 }
 
-export interface Opening {
-  date: string;
-  time: string;
+export interface Closure {
+  /** When the store next opens. Null if that waits on head office. */
+  until: { date: string; time: string } | null;
 }
 
-/** Null if the store stays closed until head office changes something. */
-export function nextOpening(store: StoreTimeline, now: number): Opening | null {
+/** Null while the store is open. */
+export function closureAt(store: StoreTimeline, now: number): Closure | null {
+  if (!isClosedNow(store, now)) return null;
   const { active, openingHours } = asAt(store.history, LATEST);
-  if (!active || openingHours?.every((hours) => hours === null)) return null;
+  if (!active || openingHours?.every((hours) => hours === null)) return { until: null };
   const today = storeDateAt(store, now);
   for (let date = today; ; date = addDays(date, 1)) {
     const time = hoursOn(store, date, LATEST)?.[0];
-    if (time && (date > today || time > storeTimeAt(store, now))) return { date, time };
+    if (time && (date > today || time > storeTimeAt(store, now))) return { until: { date, time } };
   }
 }

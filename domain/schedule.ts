@@ -25,8 +25,17 @@ export function parseSlotId(id: string): Pick<Slot, 'unitId' | 'localDate' | 'ch
   return unitId && isDate(localDate) ? { unitId, localDate, checkTime: `${hours}:${minutes}` } : null;
 }
 
-/** A unit's slots on one of the store's dates. Each follows the set-up that was in force at its own due time. */
-export function unitSlotsOn(store: StoreTimeline, unit: Unit, localDate: string): Slot[] {
+/**
+ * A unit's slots on one of the store's dates, or only those whose windows end after `after` and no later than `until`.
+ * Each follows the set-up that was in force at its own due time.
+ */
+export function unitSlotsOn(
+  store: StoreTimeline,
+  unit: Unit,
+  localDate: string,
+  after = -Infinity,
+  until = Infinity,
+): Slot[] {
   const slots: Slot[] = [];
   for (const unitThen of unit.history) {
     if (unitThen.archived) continue;
@@ -34,7 +43,7 @@ export function unitSlotsOn(store: StoreTimeline, unit: Unit, localDate: string)
       // Windows open on whole minutes, also that of a check which a change of zone has jumped over.
       const dueAt = Math.ceil(storeInstant(store, localDate, checkTime) / MINUTE) * MINUTE;
       const windowEndsAt = dueAt + CHECK_WINDOW;
-      if (windowEndsAt <= unit.history[0].from) continue;
+      if (windowEndsAt <= Math.max(after, unit.history[0].from) || windowEndsAt > until) continue;
       if (asAt(unit.history, dueAt) !== unitThen || !isWithinHours(store, localDate, checkTime, dueAt)) continue;
       slots.push({
         id: slotId(unit.id, localDate, checkTime),
@@ -68,9 +77,8 @@ function datesDueBetween(store: StoreTimeline, from: number, to: number): string
 
 /** The slots whose windows end after `after` and no later than `until`: what a sweep has to look at. */
 export function slotsEndingBetween(store: StoreTimeline, units: Unit[], after: number, until: number): Slot[] {
-  const endsBetween = (slot: Slot): boolean => after < slot.windowEndsAt && slot.windowEndsAt <= until;
   return datesDueBetween(store, after - CHECK_WINDOW, until - CHECK_WINDOW).flatMap((date) =>
-    units.flatMap((unit) => unitSlotsOn(store, unit, date).filter(endsBetween)),
+    units.flatMap((unit) => unitSlotsOn(store, unit, date, after, until)),
   );
 }
 

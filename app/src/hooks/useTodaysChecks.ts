@@ -2,7 +2,7 @@ import { checkGroups, type CheckGroups } from '@storelog/domain/statuses';
 import { addDays } from '@storelog/domain/calendar';
 import { checksIn } from '@storelog/domain/entries/story';
 import { dueCountOf } from '@storelog/domain/entries/unitStates';
-import { isClosedNow, nextOpening, type Opening } from '@storelog/domain/hours';
+import { closureAt, type Closure } from '@storelog/domain/hours';
 import { slotsAround } from '@storelog/domain/schedule';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { MINUTE, SECOND } from '@storelog/domain/time';
@@ -18,8 +18,7 @@ export interface ChecksToday {
   setup: StoreSetup;
   today: string;
   groups: CheckGroups;
-  /** Null while the store is open. */
-  closed: { until: Opening | null } | null;
+  closed: Closure | null;
   /** Yesterday's, today's and tomorrow's pages of the log. */
   items: LogItem[];
 }
@@ -35,7 +34,7 @@ export function useTodaysChecks(): ChecksToday | null {
   return useMemo(() => {
     if (!setup || !today) return null;
     const { store } = setup;
-    const closed = isClosedNow(store, now) ? { until: nextOpening(store, now) } : null;
+    const closed = closureAt(store, now);
     return { setup, today, items, closed, groups: checkGroups(store, slots, checksIn(items), now) };
   }, [setup, today, slots, items, now]);
 }

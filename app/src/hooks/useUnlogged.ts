@@ -1,4 +1,5 @@
 import type { Recheck } from '@storelog/domain/entries/unsafeRuns';
+import type { Closure } from '@storelog/domain/hours';
 import type { Slot } from '@storelog/domain/schedule';
 import type { Store } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
@@ -10,6 +11,7 @@ export interface UnloggedNow {
   store: Store;
   now: number;
   today: string;
+  closed: Closure | null;
   checks: Slot[];
   rechecks: Recheck[];
   /** When the next check or recheck falls due. */
@@ -22,9 +24,9 @@ export function useUnlogged(): UnloggedNow | null {
   const needed = useRechecks();
   const now = useNow(5 * SECOND);
   if (!todays) return null;
-  const { setup, today, groups } = todays;
+  const { setup, today, closed, groups } = todays;
   const checks = groups.due.map(({ slot }) => slot);
   const rechecks = needed.filter(({ dueAt }) => dueAt <= now);
   const coming = [groups.next, ...needed].flatMap((each) => (each && each.dueAt > now ? each.dueAt : []));
-  return { store: setup.store, now, today, checks, rechecks, nextAt: coming.sort((a, b) => a - b)[0] };
+  return { store: setup.store, now, today, closed, checks, rechecks, nextAt: coming.sort((a, b) => a - b)[0] };
 }

@@ -1,5 +1,4 @@
 import { chimeAt } from '@storelog/domain/chime';
-import { isClosedNow } from '@storelog/domain/hours';
 import { MINUTE, SECOND } from '@storelog/domain/time';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
@@ -25,7 +24,7 @@ export function Chime({ withToast }: ChimeProps): null {
   const unlogged = useUnlogged();
   const memory = useAppSelector(selectChimeMemory);
   // Nobody is there to hear of a recheck, so it has its turn as the store opens.
-  const toSound = unlogged && isClosedNow(unlogged.store, unlogged.now) ? { ...unlogged, rechecks: [] } : unlogged;
+  const toSound = unlogged?.closed ? { ...unlogged, rechecks: [] } : unlogged;
   const turn = toSound && chimeAt(toSound.now, toSound.today, toSound, memory);
   const hasNews = turn !== null && !isEqual(turn.memory, memory);
   const isLate = turn?.sounds.some((moment) => unlogged!.now - moment >= MINUTE);

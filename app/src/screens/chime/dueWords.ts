@@ -4,6 +4,7 @@ import { MINUTE } from '@storelog/domain/time';
 import { counted } from '@storelog/domain/wording';
 import type { UnloggedNow } from '../../hooks/useUnlogged';
 import { momentText } from '../../theme/format';
+import { openingText, STORE_CLOSED } from '../temperatures/closedWords';
 
 export interface DueWords {
   level: 'none' | 'due' | 'pressing';
@@ -11,7 +12,7 @@ export interface DueWords {
   detail: string;
 }
 
-export function dueWords({ store, now, today, checks, rechecks, nextAt }: UnloggedNow): DueWords {
+export function dueWords({ store, now, today, closed, checks, rechecks, nextAt }: UnloggedNow): DueWords {
   const recheckCount = counted(rechecks.length, 'recheck');
   const first = checks.at(0);
   if (first) {
@@ -29,6 +30,7 @@ export function dueWords({ store, now, today, checks, rechecks, nextAt }: Unlogg
       detail: rechecks.map(({ unit }) => unit.name).join(', '),
     };
   }
+  if (closed) return { level: 'none', title: STORE_CLOSED, detail: openingText(closed, today) };
   return {
     level: 'none',
     title: 'No checks due',

@@ -13,5 +13,7 @@ interface ClosedNoteProps {
 export function ClosedNote({ store, date }: ClosedNoteProps): ReactElement | null {
   if (!isClosedDay(store, date)) return null;
   const wasPartOpen = [date, addDays(date, 1)].some((day) => hoursOn(store, date, storeMidnight(store, day)));
-  return <Banner tone="muted" icon="event-busy" text={wasPartOpen ? 'Closed for part of this day' : 'Closed all day'} />;
+  return (
+    <Banner tone="muted" icon="event-busy" text={wasPartOpen ? 'Closed for part of this day' : 'Closed all day'} />
+  );
 }

@@ -1,5 +1,4 @@
-import { addDays } from '@storelog/domain/calendar';
-import type { Opening } from '@storelog/domain/hours';
+import type { Closure } from '@storelog/domain/hours';
 import type { CheckGroups } from '@storelog/domain/statuses';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,15 +6,14 @@ import { CardFrame } from '../../components/primitives/CardFrame';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
 import { Txt } from '../../components/primitives/Txt';
-import type { ChecksToday } from '../../hooks/useTodaysChecks';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { dayText } from '../../theme/format';
+import { openingText, STORE_CLOSED } from './closedWords';
 import { Countdown } from './Countdown';
 import { RoundRing } from './RoundRing';
 
 export interface Summary extends Pick<CheckGroups, 'closesAt' | 'next' | 'round'> {
   today: string;
-  closed: ChecksToday['closed'];
+  closed: Closure | null;
   hasRechecks: boolean;
   hasUnits: boolean;
 }
@@ -23,18 +21,13 @@ export interface Summary extends Pick<CheckGroups, 'closesAt' | 'next' | 'round'
 /** A check that fell due by closing time keeps its whole window. */
 function titleOf({ closesAt, closed, round, hasRechecks }: Summary): string {
   if (closesAt) return 'Due now';
-  if (closed) return 'Store closed';
+  if (closed) return STORE_CLOSED;
   if (round.total > 0 && round.done === round.total) return 'Round done';
   return hasRechecks ? 'No round due' : 'Nothing due';
 }
 
-function openingText({ date, time }: Opening, today: string): string {
-  if (date === today) return `Opens at ${time}`;
-  return `Opens ${date === addDays(today, 1) ? 'tomorrow' : dayText(date)} at ${time}`;
-}
-
 function nextText({ next, today, closed }: Summary): string {
-  if (closed) return closed.until ? openingText(closed.until, today) : 'Until head office opens it';
+  if (closed) return openingText(closed, today);
   if (next) return `Next check ${next.localDate === today ? '' : 'tomorrow '}at ${next.checkTime}`;
   return 'No checks coming up';
 }

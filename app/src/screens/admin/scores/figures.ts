@@ -26,7 +26,8 @@ export interface Figure {
 function shareFigure(progress: Progress, closed = false): Figure {
   const { done, total } = progress;
   const text = shareText(progress);
-  if (text === null) return { text: '–', tone: 'hint', detail: closed ? 'Closed' : 'None to count', isTrouble: false };
+  if (text === null && closed) return { text: 'Closed', tone: 'hint', isTrouble: false };
+  if (text === null) return { text: '–', tone: 'hint', detail: 'None to count', isTrouble: false };
   if (done === total) return { text, tone: 'ink', detail: counted(done, 'done', 'done'), isTrouble: false };
   return { text, tone: 'fault', detail: counted(total - done, 'missed', 'missed'), isTrouble: true };
 }
