@@ -18,6 +18,7 @@ function withRevision(store: Store, datesBefore: string[], now: number): Store {
     timeZone,
     active,
     openingHours: openingHours ?? undefined,
+    ...(!active && store.history.at(-1)?.excusesCleaning && { excusesCleaning: true }),
     ...(added.length > 0 && { closedDatesAdded: added }),
     ...(removed.length > 0 && { closedDatesRemoved: removed }),
   };

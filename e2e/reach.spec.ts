@@ -178,6 +178,10 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await back();
     await visit(row(admin, 'Export'), 'Export checks');
     await back();
+    await visit(row(admin, 'Opening hours'), 'Days that differ');
+    await back();
+    await visit(row(admin, 'Closed dates'), 'Add to the list');
+    await back();
     await visit(row(admin, 'Units'), 'New unit');
     await visit(button(admin, 'Archive Fridge 1'), 'Archive Fridge 1?');
     await button(admin, 'Cancel').tap();

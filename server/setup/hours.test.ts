@@ -115,6 +115,7 @@ for (const [when, misses] of [
     if (when === 'after') await upgrade();
     await edit({ active: false });
     if (when === 'before') await upgrade();
+    await edit({ closedDates: [SUNDAY] });
 
     clock.now = perth('08:00', NEXT_MONDAY);
     await edit({ active: true });
