@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { adminCommand } from './commands/admin';
 import { backupCommand } from './commands/backup';
+import { copyCommand } from './commands/copy';
 import { serveCommand } from './commands/serve';
 import { OperatorError } from './OperatorError';
 
@@ -18,6 +19,8 @@ Settings, from the environment:
 const program = new Command('storelog')
   .description("The server of a retail chain's food safety log.")
   .version(version)
+  // A mistyped command or option is repeated, and may be an address with its password.
+  .configureOutput({ outputError: (text, write) => write(text.replace(/:\/\/.*@/, '://…@')) })
   .addHelpText('afterAll', SETTINGS_HELP);
 
 program
@@ -38,6 +41,12 @@ program
   .argument('<file>')
   .description('copy the embedded database to a new file, even while the server runs')
   .action(backupCommand);
+
+program
+  .command('copy')
+  .argument('<postgres-url>')
+  .description('copy the embedded database into an empty PostgreSQL one, with the server stopped')
+  .action(copyCommand);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);

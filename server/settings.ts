@@ -68,9 +68,14 @@ export function listeningFrom(environment: NodeJS.ProcessEnv): Listening {
   return { host: HOST, port: PORT, trustProxy: TRUST_PROXY };
 }
 
+/** Where the embedded database is or would be, also when PostgreSQL is used instead. */
+export function embeddedFileFrom(environment: NodeJS.ProcessEnv): string {
+  return databaseFileIn(resolve(readSettings(databaseRule, environment).DATA_DIR));
+}
+
 export function databaseFrom(environment: NodeJS.ProcessEnv): DatabasePlace {
-  const { DATA_DIR, DATABASE_URL } = readSettings(databaseRule, environment);
-  return DATABASE_URL ? { url: DATABASE_URL } : { file: databaseFileIn(resolve(DATA_DIR)) };
+  const { DATABASE_URL } = readSettings(databaseRule, environment);
+  return DATABASE_URL ? { url: DATABASE_URL } : { file: embeddedFileFrom(environment) };
 }
 
 export function mailFrom(environment: NodeJS.ProcessEnv): MailSettings | undefined {

@@ -2,14 +2,26 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { TIMETABLE } from '../clock/Jobs';
+import { holdsChain } from '../database/copy/source';
 import { openDatabase } from '../database/open';
 import { demoInstallation } from '../demo/demoInstallation';
 import { keepDemoGoing } from '../demo/seedDemo';
-import { databaseFrom, listeningFrom, mailFrom } from '../settings';
+import { explained, OperatorError } from '../OperatorError';
+import { databaseFrom, embeddedFileFrom, listeningFrom, mailFrom } from '../settings';
 import { startServer, type Installation } from '../start';
 
 /** The build puts this beside the bundled server. */
 const WEB_ROOT = join(__dirname, 'web');
+
+/** An empty PostgreSQL in place of the chain's database would turn every tablet's sign-in away. */
+async function refuseToLeaveBehind(file: string): Promise<void> {
+  const advice = 'Move it with storelog copy, or correct DATABASE_URL. To start afresh, run: storelog admin <email>';
+  const isHeld = await explained(
+    async () => holdsChain(file),
+    (cause) => `PostgreSQL is empty, and ${file} may hold your chain (${cause}). ${advice}`,
+  );
+  if (isHeld) throw new OperatorError(`PostgreSQL is empty, and ${file} holds a chain. ${advice}`);
+}
 
 async function realInstallation(): Promise<Installation> {
   const mail = mailFrom(process.env);
@@ -19,6 +31,7 @@ async function realInstallation(): Promise<Installation> {
     .select('login')
     .where('role', '=', 'admin')
     .executeTakeFirst();
+  if (!admin && database.engine === 'postgres') await refuseToLeaveBehind(embeddedFileFrom(process.env));
   return { database, mail, notes: admin ? [] : ['There is no admin yet. Create one with: storelog admin <email>'] };
 }
 

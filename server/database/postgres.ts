@@ -2,11 +2,12 @@ import { Kysely, PostgresDialect, type LogConfig } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '@storelog/domain/time';
+import { refuseUnfinishedTarget } from './copy/marks';
 import { DiskWatch } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
-function connect(connectionString: string, limits: PoolConfig, log?: LogConfig): Queries {
+export function connectToPostgres(connectionString: string, limits: PoolConfig, log?: LogConfig): Queries {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 5 * SECOND, ...limits });
@@ -17,8 +18,9 @@ function connect(connectionString: string, limits: PoolConfig, log?: LogConfig):
 }
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
-  const patient = connect(url, {});
+  const patient = connectToPostgres(url, {});
   try {
+    await refuseUnfinishedTarget(patient);
     await refuseNewerDatabase(patient);
     await migrate(patient, { engine: 'postgres', log });
   } finally {
@@ -31,7 +33,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     idle_in_transaction_session_timeout: 10 * SECOND,
   };
   const disk = new DiskWatch();
-  const queries = connect(url, limits, disk.hear);
+  const queries = connectToPostgres(url, limits, disk.hear);
   // PostgreSQL clears old row versions in its own time.
   return { engine: 'postgres', queries, scrub: async () => {}, checkHealth: () => disk.check(queries) };
 }

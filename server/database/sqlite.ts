@@ -16,6 +16,8 @@ import {
 import type { Logger } from 'pino';
 import { memoise } from '@storelog/domain/memoise';
 import { SECOND } from '@storelog/domain/time';
+import { OperatorError } from '../OperatorError';
+import { refuseCopiedSource } from './copy/marks';
 import { DiskWatch, isBusy } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
@@ -98,6 +100,8 @@ export async function openSqlite(file: string, log: Logger): Promise<Database> {
   const queries = new Kysely<Tables>({ dialect: dialectOf(handle), log: disk.hear });
   try {
     await refuseNewerDatabase(queries);
+    // Not before the first read, which may have waited for the copy to end.
+    refuseCopiedSource(file);
     handle.pragma('journal_mode = WAL');
     // A WAL database reopens at NORMAL, which can lose commits in a power cut.
     handle.pragma('synchronous = FULL');
@@ -109,7 +113,8 @@ export async function openSqlite(file: string, log: Logger): Promise<Database> {
     handle.pragma('secure_delete = ON');
   } catch (error) {
     handle.close();
-    throw error;
+    if (!isBusy(error)) throw error;
+    throw new OperatorError(`Another program, such as storelog copy, has locked ${file}. Wait for it to finish.`);
   }
   return { engine: 'sqlite', queries, scrub: scrubber(handle, queries), checkHealth: () => disk.check(queries) };
 }
