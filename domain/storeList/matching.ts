@@ -1,0 +1,65 @@
+import { groupedBy } from '../lists';
+import { nameKey } from '../typed';
+import type { KnownStore } from '../wire/imports';
+import type { ListedStore } from './rows';
+
+// Which rows already have a store. It goes by the list and the server alone, so any browser gets the same answer.
+
+function idKey(id: string): string {
+  return `id:${id}`;
+}
+
+function namesOf({ name, imported }: KnownStore): string[] {
+  return [...new Set([name, imported?.name ?? name].map(nameKey))];
+}
+
+/** Among stores of one name, these tell which is a row's, the surest first. */
+const LIKENESSES: ((row: ListedStore, store: KnownStore) => boolean)[] = [
+  (row, store) => row.notifyEmail === store.notifyEmail && row.timeZone === store.timeZone,
+  (row, store) => row.notifyEmail === store.notifyEmail,
+  (row, store) => row.timeZone === store.timeZone,
+  () => true,
+];
+
+/**
+ * A row's store has its ID and its name, or else was imported under its name. Each store is one row's, so a list with
+ * three Springfields has three stores in the end, in whatever order and however many runs.
+ */
+export function matchStores(rows: ListedStore[], known: KnownStore[]): Map<ListedStore, KnownStore> {
+  const matches = new Map<ListedStore, KnownStore>();
+  const byId = new Map<string | undefined, KnownStore>(known.map((store) => [store.id, store]));
+  for (const row of rows) {
+    const store = byId.get(row.id);
+    if (store && namesOf(store).includes(nameKey(row.name))) matches.set(row, store);
+  }
+
+  const matched = new Set(matches.values());
+  const named = known.flatMap((store) => (store.imported ? namesOf(store).map((name) => ({ name, store })) : []));
+  const byName = groupedBy(named, ({ name }) => name);
+  const open = rows.filter((row) => !byId.has(row.id)).map((row) => ({ row, namesakes: byName.get(nameKey(row.name)) }));
+  for (const isLike of LIKENESSES) {
+    for (const { row, namesakes = [] } of open.filter(({ row }) => !matches.has(row))) {
+      // Two IDs from lists are two stores. An ID that was made says nothing.
+      const mayBe = (store: KnownStore): boolean => !row.id || store.imported?.key !== idKey(store.id);
+      const found = namesakes.find(({ store }) => !matched.has(store) && mayBe(store) && isLike(row, store));
+      if (!found) continue;
+      matches.set(row, found.store);
+      matched.add(found.store);
+    }
+  }
+  return matches;
+}
+
+/** Gives each new row a key that no store has. Two runs of one list pick the same keys, and so make one store each. */
+export function keyMaker(known: KnownStore[]): (row: ListedStore) => string {
+  const taken = new Set(known.map(({ imported }) => imported?.key));
+  const counts = new Map<string, number>();
+  return ({ id, name }) => {
+    if (id) return idKey(id);
+    const stem = [...nameKey(name)].slice(0, 150).join('').trim();
+    let count = (counts.get(stem) ?? 0) + 1;
+    while (taken.has(`${count}:${stem}`)) count++;
+    counts.set(stem, count);
+    return `${count}:${stem}`;
+  };
+}
