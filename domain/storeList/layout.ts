@@ -29,8 +29,9 @@ export function guessHeader(rows: TableRow[]): TableRow | null {
   const candidates = top.flatMap((row, index) => {
     const isTitle = isWide && filledCells(row).length === 1;
     const isStore = row.cells.some((cell) => /@|^\d+$/.test(cell));
-    // A word such as "Supermarket" heads nothing if it also stands in the next row.
-    const count = headingCount(row.cells.filter((cell, place) => cell !== top[index + 1]?.cells[place]));
+    // A word such as "Supermarket" heads nothing if other rows have it in that column.
+    const others = top.filter(({ cells }) => String(cells) !== String(row.cells));
+    const count = headingCount(row.cells.filter((cell, place) => others.every(({ cells }) => cells[place] !== cell)));
     const isBelowStores = top.slice(0, index).some((above) => filledCells(above).length >= row.cells.length);
     return isTitle || count < (isStore || (isWide && isBelowStores) ? 2 : 1) ? [] : { row, count };
   });

@@ -13,11 +13,17 @@ function namesOf({ name, imported }: KnownStore): string[] {
   return [...new Set([name, imported?.name ?? name].map(nameKey))];
 }
 
+/** Two IDs from lists are two stores. An ID that was made says nothing. */
+function mayBe(row: ListedStore, store: KnownStore): boolean {
+  return !row.id || store.imported?.key !== idKey(store.id);
+}
+
 /** Among stores of one name, these tell which is a row's, the surest first. */
 const LIKENESSES: ((row: ListedStore, store: KnownStore) => boolean)[] = [
   (row, store) => row.notifyEmail === store.notifyEmail && row.timeZone === store.timeZone,
   (row, store) => row.notifyEmail === store.notifyEmail,
-  (row, store) => row.timeZone === store.timeZone,
+  (row, store) => !row.notifyEmail && row.timeZone === store.timeZone,
+  (row) => !row.notifyEmail && !row.timeZone,
   () => true,
 ];
 
@@ -36,15 +42,17 @@ export function matchStores(rows: ListedStore[], known: KnownStore[]): Map<Liste
   const matched = new Set(matches.values());
   const named = known.flatMap((store) => (store.imported ? namesOf(store).map((name) => ({ name, store })) : []));
   const byName = groupedBy(named, ({ name }) => name);
-  const open = rows.filter((row) => !byId.has(row.id)).map((row) => ({ row, namesakes: byName.get(nameKey(row.name)) }));
-  for (const isLike of LIKENESSES) {
-    for (const { row, namesakes = [] } of open.filter(({ row }) => !matches.has(row))) {
-      // Two IDs from lists are two stores. An ID that was made says nothing.
-      const mayBe = (store: KnownStore): boolean => !row.id || store.imported?.key !== idKey(store.id);
-      const found = namesakes.find(({ store }) => !matched.has(store) && mayBe(store) && isLike(row, store));
-      if (!found) continue;
-      matches.set(row, found.store);
-      matched.add(found.store);
+  const open = rows.filter((row) => !byId.has(row.id));
+  // A store whose ID was made is more likely to be that of a row with none.
+  for (const some of [open.filter(({ id }) => !id), open.filter(({ id }) => id)]) {
+    for (const isLike of LIKENESSES) {
+      for (const row of some.filter((one) => !matches.has(one))) {
+        const { store } =
+          byName.get(nameKey(row.name))?.find(({ store }) => !matched.has(store) && mayBe(row, store) && isLike(row, store)) ?? {};
+        if (!store) continue;
+        matches.set(row, store);
+        matched.add(store);
+      }
     }
   }
   return matches;

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { ADMIN_LOCK_AFTER } from '@storelog/domain/wire/auth';
 import { LockedContext } from '../../hooks/LockedContext';
+import { StayUnlockedContext } from '../../hooks/StayUnlockedContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { useIdle } from '../../hooks/useIdle';
 import { lockOnServer } from '../../state/office/lockOnServer';
@@ -34,7 +35,7 @@ export function AdminLock({ children }: AdminLockProps): ReactElement {
   return (
     <View className="flex-1" {...activity}>
       <View aria-hidden={locked} className="absolute inset-0" style={{ display: locked ? 'none' : 'flex' }}>
-        <LockedContext value={locked}>{children}</LockedContext>
+        <LockedContext value={locked}><StayUnlockedContext value={touch}>{children}</StayUnlockedContext></LockedContext>
       </View>
       {locked && <SignInScreen lockedLogin={login} />}
     </View>

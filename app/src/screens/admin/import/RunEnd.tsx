@@ -4,7 +4,7 @@ import { counted } from '@storelog/domain/wording';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { Problem } from '../../../components/primitives/Problem';
 import { Txt } from '../../../components/primitives/Txt';
-import { useOpenStoresMutation } from '../../../state/office/importApi';
+import { useChangeManyMutation } from '../../../state/office/manyApi';
 import { ConfirmDialog } from '../ConfirmDialog';
 import type { Running } from './useRun';
 
@@ -16,13 +16,18 @@ interface RunEndProps {
 
 /** What came of the run, and the two things left to do: keep the passwords, and open the stores. */
 export function RunEnd({ run, results, running: { isHandedOver, savePasswords } }: RunEndProps): ReactElement {
-  const [openStores] = useOpenStoresMutation();
+  const [changeMany] = useChangeManyMutation();
   const [step, setStep] = useState<'closed' | 'asking' | 'opened'>('closed');
   const imported = results.filter(({ password }) => password);
   const unfinished = results.filter(({ isUnfinished }) => isUnfinished);
   // Not a store that was here before, which head office may have closed on purpose.
   const [closedIds] = useState(imported.flatMap(({ store }) => (store?.active === false ? store.id : [])));
   const closed = counted(closedIds.length, 'store');
+
+  async function open(): Promise<void> {
+    await changeMany({ list: 'stores', body: { ids: closedIds, set: { active: true } } }).unwrap();
+    setStep('opened');
+  }
 
   return (
     <>
@@ -61,7 +66,7 @@ export function RunEnd({ run, results, running: { isHandedOver, savePasswords } 
           title={`Open ${closed}?`}
           consequence="Checks fall due from the next check time, and are missed in any store that has no tablet yet."
           action="Open stores"
-          onConfirm={() => openStores(closedIds).unwrap().then(() => setStep('opened'))}
+          onConfirm={open}
           onClose={() => setStep((now) => (now === 'asking' ? 'closed' : now))}
         />
       )}

@@ -7,7 +7,8 @@ import { useStoresQuery } from '../../../state/office/officeApi';
 interface CopyFromFieldProps<Typed extends FieldValues, Body> {
   control: Control<Typed, unknown, Body>;
   name: Path<Typed>;
-  disabled: boolean;
+  label?: string;
+  disabled?: boolean;
 }
 
 export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFieldProps<Typed, Body>): ReactElement {
@@ -21,7 +22,7 @@ export function CopyFromField<Typed extends FieldValues, Body>(props: CopyFromFi
   );
   return (
     <>
-      <FormSelect {...props} label="Copy units and tasks from" options={options} search />
+      <FormSelect label="Copy units and tasks from" {...props} options={options} search />
       {!stores && <Problem message={error?.message} />}
     </>
   );
