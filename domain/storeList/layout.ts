@@ -68,7 +68,8 @@ export function guessPlaces(rows: TableRow[], header: TableRow | null, readZone:
   /** "Store" or "Branch" may head either names or IDs, so its cells have to suit. */
   function headed(column: Column, suits: (cells: string[]) => boolean = () => true): number | null {
     const rankOf = ({ heading }: { heading: string }): number => headingRank(column, heading);
-    const isEither = (heading: string): boolean => Math.min(headingRank('name', heading), headingRank('id', heading)) >= 0;
+    const isEither = (heading: string): boolean =>
+      Math.min(headingRank('name', heading), headingRank('id', heading)) >= 0;
     const found = free.filter((one) => rankOf(one) >= 0 && (!isEither(one.heading) || suits(one.cells)));
     return take(found.sort((a, b) => rankOf(a) - rankOf(b))[0]);
   }

@@ -48,7 +48,9 @@ export function matchStores(rows: ListedStore[], known: KnownStore[]): Map<Liste
     for (const isLike of LIKENESSES) {
       for (const row of some.filter((one) => !matches.has(one))) {
         const { store } =
-          byName.get(nameKey(row.name))?.find(({ store }) => !matched.has(store) && mayBe(row, store) && isLike(row, store)) ?? {};
+          byName
+            .get(nameKey(row.name))
+            ?.find(({ store }) => !matched.has(store) && mayBe(row, store) && isLike(row, store)) ?? {};
         if (!store) continue;
         matches.set(row, store);
         matched.add(store);

@@ -41,7 +41,10 @@ test('a list that is run again after any breaks, in any order, ends with one sto
       const known: KnownStore[] = [];
       for (const [rows, sent] of [...broken, [last, Infinity] as const]) {
         for (const { key, id, replaces, password, ...fields } of runOf(rows, known).rows.slice(0, sent)) {
-          assert.equal(Boolean(replaces), known.some(({ imported }) => imported!.key === key));
+          assert.equal(
+            Boolean(replaces),
+            known.some(({ imported }) => imported!.key === key),
+          );
           if (!replaces) known.push(storeOf(id ?? `made${known.length}`, fields, { key }));
         }
       }
@@ -91,7 +94,10 @@ test('the file has a password only where it is the store’s now, and nothing th
     storeOf('c', {}, { key: 'id:c', password: 'changed' }),
   ];
   const results = resultsOf(run, known);
-  assert.deepEqual(results.map(({ isUnfinished }) => isUnfinished), [false, true, false, true]);
+  assert.deepEqual(
+    results.map(({ isUnfinished }) => isUnfinished),
+    [false, true, false, true],
+  );
   assert.deepEqual(Papa.parse(passwordFile(results).trimEnd()).data.slice(1), [
     ['1', "'=1+1", '0042\t', 'password one', 'office@example.com', 'Sign in as 0042.'],
     ['2', 'Albany', 'b', '', 'office@example.com', 'Another import has given it a password.'],

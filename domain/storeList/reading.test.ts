@@ -56,16 +56,23 @@ test('a heading that could mean either is told by its cells', () => {
 });
 
 test('a list with no header is read by what its columns hold', () => {
-  const list = '007,Albany,Supermarket,6330,a@example.com,Australia/Perth\n008,Bondi,Supermarket,2026,,Australia/Sydney';
+  const list =
+    '007,Albany,Supermarket,6330,a@example.com,Australia/Perth\n008,Bondi,Supermarket,2026,,Australia/Sydney';
   const stores = ['1|Albany|007|Australia/Perth|a@example.com', '2|Bondi|008|Australia/Sydney'];
   assert.deepEqual(storesIn(list), stores);
-  assert.deepEqual(read(`Our stores\n${list}`).leftOut.map(({ name }) => name), ['Our stores']);
+  assert.deepEqual(
+    read(`Our stores\n${list}`).leftOut.map(({ name }) => name),
+    ['Our stores'],
+  );
   assert.deepEqual(storesIn('Albany,Supermarket\nBondi,Express\nCairns,Supermarket').length, 3);
 });
 
 test('one column of names keeps its commas', () => {
   assert.deepEqual(storesIn('Albany\nPerth, Hay St\nBroome'), ['1|Albany', '2|Perth, Hay St', '3|Broome']);
-  assert.deepEqual(storesIn('Store name\nPerth, Hay St\nPerth, Barrack St'), ['2|Perth, Hay St', '3|Perth, Barrack St']);
+  assert.deepEqual(storesIn('Store name\nPerth, Hay St\nPerth, Barrack St'), [
+    '2|Perth, Hay St',
+    '3|Perth, Barrack St',
+  ]);
 });
 
 test('each bad row is named by its number in the spreadsheet, with every reason', () => {

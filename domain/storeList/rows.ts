@@ -45,7 +45,14 @@ function readStore({ number, cells }: TableRow, { places }: Layout, readZone: Zo
   }
 
   const { shape } = storeFields;
-  const name = given('name', shape.name) ?? '';
+  const name =
+    given(
+      'name',
+      shape.name,
+      cellOf('name')
+        .replace(/ +/g, ' ')
+        .replace(/^[–—?-]+$/, ''),
+    ) ?? '';
   // A spreadsheet is told to keep zeros with a leading apostrophe.
   const id = given('id', storeIdRule, cellOf('id').replace(/^'/, ''));
   const address = cellOf('notifyEmail').replace(/^mailto:|^[^@]*<(.*)>$/i, '$1');
@@ -64,7 +71,7 @@ function strayTest(body: TableRow[], { header, places }: Layout): (row: TableRow
   const titlesEnd = header ? 0 : (body.find((row) => filledCells(row).length > 1)?.number ?? 0);
   return (row) => {
     const filled = filledCells(row);
-    if (filled.some((cell) => TOTAL.test(cell))) return 'It is a total.';
+    if ([filled[0], row.cells[places.name ?? -1] ?? ''].some((cell) => TOTAL.test(cell))) return 'It is a total.';
     if (String(filled) === String(header && filledCells(header))) return 'It repeats the headings.';
     if (filled.length === 1 && (row.number < titlesEnd || fuller.length > body.length / 2))
       return 'It has only one cell, like a title or a note.';

@@ -30,7 +30,9 @@ export function startRun(plan: Plan, { timeZone, notifyEmail, ...run }: RunSetti
 
 /** Whether the run makes any ID or password, which the admin then has to be given. */
 export function needsFile({ planned }: Run): boolean {
-  return planned.some(({ step, id, password, store }) => step !== 'leave' && !(password && id && id === (store?.id ?? id)));
+  return planned.some(
+    ({ step, id, password, store }) => step !== 'leave' && !(password && id && id === (store?.id ?? id)),
+  );
 }
 
 /** A row of the list after its run. */

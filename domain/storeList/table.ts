@@ -31,7 +31,7 @@ export function filledCells({ cells }: TableRow): string[] {
 function readCell(cell: string): string {
   return readLine(cell)
     .replace(/^="(.*)"$/, '$1')
-    .replace(/\s+/g, ' ');
+    .replace(/\s/g, ' ');
 }
 
 function split(text: string, delimiter: string, preview = 0): Table {

@@ -11,6 +11,7 @@ import { ChooseStoresScreen } from '../screens/admin/many/ChooseStoresScreen';
 import { ManyDatesScreen } from '../screens/admin/many/ManyDatesScreen';
 import { ManyHoursScreen } from '../screens/admin/many/ManyHoursScreen';
 import { ManyStoresScreen } from '../screens/admin/many/ManyStoresScreen';
+import { ImportScreen } from '../screens/admin/import/ImportScreen';
 import { OfficeProvider } from '../screens/admin/OfficeProvider';
 import { ExportScreen } from '../screens/admin/records/ExportScreen';
 import { RecordsScreen } from '../screens/admin/records/RecordsScreen';
@@ -65,6 +66,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ChainSetup" component={ChainSetupScreen} />
         <Stack.Screen name="Emails" component={EmailsScreen} options={GUARDED_SCREEN} />
+        <Stack.Screen name="Import" component={ImportScreen} options={GUARDED_SCREEN} />
       </Stack.Navigator>
     </AdminLock>
   );

@@ -33,6 +33,7 @@ export type AdminRoutes = {
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
   ChainSetup: undefined;
+  Import: undefined;
   Emails: undefined;
   /** Without a store, it is the chain's. */
   Export: { storeId?: string; range?: DateRange };

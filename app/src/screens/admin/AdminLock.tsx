@@ -35,7 +35,9 @@ export function AdminLock({ children }: AdminLockProps): ReactElement {
   return (
     <View className="flex-1" {...activity}>
       <View aria-hidden={locked} className="absolute inset-0" style={{ display: locked ? 'none' : 'flex' }}>
-        <LockedContext value={locked}><StayUnlockedContext value={touch}>{children}</StayUnlockedContext></LockedContext>
+        <LockedContext value={locked}>
+          <StayUnlockedContext value={touch}>{children}</StayUnlockedContext>
+        </LockedContext>
       </View>
       {locked && <SignInScreen lockedLogin={login} />}
     </View>

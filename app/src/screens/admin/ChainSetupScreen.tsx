@@ -16,6 +16,12 @@ export function ChainSetupScreen({ navigation }: AdminScreenProps<'ChainSetup'>)
       <ScrollView contentContainerClassName="gap-2 pb-8">
         <GroupTitle title="Stores" />
         <ListRow
+          icon="playlist-add"
+          title="Import stores"
+          detail="Paste a list from a spreadsheet"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ListRow
           icon="checklist"
           title="Change many stores"
           detail="Add a unit or task, set hours and closed dates, open or close"

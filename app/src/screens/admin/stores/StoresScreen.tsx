@@ -49,7 +49,12 @@ export function StoresScreen({ navigation }: AdminScreenProps<'Stores'>): ReactE
           icon="storefront"
           title="No stores yet"
           detail="Create a store, then give its ID and password to its staff."
-          action={<View className="gap-2"><Button label="New store" onPress={newStore} /><Button kind="plain" label="Import stores" onPress={() => navigation.navigate('Import')} /></View>}
+          action={
+            <View className="gap-2">
+              <Button label="New store" onPress={newStore} />
+              <Button kind="plain" label="Import stores" onPress={() => navigation.navigate('Import')} />
+            </View>
+          }
         />
       ) : (
         stores && (
