@@ -67,13 +67,18 @@ export async function memoryOf(page: Page) {
 }
 
 /** The rows that start with a time, from the top down, each as its time, subject and outcome. */
-export function timedRows(page) {
+export function timedRows(page: Page) {
   return page
     .getByText(/^\d\d:\d\d$/)
     .evaluateAll((times) =>
       times
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((time) => `${time.textContent} ${time.nextSibling.firstChild.innerText}`.replace(/[\s\p{Co}]+/gu, ' ')),
+        .map((time) =>
+          `${time.textContent} ${(time.nextSibling!.firstChild as HTMLElement).innerText}`.replace(
+            /[\s\p{Co}]+/gu,
+            ' ',
+          ),
+        ),
     );
 }
 
