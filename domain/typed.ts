@@ -105,12 +105,16 @@ const PLAIN_LETTERS: Record<string, string | undefined> = {
   æ: 'ae', ð: 'd', đ: 'd', ə: 'e', ħ: 'h', ı: 'i', ł: 'l', ŋ: 'n', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th', ŧ: 't', ς: 'σ',
 };
 
-function plainWords(text: string): string[] {
+/** In lower case, with no accents or apostrophes. Visitors' keys are stored in this form, so a change must remake them. */
+export function plainText(text: string): string {
   return nameKey(text)
     .normalize('NFD')
     .replace(/[\p{Mn}'‘’ʻʼ]/gu, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .split(/[\s\p{P}]+/u);
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
+
+function plainWords(text: string): string[] {
+  return plainText(text).split(/[\s\p{P}]+/u);
 }
 
 /** Finds a name that has every typed word in it, whatever the case, accents and punctuation. */

@@ -26,6 +26,8 @@ export interface ServerOptions extends HttpOptions {
   /** 0 lets the system choose. */
   port: number;
   mail?: MailSettings;
+  /** Visitors are erased this long after their visit. Without it, never. */
+  visitorRetentionDays?: number;
   now: () => number;
   /** When the server started, by its clock as that stands. Without it, the clock is taken never to be set. */
   startedAt?: () => number;
@@ -39,7 +41,7 @@ export interface ServerOptions extends HttpOptions {
 }
 
 /** What a server runs on, and what to tell whoever started it. */
-export interface Installation extends Pick<ServerOptions, 'database' | 'mail'> {
+export interface Installation extends Pick<ServerOptions, 'database' | 'mail' | 'visitorRetentionDays'> {
   notes: string[];
 }
 
@@ -51,6 +53,7 @@ export interface RunningServer {
   outbox: Outbox;
   /** Sweeps up to now, after any sweep that is under way. */
   sweep(): Promise<void>;
+  tendVisitors(): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -81,7 +84,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = { ...contextFor(database, options.now, options.logTo), ...(startedAt && { startedAt }) };
   const outbox = new Outbox(context, mail, [...ALERT_EMAILS, visitEmails]);
   const watch = new StampWatch(database.queries);
-  const jobs = new Jobs(context, outbox, mail !== undefined);
+  const jobs = new Jobs(context, outbox, mail !== undefined, options.visitorRetentionDays);
   const routes = apiRoutes(context, outbox, watch).map((route) => guarded(route, jobs.clock));
   const app = await buildApp(context, routes, gateFor(context), options);
   guardRequests(app, routes, jobs.clock);
@@ -101,5 +104,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await Promise.all([jobs.close(), stopListening(app, graceMs), outbox.close(graceMs)]);
   }
 
-  return { url, app, context, routes, outbox, sweep: () => jobs.sweep(), close };
+  return {
+    url,
+    app,
+    context,
+    routes,
+    outbox,
+    sweep: () => jobs.sweep(),
+    tendVisitors: () => jobs.tendVisitors(),
+    close,
+  };
 }

@@ -16,14 +16,14 @@ export async function noteVisits(transaction: Queries, visits: VisitPublic[], oc
 }
 
 /** A note on a visitor's card may well name them. */
-export async function eraseReviewNotes(transaction: Queries, visitId: string): Promise<void> {
-  const id = itemId('expired_card', visitId);
-  const reviews = await transaction.selectFrom('reviews').selectAll().where('item_id', '=', id).execute();
-  for (const { position, note } of reviews) {
+export async function eraseReviewNotes(transaction: Queries, visitIds: string[]): Promise<void> {
+  const ids = visitIds.map((visitId) => itemId('expired_card', visitId));
+  const reviews = await transaction.selectFrom('reviews').selectAll().where('item_id', 'in', ids).execute();
+  for (const { item_id, position, note } of reviews) {
     await transaction
       .updateTable('reviews')
       .set({ note: blanked(note) })
-      .where('item_id', '=', id)
+      .where('item_id', '=', item_id)
       .where('position', '=', position)
       .execute();
   }

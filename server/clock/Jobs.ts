@@ -6,6 +6,8 @@ import { lockIdleSessions } from '../auth/adminLock';
 import type { Context } from '../context';
 import { sweepMissed } from '../entries/sweep';
 import type { Outbox } from '../mail/Outbox';
+import { keyPastVisits } from '../visits/keys';
+import { eraseOldVisitors } from '../visits/retention';
 import { ClockWatch } from './ClockWatch';
 
 /** How often each job runs, in milliseconds. */
@@ -21,11 +23,13 @@ export class Jobs {
   private readonly running = new Set<Promise<unknown>>();
   private lastSweep: Promise<unknown> = Promise.resolve();
   private turning: Promise<void> | undefined;
+  private tending: Promise<unknown> | undefined;
 
   constructor(
     private readonly context: Context,
     private readonly outbox: Outbox,
     private readonly hasMailServer: boolean,
+    private readonly visitorRetentionDays: number | undefined,
   ) {
     this.clock = new ClockWatch(context, this.stopping.signal, () => void this.catchUp());
   }
@@ -35,6 +39,7 @@ export class Jobs {
     return this.run(async () => {
       await lockIdleSessions(this.context);
       void this.sweep();
+      void this.tendVisitors();
       if (this.hasMailServer) await this.outbox.bringForward();
       void this.outbox.deliver();
     });
@@ -60,8 +65,18 @@ export class Jobs {
     return thisSweep;
   }
 
+  /** Makes past visits searchable, and erases those that are too old. It joins a run that is under way. */
+  tendVisitors(): Promise<unknown> {
+    const { context, outbox, visitorRetentionDays: days, stopping } = this;
+    return (this.tending ??= this.run(async () => {
+      await keyPastVisits(context.database, stopping.signal);
+      if (days !== undefined) await eraseOldVisitors(context, outbox, days, stopping.signal);
+    }).finally(() => (this.tending = undefined)));
+  }
+
   keepTo({ sweep, mail, lock, urgent }: Timetable): void {
     this.every(sweep, () => this.sweep());
+    this.every(sweep, () => this.tendVisitors());
     this.every(mail, () => this.run(() => void this.outbox.deliver()));
     this.every(lock, () => this.run(() => lockIdleSessions(this.context)));
     // It runs too often to log each failure. The sweep does the same work, and logs its own.

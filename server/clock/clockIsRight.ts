@@ -23,6 +23,7 @@ function rewindVisitsAndArrival({ database, setups }: Context, storeId: string, 
       const { public: before, private: details } = await visitDetail(transaction, id);
       const visit = rewoundVisit(before, details?.cardExpiry ?? null, store, now);
       await transaction.updateTable('visits').set(visitRow(visit)).where('id', '=', id).execute();
+      await transaction.updateTable('visitor_keys').set({ in_at: visit.inAt }).where('visit_id', '=', id).execute();
       await stampDays(transaction, store, before, before.outAt ?? before.inAt);
       await stampDays(transaction, store, visit, now);
       await noteVisits(transaction, [visit], { now, isQuiet: true });

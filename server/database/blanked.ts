@@ -5,3 +5,8 @@
 export function blanked(json: string): string {
   return 'null'.padEnd(Buffer.byteLength(json));
 }
+
+/** The same for plain text. */
+export function spacedOut(text: string): string {
+  return ' '.repeat(Buffer.byteLength(text));
+}

@@ -75,6 +75,20 @@ export interface Tables {
   visits: { id: string; store_id: string; local_date: string; in_at: number; out_at: number; record: string };
   /** All that is personal in a visit, as JSON: the name and company, and the private part. */
   visitors: { visit_id: string; shown: string; hidden: string };
+  /** What a search reads of each visitor: see `domain/visitorSearch.ts`. Erasure blanks `phone` and `words`. */
+  visitor_keys: {
+    position: Generated<number>;
+    visit_id: string;
+    in_at: number;
+    /** 0 or 1. */
+    erased: number;
+    phone: string;
+    words: string;
+  };
+  /** One row, from an upgrade until every visit has its key: how far that has got, in order of id. */
+  unkeyed_visits: { after_id: string };
+  /** One row: the clock that visitors are erased by, or null. It takes back its own leaps, so no rewind touches it. */
+  retention_clock: { record: string };
   /** What needs attention. All but `reviewed_mark` follows from the log and the visits. */
   attention: {
     id: string;

@@ -104,8 +104,10 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['GET /admin/export/visits.csv', range, ADMIN_ONLY],
     ['GET /admin/export/set-aside.csv', range, ADMIN_ONLY],
     ['GET /admin/export/entries.csv', range, ADMIN_ONLY],
+    ['POST /admin/visits/search', '', ADMIN_ONLY, { text: visit.public.name }],
     ['GET /admin/visits/:id', visit.public.id, ADMIN_ONLY],
     ['DELETE /admin/visits/:id/personal-data', visit.public.id, [401, 403, 403, 204]],
+    ['POST /admin/visits/erase', '', [401, 403, 403, 204], { ids: [visit.public.id] }],
     ['POST /auth/lock', '', [401, 403, 403, 204]],
     ['POST /auth/logout', '', [401, 204, 204, 204]],
   ];

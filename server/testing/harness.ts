@@ -10,7 +10,7 @@ import { freshDatabase, POSTGRES_URL } from './postgres';
 import { snapshotOf } from './snapshot';
 
 export interface ChainOptions extends Partial<
-  Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable' | 'startedAt'>
+  Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable' | 'startedAt' | 'visitorRetentionDays'>
 > {
   /** The server's clock. */
   now: () => number;

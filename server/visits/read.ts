@@ -66,7 +66,15 @@ export async function storesOwnVisit(queries: Queries, storeId: string, id: stri
   return found(visits.at(0), 'visit');
 }
 
+export async function visitsWithIds(queries: Queries, ids: string[]): Promise<VisitPublic[]> {
+  return ids.length === 0 ? [] : (await selectVisits(queries, {}).where('id', 'in', ids).execute()).map(visitFrom);
+}
+
+export async function visitDetails(queries: Queries, ids: string[]): Promise<VisitDetail[]> {
+  const rows = await selectVisits(queries, {}).where('id', 'in', ids).select('hidden').execute();
+  return rows.map((row) => ({ public: visitFrom(row), private: JSON.parse(row.hidden) }));
+}
+
 export async function visitDetail(queries: Queries, id: string): Promise<VisitDetail> {
-  const visit = found(await selectVisits(queries, { id }).select('hidden').executeTakeFirst(), 'visit');
-  return { public: visitFrom(visit), private: JSON.parse(visit.hidden) };
+  return found((await visitDetails(queries, [id])).at(0), 'visit');
 }

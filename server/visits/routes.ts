@@ -1,13 +1,23 @@
 import { CLOCK_SKEW, earliestTime } from '@storelog/domain/clocks';
 import type { Context } from '../context';
+import type { Caller } from '../http/Caller';
 import { Refusal } from '../http/Refusal';
 import { clocksOf, route, setupFor, type Route } from '../http/route';
 import type { Outbox } from '../mail/Outbox';
+import { eraseVisitors } from './erase';
 import { visitDetail, visitsOn, visitsOnSite, visitsWhere } from './read';
-import { checkVisitorOut, eraseVisitor, restoreVisit, signVisitorIn, VISIT_EMAIL } from './write';
+import { searchVisits } from './search';
+import { checkVisitorOut, restoreVisit, signVisitorIn } from './write';
 
 export function visitRoutes(context: Context, outbox: Outbox): Route[] {
   const { queries } = context.database;
+
+  async function erase({ login }: Caller, ids: string[]): Promise<void> {
+    for (const { id } of await eraseVisitors(context, outbox, ids)) {
+      context.log.info({ visitId: id, login }, 'Erased a visitor');
+    }
+  }
+
   return [
     route('GET /visits', async ({ caller, query }) => {
       const { store } = await setupFor(context, caller, query.storeId);
@@ -40,10 +50,9 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
       await outbox.bringForward(caller.store?.id);
       void outbox.deliver();
     }),
+    route('POST /admin/visits/search', ({ body }) => searchVisits(context.database, body.text)),
+    route('POST /admin/visits/erase', ({ caller, body }) => erase(caller, body.ids)),
     route('GET /admin/visits/:id', ({ params }) => visitDetail(queries, params.id)),
-    route('DELETE /admin/visits/:id/personal-data', async ({ caller, params }) => {
-      await eraseVisitor(context, params.id).finally(() => outbox.abandon({ kind: VISIT_EMAIL, about: params.id }));
-      context.log.info({ visitId: params.id, login: caller.login }, 'Erased a visitor');
-    }),
+    route('DELETE /admin/visits/:id/personal-data', ({ caller, params }) => erase(caller, [params.id])),
   ];
 }

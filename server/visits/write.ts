@@ -3,16 +3,16 @@ import { recentDates } from '@storelog/domain/entries/pages';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { checkedOut, newVisit, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
 import type { RestoredVisitBody, VisitBody } from '@storelog/domain/wire/visits';
-import { eraseReviewNotes, noteVisits } from '../attention/noteVisits';
+import { noteVisits } from '../attention/noteVisits';
 import type { Context } from '../context';
-import { blanked } from '../database/blanked';
 import { stampPages } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
 import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
-import { cancelEmail, queueEmail } from '../mail/emails';
-import { storesOwnVisit, visitDetail } from './read';
+import { queueEmail } from '../mail/emails';
+import { addKeys } from './keys';
+import { storesOwnVisit } from './read';
 
-// All that is personal is kept apart in `visitors`, where it can be blanked without a trace.
+// All that is personal is kept apart in `visitors` and `visitor_keys`, where it can be blanked without a trace.
 
 type VisitKey = Pick<VisitPublic, 'storeId' | 'id'>;
 
@@ -20,7 +20,6 @@ type VisitKey = Pick<VisitPublic, 'storeId' | 'id'>;
 export const VISIT_EMAIL = 'visit';
 
 const EMAIL_LOST = { emailStatus: 'failed', emailError: 'It was lost when a backup was restored.' } as const;
-const EMAIL_ERASED = { emailStatus: 'failed', emailError: 'The visitor was erased before it was sent.' } as const;
 
 export function visitRow(visit: VisitPublic): Tables['visits'] {
   return {
@@ -65,6 +64,7 @@ function addVisit(
       .insertInto('visitors')
       .values({ visit_id: visit.id, shown, hidden: JSON.stringify(details) })
       .execute();
+    await addKeys(transaction, [{ public: visit, private: details }]);
     if (details) {
       await queueEmail(transaction, { kind: VISIT_EMAIL, about: visit.id, storeId: store.id }, visit.receivedAt!);
     }
@@ -128,29 +128,4 @@ export function checkVisitorOut(
       visit.outAt === null ? { ...checkedOut(visit, at), outCorrectionMs: clockCorrectionMs } : visit,
     ),
   );
-}
-
-/** The visit itself stays, which keeps its times and makes a replayed sign-in harmless. */
-export async function eraseVisitor(context: Context, id: string): Promise<void> {
-  const detail = await visitDetail(context.database.queries, id);
-  await withStoresLocked(context.database, [detail.public.storeId], async (transaction) => {
-    const { shown, hidden } = await transaction
-      .selectFrom('visitors')
-      .selectAll()
-      .where('visit_id', '=', id)
-      .executeTakeFirstOrThrow();
-    await transaction
-      .updateTable('visitors')
-      .set({ shown: blanked(shown), hidden: blanked(hidden) })
-      .where('visit_id', '=', id)
-      .execute();
-    await eraseReviewNotes(transaction, id);
-    await cancelEmail(transaction, { kind: VISIT_EMAIL, about: id });
-    await amendVisit(context, transaction, detail.public, (visit) => ({
-      ...visit,
-      ...(visit.emailStatus !== 'sent' && EMAIL_ERASED),
-      erased: true,
-    }));
-  });
-  await context.database.scrub();
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { visitDetail, visitPublic } from '../visitAnswers';
+import { erasureBody, foundVisit, visitSearchBody } from '../visitorSearch';
 import { checkOutBody, restoredVisitBody, visitBody } from '../visits';
 import type { RouteTable } from './definition';
 import { dayQuery, idParams } from './inputs';
@@ -39,6 +40,18 @@ export const VISIT_ROUTES = {
     summary: "Try the store's failed emails again now, or every store's for an admin",
     access: 'signed_in',
     status: 202,
+  },
+  'POST /admin/visits/search': {
+    summary: "Find the newest visits in the chain by a visitor's name, company, phone or email",
+    access: 'admin',
+    body: visitSearchBody,
+    answer: foundVisit.array(),
+  },
+  'POST /admin/visits/erase': {
+    summary: 'Erase the visitors of all these visits, or of none',
+    access: 'admin',
+    body: erasureBody,
+    status: 204,
   },
   'GET /admin/visits/:id': {
     summary: 'A visit with its private part',

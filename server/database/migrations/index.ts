@@ -9,6 +9,7 @@ import { createImportedStores } from './importedStores';
 import { moveToOneLog } from './oneLog';
 import { addOpeningHours } from './openingHours';
 import { primary, required, type Circumstances } from './parts';
+import { createVisitorKeys } from './visitorKeys';
 
 async function createSetup({ schema }: Kysely<unknown>): Promise<void> {
   await schema
@@ -165,6 +166,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '013_admin_emails': addAdminEmails,
   '014_opening_hours': addOpeningHours,
   '015_imported_stores': createImportedStores,
+  '016_visitor_keys': createVisitorKeys,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
