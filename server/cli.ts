@@ -8,13 +8,14 @@ import { OperatorError } from './OperatorError';
 
 const SETTINGS_HELP = `
 Settings, from the environment:
-  HOST          address to listen on (127.0.0.1)
-  PORT          port to listen on (4780)
-  DATA_DIR      folder of the embedded database (./storelog-data)
-  DATABASE_URL  use PostgreSQL instead: postgres://user:password@host/database
-  SMTP_URL      mail server for visit emails: smtp://user:password@host:587
-  MAIL_FROM     sender of visit emails (each store's notification address)
-  TRUST_PROXY   addresses of the TLS proxies in front of the server (loopback)`;
+  HOST                    address to listen on (127.0.0.1)
+  PORT                    port to listen on (4780)
+  DATA_DIR                folder of the embedded database (./storelog-data)
+  DATABASE_URL            use PostgreSQL instead: postgres://user:password@host/database
+  SMTP_URL                mail server for visit emails: smtp://user:password@host:587
+  MAIL_FROM               sender of visit emails (each store's notification address)
+  TRUST_PROXY             addresses of the TLS proxies in front of the server (loopback)
+  VISITOR_RETENTION_DAYS  erase visitors this many days after their visit (never)`;
 
 const program = new Command('storelog')
   .description("The server of a retail chain's food safety log.")

@@ -54,6 +54,17 @@ const mailRule = z.object({
     .optional(),
 });
 
+const RETENTION_ADVICE =
+  'must be a whole number of days from 1 to 36500, or unset to keep visitors until an admin erases them';
+
+const retentionRule = z.object({
+  VISITOR_RETENTION_DAYS: z
+    .string()
+    .regex(/^\d+$/, RETENTION_ADVICE)
+    .pipe(z.coerce.number().min(1, RETENTION_ADVICE).max(36_500, RETENTION_ADVICE))
+    .optional(),
+});
+
 /** A blank setting is an unset one. A wrong value is never repeated, as it may hold a password. */
 function readSettings<Values>(rule: z.ZodType<Values, z.ZodTypeDef, unknown>, environment: NodeJS.ProcessEnv): Values {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
@@ -81,4 +92,8 @@ export function databaseFrom(environment: NodeJS.ProcessEnv): DatabasePlace {
 export function mailFrom(environment: NodeJS.ProcessEnv): MailSettings | undefined {
   const { SMTP_URL, MAIL_FROM } = readSettings(mailRule, environment);
   return SMTP_URL ? { url: SMTP_URL, from: MAIL_FROM } : undefined;
+}
+
+export function retentionDaysFrom(environment: NodeJS.ProcessEnv): number | undefined {
+  return readSettings(retentionRule, environment).VISITOR_RETENTION_DAYS;
 }

@@ -44,6 +44,7 @@ test('a wrong setting, a busy port or an unreadable database stops start-up with
     [{ PORT: 'eighty' }, /^PORT must be a whole number/],
     [{ SMTP_URL: 'user:hunter22@127.0.0.1' }, /^SMTP_URL must look like/],
     [{ MAIL_FROM: 'storelog' }, /^MAIL_FROM must look like/],
+    [{ VISITOR_RETENTION_DAYS: '0' }, /^VISITOR_RETENTION_DAYS must be a whole number of days/],
     [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
     [{ DATABASE_URL: 'mysql://user:hunter22@127.0.0.1/db' }, /^DATABASE_URL must look like/],
     [{ DATABASE_URL: `postgres://user:hunter22@127.0.0.1:${await freePort()}/db` }, /Check that it is running/],

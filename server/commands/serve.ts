@@ -7,7 +7,7 @@ import { openDatabase } from '../database/open';
 import { demoInstallation } from '../demo/demoInstallation';
 import { keepDemoGoing } from '../demo/seedDemo';
 import { explained, OperatorError } from '../OperatorError';
-import { databaseFrom, embeddedFileFrom, listeningFrom, mailFrom } from '../settings';
+import { databaseFrom, embeddedFileFrom, listeningFrom, mailFrom, retentionDaysFrom } from '../settings';
 import { startServer, type Installation } from '../start';
 
 /** The build puts this beside the bundled server. */
@@ -25,6 +25,7 @@ async function refuseToLeaveBehind(file: string): Promise<void> {
 
 async function realInstallation(): Promise<Installation> {
   const mail = mailFrom(process.env);
+  const visitorRetentionDays = retentionDaysFrom(process.env);
   const database = await openDatabase(databaseFrom(process.env));
   const admin = await database.queries
     .selectFrom('accounts')
@@ -32,7 +33,8 @@ async function realInstallation(): Promise<Installation> {
     .where('role', '=', 'admin')
     .executeTakeFirst();
   if (!admin && database.engine === 'postgres') await refuseToLeaveBehind(embeddedFileFrom(process.env));
-  return { database, mail, notes: admin ? [] : ['There is no admin yet. Create one with: storelog admin <email>'] };
+  const notes = admin ? [] : ['There is no admin yet. Create one with: storelog admin <email>'];
+  return { database, mail, visitorRetentionDays, notes };
 }
 
 export async function serveCommand({ demo, clockIsRight }: { demo?: boolean; clockIsRight?: boolean }): Promise<void> {
@@ -42,11 +44,12 @@ export async function serveCommand({ demo, clockIsRight }: { demo?: boolean; clo
   // The log may be a file on a full disk. Unheard, that would end the process.
   process.stderr.on('error', () => {});
   const listening = listeningFrom(process.env);
-  const { database, mail, notes } = await (demo ? demoInstallation() : realInstallation());
+  const { database, mail, visitorRetentionDays, notes } = await (demo ? demoInstallation() : realInstallation());
   const server = await startServer({
     ...listening,
     database,
     mail,
+    visitorRetentionDays,
     webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
     now: Date.now,
     startedAt: () => Date.now() - Math.round(performance.now()),

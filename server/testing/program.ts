@@ -4,7 +4,8 @@ import { callerAt } from './client';
 
 /** The environment less any Storelog setting, so that a test can never reach a developer's own database or mail. */
 function environmentWith(settings: Record<string, string>) {
-  const { HOST, PORT, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, TRUST_PROXY, ...rest } = process.env;
+  const { HOST, PORT, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, TRUST_PROXY, VISITOR_RETENTION_DAYS, ...rest } =
+    process.env;
   return { ...rest, PORT: '0', ...settings };
 }
 
