@@ -37,7 +37,8 @@ export function unitChanges(store: StoreTimeline, { history }: Unit, range: Date
   return changesIn(store, history, range, (before, after) => [
     before.type !== after.type && `type set to ${UNIT_TYPE_NAMES[after.type]} (was ${UNIT_TYPE_NAMES[before.type]})`,
     rangeText(before) !== rangeText(after) && `safe range set to ${rangeText(after)} (was ${rangeText(before)})`,
-    String(before.checkTimes) !== String(after.checkTimes) && 'check times changed',
+    // It has none at first if it started from its next slot.
+    before.checkTimes.length > 0 && String(before.checkTimes) !== String(after.checkTimes) && 'check times changed',
   ]);
 }
 

@@ -121,9 +121,9 @@ test('a unit and a task are added to all stores, but for those that have one', a
   await field(admin, 'Check times').fill('9am, 3pm');
   await choose(admin, 'Type', 'Freezer');
   await button(admin, 'Save').tap();
-  await expect(admin.getByRole('dialog')).toContainText('since they have a unit named ice: Albany.');
+  await expect(admin.getByRole('dialog')).toContainText('since they have a unit named “ice”: Albany.');
   await button(admin, 'Add to 2 stores').tap();
-  await expect(shown(admin, 'Added ice to 2 stores')).toBeVisible();
+  await expect(shown(admin, 'Added “ice” to 2 stores')).toBeVisible();
   const freezers = (await read('/units')).filter(({ type }) => type === 'freezer');
   expect(freezers.map(({ checkTimes }) => String(checkTimes))).toEqual(['09:00,15:00', '13:00', '09:00,15:00']);
 
@@ -132,7 +132,7 @@ test('a unit and a task are added to all stores, but for those that have one', a
   await field(admin, 'Method').fill('Flush them.');
   await button(admin, 'Save').tap();
   await button(admin, 'Add to 3 stores').tap();
-  await expect(shown(admin, 'Added Drains to 3 stores')).toBeVisible();
+  await expect(shown(admin, 'Added “Drains” to 3 stores')).toBeVisible();
   expect((await read('/tasks')).filter(({ name }) => name === 'Drains')).toHaveLength(3);
 });
 

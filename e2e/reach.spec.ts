@@ -150,6 +150,24 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(admin, 'Reviewed'), 'Reviewed by');
   });
 
+  test('in changes to many', async ({ openAdmin }) => {
+    const admin = await openAdmin();
+    const visit = tourOf(admin);
+    await button(admin, 'Set-up').tap();
+    await visit(row(admin, 'Change many stores'), 'Choose stores');
+    await admin.getByRole('checkbox', { name: 'Select all' }).tap();
+    await visit(row(admin, 'Continue with'), 'Add a unit');
+    await visit(row(admin, 'Add or remove closed dates'), 'Remove dates');
+    await button(admin, 'Back').tap();
+    await visit(row(admin, 'Set opening hours'), 'Usual hours');
+    for (let steps = 4; steps > 0; steps--) await button(admin, 'Back').tap();
+
+    for (const name of ['Fremantle', 'Units', 'Fridge 1']) await row(admin, name).tap();
+    await field(admin, 'Maximum °C').fill('4');
+    await visit(button(admin, 'All fridges'), 'Apply to');
+    await visit(button(admin, 'Save'), 'Change 6 units');
+  });
+
   test('at head office', async ({ openAdmin }) => {
     const admin = await openAdmin();
     const visit = tourOf(admin);

@@ -7,6 +7,7 @@ import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { FormPage } from '../../components/forms/FormPage';
 import { Problem } from '../../components/primitives/Problem';
 import { useBackGuard } from '../../hooks/useBackGuard';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { ApiFault } from '../../services/api';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 
@@ -19,6 +20,8 @@ interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
   confirmationFor?: (body: Body, touched: string[]) => Confirmation | undefined | Promise<Confirmation | undefined>;
   /** Where to go once saved, if not back. */
   onSaved?: (saved: Saved) => void;
+  /** A choice of how to save. It stands beside Save where there is room, and otherwise ends the form. */
+  saveOption?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,7 +29,8 @@ interface AdminFormProps<Typed extends FieldValues, Body, Saved> {
 export function AdminForm<Typed extends FieldValues, Body extends object, Saved>(
   props: AdminFormProps<Typed, Body, Saved>,
 ): ReactElement {
-  const { title, form, save, confirmationFor, onSaved, children } = props;
+  const { title, form, save, confirmationFor, onSaved, saveOption, children } = props;
+  const { isTablet } = useWindowSize();
   const navigation = useNavigation();
   const { isDirty, dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
   const guard = useBackGuard(isDirty, isSubmitting);
@@ -52,18 +56,24 @@ export function AdminForm<Typed extends FieldValues, Body extends object, Saved>
 
   const submit = form.handleSubmit((body) => askOrSend(body).catch(showFault));
 
+  // What is typed or chosen while a save is on its way would not be in it.
+  const whileIdle = isSubmitting ? 'none' : 'auto';
+
   const footer = (
     <View className="gap-2">
       <Problem message={errors.root?.message} />
-      <Button label="Save" busy={isSubmitting} onPress={() => void submit()} />
+      <View className="flex-row items-center gap-4" pointerEvents={whileIdle}>
+        {isTablet && saveOption}
+        <Button label="Save" busy={isSubmitting} onPress={() => void submit()} className="grow" />
+      </View>
     </View>
   );
 
   return (
     <FormPage title={title} onBack={() => navigation.goBack()} footer={footer}>
-      {/* What is typed while a save is on its way would not be in it. */}
-      <View className="gap-4" pointerEvents={isSubmitting ? 'none' : 'auto'}>
+      <View className="gap-4" pointerEvents={whileIdle}>
         {children}
+        {!isTablet && saveOption}
       </View>
       <DiscardDialog guard={guard} />
       {asking && (

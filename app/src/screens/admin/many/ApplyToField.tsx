@@ -5,6 +5,7 @@ import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Segments } from '../../../components/primitives/Segments';
 import { Txt } from '../../../components/primitives/Txt';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 
 /** This one alone, or all that share its name or its type. */
 export type ApplyTo = 'one' | 'name' | 'type';
@@ -23,28 +24,24 @@ export function ApplyToField<Typed extends FieldValues, Body>(
 ): ReactElement | null {
   const { control, item, value, onChange } = props;
   const { isDirty } = useFormState({ control });
+  const { isTablet } = useWindowSize();
   if (!isDirty && value === 'one') return null;
 
   const type = 'type' in item ? UNIT_TYPE_NAMES[item.type].toLowerCase() : undefined;
-  const noun = type ? 'unit' : 'task';
-  const labels = { one: `This ${noun}`, name: 'Same name', type: `All ${type}s` };
-  const others = value === 'name' ? `${noun} named ${item.name}` : type;
+  const labels = { one: type ? 'This unit' : 'This task', name: 'Same name', type: `All ${type}s` };
   return (
-    <View className="gap-2">
+    <View className={isTablet ? 'shrink grow flex-row items-center gap-3' : 'gap-2'}>
       <Txt variant="label" tone="muted">
         Apply to
       </Txt>
-      <Segments<ApplyTo>
-        choices={type ? ['one', 'name', 'type'] : ['one', 'name']}
-        chosen={value}
-        labelOf={(choice) => labels[choice]}
-        onChoose={onChange}
-      />
-      {value !== 'one' && (
-        <Txt variant="small" tone="hint" aria-live="polite">
-          {`Every ${others}, in every store, gets only the fields that you changed.`}
-        </Txt>
-      )}
+      <View className="shrink grow">
+        <Segments<ApplyTo>
+          choices={type ? ['one', 'name', 'type'] : ['one', 'name']}
+          chosen={value}
+          labelOf={(choice) => labels[choice]}
+          onChoose={onChange}
+        />
+      </View>
     </View>
   );
 }

@@ -24,7 +24,6 @@ export function settingsText(set: Partial<UnitForm & TaskForm>): string {
     method && 'Method: as you wrote it',
     frequency && `Frequency: ${FREQUENCY_NAMES[frequency]}`,
     weekday && `Weekday: ${WEEKDAYS[weekday - 1]}`,
-    'Each keeps its other settings.',
   ];
   return lines.filter(Boolean).join('\n');
 }

@@ -52,18 +52,18 @@ export function useProposals(): Proposals {
     async toAdd(addition) {
       const { list, body } = addition;
       const { changed, skipped } = await addToMany(asPreview(addition)).unwrap();
-      const one = `a ${NOUNS[list]} named ${body.name}`;
+      const one = `a ${NOUNS[list]} named “${body.name}”`;
       if (changed === 0) return nothingToDo(`Every chosen store has ${one}.`);
       const passedOver = `Left as they are, since they have ${one}: ${storeNames(skipped, allStores)}.`;
       return {
         confirmation: {
-          title: `Add ${body.name} to ${counted(changed, 'store')}?`,
+          title: `Add “${body.name}” to ${counted(changed, 'store')}?`,
           consequence: skipped.length > 0 ? `${STARTS[list]}\n\n${passedOver}` : STARTS[list],
           action: `Add to ${counted(changed, 'store')}`,
         },
         async carryOut() {
           const done = await addToMany(addition).unwrap().catch(sayIfUnknown);
-          return `Added ${body.name} to ${counted(done.changed, 'store')}`;
+          return `Added “${body.name}” to ${counted(done.changed, 'store')}`;
         },
       };
     },

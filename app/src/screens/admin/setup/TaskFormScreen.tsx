@@ -32,7 +32,7 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
   const weekly = useWatch({ control, name: 'frequency' }) === 'weekly';
 
   return (
-    <AdminForm {...page} form={form}>
+    <AdminForm {...page} form={form} saveOption={task && <ApplyToField control={control} item={task} {...applyTo} />}>
       <FormField control={control} name="name" label="Name" />
       <FormField
         control={control}
@@ -44,7 +44,6 @@ export function TaskFormScreen({ route }: AdminScreenProps<'TaskForm'>): ReactEl
       />
       <FormSelect control={control} name="frequency" label="Frequency" options={HOW_OFTEN} />
       {weekly && <FormSelect control={control} name="weekday" label="Weekday" options={PLANNED_DAYS} />}
-      {task && <ApplyToField control={control} item={task} {...applyTo} />}
     </AdminForm>
   );
 }

@@ -51,7 +51,7 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
   }
 
   return (
-    <AdminForm {...page} form={form}>
+    <AdminForm {...page} form={form} saveOption={unit && <ApplyToField control={control} item={unit} {...applyTo} />}>
       <FormField control={control} name="name" label="Name" />
       <CheckTimesField control={control} name="checkTimes" />
       <FormSelect control={control} name="type" label="Type" options={TYPES} onPicked={offerUsualRange} />
@@ -63,7 +63,6 @@ export function UnitFormScreen({ route }: AdminScreenProps<'UnitForm'>): ReactEl
         keyboardType={SIGNED_KEYPAD}
         hint={`The usual range for this type is ${rangeText(usual)}.`}
       />
-      {unit && <ApplyToField control={control} item={unit} {...applyTo} />}
       {unit && (
         <Txt tone="muted">Changes apply from the next check. Earlier checks keep their own times and range.</Txt>
       )}

@@ -1,5 +1,5 @@
 import type { CleaningTask, Unit } from '@storelog/domain/setup';
-import { counted } from '@storelog/domain/wording';
+import { counted, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import { useState } from 'react';
 import type { ItemPlace } from '../../../navigation/adminRoutes';
 import type { ManyAddition, ManyChange } from '../../../state/office/manyApi';
@@ -40,9 +40,12 @@ export function useItemForm<Body extends UnitForm | TaskForm>(
   async function proposeForAlike(item: Unit | CleaningTask, body: Body, touched: string[]): Promise<Proposal> {
     if (touched.length === 0) throw new Error('Change a field first. Only the fields that you change are applied.');
     const set = Object.fromEntries(Object.entries(body).filter(([field]) => touched.includes(field)));
-    const where = applyTo === 'type' && 'type' in item ? { type: item.type } : { name: item.name };
+    const isByType = applyTo === 'type' && 'type' in item;
+    const where = isByType ? { type: item.type } : { name: item.name };
+    const each = isByType ? UNIT_TYPE_NAMES[item.type].toLowerCase() : `${noun} named “${item.name}”`;
+    const effect = `Every ${each} gets this, and keeps its other settings.\n\n${settingsText(set)}`;
     // Its id too, as it may be archived.
-    return toChange({ list, body: { ids: [item.id], where, set } } as ManyChange, settingsText(set));
+    return toChange({ list, body: { ids: [item.id], where, set } } as ManyChange, effect);
   }
 
   const many = useManyForm<Body>((body, touched) =>
