@@ -15,7 +15,7 @@ const ROUTE_TYPES = ['navigation/routes.ts', 'navigation/adminRoutes.ts'];
 
 const SERVER_ORDER = [
   ['cli.ts', 'commands', 'demo', 'openapi', 'settings.ts', 'start.ts', 'routes.ts'],
-  ['clock', 'alerts', 'reports', 'sync', 'visits', 'entries', 'setup', 'attention', 'auth'],
+  ['clock', 'alerts', 'reports', 'sync', 'visits', 'entries', 'setup', 'attention', 'auth', 'changes'],
   ['mail', 'http', 'context.ts', 'database', 'ids.ts', 'logger.ts', 'OperatorError.ts'],
 ].flat();
 

@@ -27,8 +27,11 @@ export function startSession({ database, now }: Context, account: Account, devic
       .insertInto('sessions')
       .values({
         token_hash: digestOf(token),
+        id: randomId(),
         login,
+        device_id: deviceId,
         created_at: now(),
+        last_seen_at: now(),
         last_call_at: account.role === 'admin' ? now() : null,
       })
       .execute();

@@ -55,6 +55,8 @@ async function rewindWaits(transaction: Queries, now: number): Promise<void> {
   await transaction.updateTable('wrong_passwords').set({ last_at: now }).where('last_at', '>', now).execute();
   await transaction.updateTable('last_seen').set({ at: now }).where('at', '>', now).execute();
   await transaction.updateTable('sessions').set({ created_at: now }).where('created_at', '>', now).execute();
+  await transaction.updateTable('sessions').set({ last_seen_at: now }).where('last_seen_at', '>', now).execute();
+  await transaction.updateTable('changes').set({ at: now }).where('at', '>', now).execute();
   await forgetEarlyEmails(transaction, now);
   await rewindEmails(transaction, now);
 }

@@ -48,6 +48,11 @@ export interface Tables {
   accounts: { login: string; role: Grant['role']; store_id: string | null; password_hash: string };
   sessions: {
     token_hash: string;
+    /** What head office knows it by. It has nothing to do with the token. */
+    id: string;
+    device_id: string | null;
+    /** When a store's sign-in last called, to within minutes. Null if that was before an upgrade. */
+    last_seen_at: number | null;
     login: string;
     created_at: number;
     /** Null once an admin's sign-in is locked, and for a store's, which never locks. */
@@ -143,6 +148,20 @@ export interface Tables {
     time_zone: string | null;
     /** The last date whose digest was decided, in the admin's zone. */
     digest_date: string | null;
+  };
+  /** What admins have changed: a row for each thing, and for many at once one more, with no store, that sums them up. */
+  changes: {
+    position: Generated<number>;
+    by: string;
+    at: number;
+    store_id: string | null;
+    /** 0 if another row sums this one up, and otherwise 1. */
+    in_chain: number;
+    count: number;
+    store_count: number;
+    /** Set on a sum that later transactions add to. */
+    run: string | null;
+    record: string;
   };
   /** One row: the furthest that any server's clock has got, to within seconds. Nothing is dated later. */
   clock: { reached: number };

@@ -4,11 +4,13 @@ import type { Queries } from '../tables';
 import { addAdminEmails } from './adminEmails';
 import { carryAnyEmail } from './anyEmail';
 import { createAttention } from './attention';
+import { createChanges } from './changes';
 import { countCleaning } from './cleaningCounts';
 import { createImportedStores } from './importedStores';
 import { moveToOneLog } from './oneLog';
 import { addOpeningHours } from './openingHours';
 import { primary, required, type Circumstances } from './parts';
+import { nameSignIns } from './tablets';
 import { createVisitorKeys } from './visitorKeys';
 
 async function createSetup({ schema }: Kysely<unknown>): Promise<void> {
@@ -167,6 +169,8 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '014_opening_hours': addOpeningHours,
   '015_imported_stores': createImportedStores,
   '016_visitor_keys': createVisitorKeys,
+  '017_changes': createChanges,
+  '018_tablets': nameSignIns,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
