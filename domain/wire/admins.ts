@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { loginKey } from './auth';
-import { LIMITS, line } from './fields';
+import { emailAddress, LIMITS, line, passwordRule } from './fields';
 import { timeZoneRule } from './setup';
 import { flag, text } from './values';
 
@@ -14,5 +14,8 @@ export type Admin = z.output<typeof admin>;
 
 export const adminParams = z.object({ email: line('Email', LIMITS.email).transform(loginKey) });
 
-export const adminEditBody = z.object({ alerts: z.boolean(), digest: z.boolean(), timeZone: timeZoneRule }).partial();
+export const adminCreateBody = z.object({ email: emailAddress('Email'), password: passwordRule });
+export type AdminCreateBody = z.output<typeof adminCreateBody>;
+
+export const adminEditBody = z.object({ password: passwordRule, alerts: z.boolean(), digest: z.boolean(), timeZone: timeZoneRule }).partial();
 export type AdminEditBody = z.output<typeof adminEditBody>;

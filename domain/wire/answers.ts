@@ -33,6 +33,7 @@ const failureCode = z.enum([
   'too_large',
   'id_taken',
   'name_taken',
+  'last_admin',
   'unavailable',
 ]);
 export type FailureCode = z.output<typeof failureCode>;

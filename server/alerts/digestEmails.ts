@@ -51,14 +51,18 @@ async function chainTotals(queries: Queries, date: string): Promise<Counts> {
   return totalOf(await queries.selectFrom('pages').select(COUNTS).where('period', '=', date).execute());
 }
 
+export function digestReader(about: string): string {
+  return about.split('.').slice(1).join('.');
+}
+
 /** To each admin, once a day. One that could not go on its day gives way to the next. */
 export const digestEmails: EmailKind = {
   name: DIGEST_EMAIL,
   // Each adds up the whole chain.
   senders: 1,
   async compose(context, { about }) {
-    const [date, ...email] = about.split('.');
-    const admin = await adminWithEmail(context.database.queries, email.join('.'));
+    const [date] = about.split('.');
+    const admin = await adminWithEmail(context.database.queries, digestReader(about));
     if (!admin?.digest || digestDateAt(admin.timeZone, context.now()) !== date) return null;
     const totals = await chainTotals(context.database.queries, addDays(date, -1));
     const open = await worstOpenItems(context, DIGEST_ITEMS);

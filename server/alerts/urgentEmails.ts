@@ -49,12 +49,16 @@ function urgentMessage(to: string, news: RunNews, urgency: Urgency): Message {
   };
 }
 
+export function urgentReader(about: string): string {
+  return about.split('.').slice(2).join('.');
+}
+
 /** To each admin, once an unsafe run, if it is still urgent when the email can go. */
 export const urgentEmails: EmailKind = {
   name: URGENT_EMAIL,
   longestWait: MINUTE,
   async compose(context, email) {
-    const to = email.about.split('.').slice(2).join('.');
+    const to = urgentReader(email.about);
     if (!(await alertedAdmins(context.database.queries)).includes(to)) return null;
     const news = await readRun(context, email);
     const urgency = news && !news.unit.archived && urgencyOf(news);

@@ -1,5 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { loginKey } from '@storelog/domain/wire/auth';
+import { COMMAND_LINE } from '@storelog/domain/wire/changes';
+import { logChanges, newPassword, type Changed } from '../changes/logChanges';
 import type { Queries, Tables } from '../database/tables';
 import { randomId } from '../ids';
 
@@ -27,12 +29,21 @@ export async function saveAccount(transaction: Queries, account: Account): Promi
   await transaction.deleteFrom('sessions').where('login', '=', account.login).execute();
 }
 
-export async function saveAdmin(queries: Queries, email: string, password: string): Promise<void> {
-  const account: Account = {
-    login: loginKey(email),
-    role: 'admin',
-    store_id: null,
-    password_hash: await hashPassword(password),
-  };
-  await queries.transaction().execute((transaction) => saveAccount(transaction, account));
+export function adminAccount(login: string, passwordHash: string): Account {
+  return { login, role: 'admin', store_id: null, password_hash: passwordHash };
+}
+
+export function adminAdded(login: string): Changed {
+  return { kind: 'admin', storeId: null, name: login, before: null, after: {} };
+}
+
+/** As the operator does: adds the admin, or gives them a new password. */
+export async function saveAdmin(queries: Queries, email: string, password: string, at = Date.now()): Promise<void> {
+  const login = loginKey(email);
+  const account = adminAccount(login, await hashPassword(password));
+  await queries.transaction().execute(async (transaction) => {
+    const known = await transaction.selectFrom('accounts').select('login').where('login', '=', login).executeTakeFirst();
+    await saveAccount(transaction, account);
+    await logChanges(transaction, { by: COMMAND_LINE, at }, [known ? newPassword(login, null) : adminAdded(login)]);
+  });
 }

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import type { Admin, AdminEditBody } from '@storelog/domain/wire/admins';
+import type { Admin } from '@storelog/domain/wire/admins';
 import type { Queries } from '../database/tables';
-import { found } from '../http/Refusal';
 
 type AdminRow = Omit<Admin, 'timeZone'> & { timeZone: string | null };
 
@@ -37,18 +36,4 @@ export async function adminWithEmail(queries: Queries, email: string): Promise<A
 /** The emails of the admins who want to hear of what is urgent. */
 export async function alertedAdmins(queries: Queries): Promise<string[]> {
   return (await adminRows(queries)).flatMap(({ email, alerts }) => (alerts ? email : []));
-}
-
-export function editAdmin(queries: Queries, login: string, changes: AdminEditBody): Promise<Admin> {
-  const bit = (isOn?: boolean): number | undefined => (isOn === undefined ? undefined : Number(isOn));
-  const row = { login, alerts: bit(changes.alerts), digest: bit(changes.digest), time_zone: changes.timeZone };
-  return queries.transaction().execute(async (transaction) => {
-    const before = found(await adminWithEmail(transaction, login), 'admin');
-    await transaction
-      .insertInto('admin_emails')
-      .values(row)
-      .onConflict((conflict) => conflict.column('login').doUpdateSet(row))
-      .execute();
-    return { ...before, ...changes };
-  });
 }

@@ -8,7 +8,7 @@ export function gateFor(context: Context): Gate {
   const identify = callerLookup(context);
   return async ({ url, access }, authorization) => {
     const caller = await identify(authorization);
-    if (!caller) throw new Refusal('signed_out', 'Sign in again.');
+    if (!caller) throw Refusal.signedOut();
     if (caller.role === 'admin' && !url.startsWith('/auth/')) await admitAdmin(context, caller);
     if (access !== 'signed_in' && access !== caller.role) {
       throw new Refusal('forbidden', `Only ${access === 'admin' ? 'head office' : 'a store'} can do that.`);

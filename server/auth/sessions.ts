@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { MINUTE } from '@storelog/domain/time';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
+import type { Queries } from '../database/tables';
 import type { Caller } from '../http/Caller';
 import { randomId } from '../ids';
 import type { Account } from './accounts';
+import { contactLog } from './contact';
 
 export function digestOf(secret: string): string {
   return hash('sha256', secret, 'base64url');
@@ -46,29 +47,23 @@ export function startSession({ database, now }: Context, account: Account, devic
   });
 }
 
-export function endSession({ database }: Context, { tokenHash, store }: Caller): Promise<void> {
-  return database.queries.transaction().execute(async (transaction) => {
-    // Another tab may be waiting on the stamp with this token. The store comes first, as when its password is changed.
-    if (store) await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', store.id).execute();
-    await transaction.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
-  });
+/** Gives whether it was still there. */
+export async function deleteSession(transaction: Queries, tokenHash: string, storeId?: string): Promise<boolean> {
+  // A request may be waiting on the stamp with this token. The store comes first, as when its password is changed.
+  if (storeId) await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', storeId).execute();
+  const deleted = await transaction.deleteFrom('sessions').where('token_hash', '=', tokenHash).executeTakeFirstOrThrow();
+  return deleted.numDeletedRows > 0;
 }
 
-/** Notes that these stores' tablets have called, at most once a minute for each. */
-export function contactLog({ database, now, log }: Context): (storeIds: string[]) => Promise<void> {
-  const notedAt = new Map<string, number>();
-  return async (storeIds) => {
-    const at = now();
-    const due = storeIds.filter((id) => Math.abs(at - (notedAt.get(id) ?? -Infinity)) >= MINUTE);
-    if (due.length === 0) return;
-    for (const id of due) notedAt.set(id, at);
-    await database.queries
-      .insertInto('last_seen')
-      .values([...new Set(due)].sort().map((id) => ({ store_id: id, at })))
-      .onConflict((conflict) => conflict.column('store_id').doUpdateSet({ at }))
-      .execute()
-      .catch((err: unknown) => log.error({ err }, 'Could not note when tablets were last heard from'));
-  };
+export async function endSession({ database }: Context, { tokenHash, store }: Caller): Promise<void> {
+  await database.queries.transaction().execute((transaction) => deleteSession(transaction, tokenHash, store?.id));
+}
+
+/** Those of these tokens' hashes whose sign-ins have not been ended. */
+export async function standingSignIns(queries: Queries, tokenHashes: string[]): Promise<Set<string>> {
+  if (tokenHashes.length === 0) return new Set();
+  const rows = await queries.selectFrom('sessions').select('token_hash').where('token_hash', 'in', tokenHashes).execute();
+  return new Set(rows.map(({ token_hash }) => token_hash));
 }
 
 /**
@@ -85,7 +80,7 @@ export function callerLookup(context: Context): (authorization: string | undefin
       .select(['token_hash', 'last_call_at', 'accounts.login', 'role', 'stores.id', 'setup_stamp'])
       .where('token_hash', 'in', tokenHashes)
       .execute();
-    await noteContact(rows.flatMap((row) => row.id ?? []));
+    await noteContact(rows.flatMap(({ id, token_hash }) => (id ? { storeId: id, tokenHash: token_hash } : [])));
     const callers = new Map<string, Caller>();
     for (const { token_hash: tokenHash, last_call_at: lastCallAt, login, role, id, setup_stamp } of rows) {
       const store = id && setup_stamp ? { id, setup_stamp } : null;

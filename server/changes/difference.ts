@@ -6,7 +6,7 @@ export type Difference = Pick<Change, 'before' | 'after'>;
 type FieldName = keyof ChangedFields;
 
 function only(fields: ChangedFields, names: FieldName[]): ChangedFields {
-  return Object.fromEntries(names.map((name) => [name, fields[name] ?? null]));
+  return Object.fromEntries(names.flatMap((name) => (fields[name] === undefined ? [] : [[name, fields[name]]])));
 }
 
 /** A store keeps up to a year of closed dates, and an edit touches a few. */

@@ -12,6 +12,7 @@ export const STATUS_OF: Record<FailureCode, number> = {
   already_logged: 409,
   id_taken: 409,
   name_taken: 409,
+  last_admin: 409,
   too_large: 413,
   outside_window: 422,
   not_scheduled: 422,
@@ -36,6 +37,10 @@ export class Refusal extends Error {
     super(message);
     this.headers = headers;
     this.failure = { error: { code, message, field }, ...beside };
+  }
+
+  static signedOut(): Refusal {
+    return new Refusal('signed_out', 'Sign in again.');
   }
 }
 

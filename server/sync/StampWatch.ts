@@ -1,7 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@storelog/domain/time';
 import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
+import { standingSignIns } from '../auth/sessions';
 import type { Queries } from '../database/tables';
+import type { Caller } from '../http/Caller';
+import { Refusal } from '../http/Refusal';
 
 const LOOK_EVERY_MS = 200;
 
@@ -15,6 +18,8 @@ export async function readStoreStamps(queries: Queries): Promise<StoreStamps> {
 
 interface Waiter {
   isNews(stamps: StoreStamps): boolean;
+  /** An admin's, whose end no stamp tells of. */
+  tokenHash?: string;
   giveUpAt: number;
   resolve(isNews: boolean): void;
   reject(error: unknown): void;
@@ -31,11 +36,12 @@ export class StampWatch {
 
   constructor(private readonly queries: Queries) {}
 
-  /** Resolves true once `isNews` holds, or false after the longest hold. */
-  until(isNews: Waiter['isNews']): Promise<boolean> {
+  /** Resolves true once `isNews` holds, or false after the longest hold. Rejects if an admin's sign-in ends first. */
+  until(caller: Caller, isNews: Waiter['isNews']): Promise<boolean> {
     return new Promise((resolve, reject) => {
       if (this.closing) return resolve(false);
-      this.waiters.add({ isNews, giveUpAt: performance.now() + STAMP_HOLD_SECONDS * SECOND, resolve, reject });
+      const tokenHash = caller.role === 'admin' ? caller.tokenHash : undefined;
+      this.waiters.add({ isNews, tokenHash, giveUpAt: performance.now() + STAMP_HOLD_SECONDS * SECOND, resolve, reject });
       this.looking ??= this.keepLooking();
     });
   }
@@ -57,8 +63,12 @@ export class StampWatch {
     const waiters = [...this.waiters];
     try {
       const stamps = await readStoreStamps(this.queries);
+      const tokenHashes = waiters.flatMap(({ tokenHash }) => tokenHash ?? []);
+      const standing = await standingSignIns(this.queries, tokenHashes);
       const now = performance.now();
       for (const waiter of waiters) {
+        const isEnded = waiter.tokenHash !== undefined && !standing.has(waiter.tokenHash);
+        if (isEnded && this.waiters.delete(waiter)) waiter.reject(Refusal.signedOut());
         const isNews = waiter.isNews(stamps);
         if ((isNews || now >= waiter.giveUpAt) && this.waiters.delete(waiter)) waiter.resolve(isNews);
       }

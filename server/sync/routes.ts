@@ -4,6 +4,7 @@ import { recentPages } from '@storelog/domain/entries/pages';
 import { memoiseWeakly } from '@storelog/domain/memoise';
 import { storeDateAt } from '@storelog/domain/setup';
 import type { Stamps } from '@storelog/domain/wire/log';
+import { latestChange } from '../changes/list';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { pageAsJson } from '../entries/log';
@@ -57,11 +58,11 @@ export function syncRoutes(context: Context, watch: StampWatch, outbox: Outbox):
       const { store } = await setupFor(context, caller, query.storeId);
       const today = storeDateAt(store, context.now());
       const isNews = (stamps: StoreStamps): boolean => dated(stamps.get(store.id), today) !== query.after;
-      return !query.after || (await watch.until(isNews)) ? readStamps(queries, store.id, today) : null;
+      return !query.after || (await watch.until(caller, isNews)) ? readStamps(queries, store.id, today) : null;
     }),
-    route('GET /admin/stamp', async ({ query }) => {
-      const unstamped = [await storesInContact(context), await outbox.status()];
-      const isNews = !query.after || (await watch.until((stamps) => chainStamp(stamps, unstamped) !== query.after));
+    route('GET /admin/stamp', async ({ caller, query }) => {
+      const unstamped = [await storesInContact(context), await outbox.status(), await latestChange(queries)];
+      const isNews = !query.after || (await watch.until(caller, (stamps) => chainStamp(stamps, unstamped) !== query.after));
       return isNews ? { stamp: chainStamp(await readStoreStamps(queries), unstamped) } : null;
     }),
     route('GET /log', async ({ caller, query: { storeId, period }, reply }) => {

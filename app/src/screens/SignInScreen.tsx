@@ -14,6 +14,7 @@ import { SafePage } from '../components/primitives/SafePage';
 import { Txt } from '../components/primitives/Txt';
 import { useAppDispatch, useAppSelector } from '../hooks/useApp';
 import { useWindowSize } from '../hooks/useWindowSize';
+import { selectSession } from '../state/session/session';
 import { confirmPassword, signIn } from '../state/session/signIn';
 import { selectWaitingStores, type WaitingStore } from '../state/session/waiting';
 import { Banner } from './home/Banner';
@@ -28,6 +29,12 @@ const LOCKED = {
   icon: 'lock',
   title: 'Head office is locked',
   advice: 'Enter the password to go on. Store staff can sign in here with the store’s ID and password.',
+} as const;
+
+const ENDED = {
+  icon: 'lock',
+  title: 'You were signed out',
+  advice: 'This admin’s password was changed, or they were removed. Enter the new password, or sign in as someone else.',
 } as const;
 
 function waitingText({ id, name, count }: WaitingStore): string {
@@ -49,7 +56,8 @@ export function SignInScreen({ lockedLogin }: SignInScreenProps): ReactElement {
   });
   const unlocking = loginKey(String(useWatch({ control: form.control, name: 'login' }))) === lockedLogin;
   const [problem, setProblem] = useState<string | null>(null);
-  const { icon, title, advice } = lockedLogin ? LOCKED : SIGNED_OUT;
+  const ended = useAppSelector((state) => selectSession(state)?.ended);
+  const { icon, title, advice } = lockedLogin ? (ended ? ENDED : LOCKED) : SIGNED_OUT;
 
   const submit = form.handleSubmit((typed) => {
     setProblem(null);

@@ -12,13 +12,15 @@ interface SessionState {
   current: Session | null;
   /** Counts for an admin only. It is not stored, so each start is locked. */
   locked: boolean;
+  /** This device is ending its own sign-in to make another, so a refusal of the token is no news. */
+  renewing: boolean;
   /** By ID, the stores that have signed out here, to say whose entries are waiting. */
   storeNames: Record<string, string>;
 }
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { current: null, locked: true, storeNames: {} } as SessionState,
+  initialState: { current: null, locked: true, renewing: false, storeNames: {} } as SessionState,
   reducers: {
     signedIn(state, { payload }: PayloadAction<Session>) {
       state.current = payload;
@@ -34,7 +36,10 @@ export const sessionSlice = createSlice({
       state.current = null;
     },
     tokenRefused(state, { payload: token }: PayloadAction<string>) {
-      if (state.current?.token === token) state.current.ended = true;
+      if (state.current?.token === token && !state.renewing) state.current.ended = true;
+    },
+    renewingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.renewing = payload;
     },
     lockChanged(state, { payload: { token, locked } }: PayloadAction<{ token: string; locked: boolean }>) {
       if (state.current?.token === token) state.locked = locked;
@@ -42,7 +47,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, adminSignedOut, tokenRefused, lockChanged } = sessionSlice.actions;
+export const { signedIn, signedOut, adminSignedOut, tokenRefused, renewingChanged, lockChanged } = sessionSlice.actions;
 
 export function selectSession(state: { session: SessionState }): Session | null {
   return state.session.current;
