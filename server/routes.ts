@@ -1,3 +1,4 @@
+import { cancelAdminEmails } from './alerts';
 import { attentionRoutes } from './attention/routes';
 import { adminRoutes } from './auth/adminRoutes';
 import { authRoutes } from './auth/routes';
@@ -23,7 +24,7 @@ export function apiRoutes(context: Context, outbox: Outbox, watch: StampWatch): 
     }),
     route('GET /admin/mail', () => outbox.status()),
     ...authRoutes(context),
-    ...adminRoutes(context),
+    ...adminRoutes(context, cancelAdminEmails),
     ...setupRoutes(context),
     ...importRoutes(context),
     ...entryReadRoutes(context),

@@ -20,7 +20,7 @@ function oncePer(interval: number): (keys: string[], at: number) => string[] {
   };
 }
 
-async function noteStores({ database }: Context, storeIds: string[], at: number): Promise<void> {
+export async function noteStores({ database }: Context, storeIds: string[], at: number): Promise<void> {
   if (storeIds.length === 0) return;
   await database.queries
     .insertInto('last_seen')

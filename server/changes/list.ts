@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Change, ChangePage } from '@storelog/domain/wire/changes';
 import type { ChangesQuery } from '@storelog/domain/wire/routes/admins';
 import type { Queries } from '../database/tables';
@@ -8,7 +9,7 @@ export async function changesPage(queries: Queries, { storeId, after }: ChangesQ
   const rows = await queries
     .selectFrom('changes')
     .selectAll()
-    .where((row) => (storeId === undefined ? row('in_chain', '=', 1) : row('store_id', '=', storeId)))
+    .where((row) => (storeId === undefined ? row('in_chain', '=', sql.lit(1)) : row('store_id', '=', storeId)))
     .$if(after !== undefined, (query) => query.where('position', '<', Number(after)))
     .orderBy('position', 'desc')
     .limit(PAGE_SIZE + 1)

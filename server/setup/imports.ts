@@ -4,6 +4,7 @@ import type { AnswerOf } from '@storelog/domain/wire/api';
 import type { ImportBody, ImportOutcome, ImportRow } from '@storelog/domain/wire/imports';
 import { hashPassword, saveAccount } from '../auth/accounts';
 import { digestOf } from '../auth/sessions';
+import { logChanges, newPassword } from '../changes/logChanges';
 import type { Context } from '../context';
 import type { Queries, Tables } from '../database/tables';
 import { Refusal } from '../http/Refusal';
@@ -30,12 +31,13 @@ function givenPassword({ runId, passwordHash }: Arrival): Omit<Tables['imported_
 }
 
 /** Only the password that the caller saw is replaced, so a request that comes late cannot undo a later run. */
-async function replacePassword(transaction: Queries, arrival: Arrival): Promise<ImportOutcome> {
-  const { row, passwordHash, evenHandedOver } = arrival;
+async function replacePassword(transaction: Queries, arrival: Arrival, now: number): Promise<ImportOutcome> {
+  const { by, row, passwordHash, evenHandedOver } = arrival;
   const [[storeId, { runId, password }]] = await importedStores(transaction, row.key);
   if (runId !== row.replaces || !isReplaceable(password, evenHandedOver)) return 'left_alone';
   await saveAccount(transaction, storeAccount(storeId, passwordHash));
   await transaction.updateTable('imported_stores').set(givenPassword(arrival)).where('key', '=', row.key).execute();
+  await logChanges(transaction, { by, at: now, run: arrival.runId }, [newPassword(row.name, storeId)]);
   return 'password_replaced';
 }
 
@@ -50,7 +52,7 @@ async function storeRow(transaction: Queries, arrival: Arrival, now: number): Pr
     .returning('password_digest')
     .executeTakeFirstOrThrow();
   // Each hash has a salt of its own, so no earlier claim has this digest.
-  if (held.password_digest !== claim.password_digest) return replacePassword(transaction, arrival);
+  if (held.password_digest !== claim.password_digest) return replacePassword(transaction, arrival, now);
 
   const { openingHours, closedDates } = arrival.source?.store ?? {};
   await addStore(transaction, arrival.by, { ...fields, id, active: false, openingHours, closedDates }, arrival, now);

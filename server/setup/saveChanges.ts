@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
+import { logChanges, newPassword, type Author, type Changed } from '../changes/logChanges';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import type { Queries } from '../database/tables';
 
@@ -19,10 +20,7 @@ export interface SavedChange {
 }
 
 /** All that one request does to existing stores, or one new store with what it copies. */
-export interface SetupEdit {
-  /** The admin's login. */
-  by: string;
-  at: number;
+export interface SetupEdit extends Author {
   changes: SavedChange[];
 }
 
@@ -48,15 +46,23 @@ async function updateRecords(transaction: Queries, list: SavedChange['list'], ch
   }
 }
 
+const KINDS = { stores: 'store', units: 'unit', tasks: 'task' } as const;
+
+function asLogged({ list, storeId, before, after, hasNewPassword }: SavedChange): Changed[] {
+  const changed: Changed = { kind: KINDS[list], storeId, name: after.name, before, after };
+  return hasNewPassword ? [changed, newPassword(after.name, storeId)] : [changed];
+}
+
 /**
  * Every change that an admin makes to a store, unit or task passes through here, inside the transaction that makes
  * it. A new store's own row is already there, as inserting it is what claims its ID.
  */
-export async function saveChanges(transaction: Queries, { changes }: SetupEdit): Promise<void> {
+export async function saveChanges(transaction: Queries, { changes, ...author }: SetupEdit): Promise<void> {
   for (const list of ['stores', 'units', 'tasks'] as const) {
     const own = changes.filter((change) => change.list === list);
     const [made, edited] = [own.filter(({ before }) => !before), own.filter(({ before }) => before)];
     if (list !== 'stores') await insertItems(transaction, list, made);
     await updateRecords(transaction, list, edited);
   }
+  await logChanges(transaction, author, changes.flatMap(asLogged));
 }

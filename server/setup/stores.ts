@@ -59,13 +59,13 @@ export async function addStore(
   transaction: Queries,
   by: string,
   body: StoreCreateBody,
-  { passwordHash, source }: { passwordHash: string; source?: StoreSetup },
+  { passwordHash, source, runId }: { passwordHash: string; source?: StoreSetup; runId?: string },
   now: number,
 ): Promise<Store> {
   const store = await insertStore(transaction, body, now);
   await saveAccount(transaction, storeAccount(store.id, passwordHash));
   const made: SavedChange = { list: 'stores', storeId: store.id, before: null, after: store };
-  await saveChanges(transaction, { by, at: now, changes: [made, ...(source ? copiesOf(source, store) : [])] });
+  await saveChanges(transaction, { by, at: now, run: runId, changes: [made, ...(source ? copiesOf(source, store) : [])] });
   return store;
 }
 

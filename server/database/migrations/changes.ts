@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { required, type Circumstances } from './parts';
 
 export async function createChanges({ schema }: Kysely<unknown>, { engine }: Circumstances): Promise<void> {
@@ -15,5 +15,5 @@ export async function createChanges({ schema }: Kysely<unknown>, { engine }: Cir
     .addColumn('record', 'text', required)
     .execute();
   await schema.createIndex('changes_by_store').on('changes').columns(['store_id', 'position']).execute();
-  await schema.createIndex('changes_in_chain').on('changes').columns(['in_chain', 'position']).execute();
+  await schema.createIndex('changes_in_chain').on('changes').column('position').where(sql.ref('in_chain'), '=', 1).execute();
 }
