@@ -17,5 +17,7 @@ export const adminParams = z.object({ email: line('Email', LIMITS.email).transfo
 export const adminCreateBody = z.object({ email: emailAddress('Email'), password: passwordRule });
 export type AdminCreateBody = z.output<typeof adminCreateBody>;
 
-export const adminEditBody = z.object({ password: passwordRule, alerts: z.boolean(), digest: z.boolean(), timeZone: timeZoneRule }).partial();
+export const adminEditBody = z
+  .object({ password: passwordRule, alerts: z.boolean(), digest: z.boolean(), timeZone: timeZoneRule })
+  .partial();
 export type AdminEditBody = z.output<typeof adminEditBody>;

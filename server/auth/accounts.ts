@@ -42,7 +42,11 @@ export async function saveAdmin(queries: Queries, email: string, password: strin
   const login = loginKey(email);
   const account = adminAccount(login, await hashPassword(password));
   await queries.transaction().execute(async (transaction) => {
-    const known = await transaction.selectFrom('accounts').select('login').where('login', '=', login).executeTakeFirst();
+    const known = await transaction
+      .selectFrom('accounts')
+      .select('login')
+      .where('login', '=', login)
+      .executeTakeFirst();
     await saveAccount(transaction, account);
     await logChanges(transaction, { by: COMMAND_LINE, at }, [known ? newPassword(login, null) : adminAdded(login)]);
   });

@@ -69,7 +69,12 @@ export async function editAdmin(context: Context, caller: Caller, login: string,
 }
 
 /** Their email stays on their reviews and changes. */
-export function removeAdmin(context: Context, caller: Caller, login: string, cancelEmails: CancelEmails): Promise<void> {
+export function removeAdmin(
+  context: Context,
+  caller: Caller,
+  login: string,
+  cancelEmails: CancelEmails,
+): Promise<void> {
   return withAdminsLocked(context, caller, async (transaction, author) => {
     const before = found(await adminWithEmail(transaction, login), 'admin');
     if ((await allAdmins(transaction)).length === 1) {

@@ -51,7 +51,10 @@ export function startSession({ database, now }: Context, account: Account, devic
 export async function deleteSession(transaction: Queries, tokenHash: string, storeId?: string): Promise<boolean> {
   // A request may be waiting on the stamp with this token. The store comes first, as when its password is changed.
   if (storeId) await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', storeId).execute();
-  const deleted = await transaction.deleteFrom('sessions').where('token_hash', '=', tokenHash).executeTakeFirstOrThrow();
+  const deleted = await transaction
+    .deleteFrom('sessions')
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirstOrThrow();
   return deleted.numDeletedRows > 0;
 }
 
@@ -62,7 +65,11 @@ export async function endSession({ database }: Context, { tokenHash, store }: Ca
 /** Those of these tokens' hashes whose sign-ins have not been ended. */
 export async function standingSignIns(queries: Queries, tokenHashes: string[]): Promise<Set<string>> {
   if (tokenHashes.length === 0) return new Set();
-  const rows = await queries.selectFrom('sessions').select('token_hash').where('token_hash', 'in', tokenHashes).execute();
+  const rows = await queries
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('token_hash', 'in', tokenHashes)
+    .execute();
   return new Set(rows.map(({ token_hash }) => token_hash));
 }
 

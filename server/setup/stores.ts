@@ -65,7 +65,12 @@ export async function addStore(
   const store = await insertStore(transaction, body, now);
   await saveAccount(transaction, storeAccount(store.id, passwordHash));
   const made: SavedChange = { list: 'stores', storeId: store.id, before: null, after: store };
-  await saveChanges(transaction, { by, at: now, run: runId, changes: [made, ...(source ? copiesOf(source, store) : [])] });
+  await saveChanges(transaction, {
+    by,
+    at: now,
+    run: runId,
+    changes: [made, ...(source ? copiesOf(source, store) : [])],
+  });
   return store;
 }
 

@@ -41,7 +41,13 @@ export class StampWatch {
     return new Promise((resolve, reject) => {
       if (this.closing) return resolve(false);
       const tokenHash = caller.role === 'admin' ? caller.tokenHash : undefined;
-      this.waiters.add({ isNews, tokenHash, giveUpAt: performance.now() + STAMP_HOLD_SECONDS * SECOND, resolve, reject });
+      this.waiters.add({
+        isNews,
+        tokenHash,
+        giveUpAt: performance.now() + STAMP_HOLD_SECONDS * SECOND,
+        resolve,
+        reject,
+      });
       this.looking ??= this.keepLooking();
     });
   }

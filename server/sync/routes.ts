@@ -62,7 +62,8 @@ export function syncRoutes(context: Context, watch: StampWatch, outbox: Outbox):
     }),
     route('GET /admin/stamp', async ({ caller, query }) => {
       const unstamped = [await storesInContact(context), await outbox.status(), await latestChange(queries)];
-      const isNews = !query.after || (await watch.until(caller, (stamps) => chainStamp(stamps, unstamped) !== query.after));
+      const isNews =
+        !query.after || (await watch.until(caller, (stamps) => chainStamp(stamps, unstamped) !== query.after));
       return isNews ? { stamp: chainStamp(await readStoreStamps(queries), unstamped) } : null;
     }),
     route('GET /log', async ({ caller, query: { storeId, period }, reply }) => {

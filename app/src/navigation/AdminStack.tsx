@@ -2,7 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GUARDED_SCREEN } from '../hooks/useBackGuard';
 import { AdminLock } from '../screens/admin/AdminLock';
+import { AdminsScreen } from '../screens/admin/admins/AdminsScreen';
+import { NewAdminScreen } from '../screens/admin/admins/NewAdminScreen';
+import { PasswordScreen } from '../screens/admin/admins/PasswordScreen';
 import { AttentionScreen } from '../screens/admin/attention/AttentionScreen';
+import { ChangesScreen } from '../screens/admin/changes/ChangesScreen';
 import { ChainSetupScreen } from '../screens/admin/ChainSetupScreen';
 import { EmailsScreen } from '../screens/admin/emails/EmailsScreen';
 import { ClosedDatesScreen } from '../screens/admin/hours/ClosedDatesScreen';
@@ -26,6 +30,7 @@ import { StoreUnitsScreen } from '../screens/admin/setup/StoreUnitsScreen';
 import { StoreFormScreen } from '../screens/admin/stores/StoreFormScreen';
 import { StoreScreen } from '../screens/admin/stores/StoreScreen';
 import { StoresScreen } from '../screens/admin/stores/StoresScreen';
+import { TabletsScreen } from '../screens/admin/tablets/TabletsScreen';
 import type { AdminRoutes } from './adminRoutes';
 import { ScreenBack } from './ScreenBack';
 
@@ -65,6 +70,11 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ChainSetup" component={ChainSetupScreen} />
+        <Stack.Screen name="Changes" component={ChangesScreen} />
+        <Stack.Screen name="Tablets" component={TabletsScreen} />
+        <Stack.Screen name="Admins" component={AdminsScreen} />
+        <Stack.Screen name="NewAdmin" component={NewAdminScreen} options={GUARDED_SCREEN} />
+        <Stack.Screen name="Password" component={PasswordScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Emails" component={EmailsScreen} options={GUARDED_SCREEN} />
         <Stack.Screen name="Import" component={ImportScreen} options={GUARDED_SCREEN} />
       </Stack.Navigator>

@@ -32,8 +32,14 @@ export type AdminRoutes = {
   Report: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
   Scores: undefined;
-  ChainSetup: undefined;
+  ChainSetup: { passwordChanged: true } | undefined;
   Import: undefined;
+  /** Without a store, they are the chain's. */
+  Changes: { storeId?: string };
+  Tablets: { storeId: string };
+  Admins: undefined;
+  NewAdmin: undefined;
+  Password: undefined;
   Emails: undefined;
   /** Without a store, it is the chain's. */
   Export: { storeId?: string; range?: DateRange };

@@ -34,7 +34,8 @@ const LOCKED = {
 const ENDED = {
   icon: 'lock',
   title: 'You were signed out',
-  advice: 'This admin’s password was changed, or they were removed. Enter the new password, or sign in as someone else.',
+  advice:
+    'This admin’s password was changed, or they were removed. Enter the new password, or sign in as someone else.',
 } as const;
 
 function waitingText({ id, name, count }: WaitingStore): string {

@@ -15,5 +15,10 @@ export async function createChanges({ schema }: Kysely<unknown>, { engine }: Cir
     .addColumn('record', 'text', required)
     .execute();
   await schema.createIndex('changes_by_store').on('changes').columns(['store_id', 'position']).execute();
-  await schema.createIndex('changes_in_chain').on('changes').column('position').where(sql.ref('in_chain'), '=', 1).execute();
+  await schema
+    .createIndex('changes_in_chain')
+    .on('changes')
+    .column('position')
+    .where(sql.ref('in_chain'), '=', 1)
+    .execute();
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { counted } from '@storelog/domain/wording';
 import { GroupTitle } from '../../components/primitives/GroupTitle';
 import { ListPage } from '../../components/primitives/ListPage';
 import { ListRow } from '../../components/primitives/ListRow';
@@ -8,8 +9,8 @@ import { useAdmins } from './admins/useAdmins';
 import { emailsText } from './emails/emailsText';
 
 /** What concerns the whole chain or the signed-in admin, and is not needed every day. */
-export function ChainSetupScreen({ navigation }: AdminScreenProps<'ChainSetup'>): ReactElement {
-  const { me, problem } = useAdmins();
+export function ChainSetupScreen({ navigation, route }: AdminScreenProps<'ChainSetup'>): ReactElement {
+  const { admins, me, problem } = useAdmins();
 
   return (
     <ListPage title="Set-up" problem={problem}>
@@ -35,6 +36,25 @@ export function ChainSetupScreen({ navigation }: AdminScreenProps<'ChainSetup'>)
           onPress={() => navigation.navigate('Export', {})}
         />
         <GroupTitle title="Access" />
+        <ListRow
+          icon="group"
+          title="Admins"
+          detail={admins ? counted(admins.length, 'admin') : ' '}
+          onPress={() => navigation.navigate('Admins')}
+        />
+        <ListRow
+          icon="history"
+          title="Changes"
+          detail="Who changed what, and when"
+          onPress={() => navigation.navigate('Changes', {})}
+        />
+        <GroupTitle title="My account" />
+        <ListRow
+          icon="key"
+          title="My password"
+          detail={route.params?.passwordChanged ? 'Your password is changed' : (me?.email ?? ' ')}
+          onPress={() => navigation.navigate('Password')}
+        />
         <ListRow
           icon="mail-outline"
           title="My emails"

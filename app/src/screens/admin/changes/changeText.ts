@@ -46,7 +46,8 @@ function editText(before: ChangedFields, after: ChangedFields): string {
 }
 
 function addedText(kind: ChangeKind, { minC, maxC, frequency }: ChangedFields): string {
-  if (kind === 'unit') return minC === undefined || maxC === undefined ? 'added' : `added, ${rangeText({ minC, maxC })}`;
+  if (kind === 'unit')
+    return minC === undefined || maxC === undefined ? 'added' : `added, ${rangeText({ minC, maxC })}`;
   if (kind === 'task') return frequency ? `added, ${frequency}` : 'added';
   return `added as ${kind === 'admin' ? 'an admin' : 'a store'}`;
 }
@@ -55,7 +56,8 @@ function addedText(kind: ChangeKind, { minC, maxC, frequency }: ChangedFields): 
 export function changeText({ kind, name, count, before, after }: Change): string {
   if (kind === 'tablet') return `${tabletName(before?.deviceId)}: signed out`;
   if (kind === 'visit') {
-    const which = count === 1 && before?.localDate ? `A visit of ${dayText(before.localDate)}` : counted(count, 'visit');
+    const which =
+      count === 1 && before?.localDate ? `A visit of ${dayText(before.localDate)}` : counted(count, 'visit');
     return `${which}: personal data erased`;
   }
   const many = counted(count, kind === 'password' ? 'store' : kind);

@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/primitives/ListRow';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
+import { useTabletsQuery } from '../../../state/office/adminsApi';
 import { useEditMutation, useStoreQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { comingDatesText } from '../hours/datesText';
@@ -37,6 +38,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
   const { data: store, error } = useStoreQuery({ storeId });
   const units = useUnitsQuery({ storeId });
   const tasks = useTasksQuery({ storeId });
+  const { data: tablets } = useTabletsQuery({ storeId });
   const [edit] = useEditMutation();
   const now = useServerNow();
   const [asking, setAsking] = useState<typeof CLOSING>();
@@ -118,6 +120,19 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
               onPress={() => setAsking(REOPENING)}
             />
           )}
+          <GroupTitle title="Access" />
+          <ListRow
+            icon="tablet"
+            title="Tablets"
+            detail={tablets ? `${tablets.length} signed in` : ' '}
+            onPress={() => navigation.navigate('Tablets', { storeId })}
+          />
+          <ListRow
+            icon="history"
+            title="Changes"
+            detail="Who changed what, and when"
+            onPress={() => navigation.navigate('Changes', { storeId })}
+          />
           {asking && (
             <ConfirmDialog
               {...asking}

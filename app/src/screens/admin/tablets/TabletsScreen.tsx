@@ -53,7 +53,11 @@ export function TabletsScreen({ route }: AdminScreenProps<'Tablets'>): ReactElem
             </ListRow>
           ))}
           {tablets.length === 0 ? (
-            <Empty icon="tablet" title="No tablets signed in" detail="Staff sign in with the store’s ID and password." />
+            <Empty
+              icon="tablet"
+              title="No tablets signed in"
+              detail="Staff sign in with the store’s ID and password."
+            />
           ) : (
             <Txt tone="muted" className="px-1 pt-2">
               To see a tablet’s code, staff tap its Sign out button and then Cancel.
