@@ -18,7 +18,17 @@ const OWN_STORE_ONLY: Statuses = [401, 200, 404, 403];
 const ADMIN_ONLY: Statuses = [401, 403, 403, 200];
 
 /** Gives the test store a record of each kind, and then a good request about that store for every route. */
-export async function everyRoute({ tablet, clock, store, password, unit, task, slotPath, cleaningPath }: TestStore) {
+export async function everyRoute({
+  tablet,
+  office,
+  clock,
+  store,
+  password,
+  unit,
+  task,
+  slotPath,
+  cleaningPath,
+}: TestStore) {
   const reading = readingAt(clock.now);
   const completion = completionAt(clock.now);
   const visit = visitAt(clock.now);
@@ -30,6 +40,9 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
   await tablet('PUT', `/checks/${unit.id}_${MONDAY}_0500`, readingAt(clock.now));
 
   const storeId = store.id;
+  await succeeded(tablet('POST', '/auth/login', { login: storeId, password, deviceId: 'lost' }));
+  const tablets = await succeeded(office('GET', `/admin/tablets?storeId=${storeId}`));
+  const lostTablet = tablets.find(({ deviceId }) => deviceId === 'lost');
   const { status, loggedAt, ...rest } = reading;
   const entered = { ...rest, at: loggedAt };
   const day = `?storeId=${storeId}&date=${MONDAY}`;
@@ -68,7 +81,16 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['POST /visits/retry-emails', '', [401, 202, 202, 202]],
     ['GET /admin/mail', '', ADMIN_ONLY],
     ['GET /admin/admins', '', ADMIN_ONLY],
-    ['PATCH /admin/admins/:email', 'admin@example.com', ADMIN_ONLY, { alerts: true, digest: true, timeZone: 'UTC' }],
+    ['POST /admin/admins', '', ADMIN_ONLY, { email: 'second@example.com', password }],
+    [
+      'PATCH /admin/admins/:email',
+      'second@example.com',
+      ADMIN_ONLY,
+      { password, alerts: false, digest: true, timeZone: 'UTC' },
+    ],
+    ['DELETE /admin/admins/:email', 'second@example.com', [401, 403, 403, 204]],
+    ['GET /admin/tablets', `?storeId=${storeId}`, ADMIN_ONLY],
+    ['DELETE /admin/tablets/:id', lostTablet.id, [401, 403, 403, 204]],
     ['GET /admin/stores', '', ADMIN_ONLY],
     ['POST /admin/stores', '', ADMIN_ONLY, { ...newStore, submissionId: 'first' }],
     [
@@ -108,6 +130,7 @@ export async function everyRoute({ tablet, clock, store, password, unit, task, s
     ['GET /admin/visits/:id', visit.public.id, ADMIN_ONLY],
     ['DELETE /admin/visits/:id/personal-data', visit.public.id, [401, 403, 403, 204]],
     ['POST /admin/visits/erase', '', [401, 403, 403, 204], { ids: [visit.public.id] }],
+    ['GET /admin/changes', `?storeId=${storeId}&after=1000`, ADMIN_ONLY],
     ['POST /auth/lock', '', [401, 403, 403, 204]],
     ['POST /auth/logout', '', [401, 204, 204, 204]],
   ];

@@ -74,7 +74,7 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
     return wireAnswer(answer.statusCode, Object.fromEntries(headers), answer.body);
   };
 
-  await saveAdmin(database.queries, ADMIN.login, ADMIN.password);
+  await saveAdmin(database.queries, ADMIN.login, ADMIN.password, Math.floor(now()));
   const admin = { ...ADMIN, token: await tokenFor(injectOnce, ADMIN.login, ADMIN.password) };
   const inject = unlocking(injectOnce, admin);
 
