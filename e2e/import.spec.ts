@@ -60,8 +60,9 @@ test('an admin pastes a list, puts a guess right, saves the passwords and opens 
   await row(admin, 'Columns').tap();
   await choose(admin, 'Email column', 'Write to');
   await button(admin, 'Import 2 stores').tap();
-  await expect(shown(admin, 'Choose a default time zone')).toBeVisible();
+  await expect(shown(admin, 'Default time zone is required')).toBeVisible();
   await giveDefaults(admin);
+  await expect(shown(admin, 'is required')).toBeHidden();
   await choose(admin, 'Copy units, tasks and hours from', 'Fremantle');
   await button(admin, 'Import 2 stores').tap();
 
@@ -107,6 +108,7 @@ test('after a lost reply and a closed tab, another browser finishes the list wit
   const second = await openAdmin();
   await pasteList(second, NAMES);
   await expect(shown(second, 'nobody has the password of 10 stores')).toBeVisible();
+  await expect(shown(second, '10 passwords to replace')).toBeVisible();
   await giveDefaults(second);
   await dropNextReply(second, IMPORT);
   await button(second, 'Import 24 stores').tap();
@@ -153,6 +155,16 @@ test('a running import keeps head office unlocked, and its passwords outlast a l
   await clock.set('10:10');
   await unlock(admin, chain.admin.password);
   await expectAllToSignIn(chain, await savePasswords(admin));
+});
+
+test('a list with its own IDs and passwords needs no file', async ({ openAdmin, chain }) => {
+  const admin = await openAdmin();
+  await pasteList(admin, 'id;name;tz;email;password\n007;Albany;Australia/Perth;albany@chain.example;cold  chain');
+  await button(admin, 'Import 1 store').tap();
+  await expect(row(admin, 'Open 1 store')).toBeVisible();
+  await button(admin, 'Done').tap();
+  await expect(row(admin, 'Import stores')).toBeVisible();
+  await expectAllToSignIn(chain, [{ 'Store ID': '007', Password: 'cold  chain' }]);
 });
 
 test('a list past the limit is refused by name, and stays in its field', async ({ openAdmin }) => {

@@ -59,3 +59,8 @@ export function planImport(list: StoreList, known: KnownStore[], choices: PlanCh
   plan.leftOut.sort((a, b) => a.number - b.number);
   return plan;
 }
+
+/** The new stores that need a default. */
+export function lacking({ stores }: Plan, field: 'timeZone' | 'notifyEmail'): PlannedStore[] {
+  return stores.filter((store) => store.step === 'make' && !store[field]);
+}

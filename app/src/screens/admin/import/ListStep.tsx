@@ -4,8 +4,9 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { PASSWORD_BYTES, passwordFrom } from '@storelog/domain/storeList/passwords';
-import { planImport } from '@storelog/domain/storeList/plan';
+import { lacking, planImport } from '@storelog/domain/storeList/plan';
 import { startRun, type Run } from '@storelog/domain/storeList/run';
+import { emailAddress, LIMITS, line } from '@storelog/domain/wire/fields';
 import { counted } from '@storelog/domain/wording';
 import { DiscardDialog } from '../../../components/forms/DiscardDialog';
 import { Field } from '../../../components/forms/Field';
@@ -17,13 +18,13 @@ import { useBackGuard } from '../../../hooks/useBackGuard';
 import { newId } from '../../../services/ids';
 import { useKnownStoresQuery } from '../../../state/office/importApi';
 import { ColumnFields } from './ColumnFields';
-import { lacking, PlanFields } from './PlanFields';
-import { previewItems, type PreviewItem } from './previewItems';
+import { PlanFields } from './PlanFields';
+import { planSummary, previewItems, type PreviewItem } from './previewItems';
 import { PreviewLine } from './PreviewLine';
 import type { Defaults, ImportForm } from './useImportForm';
 
 const NO_PLAN = { stores: [], leftOut: [] };
-const NEEDED = { timeZone: 'Choose a default time zone', notifyEmail: 'Give a default email' };
+const DEFAULT_RULES = { timeZone: line('Default time zone', LIMITS.name), notifyEmail: emailAddress('Default email') };
 
 function newPassword(): string {
   return passwordFrom(getRandomValues(new Uint8Array(PASSWORD_BYTES)));
@@ -48,19 +49,17 @@ export function ListStep({ form, onStart }: ListStepProps): ReactElement {
   const count = plan.stores.filter(({ step }) => step !== 'leave').length;
   const unfinished = known?.filter(({ imported }) => imported?.password === 'not_handed_over').length ?? 0;
   const needed = (['timeZone', 'notifyEmail'] as const).filter((field) => lacking(plan, field).length > 0);
-  const summary = [
-    plan.leftOut.length > 0 && `${counted(plan.leftOut.length, 'row')} left out`,
-    plan.stores.length > count && `${counted(plan.stores.length - count, 'store')} already here`,
-  ];
+  const summary = planSummary(items);
 
-  async function start(): Promise<void> {
-    const given: Defaults = defaults.getValues();
-    await defaults.trigger(needed);
-    for (const field of needed) if (!given[field].trim()) defaults.setError(field, { message: NEEDED[field] });
-    if (needed.some((field) => defaults.getFieldState(field).invalid)) return preview.current?.scrollToTop();
+  function start({ copyFrom, ...given }: Defaults): void {
+    const faults = needed.flatMap((field) => {
+      const [issue] = DEFAULT_RULES[field].safeParse(given[field]).error?.issues ?? [];
+      return issue ? { field, message: issue.message } : [];
+    });
+    for (const { field, message } of faults) defaults.setError(field, { message });
+    if (faults.length > 0) return preview.current?.scrollToTop();
     const { evenHandedOver } = choices;
-    const settings = { ...given, copyFrom: given.copyFrom || undefined, evenHandedOver, runId: newId() };
-    onStart(startRun(plan, settings, newPassword));
+    onStart(startRun(plan, { ...given, copyFrom: copyFrom || undefined, evenHandedOver, runId: newId() }, newPassword));
   }
 
   const header = (
@@ -102,16 +101,16 @@ export function ListStep({ form, onStart }: ListStepProps): ReactElement {
         />
       </View>
       <View className="gap-2 border-t border-divider py-2">
-        {summary.some(Boolean) && (
+        {summary !== '' && (
           <Txt tone="muted" role="status">
-            {summary.filter(Boolean).join(' · ')}
+            {summary}
           </Txt>
         )}
         <Problem message={needed.map((field) => errors[field]?.message).find(Boolean)} />
         <Button
           label={count > 0 ? `Import ${counted(count, 'store')}` : 'Nothing to import'}
           disabled={count === 0 || isReading}
-          onPress={() => void start()}
+          onPress={() => void defaults.handleSubmit(start)()}
         />
       </View>
       <DiscardDialog guard={guard} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Plan, PlanChoices, PlannedStore } from '@storelog/domain/storeList/plan';
+import { lacking, type Plan, type PlanChoices } from '@storelog/domain/storeList/plan';
 import { counted } from '@storelog/domain/wording';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSelect } from '../../../components/forms/FormSelect';
@@ -7,10 +7,6 @@ import { Checkbox } from '../../../components/primitives/Checkbox';
 import { Txt } from '../../../components/primitives/Txt';
 import { CopyFromField } from '../stores/CopyFromField';
 import { ZONES, type ImportForm } from './useImportForm';
-
-export function lacking({ stores }: Plan, field: 'timeZone' | 'notifyEmail'): PlannedStore[] {
-  return stores.filter((store) => store.step === 'make' && !store[field]);
-}
 
 interface PlanFieldsProps {
   control: ImportForm['defaults']['control'];

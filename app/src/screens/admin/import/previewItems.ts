@@ -1,13 +1,14 @@
 import { groupedBy } from '@storelog/domain/lists';
 import type { Plan, PlannedStore } from '@storelog/domain/storeList/plan';
+import { counted } from '@storelog/domain/wording';
 
 /** What needs a look comes first. */
 const GROUPS = {
   leftOut: 'Left out',
-  namesake: 'New, with a name in common',
-  finish: 'Made before: new password',
+  namesake: 'Same name',
+  finish: 'New password',
   make: 'New',
-  leave: 'Already here: left as they are',
+  leave: 'Already here',
 };
 
 export interface PreviewRow {
@@ -26,7 +27,13 @@ export function shortened(text: string, longest = 60): string {
 function rowFor({ number, name, step, store, namesake, sameNameRows, ...own }: PlannedStore): PreviewRow {
   const { id, timeZone, notifyEmail } = store ?? own;
   const shared = [...(namesake ? [`the store ${namesake.id}`] : []), ...sameNameRows.map((other) => `row ${other}`)];
-  const facts = [shared.length > 0 && `Same name as ${shared.join(', ')}`, id && `ID ${id}`, timeZone, notifyEmail];
+  const facts = [
+    shared.length > 0 && `New, and named like ${shared.join(', ')}`,
+    step === 'finish' && 'Imported before',
+    id && `ID ${id}`,
+    timeZone,
+    notifyEmail,
+  ];
   return { group: shared.length > 0 ? 'namesake' : step, number, name, detail: facts.filter(Boolean).join(' · ') };
 }
 
@@ -38,4 +45,16 @@ export function previewItems({ stores, leftOut }: Plan): PreviewItem[] {
     const rows = grouped.get(group);
     return rows ? [{ title, count: rows.length }, ...rows] : [];
   });
+}
+
+/** What stays in sight beside the button, however far down those rows are. */
+export function planSummary(items: PreviewItem[]): string {
+  const counts = new Map(items.flatMap((item) => ('title' in item ? [[item.title, item.count]] : [])));
+  const words: [string, (count: number) => string][] = [
+    [GROUPS.leftOut, (count) => `${counted(count, 'row')} left out`],
+    [GROUPS.namesake, (count) => `${counted(count, 'shares', 'share')} a name`],
+    [GROUPS.finish, (count) => `${counted(count, 'password')} to replace`],
+    [GROUPS.leave, (count) => `${counted(count, 'store')} already here`],
+  ];
+  return words.flatMap(([title, say]) => (counts.has(title) ? say(counts.get(title)!) : [])).join(' · ');
 }

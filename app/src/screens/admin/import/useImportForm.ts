@@ -1,25 +1,17 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { z } from 'zod/v3';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Column } from '@storelog/domain/storeList/headings';
 import { guessHeader, guessPlaces, type Layout, type Places } from '@storelog/domain/storeList/layout';
 import { readStores, type StoreList } from '@storelog/domain/storeList/rows';
 import { readTable, type TableRow } from '@storelog/domain/storeList/table';
 import { zoneReader } from '@storelog/domain/storeList/zones';
-import { optional } from '@storelog/domain/wire/fields';
-import { storeFields } from '@storelog/domain/wire/setup';
 import { timeZoneOptions } from '../stores/timeZones';
 
 export const ZONES = timeZoneOptions(undefined);
 const readZone = zoneReader(ZONES.map(({ value }) => value));
 
-const defaultsRule = z.object({
-  timeZone: z.string(),
-  notifyEmail: optional(storeFields.shape.notifyEmail).transform((email) => email ?? ''),
-  copyFrom: z.string(),
-});
-export type Defaults = z.output<typeof defaultsRule>;
+/** Which of these are needed depends on the list, so they are checked when the import starts. */
+export type Defaults = Record<'timeZone' | 'notifyEmail' | 'copyFrom', string>;
 
 export interface ImportForm {
   text: string;
@@ -32,7 +24,7 @@ export interface ImportForm {
   /** 0 for none. */
   chooseHeader: (rowNumber: number) => void;
   choosePlace: (column: Column, place: number | null) => void;
-  defaults: UseFormReturn<Defaults, unknown, Defaults>;
+  defaults: UseFormReturn<Defaults>;
 }
 
 /** What the admin has put right. It lasts through edits of the list, as long as the headings stay the same. */
@@ -46,11 +38,7 @@ interface Corrections {
 export function useImportForm(): ImportForm {
   const [text, setText] = useState('');
   const [corrected, setCorrected] = useState<Corrections>();
-  const defaults = useForm<Defaults, unknown, Defaults>({
-    resolver: standardSchemaResolver(defaultsRule as never),
-    defaultValues: { timeZone: '', notifyEmail: '', copyFrom: '' },
-    shouldFocusError: false,
-  });
+  const defaults = useForm<Defaults>({ defaultValues: { timeZone: '', notifyEmail: '', copyFrom: '' } });
 
   const readText = useDeferredValue(text);
   const { rows, problem } = useMemo(() => readTable(readText), [readText]);
