@@ -46,6 +46,11 @@ function mostlyDiffer(cells: string[]): boolean {
   return new Set(cells).size > cells.length / 2;
 }
 
+/** Some lists have the chain's own name in every row, and the store's beside it. */
+function isBrand(cells: string[]): boolean {
+  return cells.length > 5 && new Set(cells).size <= cells.length / 5;
+}
+
 /** `0042` or `WA-17`. */
 function isCode(cell: string): boolean {
   return /^'?[a-z_-]{0,5}\d[\w-]{0,8}$/i.test(cell);
@@ -68,10 +73,11 @@ export function guessPlaces(rows: TableRow[], header: TableRow | null, readZone:
   /** "Store" or "Branch" may head either names or IDs, so its cells have to suit. */
   function headed(column: Column, suits: (cells: string[]) => boolean = () => true): number | null {
     const rankOf = ({ heading }: { heading: string }): number => headingRank(column, heading);
+    const lastIfBrand = ({ cells }: { cells: string[] }): number => Number(column === 'name' && isBrand(cells));
     const isEither = (heading: string): boolean =>
       Math.min(headingRank('name', heading), headingRank('id', heading)) >= 0;
     const found = free.filter((one) => rankOf(one) >= 0 && (!isEither(one.heading) || suits(one.cells)));
-    return take(found.sort((a, b) => rankOf(a) - rankOf(b))[0]);
+    return take(found.sort((a, b) => lastIfBrand(a) - lastIfBrand(b) || rankOf(a) - rankOf(b))[0]);
   }
   function holding(suits: (cells: string[]) => boolean): number | null {
     return take(free.find(({ cells }) => suits(cells)));

@@ -53,6 +53,8 @@ test('a heading that could mean either is told by its cells', () => {
   assert.deepEqual(storesIn('Store\tBranch\n12\tAlbany\n13\tBroome'), ['2|Albany|12', '3|Broome|13']);
   assert.deepEqual(storesIn('Location,Manager name,Store name\nWA,Ann,Albany'), ['2|Albany']);
   assert.deepEqual(storesIn('Name,Zone,No.\nAlbany,North,1'), ['2|Albany']);
+  const branded = [...'ABCDEF'].map((town) => `Freshway,${town}`);
+  assert.equal(storesIn(['name,branch', ...branded].join('\n'))[0], '2|A');
 });
 
 test('a list with no header is read by what its columns hold', () => {
