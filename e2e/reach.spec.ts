@@ -168,6 +168,17 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(admin, 'Save'), 'Change 6 units');
   });
 
+  test('in an import', async ({ openAdmin }) => {
+    const admin = await openAdmin();
+    const visit = tourOf(admin);
+    await button(admin, 'Set-up').tap();
+    await row(admin, 'Import stores').tap();
+    await field(admin, 'Store list').fill('Name,Time zone,Email\nFremantle,Perth,f@chain.example\nCairns,AEST,');
+    await visit(row(admin, 'Columns'), 'Headings');
+    await visit(button(admin, 'Import 1 store'), '1 store imported');
+    await visit(button(admin, 'Save passwords'), 'Open 1 store');
+  });
+
   test('at head office', async ({ openAdmin }) => {
     const admin = await openAdmin();
     const visit = tourOf(admin);
