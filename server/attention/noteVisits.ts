@@ -4,7 +4,7 @@ import { blanked } from '../database/blanked';
 import type { Queries } from '../database/tables';
 import { Ledger, type Occasion } from './Ledger';
 
-/** The item holds only the visit's id, so that the visitor's name stays in one table. */
+/** The item holds only the visit's id, so that it keeps no name past an erasure. */
 export async function noteVisits(transaction: Queries, visits: VisitPublic[], occasion: Occasion): Promise<void> {
   const ledger = new Ledger(transaction, occasion);
   await ledger.read(visits.map(({ id }) => itemId('expired_card', id)));

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { blanked, spacedOut } from '../database/blanked';
 import { stampPages, type PageChange } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
-import type { Queries } from '../database/tables';
+import { recordsOf, type Queries } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { cancelEmail } from '../mail/emails';
 import type { Outbox } from '../mail/Outbox';
@@ -41,6 +41,12 @@ async function markErased(transaction: Queries, visit: VisitPublic): Promise<voi
   await transaction.updateTable('visits').set({ record }).where('id', '=', visit.id).execute();
 }
 
+/** Without their units and tasks, which for many stores would hold up requests. */
+async function storesById(queries: Queries, ids: string[]): Promise<Map<string, Store>> {
+  const rows = await queries.selectFrom('stores').select('record').where('id', 'in', ids).execute();
+  return new Map(recordsOf<Store>(rows).map((store) => [store.id, store]));
+}
+
 /** Only the days of its stay, so that erasing an old visit has no tablet fetch its recent pages again. */
 function pagesShowing(visit: VisitPublic, store: Store, now: number): PageChange[] {
   const recent = recentDates(storeDateAt(store, now)).filter((date) => wasOnSiteOn(store, visit, date));
@@ -52,12 +58,12 @@ function pagesShowing(visit: VisitPublic, store: Store, now: number): PageChange
  * stay, which keeps their times and makes a replayed sign-in harmless. Gives those that were not erased before.
  */
 export async function eraseVisitors(context: Context, outbox: Outbox, ids: string[]): Promise<VisitPublic[]> {
-  const { database, setups } = context;
+  const { database } = context;
   const storeIds = (await visitsWithIds(database.queries, ids)).map(({ storeId }) => storeId);
   if (storeIds.length < new Set(ids).size) throw new Refusal('not_found', 'There is no such visit.');
-  const erased = await withStoresLocked(database, storeIds, async (transaction, locked) => {
+  const erased = await withStoresLocked(database, storeIds, async (transaction) => {
     const now = context.now();
-    const stores = new Map((await setups.asStamped(transaction, locked)).map(({ store }) => [store.id, store]));
+    const stores = await storesById(transaction, storeIds);
     const visits = (await visitsWithIds(transaction, ids)).filter((visit) => !visit.erased || visit.name);
     await blankVisitors(transaction, ids);
     await eraseReviewNotes(transaction, ids);
