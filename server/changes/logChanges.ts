@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Insertable } from 'kysely';
 import { groupedBy } from '@storelog/domain/lists';
 import type { ChangeKind } from '@storelog/domain/wire/changes';
@@ -74,15 +75,25 @@ async function logMany(transaction: Queries, author: Author, alike: Changed[]): 
     .execute();
 }
 
+/** A change to a whole chain has tens of thousands, so other requests get in between. */
+async function differencesIn(changes: Changed[]): Promise<Changed[]> {
+  const real: Changed[] = [];
+  for (const some of chunksOf(changes, ROWS_AT_A_TIME)) {
+    for (const changed of some) {
+      const difference = differenceOf(changed.kind, changed);
+      if (difference) real.push({ ...changed, ...difference });
+    }
+    await nextTurn();
+  }
+  return real;
+}
+
 /**
  * Call it in the transaction that makes the changes, once for them all. Each is listed under its store, and the
  * chain's list gets one item for those of a sort. An edit that changed nothing is left out.
  */
 export async function logChanges(transaction: Queries, author: Author, changes: Changed[]): Promise<void> {
-  const real = changes.flatMap((changed) => {
-    const difference = differenceOf(changed.kind, changed);
-    return difference ? { ...changed, ...difference } : [];
-  });
+  const real = await differencesIn(changes);
   for (const alike of groupedBy(real, sortOf).values()) {
     if (alike.length > 1 || author.run) await logMany(transaction, author, alike);
     else await transaction.insertInto('changes').values(rowOf(author, alike[0])).execute();
