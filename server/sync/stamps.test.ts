@@ -29,7 +29,7 @@ test('each kind of change ends a held request, and names what changed and nothin
     [() => tablet('POST', '/visits', visit), [MONDAY, TUESDAY]],
     [() => chain.mail.accept(), [MONDAY, TUESDAY]],
     [() => tablet('PATCH', `/visits/${visit.public.id}/checkout`, { outAt: perth('17:00') }), [MONDAY, TUESDAY]],
-    [() => office('DELETE', erasure), [MONDAY, TUESDAY]],
+    [() => office('DELETE', erasure), [MONDAY]],
   ];
   for (const [change, expected] of changes) {
     const [{ body: before }, { body: ofChain }] = await Promise.all([

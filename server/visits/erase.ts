@@ -2,6 +2,7 @@ import { recentDates } from '@storelog/domain/entries/pages';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
 import { eraseReviewNotes } from '../attention/noteVisits';
+import { logChanges, type Changed } from '../changes/logChanges';
 import type { Context } from '../context';
 import { blanked, spacedOut } from '../database/blanked';
 import { stampPages, type PageChange } from '../database/stamps';
@@ -53,11 +54,21 @@ function pagesShowing(visit: VisitPublic, store: Store, now: number): PageChange
   return [visit.localDate, ...recent].map((period) => ({ storeId: store.id, period }));
 }
 
+/** The log of changes gets the store and the day, and nothing about the visitor. */
+function asChange({ storeId, localDate }: VisitPublic): Changed {
+  return { kind: 'visit', storeId, name: null, before: { localDate }, after: null };
+}
+
 /**
  * The one way in which visitors are erased: all of these or none, and a repeat changes nothing. The visits themselves
  * stay, which keeps their times and makes a replayed sign-in harmless. Gives those that were not erased before.
  */
-export async function eraseVisitors(context: Context, outbox: Outbox, ids: string[]): Promise<VisitPublic[]> {
+export async function eraseVisitors(
+  context: Context,
+  outbox: Outbox,
+  ids: string[],
+  admin?: string,
+): Promise<VisitPublic[]> {
   const { database } = context;
   const storeIds = (await visitsWithIds(database.queries, ids)).map(({ storeId }) => storeId);
   if (storeIds.length < new Set(ids).size) throw new Refusal('not_found', 'There is no such visit.');
@@ -70,6 +81,7 @@ export async function eraseVisitors(context: Context, outbox: Outbox, ids: strin
     for (const visit of visits) await markErased(transaction, visit);
     const pages = visits.flatMap((visit) => pagesShowing(visit, stores.get(visit.storeId)!, now));
     await stampPages(transaction, pages);
+    if (admin) await logChanges(transaction, { by: admin, at: now }, visits.map(asChange));
     return visits;
   }).finally(() => ids.forEach((about) => outbox.abandon({ kind: VISIT_EMAIL, about })));
   await database.scrub();

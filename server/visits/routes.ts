@@ -13,7 +13,7 @@ export function visitRoutes(context: Context, outbox: Outbox): Route[] {
   const { queries } = context.database;
 
   async function erase({ login }: Caller, ids: string[]): Promise<void> {
-    for (const { id } of await eraseVisitors(context, outbox, ids)) {
+    for (const { id } of await eraseVisitors(context, outbox, ids, login)) {
       context.log.info({ visitId: id, login }, 'Erased a visitor');
     }
   }

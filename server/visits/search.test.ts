@@ -36,7 +36,16 @@ const FOUND_BY = {
   omar: ['عمر', 'خطاب', '+20 100 234 5678', '۰۱۰۰۲۳۴۵۶۷۸'],
   olga: ['ЕЛКИНА ольга', 'οδυσσευς', '+7 912 345 67 89'],
   'annex ann': ['ann', '9335 1234'],
-  '': ['Zoe Berg', 'Zoe 0412 555 018', 'z%l', 'j_anna', '%@fresh.example', "' or 1=1 --", 'ann!_b@fresh.example', 'WC-778899'],
+  '': [
+    'Zoe Berg',
+    'Zoe 0412 555 018',
+    'z%l',
+    'j_anna',
+    '%@fresh.example',
+    "' or 1=1 --",
+    'ann!_b@fresh.example',
+    'WC-778899',
+  ],
 };
 
 test('a visitor is found by name, company, phone or email, however it is typed', async (t) => {
@@ -111,6 +120,11 @@ test('visits in several stores are erased all or none, and nothing brings them b
   assert.deepEqual(answers.map(verdictOf), ['204', '204']);
   assert.equal(chain.logs.filter((line) => line.includes('Erased a visitor')).length, 2);
   assert.notEqual(await stamp(), before);
+  const { items } = await succeeded(office('GET', '/admin/changes'));
+  assert.deepEqual(
+    items.flatMap(({ kind, by, count }) => (kind === 'visit' ? { by, count } : [])),
+    [{ by: chain.admin.login, count: 2 }],
+  );
 
   await succeeded(tablet('POST', '/visits', here));
   await succeeded(
