@@ -188,6 +188,10 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await expect(row(admin, 'Fremantle')).toBeVisible();
     await expectInReachAtEverySize(admin, 'Stores');
     await visit(button(admin, 'Set-up'), 'My emails');
+    await visit(row(admin, 'Find a visitor'), 'Type a name, company');
+    await field(admin, 'Name, company, phone or email').fill('guest');
+    await visit(button(admin, 'Find'), 'Found 5 visits');
+    await back();
     await visit(row(admin, 'My emails'), 'Time zone of the digest');
     await back(2);
     await visit(button(admin, 'New store'), 'Notification email');

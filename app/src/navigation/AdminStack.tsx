@@ -31,6 +31,7 @@ import { StoreFormScreen } from '../screens/admin/stores/StoreFormScreen';
 import { StoreScreen } from '../screens/admin/stores/StoreScreen';
 import { StoresScreen } from '../screens/admin/stores/StoresScreen';
 import { TabletsScreen } from '../screens/admin/tablets/TabletsScreen';
+import { FindVisitorScreen } from '../screens/admin/visitors/FindVisitorScreen';
 import type { AdminRoutes } from './adminRoutes';
 import { ScreenBack } from './ScreenBack';
 
@@ -67,6 +68,7 @@ export default function AdminStack(): ReactElement {
         <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="FindVisitor" component={FindVisitorScreen} />
         <Stack.Screen name="Scores" component={ScoresScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ChainSetup" component={ChainSetupScreen} />

@@ -31,6 +31,7 @@ export type AdminRoutes = {
   UnitHistory: UnitHistoryParams;
   Report: { storeId: string };
   VisitDetail: { storeId: string; visitId: string };
+  FindVisitor: undefined;
   Scores: undefined;
   ChainSetup: { passwordChanged: true } | undefined;
   Import: undefined;

@@ -30,6 +30,12 @@ export function ChainSetupScreen({ navigation, route }: AdminScreenProps<'ChainS
         />
         <GroupTitle title="Records" />
         <ListRow
+          icon="person-search"
+          title="Find a visitor"
+          detail="Search every store, and erase their data"
+          onPress={() => navigation.navigate('FindVisitor')}
+        />
+        <ListRow
           icon="file-download"
           title="Export"
           detail="CSV files of every store"

@@ -14,6 +14,7 @@ import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
 import { useEraseVisitorMutation, useStoreQuery, useVisitQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { ERASURE } from '../visitors/erasure';
 import { EmailPill } from './EmailPill';
 import { longDayText } from '../../../theme/format';
 
@@ -84,9 +85,8 @@ export function VisitDetailScreen({ route }: AdminScreenProps<'VisitDetail'>): R
           )}
           {asking && (
             <ConfirmDialog
+              {...ERASURE}
               title="Erase this visitor’s data?"
-              consequence="The name, company, contact details, card and signature are removed for good. The times are kept."
-              action="Erase for good"
               onConfirm={() => erase({ storeId, visitId }).unwrap()}
               onClose={() => setAsking(false)}
             />
