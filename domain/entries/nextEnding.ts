@@ -1,15 +1,19 @@
 import { addDays } from '../calendar';
+import { memoiseWeakly } from '../memoise';
 import { CHECK_WINDOW } from '../schedule';
-import { storeDateAt, storeInstant, storeMidnight, zoneChangesIn, type StoreSetup } from '../setup';
+import { storeDateAt, storeInstant, storeMidnight, zoneChangesIn, type StoreSetup, type Unit } from '../setup';
 import { MINUTE } from '../time';
+
+const checkTimesEverIn = memoiseWeakly(
+  (units: Unit[]) => new Set(units.flatMap(({ history }) => history.flatMap(({ checkTimes }) => checkTimes))),
+);
 
 /**
  * No slot or period ends after `after` and before this. It goes by every check time that the store has ever had, owed
  * or not, which is far quicker than listing the slots.
  */
 export function nextEnding({ store, units }: StoreSetup, after: number): number {
-  const checkTimes = new Set<string>();
-  for (const { history } of units) for (const then of history) for (const time of then.checkTimes) checkTimes.add(time);
+  const checkTimes = checkTimesEverIn(units);
   const date = storeDateAt(store, after);
   // A change of zone can move the date by up to two days.
   const days = zoneChangesIn(store.history).length > 1 ? [-3, -2, -1, 0, 1, 2, 3] : [-1, 0, 1];

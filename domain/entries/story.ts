@@ -3,7 +3,6 @@ import { isOutOfRange } from '../readings';
 import type { CleaningRecord, Outcome, TempCheck } from '../records';
 import type { ListedEntry, LoggedEntry, LogItem } from '../wire/log';
 import { corrected, isReading, type Corrected, type LoggedReading } from './correction';
-import { slotIn } from './filing';
 import { identityOf } from './verdict';
 
 /** All that the log has about one slot, task period or extra reading, in order of arrival. */
@@ -28,6 +27,10 @@ function standingIn(story: Story): LogItem | undefined {
   return first ?? story.find((item) => !isEntry(item));
 }
 
+export function hasRecord(story: Story): boolean {
+  return standingIn(story) !== undefined;
+}
+
 function outcomeOf(standing: LogItem, story: Story): Outcome {
   const entry = isEntry(standing) ? standing : undefined;
   return {
@@ -42,21 +45,40 @@ function outcomeOf(standing: LogItem, story: Story): Outcome {
 
 export function checkOf(story: Story): TempCheck | undefined {
   const standing = standingIn(story);
-  const slot = standing && slotIn(standing);
-  if (!slot) return undefined;
-  const taken = isReading(standing)
-    ? { ...corrected(standing, story), staffName: standing.staffName, loggedAt: standing.at }
-    : {
-        valueC: null,
-        noReading: null,
-        outOfRange: false,
-        correctiveAction: null,
-        corrections: [],
-        staffName: null,
-        loggedAt: null,
-      };
-  // Here, in `slotIn` and in `listed`, a spread would double the time that a day's checks take to read.
-  return Object.assign(slot, outcomeOf(standing, story), taken);
+  if (!standing?.unit || !standing.slot) return undefined;
+  const { recordId: id, storeId, period: localDate } = standing;
+  const { unitId, unitName, unitType, minC, maxC } = standing.unit;
+  const { checkTime, dueAt, windowEndsAt } = standing.slot;
+  const { status, submissionId, deviceId, wasMissed, receivedAt, clockCorrectionMs } = outcomeOf(standing, story);
+  const reading = isReading(standing) ? standing : undefined;
+  const taken = reading && corrected(reading, story);
+  // Merged from its parts, by a spread or `Object.assign`, a check takes several times as long to make.
+  return {
+    id,
+    storeId,
+    localDate,
+    unitId,
+    unitName,
+    unitType,
+    minC,
+    maxC,
+    checkTime,
+    dueAt,
+    windowEndsAt,
+    status,
+    submissionId,
+    deviceId,
+    wasMissed,
+    receivedAt,
+    clockCorrectionMs,
+    valueC: taken?.valueC ?? null,
+    noReading: taken?.noReading ?? null,
+    outOfRange: taken?.outOfRange ?? false,
+    correctiveAction: taken?.correctiveAction ?? null,
+    corrections: taken?.corrections ?? [],
+    staffName: reading?.staffName ?? null,
+    loggedAt: reading?.at ?? null,
+  };
 }
 
 /** The latest word on why a task could not be done. */
@@ -81,14 +103,19 @@ export function recordOf(story: Story): TempCheck | CleaningRecord | undefined {
   return checkOf(story) ?? cleaningOf(story);
 }
 
-/** Standing behind the record comes before any other reason for being set aside. */
-function listed(entry: LoggedEntry, story: Story): ListedEntry {
+/** Why one of a story's entries is set aside. Standing behind the record comes before any other reason. */
+export function setAsideOf(entry: LoggedEntry, story: Story): ListedEntry['setAside'] {
   const standing = standingIn(story);
   const isBehind =
     isForRecord(entry) && standing && isEntry(standing) && story.indexOf(standing) < story.indexOf(entry);
+  return isBehind ? 'already_logged' : entry.refusal;
+}
+
+function listed(entry: LoggedEntry, story: Story): ListedEntry {
   const valueC = 'valueC' in entry ? entry.valueC : null;
+  // A spread would double the time that a day's entries take to read.
   return Object.assign({}, entry, {
-    setAside: isBehind ? 'already_logged' : entry.refusal,
+    setAside: setAsideOf(entry, story),
     outOfRange: valueC !== null && entry.unit !== undefined && isOutOfRange(valueC, entry.unit),
   });
 }

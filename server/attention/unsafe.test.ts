@@ -55,7 +55,9 @@ test('a unit left unread turns urgent after 2 hours, whatever defrosts come, and
 });
 
 test('it turns by its own job, between sweeps', async (t) => {
-  const { clock, extra, alerts } = await start(t, { timetable: { sweep: DAY, mail: DAY, lock: DAY, urgent: 20 } });
+  const { clock, extra, alerts } = await start(t, {
+    timetable: { sweep: DAY, ended: DAY, mail: DAY, lock: DAY, urgent: 20 },
+  });
   await extra(9);
   clock.now = perth('11:30');
   await eventually('admins are alerted', async () => (await alerts()).urgent === 1);

@@ -5,15 +5,22 @@ import { turnUrgent } from '../attention/turnUrgent';
 import { lockIdleSessions } from '../auth/adminLock';
 import type { Context } from '../context';
 import { sweepMissed } from '../entries/sweep';
+import { sweptToNow } from '../entries/sweptToNow';
 import type { Outbox } from '../mail/Outbox';
 import { keyPastVisits } from '../visits/keys';
 import { eraseOldVisitors } from '../visits/retention';
 import { ClockWatch } from './ClockWatch';
 
 /** How often each job runs, in milliseconds. */
-export type Timetable = Record<'sweep' | 'mail' | 'lock' | 'urgent', number>;
+export type Timetable = Record<'sweep' | 'ended' | 'mail' | 'lock' | 'urgent', number>;
 
-export const TIMETABLE: Timetable = { sweep: 15 * MINUTE, mail: 15 * SECOND, lock: 15 * SECOND, urgent: SECOND / 2 };
+export const TIMETABLE: Timetable = {
+  sweep: 15 * MINUTE,
+  ended: MINUTE,
+  mail: 15 * SECOND,
+  lock: 15 * SECOND,
+  urgent: SECOND / 2,
+};
 
 /** What the server does unasked. None of it acts while the clock is behind the records. */
 export class Jobs {
@@ -47,10 +54,7 @@ export class Jobs {
 
   /** Sweeps up to now, after any sweep or rewind that is under way. */
   sweep(): Promise<void> {
-    const thisSweep = this.lastSweep.then(async () => {
-      await this.clock.idle();
-      if (await this.clock.look()) return;
-      await this.clock.idle();
+    return this.inTurn(async () => {
       await sweepMissed(this.context, this.stopping.signal);
       await listPastTrouble(this.context, this.stopping.signal);
       await this.turning;
@@ -59,10 +63,6 @@ export class Jobs {
       await queueSweepEmails(this.context);
       void this.outbox.deliver();
     });
-    this.lastSweep = thisSweep.catch((err: unknown) =>
-      this.context.log.error({ err }, 'The sweep failed, and will be tried again'),
-    );
-    return thisSweep;
   }
 
   /** Makes past visits searchable, and erases those that are too old. It joins a run that is under way. */
@@ -74,9 +74,11 @@ export class Jobs {
     }).finally(() => (this.tending = undefined)));
   }
 
-  keepTo({ sweep, mail, lock, urgent }: Timetable): void {
+  keepTo({ sweep, ended, mail, lock, urgent }: Timetable): void {
     this.every(sweep, () => this.sweep());
     this.every(sweep, () => this.tendVisitors());
+    // Windows end on whole minutes. Their misses are marked then, so that head office's reads seldom have to wait.
+    this.every(ended, () => this.inTurn(() => sweptToNow(this.context, undefined, this.stopping.signal)));
     this.every(mail, () => this.run(() => void this.outbox.deliver()));
     this.every(lock, () => this.run(() => lockIdleSessions(this.context)));
     // It runs too often to log each failure. The sweep does the same work, and logs its own.
@@ -89,6 +91,20 @@ export class Jobs {
     await Promise.all(this.running);
     await this.lastSweep;
     await this.clock.idle();
+  }
+
+  /** One sweep at a time, and none during a rewind. */
+  private inTurn(sweep: () => Promise<unknown>): Promise<void> {
+    const thisSweep = this.lastSweep.then(async () => {
+      await this.clock.idle();
+      if (await this.clock.look()) return;
+      await this.clock.idle();
+      await sweep();
+    });
+    this.lastSweep = thisSweep.catch((err: unknown) =>
+      this.context.log.error({ err }, 'The sweep failed, and will be tried again'),
+    );
+    return thisSweep;
   }
 
   /** Joins a look that is under way, as one with many units to turn outlasts its period. */

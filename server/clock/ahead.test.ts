@@ -124,7 +124,7 @@ for (const [days, fate] of [
 }
 
 test('timed jobs run on after the clock has gone forward and back, with no request to prompt them', async (t) => {
-  const fremantle = await startTestStore(t, { timetable: { sweep: 50, mail: 50, lock: 50, urgent: 50 } });
+  const fremantle = await startTestStore(t, { timetable: { sweep: 50, ended: 50, mail: 50, lock: 50, urgent: 50 } });
   for (const [now, marks] of [
     [perth('09:30', '2026-11-05'), 20],
     [perth('09:40'), 0],

@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import { countedIn } from '@storelog/domain/entries/counts';
-import { isEntry, recordOf, type Story } from '@storelog/domain/entries/story';
+import { hasRecord, isEntry, type Story } from '@storelog/domain/entries/story';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Filing, LogItem } from '@storelog/domain/wire/log';
 import { noteStories } from '../attention/noteStories';
@@ -67,7 +67,7 @@ export class OpenStories {
   /** Every entry is kept. A missed mark is kept only where there is no record. */
   add(item: LogItem): boolean {
     const story = this.of(item);
-    if (!isEntry(item) && recordOf(story)) return false;
+    if (!isEntry(item) && hasRecord(story)) return false;
     this.grown.set(keyOf(item), [...story, item]);
     this.added.push(item);
     return true;

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { datesFrom } from '@storelog/domain/calendar';
+import { DAY } from '@storelog/domain/time';
+import { TIMETABLE } from '../clock/Jobs';
 import { eventually, MONDAY, startTestStore, perth, readingAt, visitAt } from '../testing/testStore';
 
 test('the sweep marks a slot missed when its window ends, and leaves a done one alone', async (t) => {
@@ -42,13 +44,13 @@ test('every store is swept, however many there are', async (t) => {
     password: '12345678',
     copyFrom: store.id,
   };
-  await Promise.all(Array.from({ length: 55 }, () => office('POST', '/admin/stores', copy)));
+  await Promise.all(Array.from({ length: 105 }, () => office('POST', '/admin/stores', copy)));
   clock.now = perth('10:00');
   await chain.sweep();
   const { body: stores } = await office('GET', '/admin/stores');
   assert.deepEqual(
     stores.map(({ today }) => today.missed),
-    Array(56).fill(1),
+    Array(106).fill(1),
   );
 });
 
@@ -99,7 +101,7 @@ test("a unit made after the server's clock stepped back is still swept", async (
 
 test('the sweep and the mail retries run by themselves', async (t) => {
   const { clock, day, chain, tablet } = await startTestStore(t, {
-    timetable: { sweep: 100, mail: 100, lock: 100, urgent: 100 },
+    timetable: { sweep: 100, ended: 100, mail: 100, lock: 100, urgent: 100 },
   });
   chain.mail.refuse();
   await tablet('POST', '/visits', visitAt(clock.now));
@@ -111,4 +113,11 @@ test('the sweep and the mail retries run by themselves', async (t) => {
     async () => chain.mail.ofKind('visit').length > 0 && (await day()).checks.length > 0,
   );
   assert.deepEqual([(await day()).checks[0].status, chain.mail.ofKind('visit').length], ['missed', 1]);
+});
+
+test('a miss is marked as its window ends, before the next full sweep and with nobody asking', async (t) => {
+  const { clock, day, chain } = await startTestStore(t, { timetable: { ...TIMETABLE, sweep: 7 * DAY, ended: 50 } });
+  await chain.sweep();
+  clock.now = perth('10:00');
+  await eventually('it is marked', async () => (await day()).checks[0]?.status === 'missed');
 });

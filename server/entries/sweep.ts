@@ -1,15 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { endingBetween, missedMarkFor, SERVER_DEVICE } from '@storelog/domain/entries/missed';
-import { DAY } from '@storelog/domain/time';
+import { nextEnding } from '@storelog/domain/entries/nextEnding';
+import { HOUR } from '@storelog/domain/time';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 import { OpenStories } from './OpenStories';
+import { planSweep } from './sweepPlan';
 
-/** A step holds up requests while it is worked out, so it is short. */
-const STORES_AT_A_TIME = 15;
-const LONGEST_STEP = DAY / 4;
+/** How far past its first ending a step goes, so that it is short even after an outage. */
+const LONGEST_STEP = 3 * HOUR;
 
 /** Has the next sweep look again at whatever ends from this instant on. */
 export async function sweepAgainFrom(transaction: Queries, storeIds: string[], instant: number): Promise<void> {
@@ -24,10 +24,11 @@ export async function sweepAgainFrom(transaction: Queries, storeIds: string[], i
 /** One short transaction, which takes these stores closer to `now`. */
 function sweepStep(context: Context, storeIds: string[], now: number): Promise<{ missed: number; reached: number }> {
   return withStoresLocked(context.database, storeIds, async (transaction, stores) => {
-    const reached = Math.min(now, context.now(), ...stores.map((store) => store.swept_until + LONGEST_STEP));
     const setups = await context.setups.asStamped(transaction, stores);
-    const ended = stores.flatMap(({ swept_until: after }, index) =>
-      after < reached ? endingBetween(setups[index], after, reached) : [],
+    const endings = stores.map(({ swept_until }, index) => nextEnding(setups[index], swept_until));
+    const reached = Math.min(now, context.now(), Math.min(...endings) + LONGEST_STEP);
+    const ended = stores.flatMap(({ swept_until }, index) =>
+      endings[index] <= reached ? endingBetween(setups[index], swept_until, reached) : [],
     );
     const stories = await OpenStories.read(transaction, ended);
     const marked = ended.filter((filing) => stories.add(missedMarkFor(filing, SERVER_DEVICE, now)));
@@ -42,18 +43,18 @@ function sweepStep(context: Context, storeIds: string[], now: number): Promise<{
   });
 }
 
-/** Takes these stores up to `now`, a few at a time, and gives the number of misses that it marked. */
-export async function sweepStores(
+/** Takes each group of stores up to `now`, and gives the number of misses that it marked. */
+export async function sweepGroups(
   context: Context,
-  storeIds: string[],
+  groups: string[][],
   now: number,
   stopping?: AbortSignal,
 ): Promise<number> {
   let missed = 0;
-  for (const some of chunksOf(storeIds, STORES_AT_A_TIME)) {
+  for (const storeIds of groups) {
     // If the clock is put back meanwhile, the sweep stops there.
     for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted;) {
-      const step = await sweepStep(context, some, now);
+      const step = await sweepStep(context, storeIds, now);
       missed += step.missed;
       reached = step.reached;
       // A request that came during the step takes one turn to be read, and another to be answered.
@@ -71,13 +72,8 @@ export async function sweepStores(
 export async function sweepMissed(context: Context, stopping: AbortSignal): Promise<void> {
   const startedAt = performance.now();
   const now = context.now();
-  const stores = await context.database.queries
-    .selectFrom('stores')
-    .select('id')
-    .where('swept_until', '<', now)
-    .orderBy('id')
-    .execute();
-  const storeIds = stores.map(({ id }) => id);
-  const missed = await sweepStores(context, storeIds, now, stopping);
-  context.log.info({ stores: stores.length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
+  const { due, idle } = await planSweep(context, now);
+  const groups = [...due, ...idle];
+  const missed = await sweepGroups(context, groups, now, stopping);
+  context.log.info({ stores: groups.flat().length, missed, ms: Math.round(performance.now() - startedAt) }, 'Swept');
 }

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
-import { SETUPS_AT_A_TIME } from '../entries/sweptToNow';
+import { SETUPS_AT_A_TIME } from '../entries/sweepPlan';
 import { byName } from '../setup/summaries';
 
 /** The whole chain. Stores that share a name are in order of id. */
