@@ -22,3 +22,13 @@ test('one item that always fails does not fail the others in its batch', async (
     ['fulfilled', 'rejected', 'fulfilled'],
   );
 });
+
+test('costly items go in smaller batches, in order, and one that outweighs a batch goes alone', async () => {
+  const runs: number[][] = [];
+  const echo = batched(
+    async (weights: number[]) => (runs.push(weights), weights),
+    (weight) => weight,
+  );
+  await Promise.all([500, 100, 100, 1, 2].map(echo));
+  assert.deepEqual(runs, [[500], [100, 100], [1, 2]]);
+});

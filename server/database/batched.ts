@@ -10,9 +10,13 @@ interface Waiter<Item, Result> {
 
 /**
  * Lets requests that arrive together share one query or one commit. `run` gives a result for each item, in order, and
- * must be safe to repeat. A batch starts only after its items were asked for, so no answer is ever stale.
+ * must be safe to repeat. A batch starts only after its items were asked for, so no answer is ever stale. An item that
+ * costs as much as several has that `weightOf`, so that a batch of such items is no longer than any other.
  */
-export function batched<Item, Result>(run: (items: Item[]) => Promise<Result[]>): (item: Item) => Promise<Result> {
+export function batched<Item, Result>(
+  run: (items: Item[]) => Promise<Result[]>,
+  weightOf: (item: Item) => number = () => 1,
+): (item: Item) => Promise<Result> {
   const waiting: Waiter<Item, Result>[] = [];
   let draining = false;
 
@@ -27,11 +31,18 @@ export function batched<Item, Result>(run: (items: Item[]) => Promise<Result[]>)
     }
   }
 
+  function nextBatch(): Waiter<Item, Result>[] {
+    let count = 0;
+    for (let weight = 0; count < waiting.length && weight < LARGEST_BATCH; count++)
+      weight += weightOf(waiting[count].item);
+    return waiting.splice(0, count);
+  }
+
   async function drain(): Promise<void> {
     draining = true;
     while (waiting.length > 0) {
       await nextTurn();
-      await serve(waiting.splice(0, LARGEST_BATCH));
+      await serve(nextBatch());
     }
     draining = false;
   }

@@ -1,6 +1,7 @@
 import { isEntry, type Story } from '@storelog/domain/entries/story';
 import { identityOf } from '@storelog/domain/entries/verdict';
 import type { LogItem } from '@storelog/domain/wire/log';
+import { mayBeTrouble } from '../attention/noteStories';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
 import { SetupCache } from '../database/SetupCache';
@@ -8,6 +9,9 @@ import { withStoresLocked } from '../database/storeLock';
 import type { Database, Queries } from '../database/tables';
 import { entriesWithIds } from './log';
 import { OpenStories } from './OpenStories';
+
+/** An unsafe reading has its unit's log read and its item worked out, and takes about this many times as long. */
+const TROUBLE_WEIGHT = 5;
 
 /** Each item, or the entry that it is a resend of. A submission is judged once, as its first answer may have been lost. */
 async function firstCopiesOf(transaction: Queries, items: LogItem[]): Promise<LogItem[]> {
@@ -35,5 +39,8 @@ export function appendAll(database: Database, items: LogItem[], setups = new Set
 
 /** Items that arrive together share a commit, and none is answered before it. */
 export function appender({ database, setups }: Context): (item: LogItem) => Promise<Story> {
-  return batched((items: LogItem[]) => appendAll(database, items, setups));
+  return batched(
+    (items: LogItem[]) => appendAll(database, items, setups),
+    (item) => (mayBeTrouble([item]) ? TROUBLE_WEIGHT : 1),
+  );
 }
