@@ -37,7 +37,8 @@ export type Corrected = Pick<TempCheck, 'valueC' | 'noReading' | 'outOfRange' | 
 /** The latest correction by its own time gives the value. One with no corrective action leaves the action as it was. */
 export function corrected(reading: LoggedReading, story: LogItem[]): Corrected {
   const changes = story
-    .flatMap((item) => (item.kind === 'correction' && item.of === reading.submissionId && !item.refusal ? item : []))
+    .filter((item) => item.kind === 'correction')
+    .filter(({ of, refusal }) => of === reading.submissionId && !refusal)
     .sort((a, b) => a.at - b.at);
   let { valueC, correctiveAction } = reading;
   const corrections: Corrected['corrections'] = [];

@@ -1,6 +1,6 @@
 import { isOutOfRange } from '../readings';
 import { lastDateOf } from './pages';
-import { checkOf, cleaningOf, countedReadingsIn, entriesIn, type Story } from './story';
+import { checkOf, cleaningOf, countedReadingsIn, isEntry, setAsideOf, type Story } from './story';
 
 export const COUNTS = [
   'done',
@@ -33,7 +33,7 @@ export function countedIn(story: Story): [date: string, count: Count][] {
     else if (corrections.some(({ fromC }) => isOutOfRange(fromC, entry.unit!)))
       counted.push([entry.localDate, 'corrected']);
   }
-  for (const entry of entriesIn(story)) if (entry.setAside) counted.push([entry.localDate, 'setAside']);
+  for (const item of story) if (isEntry(item) && setAsideOf(item, story)) counted.push([item.localDate, 'setAside']);
   return counted;
 }
 

@@ -1,6 +1,6 @@
 import type { LogItem } from '../wire/log';
 import type { UnitReading } from '../wire/unitReadings';
-import { checkOf, countedReadingsIn, isEntry, listedCopyOf, storiesIn, type Reading, type Story } from './story';
+import { checkOf, countedReadingsIn, isEntry, setAsideOf, storiesIn, type Reading, type Story } from './story';
 import { checkTimeOf } from './wording';
 
 function taken(reading: Reading, story: Story): UnitReading {
@@ -24,8 +24,7 @@ function taken(reading: Reading, story: Story): UnitReading {
     corrections,
     staffName,
     receivedAt,
-    // Nearly every story is one reading, which can stand behind nothing.
-    setAside: story.length === 1 ? entry.refusal : listedCopyOf(entry, story).setAside,
+    setAside: setAsideOf(entry, story),
   };
 }
 

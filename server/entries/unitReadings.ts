@@ -23,14 +23,13 @@ async function unitItemsOn(queries: Queries, { id, storeId }: Unit, periods: str
     .select(['arrival', 'record'])
     .where('period', 'in', periods)
     .where('store_id', '=', storeId);
-  const checks = await onPages.where('record_id', '>', `${id}_1`).where('record_id', '<', `${id}_3`).execute();
-  const extras = await onPages
+  const checks = onPages.where('record_id', '>', `${id}_1`).where('record_id', '<', `${id}_3`);
+  const extras = onPages
     .where('record_id', '>', 'entry')
     .where('record_id', '<', 'ents')
     .where('record_id', 'like', 'entry.%')
-    .where('record', 'like', `%${id}%`)
-    .execute();
-  return recordsOf([...checks, ...extras].sort((a, b) => a.arrival - b.arrival));
+    .where('record', 'like', `%${id}%`);
+  return recordsOf((await checks.unionAll(extras).execute()).sort((a, b) => a.arrival - b.arrival));
 }
 
 /** The readings and missed checks that are listed under these dates, in order of time. Some are on other pages. */

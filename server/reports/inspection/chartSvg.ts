@@ -4,7 +4,7 @@ import { marksAt, type Shape } from '@storelog/domain/chart/paths';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import type { Unit } from '@storelog/domain/setup';
 import type { Html } from './markup';
-import { UNSHOWN, type ReadingCell } from './readingCell';
+import type { ReadingCell } from './readingCell';
 import { loggedDates, type Scope } from './scope';
 
 const SIZE = { width: 1000, height: 190 };
@@ -20,7 +20,7 @@ export function chartSvg(scope: Scope, unit: Unit, cells: ReadingCell[], label: 
   const { plot, valueTicks, dateTicks, band, limits, line, gaps, marks, wild } = chartOf({
     store: scope.store,
     unit,
-    readings: cells.map((cell) => Object.assign({}, cell, UNSHOWN)).sort((a, b) => a.at - b.at),
+    readings: [...cells].sort((a, b) => a.at - b.at),
     ...chartDates(scope, cells),
     ...SIZE,
   });

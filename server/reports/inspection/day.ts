@@ -1,4 +1,5 @@
-import { weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
+import { Readable } from 'node:stream';
+import { datesFrom, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
 import { countsBetween, type Counts } from '@storelog/domain/entries/counts';
 import { entriesIn, storiesIn } from '@storelog/domain/entries/story';
@@ -34,9 +35,19 @@ export interface Day {
   visits: VisitPublic[];
 }
 
-export async function dayOf(queries: Queries, { store, units, tasks, to, now }: Scope, date: string): Promise<Day> {
+/** What the database holds for one date. */
+interface Stored extends Pick<Day, 'date' | 'visits'> {
+  periodKeys: string[];
+  items: LogItem[];
+}
+
+async function storedOn(queries: Queries, { store, to }: Scope, date: string): Promise<Stored> {
   const periodKeys = weekdayOf(date) === 7 || date === to ? [date, weekKeyOf(date)] : [date];
   const items = await itemsOn(queries, store.id, [...periodKeys, ...(await pagesListing(queries, store.id, [date]))]);
+  return { date, periodKeys, items, visits: await visitsOn(queries, store.id, date) };
+}
+
+function dayOf({ store, units, tasks, now }: Scope, { date, periodKeys, items, visits }: Stored): Day {
   const byUnit = groupedBy(items, ({ unit }) => unit?.unitId);
   const others = storiesIn(byUnit.get(undefined) ?? []);
   return {
@@ -52,6 +63,14 @@ export async function dayOf(queries: Queries, { store, units, tasks, to, now }: 
     cleaning: periodKeys
       .map((key) => periodByKey(store, key))
       .flatMap((period) => (period.startsAt <= now ? cleaningLines(store, tasks, period, others, now) : [])),
-    visits: await visitsOn(queries, store.id, date),
+    visits,
   };
+}
+
+/** In order. PostgreSQL reads the next days while one is worked out. */
+export async function* daysOf(queries: Queries, scope: Scope): AsyncGenerator<Day> {
+  const dates = Readable.from(datesFrom(scope.from, scope.to));
+  for await (const stored of dates.map((date) => storedOn(queries, scope, date), { concurrency: 2 })) {
+    yield dayOf(scope, stored);
+  }
 }

@@ -29,14 +29,16 @@ function itemsOf<Kind extends AttentionKind>(kind: Kind, items: AttentionItem[])
 function ofUnits(store: Store, { units, entries }: Day, items: AttentionItem[]): Exception[] {
   const valued = entries.filter((entry): entry is ValuedEntry => 'valueC' in entry);
   const byUnit = groupedBy(valued, ({ unit }) => unit?.unitId);
-  return units.map((day) => {
+  return units.flatMap((day) => {
     const { unitId } = day;
     const own = byUnit.get(unitId) ?? [];
     const item = itemsOf('unsafe', items).find(({ unit }) => unit.unitId === unitId);
+    const lines = unitStory(store, day, own, item?.endedBy);
+    if (lines.length === 0) return [];
     const names = [...new Set(day.readings.map(({ unitName }) => unitName))].map(typed);
     const ranges = [...new Set(day.readings.map(rangeText))].join(', then ');
     const subject = html`${joined(names, ', then ')} <span>${ranges}</span>`;
-    return { kind: item?.kind ?? 'reading', unitId, subject, lines: unitStory(store, day, own, item?.endedBy), item };
+    return { kind: item?.kind ?? 'reading', unitId, subject, lines, item };
   });
 }
 

@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { datesFrom } from '@storelog/domain/calendar';
 import { NO_COUNTS, totalOf, type Counts } from '@storelog/domain/entries/counts';
 import { groupedBy } from '@storelog/domain/lists';
 import type { VisitPublic } from '@storelog/domain/visits';
@@ -7,7 +6,7 @@ import type { AttentionItem } from '@storelog/domain/wire/attention';
 import type { Queries } from '../../database/tables';
 import { arrivalRows } from './arrivals';
 import { taskCellOf, type TaskCell } from './cleaning';
-import { dayOf } from './day';
+import { daysOf } from './day';
 import { exceptionRows } from './exceptions';
 import type { Html } from './markup';
 import { readingCellOf, type ReadingCell } from './readingCell';
@@ -42,16 +41,15 @@ export async function findingsOf(queries: Queries, scope: Scope, attention: Atte
     visits: [],
     staffNames: new Set(),
   };
-  for (const date of datesFrom(scope.from, scope.to)) {
-    const day = await dayOf(queries, scope, date);
+  for await (const day of daysOf(queries, scope)) {
     for (const { unitId, readings, counts } of day.units) {
       const unit = findings.units.get(unitId) ?? { counts: NO_COUNTS, cells: [] };
       unit.counts = totalOf([unit.counts, counts]);
-      unit.cells.push(...readings.map(readingCellOf));
+      unit.cells.push(...readings.map((reading) => readingCellOf(reading, scope.store)));
       findings.units.set(unitId, unit);
     }
     findings.counts = totalOf([findings.counts, day.otherCounts, ...day.units.map(({ counts }) => counts)]);
-    findings.exceptions.push(...exceptionRows(scope.store, day, attentionByDate.get(date) ?? []));
+    findings.exceptions.push(...exceptionRows(scope.store, day, attentionByDate.get(day.date) ?? []));
     findings.arrivals.push(...arrivalRows(scope.store, day));
     findings.cleaning.push(...day.cleaning.map(taskCellOf));
     findings.visits.push(...day.visits);

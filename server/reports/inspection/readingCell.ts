@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
+import { memoise } from '@storelog/domain/memoise';
 import { excursionOf, type Measured } from '@storelog/domain/readings';
 import { storeTimeAt, type SafeRange, type Store } from '@storelog/domain/setup';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
@@ -8,28 +9,22 @@ import { isLate, LATE_SIGN } from './arrivals';
 import { signed, type Initials } from './initials';
 import type { Html } from './markup';
 
-/** What neither a chart nor a grid shows of a reading. */
-export const UNSHOWN = {
-  recordId: '',
-  submissionId: null,
-  receivedAt: null,
-  unitName: '',
-  correctiveAction: null,
-  corrections: [],
-};
+const NO_CORRECTIONS: UnitReading['corrections'] = [];
 
 /** A reading or a miss, kept small, since a year of hourly checks can have a third of a million. */
-export interface ReadingCell extends Omit<UnitReading, keyof typeof UNSHOWN> {
+export interface ReadingCell extends UnitReading {
   /** Null for a reading that is no check's record. */
   checkTime: string | null;
   /** What was first entered, if a correction changed it. */
   firstC: number | null;
+  /** On the store's clock. */
+  time: string;
   isLate: boolean;
 }
 
 export const EXCURSION_SIGNS = { too_warm: '▲', too_cold: '▼' } as const;
 
-export function readingCellOf(reading: UnitReading): ReadingCell {
+export function readingCellOf(reading: UnitReading, store: Store): ReadingCell {
   const { kind, localDate, at, minC, maxC, valueC, noReading, outOfRange, staffName, setAside } = reading;
   const checkTime = setAside ? null : reading.checkTime;
   const enteredC = reading.corrections[0]?.fromC ?? valueC;
@@ -47,7 +42,15 @@ export function readingCellOf(reading: UnitReading): ReadingCell {
     staffName,
     setAside,
     firstC,
+    time: storeTimeAt(store, at),
     isLate: kind !== 'missed' && isLate(reading),
+    // Neither a chart nor a grid shows these.
+    recordId: '',
+    submissionId: null,
+    receivedAt: null,
+    unitName: '',
+    correctiveAction: null,
+    corrections: NO_CORRECTIONS,
   };
 }
 
@@ -55,24 +58,33 @@ export function figure(valueC: number): string {
   return withMinusSign(valueC.toFixed(1));
 }
 
+function dataMarkup(value: string | number, text: string): Html {
+  return html`<data value="${value}">${text}</data>`;
+}
+
 /** An unsafe value is boxed and has an arrow, so that it stands out of a photocopy. */
 export function valueMarkup({ valueC, noReading }: Measured, range: SafeRange, degrees = ''): Html {
   const excursion = valueC === null ? null : excursionOf(valueC, range);
   const sign = excursion ? EXCURSION_SIGNS[excursion] : '';
   const text = noReading ? NO_READING_NAMES[noReading] : `${sign}${figure(valueC!)}${degrees}`;
-  const data = html`<data value="${noReading ?? valueC}">${text}</data>`;
+  const data = dataMarkup(noReading ?? valueC!, text);
   return excursion || noReading === 'out_of_order' ? html`<mark>${data}</mark>` : data;
 }
 
 export const MISSED = html`<b>✕ Missed</b>`;
 
-export function readingMarkup(cell: ReadingCell, store: Store, initials: Initials): Html {
+// A grid has up to a third of a million cells, but few distinct values and times.
+const safeMarkup = memoise((valueC: number) => dataMarkup(valueC, figure(valueC)));
+const timeMarkup = memoise((time: string) => html`<time>${time}</time>`);
+
+export function readingMarkup(cell: ReadingCell, initials: Initials): Html {
   if (cell.kind === 'missed') return html`<p class="check missed">${MISSED}</p>`;
-  const { firstC, setAside } = cell;
+  const { valueC, outOfRange, firstC, setAside, isLate: late } = cell;
   const place = setAside ? 'setAside' : cell.kind === 'extra' ? 'extra' : 'check';
-  const classes = [place, cell.outOfRange && 'unsafe', firstC !== null && 'corrected', cell.isLate && 'late'];
-  const value = [firstC !== null && html`<s>${figure(firstC)}</s> `, valueMarkup(cell, cell)];
-  const time = html`<time>${storeTimeAt(store, cell.at)}</time>${cell.isLate && LATE_SIGN}`;
-  const who = [signed(cell.staffName!, initials), setAside && html` <i>set aside</i>`];
-  return html`<p class="${classes.filter(Boolean).join(' ')}">${value} ${time} ${who}</p>`;
+  const classes = place + (outOfRange ? ' unsafe' : '') + (firstC === null ? '' : ' corrected') + (late ? ' late' : '');
+  const first = firstC !== null && html`<s>${figure(firstC)}</s> `;
+  const value = valueC === null || outOfRange ? valueMarkup(cell, cell) : safeMarkup(valueC);
+  const [time, who] = [timeMarkup(cell.time), signed(cell.staffName!, initials)];
+  const aside = setAside && html` <i>set aside</i>`;
+  return html`<p class="${classes}">${first}${value} ${time}${late && LATE_SIGN} ${who}${aside}</p>`;
 }

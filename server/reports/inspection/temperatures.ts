@@ -31,7 +31,7 @@ function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Gener
     const rows = [...byCheck.keys()].sort().map((check) => {
       const byDate = groupedBy(byCheck.get(check)!, ({ localDate }) => localDate);
       const days = daysOfWeek(first).map((date) => {
-        const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, scope.store, initials));
+        const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, initials));
         const isClosed = !readings && check !== OTHER && date <= to && isClosedAt(scope.store, date, check);
         return html`<td data-date="${date}">${isClosed ? CLOSED : readings}</td>`;
       });
