@@ -7,7 +7,7 @@ export function isOutside(valueC: number | null, { minC, maxC }: Range) {
   return valueC !== null && (valueC < minC || valueC > maxC);
 }
 
-function isWithin(at: number, opensAt: number, closesAt: number) {
+function isInWindow(at: number, opensAt: number, closesAt: number) {
   return opensAt - LEEWAY <= at && at < closesAt + LEEWAY;
 }
 
@@ -22,7 +22,7 @@ function firstOf(refusals: Record<string, boolean>) {
 }
 
 function periodVerdict({ startsAt, endsAt }: Period, at: number, zone: string) {
-  if (!isWithin(at, startsAt, endsAt)) return { date: localDateAt(zone, at), refusal: 'outside_window' };
+  if (!isInWindow(at, startsAt, endsAt)) return { date: localDateAt(zone, at), refusal: 'outside_window' };
   return { date: localDateAt(zone, Math.min(Math.max(at, startsAt), endsAt - 1)), refusal: null };
 }
 
@@ -35,7 +35,7 @@ function verdictOn(deed: Deed, zone: string): Pick<Told, 'date' | 'refusal' | 'r
       const { archived } = unitAt(unit, slot.dueAt);
       const refusal = firstOf({
         not_scheduled: archived,
-        outside_window: !isWithin(at, slot.dueAt, slot.endsAt),
+        outside_window: !isInWindow(at, slot.dueAt, slot.endsAt),
         note_required: lacksNote(deed, unit, slot.dueAt),
       });
       const range = unitAt(unit, archived ? at : slot.dueAt);
@@ -52,7 +52,7 @@ function verdictOn(deed: Deed, zone: string): Pick<Told, 'date' | 'refusal' | 'r
       const isOfSlot = of.kind === 'reading' && of.refusal !== 'not_scheduled';
       const refusal = firstOf({
         not_scheduled: of.valueC === null,
-        outside_window: !isWithin(at, of.at, of.at + DAY),
+        outside_window: !isInWindow(at, of.at, of.at + DAY),
         note_required: lacksNote(deed, of.unit, isOfSlot ? of.slot.dueAt : of.at),
       });
       return { date: of.date, refusal, range: of.range };
