@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, field, logReading, row, shown, signIn, test } from './fixtures';
+import { button, expect, expectAccessible, field, logReading, row, shown, signIn, test, TODAY } from './fixtures';
 import { dropNextReply, unlock } from './officeActions';
 
 async function openSetup(admin, name: string) {
@@ -98,7 +98,7 @@ test('a lost tablet is found by its code and signed out, and still delivers its 
   await expect(button(admin, `Sign out Tablet ${code}`)).toHaveCount(0);
   await expectAccessible(admin);
 
-  const readings = async () => (await chain.call('GET', '/entries?date=2026-10-26', fremantle)).body.length;
+  const readings = async () => (await chain.call('GET', `/entries?date=${TODAY}`, fremantle)).body.length;
   await tablet.context().setOffline(false);
   await button(tablet, 'Enter password').tap();
   expect(await readings()).toBe(0);
@@ -135,5 +135,5 @@ test('Changes says each in words, for the chain and for a store, and goes back p
   await row(admin, 'Fremantle').tap();
   await row(admin, 'Changes').tap();
   await expect(shown(admin, 'Dairy fridge: highest 5 → 4 °C')).toBeVisible();
-  await expect(shown(admin, `${chain.admin.login} · Mon 26 Oct, 09:30`)).toBeVisible();
+  await expect(shown(admin, 'Wed 28 Oct, 09:30')).toBeVisible();
 });

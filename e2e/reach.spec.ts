@@ -179,6 +179,25 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(admin, 'Save passwords'), 'Open 1 store');
   });
 
+  test('in Admins, Tablets and Changes', async ({ openAdmin }) => {
+    const admin = await openAdmin();
+    const visit = tourOf(admin);
+    const back = () => button(admin, 'Back').tap();
+    await button(admin, 'Set-up').tap();
+    await visit(row(admin, 'Admins'), 'The last one cannot be removed');
+    await visit(button(admin, 'New admin'), 'First password');
+    await back();
+    await back();
+    await visit(row(admin, 'My password'), 'New password again');
+    await back();
+    await visit(row(admin, 'Changes'), ': added');
+    await back();
+    await back();
+    await row(admin, 'Fremantle').tap();
+    await visit(row(admin, 'Tablets'), 'To see a tablet’s code');
+    await visit(row(admin, 'Sign out Tablet').first(), 'It keeps what it has not sent');
+  });
+
   test('at head office', async ({ openAdmin }) => {
     const admin = await openAdmin();
     const visit = tourOf(admin);

@@ -23,7 +23,11 @@ test('an admin is added once, however their email is typed, and adding them agai
   const first = await succeeded(office('POST', '/admin/admins', { email: ' Zoë@Example.com ', password: PASSWORD }));
   assert.deepEqual(first, { email: 'zoë@example.com', alerts: true, digest: true, timeZone: 'Australia/Perth' });
   const again = await office('POST', '/admin/admins', { email: 'ZOË@example.com', password: 'another password' });
-  assert.deepEqual(again.body.error, { code: 'id_taken', message: 'zoë@example.com is already an admin', field: 'email' });
+  assert.deepEqual(again.body.error, {
+    code: 'id_taken',
+    message: 'zoë@example.com is already an admin',
+    field: 'email',
+  });
   assert.equal(await signInVerdict(chain, 'zoë@example.com', PASSWORD), '200');
 });
 
@@ -44,7 +48,10 @@ test('removal ends their sign-ins and held requests, outlasts a restart, and lea
   assert.equal(verdictOf(await lee('POST', '/auth/verify', { password: PASSWORD })), '401 signed_out');
   await chain.restart();
   assert.equal(await signInVerdict(chain, 'lee@example.com', PASSWORD), '401 wrong_password');
-  assert.equal((await succeeded(office('GET', '/admin/attention?state=reviewed'))).items[0].review.by, 'lee@example.com');
+  assert.equal(
+    (await succeeded(office('GET', '/admin/attention?state=reviewed'))).items[0].review.by,
+    'lee@example.com',
+  );
   assert.equal((await succeeded(office('GET', `/admin/changes?storeId=${store.id}`))).items[0].by, 'lee@example.com');
 });
 

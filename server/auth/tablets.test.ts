@@ -10,7 +10,9 @@ import { perth, startTestStore, verdictOf, type TestStore } from '../testing/tes
 import { digestOf } from './sessions';
 
 async function signedIn({ chain, store, password, office }: TestStore, deviceId: string) {
-  const { token } = await succeeded(chain.call('POST', '/auth/login', { body: { login: store.id, password, deviceId } }));
+  const { token } = await succeeded(
+    chain.call('POST', '/auth/login', { body: { login: store.id, password, deviceId } }),
+  );
   return {
     token,
     call: (path = '/units') => chain.call('GET', path, { token }),
@@ -31,7 +33,12 @@ test('the list shows which tablet has gone quiet, notes a busy one only every 5 
   assert.deepEqual([...noted], [perth('09:30'), perth('09:35'), perth('09:40')]);
   assert.equal((await counter.listed()).inContact, true);
   const { id, ...rest } = await lost.listed();
-  assert.deepEqual(rest, { deviceId: 'lost', signedInAt: perth('09:30'), lastSeenAt: perth('09:30'), inContact: false });
+  assert.deepEqual(rest, {
+    deviceId: 'lost',
+    signedInAt: perth('09:30'),
+    lastSeenAt: perth('09:30'),
+    inContact: false,
+  });
   assert.ok(!lost.token.includes(id) && !digestOf(lost.token).includes(id));
 });
 

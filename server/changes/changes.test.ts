@@ -21,7 +21,7 @@ test('each edit is logged with who, when and the fields that changed, and one th
   await succeeded(office('PATCH', storePath, { closedDates: ['2026-12-25', '2027-01-01'] }));
   await succeeded(office('PATCH', storePath, { password: 'a second password' }));
   await succeeded(office('PATCH', `/admin/tasks/${task.id}`, { method: 'Scrub.' }));
-  for (let twice = 2; twice--; ) await succeeded(office('PATCH', `/admin/units/${unit.id}`, { minC: 0, maxC: 4 }));
+  for (let twice = 2; twice--;) await succeeded(office('PATCH', `/admin/units/${unit.id}`, { minC: 0, maxC: 4 }));
   assert.equal(verdictOf(await office('PATCH', `/admin/units/${unit.id}`, { minC: 9 })), '400 invalid');
 
   const items = await listed(fremantle, `storeId=${store.id}`);
@@ -81,7 +81,14 @@ test('an import is summed up over all its requests, and a repeated request adds 
   const { office, store, password } = fremantle;
   const earlier = (await listed(fremantle)).length;
   for (const ids of [['albany', 'broome'], ['derby'], ['derby']]) {
-    const stores = ids.map((id) => ({ key: id, id, name: id, timeZone: 'UTC', notifyEmail: 'a@example.com', password }));
+    const stores = ids.map((id) => ({
+      key: id,
+      id,
+      name: id,
+      timeZone: 'UTC',
+      notifyEmail: 'a@example.com',
+      password,
+    }));
     await succeeded(office('POST', '/admin/import', { runId: 'first', copyFrom: store.id, stores }));
   }
   const counts = async (query?) => (await listed(fremantle, query)).map(({ kind, count }) => `${count} ${kind}`);
@@ -115,8 +122,15 @@ test("every route by which an admin changes something logs it, with no password 
     await succeeded(office(method, path, body));
     if ((await log()).length === before) unlogged.push(route);
   }
-  // Reviews are a record of their own, and the others change nothing that a store works by.
-  assert.deepEqual(unlogged.sort(), []);
+  assert.deepEqual(unlogged.sort(), [
+    // It only notes that a file of passwords was saved.
+    'POST /admin/import/handover',
+    // They are a record of their own.
+    'POST /admin/reviews',
+    // The example's visit has just been erased.
+    'POST /admin/visits/erase',
+    'POST /admin/visits/search',
+  ]);
   const text = JSON.stringify(await log());
   const secrets = [fremantle.password, 'argon2', 'Priya', 'Sparks', ...Object.values(PRIVATE_PART)];
   assert.deepEqual(

@@ -87,9 +87,14 @@ test('the demo has checks due in the user’s zone, saves its mail, keeps its si
     token: adminToken,
     body: { password: 'changed in the demo' },
   });
+  const own = { email: 'lee@example.com', password: 'my own password' };
+  await succeeded(first.call('POST', '/admin/admins', { token: adminToken, body: own }));
+  const ownToken = await tokenFor(first.call, own.email, own.password);
+  await succeeded(first.call('DELETE', `/admin/admins/${printed('Admin email')}`, { token: ownToken }));
   assert.deepEqual([(await first.stop('SIGINT')).status, first.output.stderr], [0, '']);
   const second = await program.serve('--demo');
+  assert.equal((await second.call('GET', '/admin/admins', { token: ownToken })).body.length, 1, 'one stays removed');
   await tokenFor(second.call, printed('Store ID'), printed('Store password'));
-  assert.equal((await second.call('GET', '/admin/stores', { token: adminToken })).body.length, 5);
+  assert.equal((await second.call('GET', '/admin/stores', { token: ownToken })).body.length, 5);
   assert.deepEqual(readdirSync(folder), ['storelog-demo']);
 });

@@ -17,7 +17,10 @@ export function ChangeRow({ change, where, when }: ChangeRowProps): ReactElement
   const oldMethod = change.before?.method;
   return (
     <View className="pb-2">
-      <ListRow title={changeText(change)} detail={[where, who, when].filter(Boolean).join(' · ')}>
+      <ListRow title={changeText(change)} detail={where ? `${where} · ${who}` : who}>
+        <Txt variant="small" tone="muted">
+          {when}
+        </Txt>
         {oldMethod !== undefined && (
           <Txt variant="small" tone="muted" selectable>
             {`It was: ${oldMethod}`}

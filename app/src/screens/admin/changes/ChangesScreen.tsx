@@ -27,9 +27,14 @@ export function ChangesScreen({ route }: AdminScreenProps<'Changes'>): ReactElem
   }
 
   return (
-    <ListPage title="Changes" subtitle={storeId ? store?.name : 'The whole chain'} problem={error?.message}>
+    <ListPage
+      title="Changes"
+      subtitle={storeId ? store?.name : 'Every store, in this device’s time'}
+      problem={error?.message}
+    >
       {changes && (
         <FlashList
+          tabIndex={0}
           data={changes}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}

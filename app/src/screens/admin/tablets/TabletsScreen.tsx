@@ -48,7 +48,10 @@ export function TabletsScreen({ route }: AdminScreenProps<'Tablets'>): ReactElem
               {tablet.inContact ? (
                 <Pill tone="done" icon="cloud-done" label="In contact" />
               ) : (
-                <Pill tone="fault" icon="cloud-off" label={silenceText(tablet, store, now)} />
+                <>
+                  <Txt tone="muted">{silenceText(tablet, store, now)}</Txt>
+                  <Pill tone="fault" icon="cloud-off" label="No contact" />
+                </>
               )}
             </ListRow>
           ))}
