@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/primitives/ListRow';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminRoutes } from '../../../navigation/adminRoutes';
 import { useStoreQuery, useVisitQuery } from '../../../state/office/officeApi';
-import { longDayText } from '../../../theme/format';
+import { dayText } from '../../../theme/format';
 
 interface FoundVisitRowProps {
   visit: VisitPublic;
@@ -24,7 +24,7 @@ export function FoundVisitRow({ visit, selected, onToggle }: FoundVisitRowProps)
   const name = visitorName(visit);
   const { currentData: store } = useStoreQuery({ storeId });
   const details = useVisitQuery({ storeId, visitId }).currentData?.private;
-  const day = longDayText(visit.localDate);
+  const day = `${dayText(visit.localDate)} ${visit.localDate.slice(0, 4)}`;
   const place = store ? `${store.name} · ${day}, ${storeTimeAt(store, visit.inAt)}` : day;
   const contact = details && `${details.phone} · ${details.email}`;
 
