@@ -1,6 +1,5 @@
 import { itemId } from '@storelog/domain/attention/trouble';
 import type { VisitPublic } from '@storelog/domain/visits';
-import { blanked } from '../database/blanked';
 import type { Queries } from '../database/tables';
 import { Ledger, type Occasion } from './Ledger';
 
@@ -13,18 +12,4 @@ export async function noteVisits(transaction: Queries, visits: VisitPublic[], oc
     ledger.put(itemId('expired_card', visitId), cardExpired ? trouble : null);
   }
   await ledger.save();
-}
-
-/** A note on a visitor's card may well name them. */
-export async function eraseReviewNotes(transaction: Queries, visitIds: string[]): Promise<void> {
-  const ids = visitIds.map((visitId) => itemId('expired_card', visitId));
-  const reviews = await transaction.selectFrom('reviews').selectAll().where('item_id', 'in', ids).execute();
-  for (const { item_id, position, note } of reviews) {
-    await transaction
-      .updateTable('reviews')
-      .set({ note: blanked(note) })
-      .where('item_id', '=', item_id)
-      .where('position', '=', position)
-      .execute();
-  }
 }

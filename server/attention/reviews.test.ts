@@ -111,3 +111,34 @@ test('erasing a visitor takes the name and the notes from the list and the files
   for (const name of readdirSync(folder))
     assert.doesNotMatch(readFileSync(join(folder, name), 'latin1'), /Priya/, name);
 });
+
+test('a note that one review gave to many items loses each erased visitor’s name, in every store', async (t) => {
+  const folder = scratchFolder();
+  const { clock, chain, tablet, office, extra, items, review } = await start(
+    t,
+    POSTGRES_URL ? {} : { file: join(folder, 'storelog.db') },
+  );
+  const broome = await chain.createStore({ name: 'Broome' });
+  const expired = (shown) => visitAt(clock.now, shown, { cardExpiry: '2020-01-01' });
+  const [priya, zoe] = [expired({}), expired({ name: 'Zoë Quill', company: 'Fridge Doctors' })];
+  await succeeded(tablet('POST', '/visits', priya));
+  await succeeded(chain.call('POST', '/visits', { token: broome.token, body: zoe }));
+  await extra(9);
+  const ids = (await items()).map(({ id }) => id);
+  await succeeded(review(ids, 'Fridge fixed.\nRang Priya and Zoë Quill'));
+  const notes = async () => {
+    const all = await items('state=all');
+    const ofItems = [`expired_card.${priya.public.id}`, `expired_card.${zoe.public.id}`, 'unsafe.'];
+    return ofItems.map((start) => all.find(({ id }) => id.startsWith(start))!.review!.note);
+  };
+  const broomesStamp = async () => (await succeeded(office('GET', `/stamps?storeId=${broome.store.id}`))).stamp;
+
+  const before = await broomesStamp();
+  await succeeded(office('POST', '/admin/visits/erase', { ids: [priya.public.id] }));
+  assert.deepEqual(await notes(), [null, ...Array(2).fill('Fridge fixed.\nRang ***** and Zoë Quill')]);
+  assert.notEqual(await broomesStamp(), before);
+  await succeeded(office('POST', '/admin/visits/erase', { ids: [zoe.public.id] }));
+  assert.deepEqual(await notes(), [null, null, 'Fridge fixed.\nRang ***** and **** *****']);
+  for (const name of readdirSync(folder))
+    assert.doesNotMatch(readFileSync(join(folder, name), 'latin1'), /Priya|Quill/, name);
+});

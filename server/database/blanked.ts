@@ -10,3 +10,8 @@ export function blanked(json: string): string {
 export function spacedOut(text: string): string {
   return ' '.repeat(Buffer.byteLength(text));
 }
+
+/** The same for a word that people will see is missing. */
+export function starredOut(word: string): string {
+  return '*'.repeat(Buffer.byteLength(word));
+}

@@ -1,7 +1,7 @@
 import { recentDates } from '@storelog/domain/entries/pages';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
-import { eraseReviewNotes } from '../attention/noteVisits';
+import { eraseReviewNotes, notesAbout } from '../attention/eraseNotes';
 import { logChanges, type Changed } from '../changes/logChanges';
 import type { Context } from '../context';
 import { blanked, spacedOut } from '../database/blanked';
@@ -70,14 +70,16 @@ export async function eraseVisitors(
   admin?: string,
 ): Promise<VisitPublic[]> {
   const { database } = context;
-  const storeIds = (await visitsWithIds(database.queries, ids)).map(({ storeId }) => storeId);
-  if (storeIds.length < new Set(ids).size) throw new Refusal('not_found', 'There is no such visit.');
-  const erased = await withStoresLocked(database, storeIds, async (transaction) => {
+  const named = await visitsWithIds(database.queries, ids);
+  if (named.length < new Set(ids).size) throw new Refusal('not_found', 'There is no such visit.');
+  const storeIds = named.map(({ storeId }) => storeId);
+  const withNotes = (await notesAbout(database.queries, named)).map(({ store_id }) => store_id);
+  const erased = await withStoresLocked(database, [...storeIds, ...withNotes], async (transaction) => {
     const now = context.now();
     const stores = await storesById(transaction, storeIds);
     const visits = (await visitsWithIds(transaction, ids)).filter((visit) => !visit.erased || visit.name);
     await blankVisitors(transaction, ids);
-    await eraseReviewNotes(transaction, ids);
+    await eraseReviewNotes(transaction, named);
     for (const visit of visits) await markErased(transaction, visit);
     const pages = visits.flatMap((visit) => pagesShowing(visit, stores.get(visit.storeId)!, now));
     await stampPages(transaction, pages);
