@@ -167,6 +167,22 @@ test('a list with its own IDs and passwords needs no file', async ({ openAdmin, 
   await expectAllToSignIn(chain, [{ 'Store ID': '007', Password: 'cold  chain' }]);
 });
 
+test('a second list can have another store of the same name', async ({ openAdmin, chain }) => {
+  const admin = await openAdmin();
+  await pasteList(admin, 'Richmond');
+  await giveDefaults(admin);
+  await button(admin, 'Import 1 store').tap();
+  const first = await savePasswords(admin);
+  await button(admin, 'Done').tap();
+  await row(admin, 'Import stores').tap();
+  await field(admin, 'Store list').fill('Richmond\nBondi');
+  await expect(shown(admin, '1 store already here')).toBeVisible();
+  await admin.getByRole('checkbox', { name: 'This is a different list' }).tap();
+  await giveDefaults(admin);
+  await button(admin, 'Import 2 stores').tap();
+  await expectAllToSignIn(chain, [...first, ...(await savePasswords(admin))]);
+});
+
 test('a list past the limit is refused by name, and stays in its field', async ({ openAdmin }) => {
   const admin = await openAdmin();
   const listOf = (count: number) => Array.from({ length: count }, (_, index) => `Store ${index}`).join('\n');

@@ -12,7 +12,12 @@ const DEFAULTS = { timeZone: 'Australia/Perth', notifyEmail: 'office@example.com
 
 function planOf(rows: object[], known: KnownStore[], choices = {}) {
   const stores = rows.map((row, index) => ({ number: index + 1, name: 'Albany', ...row }));
-  return planImport({ stores, leftOut: [] }, known, { evenHandedOver: false, withoutNamesakes: false, ...choices });
+  return planImport({ stores, leftOut: [] }, known, {
+    evenHandedOver: false,
+    withoutNamesakes: false,
+    asOtherStores: false,
+    ...choices,
+  });
 }
 
 function runOf(rows: object[], known: KnownStore[], runId = 'one') {
@@ -71,6 +76,32 @@ test('a store is found again after it is renamed, or when one run reads the IDs 
   assert.equal(planOf([{ id: '42' }], [renamed]).stores[0].store, renamed);
   assert.equal(planOf([{}], [numbered]).stores[0].store, numbered);
   assert.equal(planOf([{ id: '43' }], [numbered]).stores[0].step, 'make');
+});
+
+test('a store of a finished import is not that of a namesake in another zone, or one said to be another store', () => {
+  const finished = storeOf('k1', {}, { key: '1:albany', password: 'handed_over' });
+  const broken = storeOf('k2', {}, { key: '2:albany' });
+  const outcome = (row, known, choices = {}) => {
+    const [{ step, key }] = planOf([row], known, choices).stores;
+    return `${step} ${key}`;
+  };
+  assert.equal(outcome({}, [finished]), 'leave 1:albany');
+  assert.equal(outcome({ timeZone: 'America/New_York' }, [finished]), 'make 2:albany');
+  assert.equal(outcome({}, [finished], { asOtherStores: true }), 'make 2:albany');
+  for (const asOtherStores of [true, false])
+    assert.equal(outcome({}, [finished, broken], { asOtherStores }), 'finish 2:albany');
+});
+
+test('rows of one name keep their stores from run to run, whatever IDs those were given', () => {
+  const known = [
+    storeOf('ka', {}, { key: '10:albany' }),
+    storeOf('kb', {}, { key: '2:albany' }),
+    storeOf('kc', {}, { key: '1:albany', password: 'in_use' }),
+  ];
+  assert.deepEqual(
+    planOf([{}, {}, {}], known).stores.map(({ store }) => store?.id),
+    ['kc', 'kb', 'ka'],
+  );
 });
 
 test('a taken ID is left out, and a name in common is pointed out', () => {

@@ -1,7 +1,7 @@
 import { groupedBy } from '../lists';
 import { nameKey } from '../typed';
 import type { KnownStore } from '../wire/imports';
-import { keyMaker, matchStores } from './matching';
+import { isUnfinished, keyMaker, matchStores } from './matching';
 import { isReplaceable } from './passwords';
 import type { LeftOut, ListedStore, StoreList } from './rows';
 
@@ -27,11 +27,13 @@ export interface PlanChoices {
   evenHandedOver: boolean;
   /** A new row that is named like a store that is already here is left out. */
   withoutNamesakes: boolean;
+  /** A row is not taken for a store of an earlier, finished import just because it has that name. */
+  asOtherStores: boolean;
 }
 
 /** What an import of this list would do, given the stores that there are. */
 export function planImport(list: StoreList, known: KnownStore[], choices: PlanChoices): Plan {
-  const matches = matchStores(list.stores, known);
+  const matches = matchStores(list.stores, known, choices.asOtherStores);
   const matched = new Set(matches.values());
   const byId = new Map<string | undefined, KnownStore>(known.map((store) => [store.id, store]));
   const others = new Map(known.filter((store) => !matched.has(store)).map((store) => [nameKey(store.name), store]));
@@ -63,4 +65,9 @@ export function planImport(list: StoreList, known: KnownStore[], choices: PlanCh
 /** The new stores that need a default. */
 export function lacking({ stores }: Plan, field: 'timeZone' | 'notifyEmail'): PlannedStore[] {
   return stores.filter((store) => store.step === 'make' && !store[field]);
+}
+
+/** The rows that only their names tie to the stores of a finished import, and so may be other stores. */
+export function matchedByName({ stores }: Plan): PlannedStore[] {
+  return stores.filter(({ id, store }) => store && store.id !== id && !isUnfinished(store));
 }

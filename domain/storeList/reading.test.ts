@@ -137,6 +137,11 @@ test('a stray quotation mark is refused by its row, and does not swallow the row
   assert.match(read('Name,Town\nAlbany,x\n"Broome,y\nCairns,z').problem!, /^Row 3 has a quotation mark/);
 });
 
+test('a pasted cell that only starts with a quotation mark is read as it stands', () => {
+  const list = 'Name\tAddress\n"Big" Albany\t"Rear of 5 High St\nBroome\t"1 Sea St\n""Dock"" 2"\nCairns\tx';
+  assert.deepEqual(storesIn(list), ['2|"Big" Albany', '3|Broome', '4|Cairns']);
+});
+
 test('5,000 stores are read, and one more is refused by the limit', () => {
   const listOf = (count: number) => `Name\n${Array.from({ length: count }, (_, n) => `Store ${n}\n`).join('')}Total`;
   assert.equal(read(listOf(5000)).stores.length, 5000);

@@ -34,8 +34,18 @@ function readCell(cell: string): string {
     .replace(/\s/g, ' ');
 }
 
+/** A cell in quotation marks, or else one that only starts with one, which a spreadsheet's clipboard leaves as it is. */
+const STARTS_WITH_QUOTE = /(^|[\t\n])(?:"[^"]*(?:""[^"]*)*"(?=[\t\n]|$)|("[^\t\n]*))/g;
+
+function withBareQuotesKept(text: string): string {
+  return text.replace(STARTS_WITH_QUOTE, (whole, before: string, bare?: string) =>
+    bare ? `${before}"${bare.replaceAll('"', '""')}"` : whole,
+  );
+}
+
 function split(text: string, delimiter: string, preview = 0): Table {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
+  const quoted = delimiter === '\t' ? withBareQuotesKept(text) : text;
+  const { data, errors } = Papa.parse<string[]>(quoted, { delimiter, newline: '\n', preview });
   const rows = data
     .map((cells, index) => ({ number: index + 1, cells: cells.map(readCell) }))
     .filter((row) => filledCells(row).length > 0);

@@ -7,7 +7,7 @@ import { succeeded, tokenFor } from '../testing/client';
 import { eventually, scratchFolder } from '../testing/testStore';
 
 const STORES = Array.from({ length: 20 }, (_, index) => ({ number: index + 1, name: `Springfield ${index % 3}` }));
-const CHOICES = { evenHandedOver: false, withoutNamesakes: false };
+const CHOICES = { evenHandedOver: false, withoutNamesakes: false, asOtherStores: false };
 
 test('a server killed in the middle of an import leaves only whole stores, and another run finishes the list', async (t) => {
   const program = storelog(t, scratchFolder());

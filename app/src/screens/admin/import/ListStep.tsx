@@ -3,6 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
+import { isUnfinished } from '@storelog/domain/storeList/matching';
 import { PASSWORD_BYTES, passwordFrom } from '@storelog/domain/storeList/passwords';
 import { lacking, planImport } from '@storelog/domain/storeList/plan';
 import { startRun, type Run } from '@storelog/domain/storeList/run';
@@ -39,7 +40,7 @@ interface ListStepProps {
 export function ListStep({ form, onStart }: ListStepProps): ReactElement {
   const { text, setText, isReading, rows, list, defaults } = form;
   const { data: known, error } = useKnownStoresQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [choices, setChoices] = useState({ evenHandedOver: false, withoutNamesakes: false });
+  const [choices, setChoices] = useState({ evenHandedOver: false, withoutNamesakes: false, asOtherStores: false });
   const { errors } = useFormState({ control: defaults.control });
   const guard = useBackGuard(text.trim() !== '');
   const preview = useRef<FlashListRef<PreviewItem>>(null);
@@ -47,7 +48,7 @@ export function ListStep({ form, onStart }: ListStepProps): ReactElement {
   const plan = useMemo(() => (known ? planImport(list, known, choices) : NO_PLAN), [list, known, choices]);
   const items = useMemo(() => previewItems(plan), [plan]);
   const count = plan.stores.filter(({ step }) => step !== 'leave').length;
-  const unfinished = known?.filter(({ imported }) => imported?.password === 'not_handed_over').length ?? 0;
+  const unfinished = known?.filter(isUnfinished).length ?? 0;
   const needed = (['timeZone', 'notifyEmail'] as const).filter((field) => lacking(plan, field).length > 0);
   const summary = planSummary(items);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { lacking, type Plan, type PlanChoices } from '@storelog/domain/storeList/plan';
+import { lacking, matchedByName, type Plan, type PlanChoices } from '@storelog/domain/storeList/plan';
 import { counted } from '@storelog/domain/wording';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSelect } from '../../../components/forms/FormSelect';
@@ -49,6 +49,8 @@ export function PlanFields({ control, plan, choices, onChoose }: PlanFieldsProps
       )}
       {(choices.withoutNamesakes || plan.stores.some(({ namesake }) => namesake)) &&
         choice('withoutNamesakes', 'Leave out rows that are named like a store that is already here')}
+      {(choices.asOtherStores || matchedByName(plan).length > 0) &&
+        choice('asOtherStores', 'This is a different list. Make new stores for rows named like ones imported before')}
       {unused > 0 &&
         choice(
           'evenHandedOver',

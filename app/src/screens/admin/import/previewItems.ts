@@ -7,8 +7,8 @@ const GROUPS = {
   leftOut: 'Left out',
   namesake: 'Same name',
   finish: 'New password',
-  make: 'New',
   leave: 'Already here',
+  make: 'New',
 };
 
 export interface PreviewRow {
