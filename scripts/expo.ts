@@ -13,10 +13,12 @@ export const BUILD_ENV = { ...EXPO_ENV, EXPO_OFFLINE: '1' };
 /** Returns the folder that holds the export. Expo writes only inside the app's own folder. */
 export function exportApp(name: string, options: string[]): string {
   const folder = path.join(APP_DIR, 'dist', name);
+  console.log(`Building the ${name} app…`);
   execFileSync(process.execPath, [EXPO_CLI, 'export', '--output-dir', folder, ...options], {
     cwd: APP_DIR,
     env: BUILD_ENV,
-    stdio: 'inherit',
+    // Warnings and errors go to standard error. The rest is a list of every asset.
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   return folder;
 }
