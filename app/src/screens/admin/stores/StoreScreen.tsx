@@ -9,7 +9,6 @@ import { ListRow } from '../../../components/primitives/ListRow';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { ListPage } from '../../../components/primitives/ListPage';
-import { useTabletsQuery } from '../../../state/office/adminsApi';
 import { useEditMutation, useStoreQuery, useTasksQuery, useUnitsQuery } from '../../../state/office/officeApi';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { comingDatesText } from '../hours/datesText';
@@ -38,7 +37,6 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
   const { data: store, error } = useStoreQuery({ storeId });
   const units = useUnitsQuery({ storeId });
   const tasks = useTasksQuery({ storeId });
-  const { data: tablets } = useTabletsQuery({ storeId });
   const [edit] = useEditMutation();
   const now = useServerNow();
   const [asking, setAsking] = useState<typeof CLOSING>();
@@ -124,7 +122,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
           <ListRow
             icon="tablet"
             title="Tablets"
-            detail={tablets ? `${tablets.length} signed in` : ' '}
+            detail="See which are signed in, or sign out a lost one"
             onPress={() => navigation.navigate('Tablets', { storeId })}
           />
           <ListRow

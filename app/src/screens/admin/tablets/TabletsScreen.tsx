@@ -23,7 +23,7 @@ function silenceText({ lastSeenAt }: TabletSignIn, store: Store, now: number): s
 export function TabletsScreen({ route }: AdminScreenProps<'Tablets'>): ReactElement {
   const { storeId } = route.params;
   const { data: store, error: storeError } = useStoreQuery({ storeId });
-  const { data: tablets, error } = useTabletsQuery({ storeId }, { refetchOnMountOrArgChange: true });
+  const { data: tablets, error } = useTabletsQuery({ storeId });
   const [signOut] = useSignOutTabletMutation();
   const [ending, setEnding] = useState<TabletSignIn>();
   const now = useServerNow();
