@@ -2,7 +2,8 @@ import { maskedNote } from '@storelog/domain/attention/maskedNote';
 import { itemId } from '@storelog/domain/attention/trouble';
 import type { VisitPublic } from '@storelog/domain/visits';
 import { blanked, starredOut } from '../database/blanked';
-import type { Queries, Tables } from '../database/tables';
+import { withStoresLocked } from '../database/storeLock';
+import type { Database, Queries, Tables } from '../database/tables';
 import type { ItemRow } from './Ledger';
 import { stampItems } from './turnUrgent';
 
@@ -13,7 +14,7 @@ function cardsOf(visits: VisitPublic[]): Map<string, VisitPublic> {
 }
 
 /** The notes on these visitors' cards, and their copies: one review of many items gives each item its note. */
-export async function notesAbout(queries: Queries, visits: VisitPublic[]): Promise<NotedReview[]> {
+async function notesAbout(queries: Queries, visits: VisitPublic[]): Promise<NotedReview[]> {
   const noted = queries.selectFrom('reviews').where('note', 'like', '"%');
   const own = await noted
     .select('at')
@@ -32,11 +33,10 @@ export async function notesAbout(queries: Queries, visits: VisitPublic[]): Promi
 
 /**
  * A note on a visitor's card may well name them, so it goes. A copy on another item may be all that says what was done
- * about an unsafe reading, so it loses only the name. The transaction must have the stores of `notesAbout` locked.
+ * about an unsafe reading, so it loses only the name.
  */
-export async function eraseReviewNotes(transaction: Queries, visits: VisitPublic[]): Promise<void> {
+async function eraseNotes(transaction: Queries, visits: VisitPublic[], reviews: NotedReview[]): Promise<void> {
   const cards = cardsOf(visits);
-  const reviews = await notesAbout(transaction, visits);
   const masked = new Map<string, string>();
   for (const note of new Set(reviews.map(({ note }) => note))) {
     const text = visits.reduce((text, visit) => maskedNote(text, visit, starredOut), JSON.parse(note) as string);
@@ -52,4 +52,26 @@ export async function eraseReviewNotes(transaction: Queries, visits: VisitPublic
       .execute();
   }
   await stampItems(transaction, changed);
+}
+
+/**
+ * A transaction that has these visits' stores locked, and takes their visitors out of the reviews' notes. Which other
+ * stores have a copy is known only under those locks. All must be taken at once, so it then starts again with more.
+ */
+export async function withNotesErased<Result>(
+  database: Database,
+  visits: VisitPublic[],
+  work: (transaction: Queries) => Promise<Result>,
+): Promise<Result> {
+  const storeIds = new Set(visits.map(({ storeId }) => storeId));
+  for (;;) {
+    const done = await withStoresLocked(database, [...storeIds], async (transaction, locked) => {
+      const reviews = await notesAbout(transaction, visits);
+      for (const { store_id } of reviews) storeIds.add(store_id);
+      if (storeIds.size > locked.length) return null;
+      await eraseNotes(transaction, visits, reviews);
+      return { result: await work(transaction) };
+    });
+    if (done) return done.result;
+  }
 }

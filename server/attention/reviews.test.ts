@@ -142,3 +142,21 @@ test('a note that one review gave to many items loses each erased visitor’s na
   for (const name of readdirSync(folder))
     assert.doesNotMatch(readFileSync(join(folder, name), 'latin1'), /Priya|Quill/, name);
 });
+
+test('an erasure runs beside a review and a change of the whole chain', async (t) => {
+  const { clock, chain, store, office, items, review } = await start(t);
+  await chain.createStore({ id: '0-first', copyFrom: store.id });
+  const { token } = await chain.createStore({ id: 'zzzzzzzz-last', copyFrom: store.id });
+  clock.now = perth('10:00');
+  const missed = (await items()).map(({ id }) => id);
+  for (let round = 1; round <= 8; round++) {
+    const visit = visitAt(clock.now, {}, { cardExpiry: '2020-01-01' });
+    await succeeded(chain.call('POST', '/visits', { token, body: visit }));
+    const answers = await Promise.all([
+      review([...missed, `expired_card.${visit.public.id}`], `Rang Priya, call ${round}`),
+      office('POST', '/admin/visits/erase', { ids: [visit.public.id] }),
+      office('PATCH', '/admin/units', { where: { type: 'fridge' }, set: { maxC: 5 + round } }),
+    ]);
+    assert.deepEqual(answers.map(verdictOf), ['204', '204', '200']);
+  }
+});

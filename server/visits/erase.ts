@@ -1,12 +1,11 @@
 import { recentDates } from '@storelog/domain/entries/pages';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
-import { eraseReviewNotes, notesAbout } from '../attention/eraseNotes';
+import { withNotesErased } from '../attention/eraseNotes';
 import { logChanges, type Changed } from '../changes/logChanges';
 import type { Context } from '../context';
 import { blanked, spacedOut } from '../database/blanked';
 import { stampPages, type PageChange } from '../database/stamps';
-import { withStoresLocked } from '../database/storeLock';
 import { recordsOf, type Queries } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { cancelEmail } from '../mail/emails';
@@ -73,13 +72,11 @@ export async function eraseVisitors(
   const named = await visitsWithIds(database.queries, ids);
   if (named.length < new Set(ids).size) throw new Refusal('not_found', 'There is no such visit.');
   const storeIds = named.map(({ storeId }) => storeId);
-  const withNotes = (await notesAbout(database.queries, named)).map(({ store_id }) => store_id);
-  const erased = await withStoresLocked(database, [...storeIds, ...withNotes], async (transaction) => {
+  const erased = await withNotesErased(database, named, async (transaction) => {
     const now = context.now();
     const stores = await storesById(transaction, storeIds);
     const visits = (await visitsWithIds(transaction, ids)).filter((visit) => !visit.erased || visit.name);
     await blankVisitors(transaction, ids);
-    await eraseReviewNotes(transaction, named);
     for (const visit of visits) await markErased(transaction, visit);
     const pages = visits.flatMap((visit) => pagesShowing(visit, stores.get(visit.storeId)!, now));
     await stampPages(transaction, pages);
