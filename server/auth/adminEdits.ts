@@ -24,7 +24,8 @@ function withAdminsLocked<Result>(
   return database.queries.transaction().execute(async (transaction) => {
     if (database.engine === 'postgres') {
       const admins = transaction.selectFrom('accounts').select('login').where('role', '=', 'admin');
-      await admins.orderBy('login').forUpdate().execute();
+      // Not the stronger lock, which would deadlock with the foreign key check of an admin's first digest.
+      await admins.orderBy('login').forNoKeyUpdate().execute();
     }
     if (!(await standingSignIns(transaction, [tokenHash])).has(tokenHash)) throw Refusal.signedOut();
     return work(transaction, { by: login, at: now() });
