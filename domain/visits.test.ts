@@ -4,7 +4,7 @@ import { NOT_ARRIVED } from './records';
 import { perth, sampleStore } from './testing/samples';
 import { UNFINISHED_DATE } from './typed';
 import { cardStatus, checkedOut, newVisit, openVisitOf, wasOnSiteOn } from './visits';
-import { visitorForm } from './wire/visits';
+import { visitorForm } from './wire/visitorForm';
 
 const visitor = { id: 'visit', name: 'Ana', company: 'Coldline', visitorType: 'supplier' };
 const visitAt = (time, cardExpiry = null) =>

@@ -39,7 +39,7 @@ export function typedText(label: string, longest: number, read: (text: string) =
     .transform(read)
     .refine(
       (text) => [...text].length <= longest,
-      `${label} can be at most ${longest.toLocaleString('en')} characters`,
+      () => ({ message: `${label} can be at most ${longest.toLocaleString('en')} characters` }),
     );
 }
 

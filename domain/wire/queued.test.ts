@@ -7,7 +7,8 @@ import { pastedText } from '../testing/pastedText';
 import { SEEDED } from '../testing/samples';
 import { isBlank } from '../typed';
 import { checkBody, cleaningBody, noteRule, staffNameRule } from './entries';
-import { visitBody, visitorForm } from './visits';
+import { visitorForm } from './visitorForm';
+import { visitBody } from './visits';
 
 const RUNS = { ...SEEDED, numRuns: 1000 };
 

@@ -1,6 +1,6 @@
 import { isDate } from '@storelog/domain/calendar';
 import { rangeOf, type DateRange, type DateSpan, type Today } from '@storelog/domain/dateSpans';
-import { rangeQuery } from '@storelog/domain/wire/routes/inputs';
+import { rangeQuery } from '@storelog/domain/wire/dateRange';
 import { useState } from 'react';
 
 /** `any` is for a list that need not be narrowed, which then leaves `range` out of its query. */

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 import { ATTENTION_KINDS, ATTENTION_STATES, attentionPage } from '../attention';
+import { checkDateRange } from '../dateRange';
 import { asText, calendarDate, choice, explanation, optional } from '../fields';
 import { storeIdRule } from '../setup';
 import type { RouteTable } from './definition';
-import { checkDateRange } from './inputs';
 
 export const USUAL_PAGE = 50;
 export const LONGEST_PAGE = 200;

@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 import { setAsideEntry, withStory } from '../answers';
+import { checkDateRange, dateRange } from '../dateRange';
 import { checkBody, cleaningBody, cleaningIdRule, entryBody, slotIdRule } from '../entries';
 import { listedEntry } from '../log';
 import { cleaningRecord, tempCheck } from '../recordAnswers';
 import { storeIdRule } from '../setup';
 import { unitReading } from '../unitReadings';
 import type { RouteTable } from './definition';
-import { checkDateRange, dateRange, dayQuery, idParams, periodQuery, storeQuery } from './inputs';
+import { dayQuery, idParams, periodQuery, storeQuery } from './inputs';
 
 const writeQuery = z.object({
   with: z.literal('story').optional().describe("Adds `story` to an entry's answer, or to its refusal"),

@@ -1,7 +1,8 @@
 import { dayRecords } from '../answers';
+import { rangeQuery } from '../dateRange';
 import { storeScore } from '../scoreAnswers';
 import type { RouteTable } from './definition';
-import { dayQuery, exportQuery, rangeQuery, storeRangeQuery } from './inputs';
+import { dayQuery, exportQuery, storeRangeQuery } from './inputs';
 
 const csvExport = { access: 'admin', query: exportQuery, file: 'text/csv' } as const;
 

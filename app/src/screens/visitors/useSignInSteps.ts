@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FEWEST_STROKES, signaturePath, type Stroke } from '@storelog/domain/signature';
 import { readLine } from '@storelog/domain/typed';
 import { missingHalfOf, openVisitOf, type CardDetails, type VisitPublic } from '@storelog/domain/visits';
-import { visitorForm, type VisitorForm } from '@storelog/domain/wire/visits';
+import { visitorForm, type VisitorForm } from '@storelog/domain/wire/visitorForm';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { Keyboard } from 'react-native';

@@ -1,4 +1,4 @@
-import type { VisitorForm } from '@storelog/domain/wire/visits';
+import type { VisitorForm } from '@storelog/domain/wire/visitorForm';
 import type { UseFormReturn } from 'react-hook-form';
 
 /** The form as typed, before it is checked. */

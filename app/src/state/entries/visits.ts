@@ -3,7 +3,7 @@ import { NOT_ARRIVED } from '@storelog/domain/records';
 import { storeDateAt } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { isCardExpired, newVisit, type VisitPublic } from '@storelog/domain/visits';
-import { visitBody, type VisitorForm } from '@storelog/domain/wire/visits';
+import { signedVisitorForm, type VisitorForm } from '@storelog/domain/wire/visitorForm';
 import { selectHeld, selectVisits } from '../selectors';
 import type { AppThunk } from '../store';
 import { checked, loadedSetup } from './checked';
@@ -21,16 +21,13 @@ export function signInVisitor({
 }): AppThunk<VisitPublic> {
   return async (dispatch, getState, { newId, now, clock }) => {
     const { store } = loadedSetup(getState());
-    // The schema keeps only each part's own fields.
-    const body = checked(visitBody, {
-      public: { ...form, id: newId(), inAt: now() },
-      private: { ...form, signatureSvg },
-    });
+    const { name, company, visitorType, ...details } = checked(signedVisitorForm, { ...form, signatureSvg });
+    const visitor = { name, company, visitorType, id: newId(), inAt: now() };
     // A clock that a flat battery has reset would pass any card.
-    const today = storeDateAt(store, isAhead(clock.earliest(), now()) ? clock.earliest() : body.public.inAt);
-    const cardExpired = isCardExpired(body.private.cardExpiry, today);
-    const visit = { ...newVisit(store, body.public, null, NOT_ARRIVED), cardExpired };
-    await dispatch(enqueue({ kind: 'visit', visit, details: body.private }, visit.id));
+    const today = storeDateAt(store, isAhead(clock.earliest(), now()) ? clock.earliest() : visitor.inAt);
+    const cardExpired = isCardExpired(details.cardExpiry, today);
+    const visit = { ...newVisit(store, visitor, null, NOT_ARRIVED), cardExpired };
+    await dispatch(enqueue({ kind: 'visit', visit, details }, visit.id));
     return visit;
   };
 }
