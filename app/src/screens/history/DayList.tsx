@@ -2,8 +2,9 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Reading } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
 import type { VisitPublic } from '@storelog/domain/visits';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { DURATIONS } from '../../theme/motion';
 import { DayRow } from './DayRow';
 import type { DayItem } from './dayItems';
 
@@ -36,8 +37,12 @@ export function DayList({
   footer,
   children,
 }: DayListProps): ReactElement {
-  // A row of cells is costly, so those that are out of sight wait until the rest are on screen.
+  // A row of cells is costly, so those that are out of sight wait until the screen has faded in.
   const [isOnScreen, setOnScreen] = useState(false);
+  useEffect(() => {
+    const fading = setTimeout(() => setOnScreen(true), DURATIONS.screen);
+    return () => clearTimeout(fading);
+  }, []);
   const sticky = useMemo(() => items.flatMap(({ kind }, index) => (STICKY.includes(kind) ? index : [])), [items]);
 
   const drawItem = useCallback(
@@ -61,7 +66,6 @@ export function DayList({
       getItemType={(item) => item.kind}
       stickyHeaderIndices={sticky}
       drawDistance={isOnScreen ? DRAW_AHEAD : 0}
-      onLoad={() => setOnScreen(true)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 12 }}
