@@ -21,6 +21,9 @@ async function buildWeb(): Promise<void> {
     globPatterns: ['**/*'],
     // This replaces a default that would leave out the fonts, which are exported under node_modules.
     globIgnores: ['metadata.json'],
+    // A file with a hash in its name is cached under its own address. Chromium then compiles the whole script as it is
+    // cached, and no start or first tap has to.
+    dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     inlineWorkboxRuntime: true,
     sourcemap: false,
