@@ -12,8 +12,8 @@ Settings, from the environment:
   PORT                    port to listen on (4780)
   DATA_DIR                folder of the embedded database (./storelog-data)
   DATABASE_URL            use PostgreSQL instead: postgres://user:password@host/database
-  SMTP_URL                mail server for visit emails: smtp://user:password@host:587
-  MAIL_FROM               sender of visit emails (each store's notification address)
+  SMTP_URL                mail server for alerts and visit emails: smtp://user:password@host:587
+  MAIL_FROM               sender of every email (each one's own recipient)
   TRUST_PROXY             addresses of the TLS proxies in front of the server (loopback)
   VISITOR_RETENTION_DAYS  erase visitors this many days after their visit (never)`;
 
