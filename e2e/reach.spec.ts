@@ -220,7 +220,7 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await admin.goBack();
     await back();
 
-    await visit(row(admin, 'How stores are doing'), 'Find a store');
+    await visit(row(admin, 'How stores are doing'), 'Choose dates');
     await back();
 
     await visit(row(admin, 'Fremantle'), 'Set-up');
@@ -242,7 +242,7 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(row(admin, 'Cleaning tasks'), 'New task');
     await visit(row(admin, 'Task 1'), 'Edit task');
     await back(2);
-    await visit(row(admin, 'Records'), 'Needs attention');
+    await visit(row(admin, 'Records'), 'Timeline');
     await button(admin, 'Visits').tap();
     await visit(row(admin, VISITOR.name), 'Signature');
     await visit(button(admin, 'Erase personal data'), 'Erase for good');

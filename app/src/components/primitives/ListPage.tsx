@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { IconButton } from './IconButton';
+import { Loading } from './Loading';
 import { Problem } from './Problem';
 import { SafePage } from './SafePage';
 import { Txt } from './Txt';
-import { COLOURS } from '../../theme/colours';
 
 interface ListPageProps {
   title: string;
@@ -43,7 +43,7 @@ export function ListPage({ title, subtitle, first, wide, action, problem, childr
           {action}
         </View>
         <Problem message={problem} />
-        {children || (!problem && <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />)}
+        {children || (!problem && <Loading />)}
       </View>
     </SafePage>
   );

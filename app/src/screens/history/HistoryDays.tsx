@@ -2,14 +2,13 @@ import type { Reading } from '@storelog/domain/entries/story';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { DayChooser } from '../../components/forms/DayChooser';
 import { StorePasswordButton } from '../../components/forms/StorePasswordButton';
 import { Empty } from '../../components/primitives/Empty';
+import { Loading } from '../../components/primitives/Loading';
 import { TabletReadingSheet } from '../../components/records/TabletReadingSheet';
 import { useNow } from '../../hooks/useNow';
-import { COLOURS } from '../../theme/colours';
 import { OwnKnowledgeBanner } from '../home/OwnKnowledgeBanner';
 import { ClosedNote } from './ClosedNote';
 import { DayList } from './DayList';
@@ -41,11 +40,7 @@ export function HistoryDays({ setup, log }: HistoryDaysProps): ReactElement {
       const detail = 'Its records are safe at head office. Enter the store’s password to see them.';
       return <Empty icon="lock" title={NOT_HELD} detail={detail} action={<StorePasswordButton />} />;
     }
-    if (loading) {
-      return (
-        <ActivityIndicator accessibilityLabel="Loading this day" size="large" color={COLOURS.muted} className="p-8" />
-      );
-    }
+    if (loading) return <Loading label="Loading this day" />;
     const detail = 'Its records are safe at head office. Connect to the internet to see them.';
     const action = <Button label="Try again" kind="plain" onPress={retry} />;
     return <Empty icon="cloud-off" title={NOT_HELD} detail={detail} action={action} />;

@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
+import { Loading } from '../../../components/primitives/Loading';
 import { Problem } from '../../../components/primitives/Problem';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { choiceOf, type AttentionFilter, type Choice } from '../../../state/office/attentionApi';
-import { COLOURS } from '../../../theme/colours';
 import { ListBar } from './ListBar';
 import { OpenRow } from './OpenRow';
 import { ReviewDialog } from './ReviewDialog';
@@ -64,8 +64,6 @@ export function AttentionList({ filter, selection, review, empty }: AttentionLis
     );
   }
 
-  const loading = <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />;
-  const problem = <Problem message={selection.problem ?? live.problem} />;
   const bar = rows.length > 0 && (
     <ListBar
       live={live}
@@ -86,15 +84,15 @@ export function AttentionList({ filter, selection, review, empty }: AttentionLis
         onScroll={onScroll}
         onEndReached={live.readMore}
         onEndReachedThreshold={SCREENS_AHEAD}
-        ListEmptyComponent={read ? empty : live.problem ? null : loading}
-        ListFooterComponent={read?.next ? loading : null}
+        ListEmptyComponent={read ? empty : live.problem ? null : <Loading />}
+        ListFooterComponent={read?.next ? <Loading /> : null}
         renderItem={({ item: row }) => (
           <View className="pb-2" pointerEvents={justMoved ? 'none' : 'auto'}>
             {drawRow(row)}
           </View>
         )}
       />
-      {problem}
+      <Problem message={selection.problem ?? live.problem} />
       {!hasTwoPanes && bar}
       <ReviewDialog review={review} items={read?.items ?? []} onSaved={takeOut} />
     </View>

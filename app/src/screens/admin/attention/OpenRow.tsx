@@ -2,12 +2,11 @@ import { itemLine } from '@storelog/domain/attention/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
-import { Checkbox } from '../../../components/primitives/Checkbox';
 import { Pill } from '../../../components/primitives/Pill';
-import { Tappable } from '../../../components/primitives/Tappable';
 import { Txt } from '../../../components/primitives/Txt';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { dayText } from '../../../theme/format';
+import { TickRow } from '../TickRow';
 import { placeOf, statusOf } from './itemWords';
 import type { Row } from './steadyRows';
 
@@ -42,33 +41,28 @@ export function OpenRow({ row, selected, onToggle, onOpen, onReview }: OpenRowPr
   const name = `${placeOf(item)}: ${line}`;
   const pill = <Pill {...status} oneLine />;
   return (
-    <View
-      className={`flex-row rounded-row border ${selected ? 'border-edge bg-field' : 'border-divider bg-card'}`}
-      style={{ minHeight }}
+    <TickRow
+      name={name}
+      openLabel={`${name}. ${status.label}`}
+      selected={selected}
+      onToggle={onToggle}
+      onOpen={onOpen}
+      minHeight={minHeight}
+      action={
+        isTablet && <Button kind="plain" label="Review" accessibilityLabel={`Review ${name}`} onPress={onReview} />
+      }
     >
-      <Checkbox label={`Select ${name}`} checked={selected} onPress={onToggle} />
-      <Tappable
-        aria-label={`${name}. ${status.label}`}
-        onPress={onOpen}
-        className="min-w-0 flex-1 justify-center gap-1 pr-4 active:opacity-70"
-      >
-        <View className="flex-row items-center gap-2">
-          <Txt variant="label" numberOfLines={1} ellipsizeMode="middle" className="shrink">
-            {item.storeName}
-          </Txt>
-          <Txt variant="small" tone="muted" className="shrink-0 grow">
-            {`${dayText(item.date)}${item.earlierReviews.length > 0 ? ' · Open again' : ''}`}
-          </Txt>
-          {isTablet && <View className="max-w-[60%]">{pill}</View>}
-        </View>
-        <Txt numberOfLines={2}>{line}</Txt>
-        {!isTablet && pill}
-      </Tappable>
-      {isTablet && (
-        <View className="justify-center pr-4">
-          <Button kind="plain" label="Review" accessibilityLabel={`Review ${name}`} onPress={onReview} />
-        </View>
-      )}
-    </View>
+      <View className="flex-row items-center gap-2">
+        <Txt variant="label" numberOfLines={1} ellipsizeMode="middle" className="shrink">
+          {item.storeName}
+        </Txt>
+        <Txt variant="small" tone="muted" className="shrink-0 grow">
+          {`${dayText(item.date)}${item.earlierReviews.length > 0 ? ' · Open again' : ''}`}
+        </Txt>
+        {isTablet && <View className="max-w-[60%]">{pill}</View>}
+      </View>
+      <Txt numberOfLines={2}>{line}</Txt>
+      {!isTablet && pill}
+    </TickRow>
   );
 }

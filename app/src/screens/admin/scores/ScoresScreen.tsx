@@ -4,20 +4,20 @@ import { MEASURES, worstFirst } from '@storelog/domain/ranking';
 import { searchFor } from '@storelog/domain/typed';
 import type { StoreScore } from '@storelog/domain/wire/scoreAnswers';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { DatesChooser, datesText } from '../../../components/forms/DatesChooser';
-import { Field } from '../../../components/forms/Field';
 import { SelectField, type SelectOption } from '../../../components/forms/SelectField';
 import { Button } from '../../../components/primitives/Button';
 import { Empty } from '../../../components/primitives/Empty';
 import { IconButton } from '../../../components/primitives/IconButton';
 import { ListPage } from '../../../components/primitives/ListPage';
+import { Loading } from '../../../components/primitives/Loading';
 import { useDateChoice } from '../../../hooks/useDateChoice';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import type { AdminScreenProps } from '../../../navigation/adminRoutes';
 import { useScoresQuery } from '../../../state/office/scoresApi';
-import { COLOURS } from '../../../theme/colours';
 import { ClockNotice } from '../ClockNotice';
+import { StoreSearch } from '../StoreSearch';
 import { useChainToday } from '../useChainToday';
 import { ChainTotals } from './ChainTotals';
 import { MEASURE_NAMES, type Order } from './figures';
@@ -71,13 +71,7 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
       {scores && (
         <>
           <ChainTotals totals={totalOf(scores)} />
-          <Field
-            label="Find a store"
-            placeholder="Name or ID"
-            value={search}
-            onChangeText={setSearch}
-            autoCapitalize="none"
-          />
+          <StoreSearch value={search} onChange={setSearch} />
           {!inTable && <SelectField label="Sort by" value={order} options={ORDERS} onChange={setOrder} />}
         </>
       )}
@@ -87,7 +81,7 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
   const nothing = scores ? (
     <Empty icon="search-off" title={scores.length > 0 ? 'No stores match' : 'No stores yet'} />
   ) : error ? null : (
-    <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />
+    <Loading />
   );
 
   return (

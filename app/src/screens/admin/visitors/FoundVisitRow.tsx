@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { storeTimeAt } from '@storelog/domain/setup';
 import type { VisitPublic } from '@storelog/domain/visits';
 import { visitorName } from '@storelog/domain/wording';
-import { Checkbox } from '../../../components/primitives/Checkbox';
-import { ListRow } from '../../../components/primitives/ListRow';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminRoutes } from '../../../navigation/adminRoutes';
 import { useStoreQuery, useVisitQuery } from '../../../state/office/officeApi';
 import { dayText } from '../../../theme/format';
+import { TickRow } from '../TickRow';
 
 interface FoundVisitRowProps {
   visit: VisitPublic;
@@ -29,16 +28,22 @@ export function FoundVisitRow({ visit, selected, onToggle }: FoundVisitRowProps)
   const contact = details && `${details.phone} · ${details.email}`;
 
   return (
-    <View className="flex-row pb-2">
-      <Checkbox label={`Select ${name}, ${company}, ${place}`} checked={selected} onPress={onToggle} />
-      <View className="flex-1">
-        <ListRow title={name} detail={company} onPress={() => navigation.navigate('VisitDetail', { storeId, visitId })}>
+    <View className="pb-2">
+      <TickRow
+        name={`${name}, ${company}, ${place}`}
+        selected={selected}
+        onToggle={onToggle}
+        onOpen={() => navigation.navigate('VisitDetail', { storeId, visitId })}
+      >
+        <View className="gap-1 py-3">
+          <Txt variant="label">{name}</Txt>
+          <Txt tone="muted">{company}</Txt>
           <Txt variant="small">{contact ?? (visit.restored ? 'No contact details' : ' ')}</Txt>
           <Txt variant="small" tone="muted">
             {visit.outAt === null ? `${place} · Still on site` : place}
           </Txt>
-        </ListRow>
-      </View>
+        </View>
+      </TickRow>
     </View>
   );
 }

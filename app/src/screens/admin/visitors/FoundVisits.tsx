@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { counted } from '@storelog/domain/wording';
 import { Button } from '../../../components/primitives/Button';
-import { Checkbox } from '../../../components/primitives/Checkbox';
 import { Empty } from '../../../components/primitives/Empty';
+import { Loading } from '../../../components/primitives/Loading';
 import { Problem } from '../../../components/primitives/Problem';
 import { Txt } from '../../../components/primitives/Txt';
 import { useEraseVisitorsMutation, useFoundVisitsQuery } from '../../../state/office/visitorsApi';
-import { COLOURS } from '../../../theme/colours';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { SelectAll } from '../SelectAll';
 import { ERASURE } from './erasure';
 import { FoundVisitRow } from './FoundVisitRow';
 
@@ -44,7 +44,7 @@ export function FoundVisits({ search }: FoundVisitsProps): ReactElement {
   const left = counted(listed.length + (more ?? 0), 'visit');
   const tally = erased > 0 ? `Erased ${counted(erased, 'visit')}. ${left} left.` : `Found ${left}.`;
   const rest = more ? ` Only the newest ${listed.length} are listed. Add a word, or erase these to see the rest.` : '';
-  const loading = error ? null : <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />;
+  const loading = error ? null : <Loading />;
   const empty =
     erased > 0 ? (
       <Empty icon="check" title={`Erased ${counted(erased, 'visit')}`} detail="No others match this search." />
@@ -72,16 +72,12 @@ export function FoundVisits({ search }: FoundVisitsProps): ReactElement {
       />
       {listed.length > 0 && (
         <View className="flex-row items-center justify-between gap-2">
-          <Checkbox
+          <SelectAll
             label={words}
-            checked={chosen.length > 0 && (chosen.length === listed.length || 'mixed')}
+            ticked={chosen.length}
+            total={listed.length}
             onPress={() => setTicked(chosen.length > 0 ? [] : listed)}
-            className="shrink"
-          >
-            <Txt variant="label" className="shrink">
-              {words}
-            </Txt>
-          </Checkbox>
+          />
           <Button
             kind="danger"
             label="Erase"
