@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { storelog } from '../../testing/built';
 import { tokenFor } from '../../testing/client';
-import { releasedDatabase, startUpgraded } from '../../testing/released';
+import { assertAnswersAsThen, releasedDatabase, startUpgraded, withoutAdditions } from '../../testing/released';
 import { eventually, perth, verdictOf } from '../../testing/testStore';
 import answers from '../fixtures/0.1.0-bad-days.answers.json';
 
@@ -12,25 +12,9 @@ import answers from '../fixtures/0.1.0-bad-days.answers.json';
 const BAD_DAYS = '0.1.0-bad-days';
 const THEN = perth('16:00');
 
-/** An answer without the fields, or the last columns, that have been added since it was `then`. */
-function withoutAdditions(now, then) {
-  if (typeof then === 'string' && then.includes('\r\n')) {
-    const lines = then.split('\r\n');
-    return now
-      .split('\r\n')
-      .map((line, index) => (line.startsWith(`${lines[index]},`) ? lines[index] : line))
-      .join('\r\n');
-  }
-  if (Array.isArray(now)) return now.map((item, index) => withoutAdditions(item, then[index]));
-  if (!now || !then || typeof then !== 'object') return now;
-  return Object.fromEntries(Object.keys(then).map((field) => [field, withoutAdditions(now[field], then[field])]));
-}
-
 test('a database from release 0.1.0 gives the answers and exports that it gave then', async (t) => {
   const chain = await startUpgraded(t, releasedDatabase(BAD_DAYS), THEN);
-  for (const [path, then] of Object.entries(answers)) {
-    assert.deepEqual(withoutAdditions((await chain.call('GET', path, chain.admin)).body, then), then, path);
-  }
+  await assertAnswersAsThen(chain, answers);
 });
 
 test('the counts of an upgraded day take in the unsafe readings that were set aside', async (t) => {
