@@ -55,7 +55,7 @@ function slotVerdict(reading: Reading, { store, units }: StoreSetup): Verdict {
   if (!slot) return { ...asNamed, unit: unitAsAt(unit, reading.at), refusal: 'not_scheduled' };
   const onTime = isOnTime(reading.at, slot.dueAt, slot.windowEndsAt);
   const refusal = onTime ? noteRefusal(reading, unit, slot.dueAt) : 'outside_window';
-  return { ...slotFiling(slot), localDate: slot.localDate, refusal };
+  return Object.assign(slotFiling(slot), { localDate: slot.localDate, refusal });
 }
 
 /** It belongs to no slot, so it can be taken at any time and clears no miss. */

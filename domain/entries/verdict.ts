@@ -34,8 +34,9 @@ export function asQueued(entry: Entry, setup: StoreSetup, named?: LoggedEntry): 
 export function asArrived(sent: Entry, setup: StoreSetup, clocks: Clocks, named?: LoggedEntry): LoggedEntry {
   // Any other kind has a window that refuses a time from a reset clock.
   const earliest = sent.kind === 'extra' ? earliestTime(setup.store) : 0;
-  const entry = { ...sent, ...trueTime(sent.at, clocks, earliest), receivedAt: clocks.now };
-  return { ...entry, ...verdictOn(entry, setup, named) };
+  // On Node 20, objects that start as a spread are slow to make and to read, and this is every reading's path.
+  const entry = Object.assign({}, sent, trueTime(sent.at, clocks, earliest), { receivedAt: clocks.now });
+  return Object.assign(entry, verdictOn(entry, setup, named));
 }
 
 /** What the entry itself names, which may not be the record that it counts for. */

@@ -1,4 +1,4 @@
-import { MINUTE } from '@storelog/domain/time';
+import { MINUTE, SECOND } from '@storelog/domain/time';
 import type { Context } from '../context';
 
 /** A chain has several tablets for each store, so this costs about as many rows as the stores' own notes. */
@@ -10,13 +10,27 @@ interface Contact {
   tokenHash: string;
 }
 
-/** Picks, in order, the keys that it has not picked within this long. */
+/** Renewals are gathered for this long, as a large chain has hundreds a second and each write waits for the disk. */
+const GATHERED_FOR = SECOND;
+
+/** Picks, in order, the keys that it has not picked within this long. One that is new or overdue is never kept waiting. */
 function oncePer(interval: number): (keys: string[], at: number) => string[] {
   const pickedAt = new Map<string, number>();
+  const gathered = new Set<string>();
+  let lastPickAt = -Infinity;
   return (keys, at) => {
-    const due = [...new Set(keys)].filter((key) => Math.abs(at - (pickedAt.get(key) ?? -Infinity)) >= interval);
+    const ageOf = (key: string): number => Math.abs(at - (pickedAt.get(key) ?? -Infinity));
+    const sinceLastPick = Math.abs(at - lastPickAt);
+    // After a silence, these would be noted as heard from later than they were. Their next calls bring them back.
+    if (sinceLastPick > 2 * GATHERED_FOR) gathered.clear();
+    for (const key of keys) if (ageOf(key) >= interval) gathered.add(key);
+    const canWait = sinceLastPick < GATHERED_FOR && keys.every((key) => ageOf(key) < 1.5 * interval);
+    if (canWait || gathered.size === 0) return [];
+    const due = [...gathered].sort();
+    gathered.clear();
     for (const key of due) pickedAt.set(key, at);
-    return due.sort();
+    lastPickAt = at;
+    return due;
   };
 }
 

@@ -1,7 +1,22 @@
-import type { StoreSetup } from '@storelog/domain/setup';
+import { memoise } from '@storelog/domain/memoise';
+import type { CleaningTask, StoreSetup, Unit } from '@storelog/domain/setup';
 import type { Queries, Tables } from './tables';
 
 export type StampedStore = Pick<Tables['stores'], 'id' | 'setup_stamp'>;
+
+const sharedText = memoise((text: string) => text);
+const sharedTimes = memoise((json: string): string[] => JSON.parse(json));
+
+/** A chain's units repeat a few names and lists of check times. A copy in each would be half of the cache. */
+function parseSharing<Kept extends Unit | CleaningTask>(record: string): Kept {
+  const kept: Kept = JSON.parse(record);
+  kept.storeId = sharedText(kept.storeId);
+  for (const settings of [kept, ...kept.history]) {
+    settings.name = sharedText(settings.name);
+    if ('checkTimes' in settings) settings.checkTimes = sharedTimes(JSON.stringify(settings.checkTimes));
+  }
+  return kept;
+}
 
 /** Each store's set-up, kept for as long as the database shows the same stamp for it. */
 export class SetupCache {
@@ -43,7 +58,8 @@ export class SetupCache {
         .orderBy('store_id')
         .orderBy('position')
         .execute();
-      for (const row of rows) loaded.get(row.store_id)!.setup[table].push(JSON.parse(row.record));
+      for (const row of rows)
+        loaded.get(row.store_id)!.setup[table].push(parseSharing<Unit & CleaningTask>(row.record));
     }
     for (const [id, entry] of loaded) this.kept.set(id, entry);
     return [...loaded.values()].map((entry) => entry.setup);

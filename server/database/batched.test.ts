@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { batched } from './batched';
 
 test('items that are asked for together share one run, and a later one waits for the next', async () => {
@@ -31,4 +32,23 @@ test('costly items go in smaller batches, in order, and one that outweighs a bat
   );
   await Promise.all([500, 100, 100, 1, 2].map(echo));
   assert.deepEqual(runs, [[500], [100, 100], [1, 2]]);
+});
+
+test('after a small batch, items that come turns apart share the next', async (t) => {
+  const runs: number[][] = [];
+  const echo = batched(async (items: number[]) => (runs.push(items), items));
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  await Promise.all([1, 2].map(echo));
+  const later: Promise<number>[] = [];
+  for (const item of [3, 4, 5]) {
+    later.push(echo(item));
+    await nextTurn();
+    await nextTurn();
+  }
+  t.mock.timers.runAll();
+  await Promise.all(later);
+  assert.deepEqual(runs, [
+    [1, 2],
+    [3, 4, 5],
+  ]);
 });

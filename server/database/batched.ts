@@ -1,6 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 
 const LARGEST_BATCH = 200;
+
+/**
+ * Under a steady stream, small batches would follow each other without a break and take all of the processor. Node
+ * accepts one connection a turn, so new ones would then wait for seconds. After such a batch the next has time to fill.
+ */
+const SMALL_BATCH = 12;
+const FILL_MS = 10;
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -42,7 +49,10 @@ export function batched<Item, Result>(
     draining = true;
     while (waiting.length > 0) {
       await nextTurn();
-      await serve(nextBatch());
+      const batch = nextBatch();
+      await serve(batch);
+      // A caller who is alone is never kept waiting.
+      if (batch.length > 1 && batch.length + waiting.length < SMALL_BATCH) await pause(FILL_MS);
     }
     draining = false;
   }

@@ -3,7 +3,8 @@ import { entriesIn } from '@storelog/domain/entries/story';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Entry } from '@storelog/domain/wire/entries';
 import type { ListedEntry, LoggedEntry, LogItem } from '@storelog/domain/wire/log';
-import { recordsOf, type Queries } from '../database/tables';
+import { numbered } from '../database/numbered';
+import { recordsOf, type Database, type Queries } from '../database/tables';
 
 /** Everything on these pages of a store's log, in order of arrival. */
 export async function itemsOn(queries: Queries, storeId: string, periods: string[]): Promise<LogItem[]> {
@@ -18,19 +19,28 @@ export async function itemsOn(queries: Queries, storeId: string, periods: string
 }
 
 /**
- * One page's items as JSON, with the page's stamp at that instant. Tablets ask for this more than for anything else,
+ * Each page's items as JSON, with the page's stamp at that instant. Tablets ask for this more than for anything else,
  * and fetching the rows one by one, to parse them and write them again, takes nearly twice as long.
  */
-export async function pageAsJson(
-  queries: Queries,
-  storeId: string,
-  period: string,
-): Promise<{ items: string; stamp: string }> {
-  const onPage = sql`period = ${period} and store_id = ${storeId}`;
-  const { rows } = await sql<{ items: string | null; stamp: string | null }>`select
-    (select string_agg(record, ',' order by arrival) from entries where ${onPage}) as items,
-    (select stamp from pages where ${onPage}) as stamp`.execute(queries);
-  return { items: `[${rows[0].items ?? ''}]`, stamp: rows[0].stamp ?? '' };
+export async function pagesAsJson(
+  { engine, queries }: Database,
+  pages: { store: { id: string }; period: string }[],
+): Promise<{ items: Buffer; stamp: string }[]> {
+  const onPage = sql`store_id = wanted.column2 and period = wanted.column3`;
+  const text = sql`'[' || coalesce(string_agg(record, ',' order by arrival), '') || ']'`;
+  // Decoding the text to encode it again is half of the work. PostgreSQL would send bytes as hexadecimal.
+  const items = engine === 'sqlite' ? sql`cast(${text} as blob)` : text;
+  const { rows } = await sql<{ place: number; items: Buffer | string; stamp: string | null }>`select
+    wanted.column1 as place,
+    (select ${items} from entries where ${onPage}) as items,
+    (select stamp from pages where ${onPage}) as stamp
+    from ${numbered(pages.map(({ store, period }) => [store.id, period]))} as wanted`.execute(queries);
+  return rows
+    .sort((a, b) => a.place - b.place)
+    .map((row) => ({
+      items: typeof row.items === 'string' ? Buffer.from(row.items) : row.items,
+      stamp: row.stamp ?? '',
+    }));
 }
 
 /** The pages that hold what is listed under these dates. Some entries are on another page, such as their week's. */

@@ -56,7 +56,7 @@ export function entryWriteRoutes(context: Context, outbox: Outbox): Route[] {
     const beside = call.query.with && { story };
     if (entry.setAside) throw refusal(entry.setAside, story, { setAside: true, ...beside });
     // An entry that has been undone since is no record any more, and a resend of it is answered as it first was.
-    return { ...(answer(story, entry) ?? answer([entry], entry))!, ...beside };
+    return Object.assign((answer(story, entry) ?? answer([entry], entry))!, beside);
   }
 
   async function markMissed<Kept>(

@@ -91,6 +91,8 @@ export async function buildApp(
     loggerInstance: context.log as FastifyBaseLogger,
     // Tablets call all day, so a line for each request would bury everything else.
     logController: new LogController({ disableRequestLogging: true }),
+    // Nor does a request need a logger of its own, which it would keep for as long as it is held.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: MINUTE,
     trustProxy: options.trustProxy ?? 'loopback',

@@ -2,19 +2,16 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@storelog/domain/time';
 import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
 import { standingSignIns } from '../auth/sessions';
+import { chunksOf } from '../database/batched';
 import type { Queries } from '../database/tables';
 import type { Caller } from '../http/Caller';
 import { Refusal } from '../http/Refusal';
+import { StoreStamps } from './StoreStamps';
 
 const LOOK_EVERY_MS = 200;
 
-/** Each store's stamp, by its ID and in order of ID. */
-export type StoreStamps = Map<string, string>;
-
-export async function readStoreStamps(queries: Queries): Promise<StoreStamps> {
-  const stores = await queries.selectFrom('stores').select(['id', 'stamp']).orderBy('id').execute();
-  return new Map(stores.map(({ id, stamp }) => [id, stamp]));
-}
+/** A tablet calls again as soon as it is let go, so a crowd is let go in groups, spread over the time until the next look. */
+const GROUPS = { most: 10, smallest: 10 };
 
 interface Waiter {
   isNews(stamps: StoreStamps): boolean;
@@ -23,6 +20,13 @@ interface Waiter {
   giveUpAt: number;
   resolve(isNews: boolean): void;
   reject(error: unknown): void;
+}
+
+async function letGo(answers: (() => void)[]): Promise<void> {
+  for (const group of chunksOf(answers, Math.max(GROUPS.smallest, Math.ceil(answers.length / GROUPS.most)))) {
+    for (const answer of group) answer();
+    await pause(LOOK_EVERY_MS / GROUPS.most);
+  }
 }
 
 /**
@@ -68,16 +72,19 @@ export class StampWatch {
     // One that comes during the query may know of a newer stamp than the query gives.
     const waiters = [...this.waiters];
     try {
-      const stamps = await readStoreStamps(this.queries);
-      const tokenHashes = waiters.flatMap(({ tokenHash }) => tokenHash ?? []);
+      const stamps = await StoreStamps.read(this.queries);
+      const tokenHashes = waiters.filter(({ tokenHash }) => tokenHash).map(({ tokenHash }) => tokenHash!);
       const standing = await standingSignIns(this.queries, tokenHashes);
       const now = performance.now();
+      const answers: (() => void)[] = [];
       for (const waiter of waiters) {
         const isEnded = waiter.tokenHash !== undefined && !standing.has(waiter.tokenHash);
         if (isEnded && this.waiters.delete(waiter)) waiter.reject(Refusal.signedOut());
         const isNews = waiter.isNews(stamps);
-        if ((isNews || now >= waiter.giveUpAt) && this.waiters.delete(waiter)) waiter.resolve(isNews);
+        if ((isNews || now >= waiter.giveUpAt) && this.waiters.delete(waiter))
+          answers.push(() => waiter.resolve(isNews));
       }
+      void letGo(answers);
     } catch (error) {
       for (const waiter of waiters) if (this.waiters.delete(waiter)) waiter.reject(error);
     }

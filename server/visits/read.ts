@@ -1,7 +1,8 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { storeMidnight, type Store } from '@storelog/domain/setup';
 import { cardStatus, type VisitPrivate, type VisitPublic } from '@storelog/domain/visits';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
+import { numbered } from '../database/numbered';
 import { STILL_ON_SITE, type Queries, type Tables } from '../database/tables';
 import { found } from '../http/Refusal';
 
@@ -30,13 +31,24 @@ export function visitsOn(queries: Queries, storeId: string, date: string): Promi
   return visitsWhere(queries, { store_id: storeId, local_date: date });
 }
 
-/** Everyone who was on site on a date, whenever they came. */
-export async function visitsDuring(queries: Queries, store: Store, date: string): Promise<VisitPublic[]> {
-  const rows = await selectVisits(queries, { store_id: store.id })
-    .where('out_at', '>=', storeMidnight(store, date))
-    .where('local_date', '<=', date)
+/** For each store and date, everyone who was on site then, whenever they came. */
+export async function visitsDuring<Day extends { store: Store; period: string }>(
+  queries: Queries,
+  days: Day[],
+): Promise<Map<Day, VisitPublic[]>> {
+  const visits = new Map(days.map((day): [Day, VisitPublic[]] => [day, []]));
+  if (days.length === 0) return visits;
+  const wanted = numbered(days.map(({ store, period }) => [store.id, period, storeMidnight(store, period)]));
+  const rows = await selectVisits(queries, {})
+    .innerJoin(wanted.as('wanted'), (join) =>
+      join.on(
+        sql<boolean>`store_id = wanted.column2 and local_date <= wanted.column3 and out_at >= cast(wanted.column4 as bigint)`,
+      ),
+    )
+    .select(sql<number>`wanted.column1`.as('place'))
     .execute();
-  return rows.map(visitFrom);
+  for (const row of rows) visits.get(days[row.place])!.push(visitFrom(row));
+  return visits;
 }
 
 export interface VisitWithCard extends VisitPublic {
