@@ -1,7 +1,7 @@
-import { countedReadingsIn, listedCopyOf, storiesIn, type Reading, type Story } from '../entries/story';
+import { countedReadingsIn, setAsideOf, storiesIn, type Reading, type Story } from '../entries/story';
+import { runsIn, type Run } from '../entries/unsafeRuns';
 import type { ItemReading } from '../wire/attention';
 import type { LogItem } from '../wire/log';
-import { runsIn, type Run } from './runs';
 
 /** One unit's readings on some pages of the log, as the counts have them. */
 export class UnitLog {
@@ -19,7 +19,7 @@ export class UnitLog {
 
   shown({ entry, ...standing }: Reading): ItemReading {
     const { submissionId, recordId, localDate, at, staffName } = entry;
-    const { setAside } = listedCopyOf(entry, this.stories.get(recordId)!);
+    const setAside = setAsideOf(entry, this.stories.get(recordId)!);
     return { submissionId, recordId, localDate, at, staffName, ...standing, setAside };
   }
 }

@@ -1,11 +1,11 @@
 import type { Reading } from '../entries/story';
-import { bearsOnRun, isUnsafe, wasEverUnsafe } from '../entries/unsafeRuns';
+import { bearsOnRun, isUnsafe, lastUnsafeIn, wasEverUnsafe, type Run } from '../entries/unsafeRuns';
 import { groupedBy } from '../lists';
 import type { Unit } from '../setup';
-import { lastUnsafeIn, urgencyOf, type Run } from './runs';
 import type { RunTurn } from './runTurn';
 import { GOES_ON, itemId, readingKey, type UnsafeTrouble } from './trouble';
 import type { UnitLog } from './UnitLog';
+import { urgencyOf } from './urgency';
 
 interface KeyedRun extends Run {
   key: string;

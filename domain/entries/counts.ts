@@ -1,6 +1,6 @@
-import { isOutOfRange } from '../readings';
 import { lastDateOf } from './pages';
 import { checkOf, cleaningOf, countedReadingsIn, isEntry, setAsideOf, type Story } from './story';
+import { correctionsFromUnsafe } from './unsafeRuns';
 
 export const COUNTS = [
   'done',
@@ -28,10 +28,9 @@ export function countedIn(story: Story): [date: string, count: Count][] {
   const cleaning = check ? undefined : cleaningOf(story);
   if (cleaning)
     counted.push([lastDateOf(cleaning.periodKey), cleaning.status === 'done' ? 'cleaningDone' : 'cleaningMissed']);
-  for (const { entry, outOfRange, corrections } of countedReadingsIn(story)) {
-    if (outOfRange) counted.push([entry.localDate, 'outOfRange']);
-    else if (corrections.some(({ fromC }) => isOutOfRange(fromC, entry.unit!)))
-      counted.push([entry.localDate, 'corrected']);
+  for (const reading of countedReadingsIn(story)) {
+    if (reading.outOfRange) counted.push([reading.entry.localDate, 'outOfRange']);
+    else if (correctionsFromUnsafe(reading).length > 0) counted.push([reading.entry.localDate, 'corrected']);
   }
   for (const item of story) if (isEntry(item) && setAsideOf(item, story)) counted.push([item.localDate, 'setAside']);
   return counted;

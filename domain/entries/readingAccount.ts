@@ -1,10 +1,9 @@
 import { isOnTime } from '../clocks';
-import { isOutOfRange } from '../readings';
 import type { ListedEntry, LogItem } from '../wire/log';
 import { correctableUntil, type LoggedReading } from './correction';
 import { checkOf, entriesIn, readingsIn, type Reading } from './story';
 import { isRecheck } from './unitStates';
-import { bearsOnRun, endsRun, isUnsafe } from './unsafeRuns';
+import { bearsOnRun, correctionsFromUnsafe, endsRun, isUnsafe } from './unsafeRuns';
 
 /** One entry, as a reading's sheet tells it. */
 export interface Step {
@@ -31,7 +30,7 @@ export interface ReadingAccount {
 /** A value that was corrected into range called for rechecks until then. */
 function unsafeUntil(reading: Reading): number {
   if (isUnsafe(reading)) return Infinity;
-  return reading.corrections.filter(({ fromC }) => isOutOfRange(fromC, reading.entry.unit!)).at(-1)?.at ?? 0;
+  return correctionsFromUnsafe(reading).at(-1)?.at ?? 0;
 }
 
 function rechecksAfter(reading: Reading, ofUnit: Reading[]): Reading[] {

@@ -1,13 +1,8 @@
-import { groupedBy } from '../lists';
 import type { Slot } from '../schedule';
 import type { Unit } from '../setup';
 import type { CheckLine } from '../statuses';
 import type { Reading } from './story';
-import { bearsOnRun, endsRun, unsafeRunOf, type Recheck } from './unsafeRuns';
-
-function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
-  return groupedBy(readings, ({ entry }) => entry.unit?.unitId);
-}
+import { bearsOnRun, byUnit, endsRun, unsafeRunOf, unsafeUnitsOf, type Recheck } from './unsafeRuns';
 
 /** Each unit's readings from its last safe one on. Nothing before that can be in an unsafe run, whatever other pages hold. */
 export function sinceLastSafe(readings: Reading[]): Reading[] {
@@ -25,11 +20,9 @@ export interface OutOfOrder {
 
 /** The units in use that were last said to be out of order, in the order of the round. */
 export function outOfOrderOf(units: Unit[], readings: Reading[]): OutOfOrder[] {
-  const ofUnit = byUnit(readings);
-  return units.flatMap((unit) => {
-    const run = unit.archived ? [] : unsafeRunOf(ofUnit.get(unit.id) ?? []);
+  return unsafeUnitsOf(units, readings).flatMap(({ unit, run }) => {
     const said = run.filter(({ noReading }) => noReading === 'out_of_order');
-    return said.length > 0 && said.at(-1) === run.at(-1) ? { unit, since: said[0].entry.at } : [];
+    return said.at(-1) === run.at(-1) ? { unit, since: said[0].entry.at } : [];
   });
 }
 

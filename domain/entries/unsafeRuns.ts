@@ -10,10 +10,14 @@ export function isUnsafe({ outOfRange, noReading }: Pick<Reading, 'outOfRange' |
   return outOfRange || noReading === 'out_of_order';
 }
 
+/** The corrections that replaced an unsafe value, oldest first. */
+export function correctionsFromUnsafe({ entry, corrections }: Reading): Reading['corrections'] {
+  return corrections.filter(({ fromC }) => entry.unit && isOutOfRange(fromC, entry.unit));
+}
+
 /** A correction into range does not put a reading out of head office's sight. */
 export function wasEverUnsafe(reading: Reading): boolean {
-  const { entry, corrections } = reading;
-  return isUnsafe(reading) || corrections.some(({ fromC }) => entry.unit && isOutOfRange(fromC, entry.unit));
+  return isUnsafe(reading) || correctionsFromUnsafe(reading).length > 0;
 }
 
 /** A defrost says nothing about the food, so it ends nothing. */
@@ -31,15 +35,49 @@ export function bearsOnRun(reading: Reading): boolean {
   return refusal !== 'wrong_clock' && !(isDatedAtArrival && endsRun(reading));
 }
 
+export interface Run {
+  /** In order of time. The first is unsafe, and any other is unsafe or a defrost. */
+  readings: Reading[];
+  endedBy: Reading | null;
+}
+
+/** Every unsafe run in one unit's readings. */
+export function runsIn(all: Reading[]): Run[] {
+  // Of two readings at one instant the safe one goes first, so that the unsafe one stands.
+  const inOrder = all
+    .filter(bearsOnRun)
+    .sort((a, b) => a.entry.at - b.entry.at || Number(endsRun(b)) - Number(endsRun(a)));
+  const runs: Run[] = [];
+  for (const reading of inOrder) {
+    const run = runs.at(-1);
+    if (!run || run.endedBy) {
+      if (isUnsafe(reading)) runs.push({ readings: [reading], endedBy: null });
+    } else if (endsRun(reading)) run.endedBy = reading;
+    else run.readings.push(reading);
+  }
+  return runs;
+}
+
+export function lastUnsafeIn({ readings }: Run): Reading {
+  return readings.filter(isUnsafe).at(-1)!;
+}
+
 /** Of one unit's readings, those since it turned unsafe, in order of time. Empty if it is safe or not in use. */
-export function unsafeRunOf(all: Reading[]): Reading[] {
-  const readings = all.filter(bearsOnRun);
-  const lastSafeAt = readings.reduce((latest, each) => (endsRun(each) ? Math.max(latest, each.entry.at) : latest), 0);
-  const since = readings
-    .filter((each) => each.entry.at >= lastSafeAt && !endsRun(each))
-    .sort((a, b) => a.entry.at - b.entry.at);
-  const start = since.findIndex(isUnsafe);
-  return start < 0 ? [] : since.slice(start);
+export function unsafeRunOf(readings: Reading[]): Reading[] {
+  const last = runsIn(readings).at(-1);
+  return last && !last.endedBy ? last.readings : [];
+}
+
+export function byUnit(readings: Reading[]): Map<string | undefined, Reading[]> {
+  return groupedBy(readings, ({ entry }) => entry.unit?.unitId);
+}
+
+/** The units in use whose unsafe run goes on, in the order of the round. */
+export function unsafeUnitsOf(units: Unit[], readings: Reading[]): { unit: Unit; run: Reading[] }[] {
+  const ofUnit = byUnit(readings);
+  return units
+    .map((unit) => ({ unit, run: unit.archived ? [] : unsafeRunOf(ofUnit.get(unit.id) ?? []) }))
+    .filter(({ run }) => run.length > 0);
 }
 
 export interface Recheck {
@@ -51,10 +89,8 @@ export interface Recheck {
 
 /** The units in use that need a recheck, in the order of the round. */
 export function rechecksOf(units: Unit[], readings: Reading[]): Recheck[] {
-  const byUnit = groupedBy(readings, ({ entry }) => entry.unit?.unitId);
-  return units.flatMap((unit) => {
-    const run = unit.archived ? [] : unsafeRunOf(byUnit.get(unit.id) ?? []);
-    const last = run.at(-1);
-    return last && last.noReading !== 'out_of_order' ? { unit, run, dueAt: last.entry.at + RECHECK_AFTER } : [];
+  return unsafeUnitsOf(units, readings).flatMap(({ unit, run }) => {
+    const last = run.at(-1)!;
+    return last.noReading !== 'out_of_order' ? { unit, run, dueAt: last.entry.at + RECHECK_AFTER } : [];
   });
 }

@@ -1,8 +1,7 @@
 import { isNews, NEWS_FOR } from '@storelog/domain/attention/alerts';
-import type { Run } from '@storelog/domain/attention/runs';
 import { readingKey } from '@storelog/domain/attention/trouble';
 import type { Reading } from '@storelog/domain/entries/story';
-import { isUnsafe } from '@storelog/domain/entries/unsafeRuns';
+import { isUnsafe, type Run } from '@storelog/domain/entries/unsafeRuns';
 import type { Store, Unit } from '@storelog/domain/setup';
 import { keptIn } from '../attention/Ledger';
 import { rowsReaching } from '../attention/unitItems';

@@ -1,5 +1,5 @@
-import { urgencyOf } from '@storelog/domain/attention/runs';
 import { GOES_ON } from '@storelog/domain/attention/trouble';
+import { urgencyOf } from '@storelog/domain/attention/urgency';
 import { MINUTE } from '@storelog/domain/time';
 import type { Urgency } from '@storelog/domain/wire/attention';
 import { keptIn } from '../attention/Ledger';
