@@ -33,3 +33,14 @@ export function rangeOf(span: DateSpan, { today, latest }: Today): DateRange {
   if (span === 'yesterday') return { from: addDays(today, -1), to: addDays(today, -1) };
   return { from: addDays(today, -DAYS_BACK[span]), to: latest };
 }
+
+/** Dates that are in order, as ranges of days in a row. */
+export function rangesOf(dates: string[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of dates) {
+    const last = ranges.at(-1);
+    if (last && addDays(last.to, 1) === date) last.to = date;
+    else ranges.push({ from: date, to: date });
+  }
+  return ranges;
+}

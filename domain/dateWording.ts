@@ -1,4 +1,5 @@
 import { deviceNoon } from './calendar';
+import type { DateRange } from './dateSpans';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from './setup';
 
 const SHORT = new Intl.DateTimeFormat('en-AU', { weekday: 'short', day: 'numeric', month: 'short' });
@@ -22,4 +23,8 @@ export function momentText(store: StoreTimeline, instant: number, assumedDate?: 
 /** The same inside a sentence: "at 09:30", or "on Wed 28 Oct, 09:30". */
 export function whenText(store: StoreTimeline, instant: number, assumedDate: string): string {
   return `${storeDateAt(store, instant) === assumedDate ? 'at' : 'on'} ${momentText(store, instant, assumedDate)}`;
+}
+
+export function dateRangeText({ from, to }: DateRange, dateText: (date: string) => string): string {
+  return from === to ? dateText(from) : `${dateText(from)} to ${dateText(to)}`;
 }

@@ -1,5 +1,6 @@
-import { addDays, datesFrom, WEEKDAYS, weekdayOf } from './calendar';
-import type { DateRange } from './dateSpans';
+import { datesFrom, weekdayOf, WEEKDAYS } from './calendar';
+import { rangesOf, type DateRange } from './dateSpans';
+import { dateRangeText } from './dateWording';
 import { ALL_DAY, isClosedDay } from './hours';
 import { asAt, storeInstant, type DayHours, type OpeningHours, type StoreTimeline } from './setup';
 
@@ -24,21 +25,6 @@ export function openingHoursText(week: OpeningHours | null | undefined): string 
     .join(', ');
 }
 
-/** Dates that are in order, as runs of days in a row. */
-export function runsOf(dates: string[]): DateRange[] {
-  const runs: DateRange[] = [];
-  for (const date of dates) {
-    const last = runs.at(-1);
-    if (last && addDays(last.to, 1) === date) last.to = date;
-    else runs.push({ from: date, to: date });
-  }
-  return runs;
-}
-
-export function runText({ from, to }: DateRange, dateText: (date: string) => string): string {
-  return from === to ? dateText(from) : `${dateText(from)} to ${dateText(to)}`;
-}
-
 /** The days of a range that did not trade, as "Sundays, Fri 25 Dec to Mon 28 Dec". Empty if there were none. */
 export function closedDaysText(store: StoreTimeline, range: DateRange, dateText: (date: string) => string): string {
   const dates = datesFrom(range.from, range.to);
@@ -49,8 +35,8 @@ export function closedDaysText(store: StoreTimeline, range: DateRange, dateText:
     const days = dates.filter((date) => weekdayOf(date) === index + 1);
     return days.length > 1 && days.every((date) => closed.has(date) && isClosedWeekday(date));
   });
-  const runs = runsOf([...closed]).filter(({ from, to }) =>
+  const ranges = rangesOf([...closed]).filter(({ from, to }) =>
     datesFrom(from, to).some((date) => !weekly.includes(WEEKDAYS[weekdayOf(date) - 1])),
   );
-  return [...weekly.map((day) => `${day}s`), ...runs.map((run) => runText(run, dateText))].join(', ');
+  return [...weekly.map((day) => `${day}s`), ...ranges.map((days) => dateRangeText(days, dateText))].join(', ');
 }

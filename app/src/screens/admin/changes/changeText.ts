@@ -1,6 +1,7 @@
 import { WEEKDAYS } from '@storelog/domain/calendar';
-import { dayText } from '@storelog/domain/dateWording';
-import { openingHoursText, runsOf, runText } from '@storelog/domain/hoursWording';
+import { rangesOf } from '@storelog/domain/dateSpans';
+import { dateRangeText, dayText } from '@storelog/domain/dateWording';
+import { openingHoursText } from '@storelog/domain/hoursWording';
 import type { Change, ChangedFields, ChangeKind } from '@storelog/domain/wire/changes';
 import { counted, rangeText, UNIT_TYPE_NAMES, withMinusSign } from '@storelog/domain/wording';
 import { tabletName } from '../tablets/tabletName';
@@ -15,8 +16,8 @@ function fromTo<Value>(label: string, text: (value: Value) => string, unit = '')
 }
 
 function datesText(label: string, dates: string[]): string[] {
-  const runs = runsOf(dates).map((run) => runText(run, dayText));
-  return runs.length > 0 ? [`${label} ${runs.join(', ')}`] : [];
+  const ranges = rangesOf(dates).map((range) => dateRangeText(range, dayText));
+  return ranges.length > 0 ? [`${label} ${ranges.join(', ')}`] : [];
 }
 
 const PHRASES: { [Name in keyof Fields]?: Phrase<Fields[Name]> } = {

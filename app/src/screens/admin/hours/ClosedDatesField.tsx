@@ -1,5 +1,5 @@
 import { daysBetween } from '@storelog/domain/calendar';
-import { runsOf } from '@storelog/domain/hoursWording';
+import { rangesOf } from '@storelog/domain/dateSpans';
 import { counted } from '@storelog/domain/wording';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldErrors, type FieldValues, type Path } from 'react-hook-form';
@@ -25,7 +25,7 @@ const ENDS = [
   ['to', 'Last day, if more than one'],
 ] as const;
 
-/** Dates are added singly or as a run of days, and are listed and removed as runs. */
+/** Dates are added singly or as a range of days, and are listed and removed as ranges. */
 export function ClosedDatesField<Typed extends FieldValues, Body>(
   props: ClosedDatesFieldProps<Typed, Body>,
 ): ReactElement {
@@ -59,15 +59,15 @@ export function ClosedDatesField<Typed extends FieldValues, Body>(
       <Button label="Add to the list" kind="plain" icon="add" disabled={!typed.from && !typed.to} onPress={add} />
       <Problem message={fieldState.error?.message} />
       <View className="gap-2">
-        {runsOf(typed.dates).map((run) => {
-          const title = daysText(run, today);
-          const others = typed.dates.filter((date) => date < run.from || date > run.to);
+        {rangesOf(typed.dates).map((range) => {
+          const title = daysText(range, today);
+          const others = typed.dates.filter((date) => date < range.from || date > range.to);
           const remove = (): void => field.onChange({ ...typed, dates: others });
           return (
             <ListRow
-              key={run.from}
+              key={range.from}
               title={title}
-              detail={counted(daysBetween(run.from, run.to) + 1, 'day')}
+              detail={counted(daysBetween(range.from, range.to) + 1, 'day')}
               trailing={<IconButton icon="delete-outline" label={`Remove ${title}`} onPress={remove} />}
             />
           );

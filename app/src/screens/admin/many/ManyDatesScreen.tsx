@@ -1,6 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { chainToday } from '@storelog/domain/dateSpans';
-import { runsOf } from '@storelog/domain/hoursWording';
+import { chainToday, rangesOf } from '@storelog/domain/dateSpans';
 import { counted } from '@storelog/domain/wording';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,9 +43,9 @@ export function ManyDatesScreen({ route }: AdminScreenProps<'ManyDates'>): React
     defaultValues: { closedDates: datesAsTyped() },
   });
   const saving = useManyForm<Dates>(({ closedDates }) => {
-    const runs = runsOf(closedDates).map((run) => daysText(run, today));
+    const ranges = rangesOf(closedDates).map((range) => daysText(range, today));
     const body = { ids, set: { [way]: closedDates } };
-    return toChange({ list: 'stores', body }, `${WAYS[way].meaning} ${runs.join(', ')}.`);
+    return toChange({ list: 'stores', body }, `${WAYS[way].meaning} ${ranges.join(', ')}.`);
   });
 
   return (
