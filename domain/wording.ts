@@ -26,8 +26,13 @@ export function withMinusSign(figure: string | number): string {
   return String(figure).replace('-', '−');
 }
 
+/** "−18.0", where the unit is said elsewhere. */
+export function degreesText(valueC: number): string {
+  return withMinusSign(valueC.toFixed(1));
+}
+
 export function celsiusText(valueC: number): string {
-  return `${withMinusSign(valueC.toFixed(1))} °C`;
+  return `${degreesText(valueC)} °C`;
 }
 
 export function rangeText({ minC, maxC }: SafeRange): string {
@@ -39,6 +44,11 @@ export function visitorName(visit: Pick<VisitPublic, 'name' | 'erased'>): string
   return visit.erased ? 'Erased visitor' : visit.name;
 }
 
+/** "12,345", whatever the device's language. */
+export function countText(count: number): string {
+  return count.toLocaleString('en');
+}
+
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${countText(count)} ${count === 1 ? one : many}`;
 }

@@ -1,6 +1,6 @@
 import { NO_READING_NAMES, SET_ASIDE_REASONS, valueText } from '../entries/wording';
 import type { AttentionItem, AttentionKind, ItemOf, ItemReading, Urgency } from '../wire/attention';
-import { celsiusText, counted, visitorName, withMinusSign } from '../wording';
+import { celsiusText, counted, degreesText, visitorName } from '../wording';
 
 export const ATTENTION_KIND_NAMES: Record<AttentionKind, string> = {
   unsafe: 'Unsafe',
@@ -47,7 +47,7 @@ export function readingsText(all: Valued[]): string {
   const texts = readings.map((reading, index) => {
     if (reading.noReading) return NO_READING_NAMES[reading.noReading].toLowerCase();
     const sharesDegrees = isPlainValue(reading) && isPlainValue(readings[index + 1]);
-    return sharesDegrees ? withMinusSign(reading.valueC!.toFixed(1)) : readingText(reading);
+    return sharesDegrees ? degreesText(reading.valueC!) : readingText(reading);
   });
   const isLong = texts.length > MOST_NAMED + 1;
   return (isLong ? [texts[0], `${texts.length - 2} more`, texts.at(-1)] : texts).join(', then ');

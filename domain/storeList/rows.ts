@@ -1,6 +1,7 @@
 import type { Rule } from '../wire/fields';
 import { IMPORT_LIMITS } from '../wire/imports';
 import { storeFields, storeIdRule } from '../wire/setup';
+import { countText } from '../wording';
 import type { Column } from './headings';
 import { rowsUnder, type Layout } from './layout';
 import { filledCells, type TableRow } from './table';
@@ -81,7 +82,7 @@ function strayTest(body: TableRow[], { header, places }: Layout): (row: TableRow
 }
 
 function tooMany(count: number): StoreList {
-  const [most, has] = [IMPORT_LIMITS.stores, count].map((figure) => figure.toLocaleString('en'));
+  const [most, has] = [IMPORT_LIMITS.stores, count].map(countText);
   const problem = `One import can have at most ${most} stores, and this list has ${has}. Paste it in parts.`;
   return { stores: [], leftOut: [], problem };
 }

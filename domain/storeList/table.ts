@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { readLine } from '../typed';
+import { countText } from '../wording';
 import { headingCount } from './headings';
 
 export interface TableRow {
@@ -73,7 +74,7 @@ function delimiterOf(text: string): string {
 /** Cells that were pasted from a spreadsheet, or the text of a CSV file. */
 export function readTable(pasted: string): Table {
   if (pasted.length > LONGEST_TEXT) {
-    const most = LONGEST_TEXT.toLocaleString('en');
+    const most = countText(LONGEST_TEXT);
     return { rows: [], problem: `A list can have at most ${most} characters. Paste fewer columns or rows.` };
   }
   const text = pasted.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');

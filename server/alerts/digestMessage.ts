@@ -5,24 +5,20 @@ import type { Counts } from '@storelog/domain/entries/counts';
 import { checksOnTime, cleaningOnTime, shareText } from '@storelog/domain/shares';
 import type { Progress } from '@storelog/domain/statuses';
 import type { AttentionItem, AttentionPage } from '@storelog/domain/wire/attention';
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import type { Message } from '../mail/emails';
 import { ADMIN_FOOTER, letter } from './letter';
 
-function figure(count: number): string {
-  return count.toLocaleString('en');
-}
-
 function progressText(progress: Progress): string {
   const share = shareText(progress);
-  return share ? `${share} (${figure(progress.done)} of ${figure(progress.total)})` : 'none were owed';
+  return share ? `${share} (${countText(progress.done)} of ${countText(progress.total)})` : 'none were owed';
 }
 
 function totalLines(totals: Counts): string[] {
   return [
     `Checks on time: ${progressText(checksOnTime(totals))}`,
-    `Unsafe readings: ${figure(totals.outOfRange)}`,
-    `No readings: ${figure(totals.noReading)}`,
+    `Unsafe readings: ${countText(totals.outOfRange)}`,
+    `No readings: ${countText(totals.noReading)}`,
     `Cleaning done: ${progressText(cleaningOnTime(totals))}`,
   ];
 }
@@ -34,7 +30,7 @@ function itemLines(item: AttentionItem, index: number): string[] {
 
 export function digestMessage(date: string, totals: Counts, open: AttentionPage): Omit<Message, 'to'> {
   const { items, total, urgent } = open;
-  const standing = `${counted(total, 'item')} to review, ${urgent > 0 ? figure(urgent) : 'none'} urgent`;
+  const standing = `${counted(total, 'item')} to review, ${urgent > 0 ? countText(urgent) : 'none'} urgent`;
   const share = shareText(checksOnTime(totals));
   return {
     subject: `Digest for ${dayText(date)}: ${standing}${share ? `. ${share} of checks on time yesterday` : ''}`,
@@ -42,7 +38,7 @@ export function digestMessage(date: string, totals: Counts, open: AttentionPage)
       [`YESTERDAY, ${dayText(addDays(date, -1))}`, ...totalLines(totals)],
       [`NEEDS ATTENTION: ${standing}`],
       ...items.map(itemLines),
-      [total > items.length && `And ${figure(total - items.length)} more.`],
+      [total > items.length && `And ${countText(total - items.length)} more.`],
       ['Review them under Needs attention, at head office.'],
       ['Sent by Storelog. Dates and times are each store’s own.', ADMIN_FOOTER],
     ),

@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '@storelog/domain/time';
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import { randomId } from '../../ids';
 import { explained } from '../../OperatorError';
 import { connectToPostgres } from '../postgres';
 import type { Queries } from '../tables';
 import { copyTable } from './copyTable';
 import { markSource, markTarget, refuseCopiedSource, sourceMarkOf, targetMarkOf } from './marks';
-import { figure, rowCounter, upgradeLog, type Say } from './progress';
+import { rowCounter, upgradeLog, type Say } from './progress';
 import { Source, type SourceTable } from './source';
 import { prepareTarget, reachTarget, settleTable, takeTables } from './target';
 
@@ -16,7 +16,7 @@ async function copyAndCheck(tables: SourceTable[], transaction: Queries, say: Sa
   const copies = [];
   for (const table of tables) copies.push({ ...table, ...(await copyTable(table, transaction, countRow)) });
 
-  say(`Checking every value of ${figure(total)} rows in ${tables.length} tables`);
+  say(`Checking every value of ${countText(total)} rows in ${tables.length} tables`);
   for (const { name, columns, checksum, mended } of copies) {
     if (!(await checksum.holdsIn(transaction))) throw new Error(`the table ${name} differs in PostgreSQL`);
     await settleTable(transaction, name, columns);

@@ -1,3 +1,4 @@
+import { countText } from '@storelog/domain/wording';
 import type { Logger } from 'pino';
 import { SECOND } from '@storelog/domain/time';
 import { loggerTo } from '../../logger';
@@ -7,10 +8,6 @@ export type Say = (line: string) => void;
 
 const LONGEST_SILENCE = 10 * SECOND;
 
-export function figure(count: number): string {
-  return count.toLocaleString('en');
-}
-
 /** Gives a function to call for each row. It speaks at each tenth of the way, and between them if they are far apart. */
 export function rowCounter(total: number, say: Say): () => void {
   let [done, tenthsSaid, saidAt] = [0, 0, performance.now()];
@@ -18,7 +15,7 @@ export function rowCounter(total: number, say: Say): () => void {
     const percent = Math.floor((100 * ++done) / total);
     if (percent < 10 * (tenthsSaid + 1) && performance.now() < saidAt + LONGEST_SILENCE) return;
     [tenthsSaid, saidAt] = [Math.floor(percent / 10), performance.now()];
-    say(`${figure(done)} of ${figure(total)} rows (${percent}%)`);
+    say(`${countText(done)} of ${countText(total)} rows (${percent}%)`);
   };
 }
 
@@ -27,7 +24,7 @@ export function upgradeLog(say: Say): Logger {
   return loggerTo({
     write(line) {
       const { msg, moved, total } = JSON.parse(line);
-      say(`Reading an older release's database. ${msg}${total ? `: ${figure(moved)} of ${figure(total)}` : ''}`);
+      say(`Reading an older release's database. ${msg}${total ? `: ${countText(moved)} of ${countText(total)}` : ''}`);
     },
   });
 }

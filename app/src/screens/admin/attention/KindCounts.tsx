@@ -1,5 +1,6 @@
 import { ATTENTION_KIND_NAMES } from '@storelog/domain/attention/wording';
 import { ATTENTION_KINDS } from '@storelog/domain/wire/attention';
+import { countText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../../components/primitives/Pill';
@@ -14,10 +15,10 @@ export function KindCounts({ choices }: KindCountsProps): ReactElement {
   const urgent = choices.filter((choice) => choice.urgent).length;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {urgent > 0 && <Pill tone="fault" icon="priority-high" label={`Urgent: ${urgent.toLocaleString('en')}`} />}
+      {urgent > 0 && <Pill tone="fault" icon="priority-high" label={`Urgent: ${countText(urgent)}`} />}
       {ATTENTION_KINDS.map((kind) => {
         const count = choices.filter((choice) => choice.kind === kind).length;
-        const label = `${ATTENTION_KIND_NAMES[kind]}: ${count.toLocaleString('en')}`;
+        const label = `${ATTENTION_KIND_NAMES[kind]}: ${countText(count)}`;
         return count > 0 && <Pill key={kind} tone={kind === 'unsafe' ? 'range' : 'muted'} label={label} />;
       })}
     </View>

@@ -1,4 +1,4 @@
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
@@ -21,7 +21,7 @@ export function ListBar({ live, selection, onShowWaiting, onReview }: ListBarPro
   const { rows, waiting, read } = live;
   const total = (read?.total ?? 0) - waiting.length;
   const chosen = selection?.chosen.size ?? 0;
-  const count = chosen > 0 ? `${chosen.toLocaleString('en')} selected` : `Select all ${total.toLocaleString('en')}`;
+  const count = chosen > 0 ? `${countText(chosen)} selected` : `Select all ${countText(total)}`;
   const words = selection?.busy ? 'Selecting…' : count;
   const urgent = waiting.filter((item) => item.urgent).length;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MailStatus } from '@storelog/domain/wire/emails';
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import { IconButton } from '../../../components/primitives/IconButton';
 import { useMailStatusQuery, useRetryEmailsMutation } from '../../../state/office/emailsApi';
 import { Banner } from '../../home/Banner';
@@ -13,7 +13,7 @@ function troubleText(status: Exclude<MailStatus, { state: 'working' }>): string 
       return `Email is failing, with ${counted(status.waiting, 'email')} waiting. ${status.reason}`;
     case 'refusing': {
       const others = status.total - status.addresses.length;
-      const named = status.addresses.join(', ') + (others > 0 ? ` and ${others.toLocaleString('en')} more` : '');
+      const named = status.addresses.join(', ') + (others > 0 ? ` and ${countText(others)} more` : '');
       return `The mail server refuses email to ${named}. Check ${status.total === 1 ? 'that address' : 'those addresses'}.`;
     }
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import { Txt } from '../../../components/primitives/Txt';
 
 interface ImportProgressProps {
@@ -12,7 +12,7 @@ export function ImportProgress({ done, total }: ImportProgressProps): ReactEleme
   return (
     <View className="gap-2">
       <Txt variant="row">
-        {done.toLocaleString('en')} of {counted(total, 'store')}
+        {countText(done)} of {counted(total, 'store')}
       </Txt>
       <View
         accessible

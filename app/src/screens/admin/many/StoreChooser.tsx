@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Store } from '@storelog/domain/setup';
 import { searchFor } from '@storelog/domain/typed';
+import { countText } from '@storelog/domain/wording';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field } from '../../../components/forms/Field';
@@ -29,7 +30,7 @@ export function StoreChooser({ stores, chosen, onChange }: StoreChooserProps): R
   const closed = found.filter(({ active }) => !active);
   const shown = onlyClosed ? closed : found;
   const ticked = shown.filter(({ id }) => chosen.has(id)).length;
-  const allWords = `Select all ${shown.length.toLocaleString('en')}`;
+  const allWords = `Select all ${countText(shown.length)}`;
 
   function toggle(some: Store[]): void {
     const hasAll = some.every(({ id }) => chosen.has(id));
@@ -63,7 +64,7 @@ export function StoreChooser({ stores, chosen, onChange }: StoreChooserProps): R
         )}
         {(closed.length > 0 || onlyClosed) && (
           <Chip
-            label={`Closed (${closed.length.toLocaleString('en')})`}
+            label={`Closed (${countText(closed.length)})`}
             icon={null}
             selected={onlyClosed}
             onPress={() => setOnlyClosed(!onlyClosed)}

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@storelog/domain/calendar';
 import type { Store } from '@storelog/domain/setup';
-import { celsiusText, FREQUENCY_NAMES, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
+import { celsiusText, countText, FREQUENCY_NAMES, UNIT_TYPE_NAMES } from '@storelog/domain/wording';
 import type { TaskForm, UnitForm } from '../formRules';
 
 const MOST_NAMES = 3;
@@ -9,7 +9,7 @@ const MOST_NAMES = 3;
 export function storeNames(ids: string[], stores: Store[]): string {
   const names = ids.slice(0, MOST_NAMES).map((id) => stores.find((store) => store.id === id)?.name ?? id);
   const rest = ids.length - names.length;
-  return names.join(', ') + (rest > 0 ? ` and ${rest.toLocaleString('en')} more` : '');
+  return names.join(', ') + (rest > 0 ? ` and ${countText(rest)} more` : '');
 }
 
 /** The fields that will be applied, a line each. */

@@ -2,7 +2,7 @@ import type { Counts } from '@storelog/domain/entries/counts';
 import type { Measure } from '@storelog/domain/ranking';
 import { checksOnTime, cleaningOnTime, shareText } from '@storelog/domain/shares';
 import type { Progress } from '@storelog/domain/statuses';
-import { counted } from '@storelog/domain/wording';
+import { counted, countText } from '@storelog/domain/wording';
 import type { Colour } from '../../../theme/colours';
 
 export type Order = Measure | 'name';
@@ -33,7 +33,7 @@ function shareFigure(progress: Progress, closed = false): Figure {
 }
 
 function countFigure(count: number, tone: Colour): Figure {
-  return { text: count.toLocaleString('en'), tone: count > 0 ? tone : 'hint', isTrouble: count > 0 };
+  return { text: countText(count), tone: count > 0 ? tone : 'hint', isTrouble: count > 0 };
 }
 
 /** A store's counts, or the chain's, as they are shown. */

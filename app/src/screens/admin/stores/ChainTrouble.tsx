@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { itemLine } from '@storelog/domain/attention/wording';
 import type { AttentionPage } from '@storelog/domain/wire/attention';
+import { countText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/primitives/Icon';
@@ -24,7 +25,7 @@ function summaryOf(open: AttentionPage | undefined, failed: boolean): { tone: Co
   if (open.urgent === 0) return { tone: 'muted', text: 'None urgent' };
   const stores = [...new Set(open.items.map(({ storeName }) => storeName))].join(', ');
   const more = open.urgent > open.items.length ? '…' : '';
-  return { tone: 'fault', text: `${open.urgent.toLocaleString('en')} urgent: ${stores}${more}` };
+  return { tone: 'fault', text: `${countText(open.urgent)} urgent: ${stores}${more}` };
 }
 
 /** Above the stores it keeps one height, so that none moves under a finger. Beside them it lists what is urgent. */
@@ -34,7 +35,7 @@ export function ChainTrouble(): ReactElement {
   const { data: open, isError } = useUrgentQuery();
   const openItem = useOpenItem();
   const { tone, text } = summaryOf(open, isError);
-  const total = open?.total ? `${open.total.toLocaleString('en')} open` : '';
+  const total = open?.total ? `${countText(open.total)} open` : '';
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { searchFor } from '@storelog/domain/typed';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
+import { countText } from '@storelog/domain/wording';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Field } from '../../../components/forms/Field';
@@ -52,7 +53,7 @@ export function StoreList({ stores, now, onOpen, onNew, children }: StoreListPro
         </View>
         {(stores.some((store) => isSilent(store, now)) || onlySilent) && (
           <Chip
-            label={`No contact (${silent.length.toLocaleString('en')})`}
+            label={`No contact (${countText(silent.length)})`}
             icon={null}
             selected={onlySilent}
             onPress={() => setOnlySilent(!onlySilent)}
