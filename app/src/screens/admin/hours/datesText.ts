@@ -2,7 +2,7 @@ import { rangesOf, type DateRange } from '@storelog/domain/dateSpans';
 import { dateRangeText } from '@storelog/domain/dateWording';
 import { dayText } from '../../../theme/format';
 
-const MOST_RUNS = 2;
+const MOST_RANGES = 2;
 
 /** Only a date in another year says which. */
 export function daysText(range: DateRange, today: string): string {
@@ -15,7 +15,7 @@ export function daysText(range: DateRange, today: string): string {
 /** The next few, for a row. `dates` are in order. */
 export function comingDatesText(dates: string[], today: string): string {
   const ranges = rangesOf(dates.filter((date) => date >= today));
-  const shown = ranges.slice(0, MOST_RUNS).map((range) => daysText(range, today));
+  const shown = ranges.slice(0, MOST_RANGES).map((range) => daysText(range, today));
   if (ranges.length === 0) return 'None coming up';
-  return shown.join(', ') + (ranges.length > MOST_RUNS ? ` and ${ranges.length - MOST_RUNS} more` : '');
+  return shown.join(', ') + (ranges.length > MOST_RANGES ? ` and ${ranges.length - MOST_RANGES} more` : '');
 }
