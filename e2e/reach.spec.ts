@@ -228,7 +228,7 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await visit(button(admin, 'Dates'), 'Show report');
     await button(admin, 'Cancel').tap();
     await back();
-    await visit(row(admin, 'Export'), 'Export checks');
+    await visit(row(admin, 'Export'), 'Every entry');
     await back();
     await visit(row(admin, 'Opening hours'), 'Days that differ');
     await back();

@@ -25,10 +25,10 @@ export function ChainSetupScreen({ navigation, route }: AdminScreenProps<'ChainS
         <ListRow
           icon="checklist"
           title="Change many stores"
-          detail="Add a unit or task, set hours and closed dates, open or close"
+          detail="Units, tasks, hours, opening and closing"
           onPress={() => navigation.navigate('ChooseStores')}
         />
-        <GroupTitle title="Records" />
+        <GroupTitle title="Logs" />
         <ListRow
           icon="person-search"
           title="Find a visitor"

@@ -39,10 +39,11 @@ interface RoundSummaryProps extends Summary {
 /** Answers "what do I do now?" from across the room. */
 export function RoundSummary({ onExtra, ...summary }: RoundSummaryProps): ReactElement {
   const { closesAt, round, hasUnits } = summary;
-  const { isShort } = useWindowSize();
+  const { isShort, isTablet } = useWindowSize();
+  const sides = isTablet ? 'px-6' : 'px-4';
   return (
     <CardFrame className={isShort ? 'flex-row' : ''}>
-      <View className={`flex-row items-center gap-4 px-6 ${isShort ? 'flex-1 py-3' : 'min-h-32 py-4'}`}>
+      <View className={`flex-row items-center gap-4 ${sides} ${isShort ? 'flex-1 py-3' : 'min-h-32 py-4'}`}>
         <View className={isShort ? 'flex-1 flex-row flex-wrap items-baseline gap-x-4' : 'flex-1 gap-1'}>
           <Txt variant={isShort ? 'heading' : 'title'} role="heading" tone={closesAt ? 'due' : 'ink'}>
             {titleOf(summary)}
@@ -67,7 +68,7 @@ export function RoundSummary({ onExtra, ...summary }: RoundSummaryProps): ReactE
           <Tappable
             aria-label="Extra reading"
             onPress={onExtra}
-            className="min-h-14 flex-row items-center gap-2 rounded-card px-6 active:bg-selected"
+            className={`min-h-14 flex-row items-center gap-2 rounded-card active:bg-selected ${sides}`}
           >
             <Icon name="add" />
             <Txt variant="label" tone="muted">

@@ -19,10 +19,10 @@ interface SpanChooserProps {
   earliest: string;
 }
 
-/** "22 Oct to 28 Oct 2026" */
+/** "22 Oct to 28 Oct 2026". Where it wraps, its last date stays whole. */
 function rangeWords({ from, to }: DateRange): string {
   const [first, last] = [from, to].map((date) => WITH_YEAR.format(deviceNoon(date)));
-  return `${first.replace(` ${to.slice(0, 4)}`, '')} to ${last}`;
+  return `${first.replace(` ${to.slice(0, 4)}`, '')} to ${last.replaceAll(' ', '\u00a0')}`;
 }
 
 export function SpanChooser({ dates, earliest }: SpanChooserProps): ReactElement {
@@ -34,7 +34,7 @@ export function SpanChooser({ dates, earliest }: SpanChooserProps): ReactElement
       <View className={isWide ? 'flex-1' : ''}>
         <Segments choices={CHART_SPANS} chosen={span} labelOf={(each) => SPAN_NAMES[each]} onChoose={choose} />
       </View>
-      <View className={`flex-row items-center ${isWide ? 'w-[340px]' : ''}`}>
+      <View className={`flex-row items-center ${isWide ? 'w-[360px]' : ''}`}>
         <IconButton
           icon="chevron-left"
           label={`Previous ${name}`}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/primitives/Button';
 import { Chip } from '../../../components/primitives/Chip';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { Empty } from '../../../components/primitives/Empty';
+import { IconButton } from '../../../components/primitives/IconButton';
 import { ListPage } from '../../../components/primitives/ListPage';
 import { LockedContext } from '../../../hooks/LockedContext';
 import { useBackStep } from '../../../hooks/useBackStep';
@@ -36,13 +37,11 @@ export function AttentionScreen(): ReactElement {
   const [filtering, setFiltering] = useState(false);
   useBackStep(selection.chosen.size > 0 || selection.busy ? selection.clear : null);
 
-  const filterButton = (
-    <Chip
-      label="Filter"
-      icon={isTablet ? 'filter-list' : null}
-      selected={narrowedTo.length > 0}
-      onPress={() => setFiltering(true)}
-    />
+  const showFilters = (): void => setFiltering(true);
+  const filterButton = isTablet ? (
+    <Chip label="Filter" icon="filter-list" selected={narrowedTo.length > 0} onPress={showFilters} />
+  ) : (
+    <IconButton icon="filter-list" label="Filter" onPress={showFilters} />
   );
 
   return (

@@ -1,7 +1,7 @@
 import { ATTENTION_KIND_NAMES, URGENCY_NAMES } from '@storelog/domain/attention/wording';
 import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
 import { localDateAt, localTimeAt } from '@storelog/domain/time';
-import type { AttentionItem, ItemOf } from '@storelog/domain/wire/attention';
+import type { AttentionItem, AttentionKind, ItemOf } from '@storelog/domain/wire/attention';
 import type { Glyph } from '../../../components/primitives/Icon';
 import type { Colour } from '../../../theme/colours';
 import { dayText } from '../../../theme/format';
@@ -10,7 +10,19 @@ export interface Status {
   tone: Colour;
   icon?: Glyph;
   label: string;
+  solid?: boolean;
 }
+
+export const URGENT = { tone: 'fault', icon: 'priority-high', solid: true } as const;
+
+export const KIND_TONES: Record<AttentionKind, Colour> = {
+  unsafe: 'range',
+  missed_checks: 'fault',
+  missed_cleaning: 'fault',
+  no_reading: 'muted',
+  set_aside: 'fault',
+  expired_card: 'fault',
+};
 
 export function placeOf({ storeName, date }: AttentionItem): string {
   return `${storeName} · ${dayText(date)}`;
@@ -24,10 +36,7 @@ export function itemMoment({ timeZone }: AttentionItem, instant: number, assumed
 
 function unsafeStatus(item: ItemOf<'unsafe'>): Status {
   const { urgency, endedBy, readings } = item;
-  if (urgency) {
-    const tone = urgency === 'out_of_order' ? 'fault' : 'range';
-    return { tone, icon: 'priority-high', label: `Urgent: ${URGENCY_NAMES[urgency]}` };
-  }
+  if (urgency) return { ...URGENT, label: `Urgent: ${URGENCY_NAMES[urgency]}` };
   const outOfRange = readings.some((reading) => reading.outOfRange);
   if (!outOfRange && !readings.some(({ noReading }) => noReading))
     return { tone: 'muted', label: 'Corrected into range' };
@@ -47,5 +56,5 @@ export function statusOf(item: AttentionItem): Status {
     const label = item.lastHeardAt ? `Tablet last heard ${itemMoment(item, item.lastHeardAt)}` : 'No tablet yet';
     return { tone: 'fault', icon: 'cloud-off', label };
   }
-  return { tone: item.kind === 'no_reading' ? 'muted' : 'fault', label: ATTENTION_KIND_NAMES[item.kind] };
+  return { tone: KIND_TONES[item.kind], label: ATTENTION_KIND_NAMES[item.kind] };
 }

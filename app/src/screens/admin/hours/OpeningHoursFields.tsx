@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { GroupTitle } from '../../../components/primitives/GroupTitle';
+import { Txt } from '../../../components/primitives/Txt';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { DayHoursField } from './DayHoursField';
 import { typedDayHours } from './hoursRules';
@@ -32,7 +33,10 @@ export function OpeningHoursFields<Typed extends FieldValues, Body>({
         placeholder="Always open"
         hint="In the store’s time, like 7am-9pm, 0700-2100 or 24 hours. If it trades past midnight, open at 00:00."
       />
-      <GroupTitle title="Days that differ" aside="Hours, or closed" />
+      <GroupTitle title="Days that differ" />
+      <Txt tone="muted" className="pb-2">
+        Type a day’s hours, or “closed”.
+      </Txt>
       <View className={`gap-y-4 ${isTablet ? 'flex-row flex-wrap justify-between' : ''}`}>
         {WEEKDAYS.map((day, index) => (
           <View key={day} className={isTablet ? 'w-[49%]' : ''}>

@@ -63,7 +63,7 @@ export function StoreScreen({ navigation, route }: AdminScreenProps<'Store'>): R
           <ListRow
             icon="description"
             title="Inspection report"
-            detail="The last three months, or any dates, to read or print"
+            detail="Any dates, to read or print"
             onPress={() => navigation.navigate('Report', { storeId })}
           />
           <ListRow
