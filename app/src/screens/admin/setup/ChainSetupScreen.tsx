@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { counted } from '@storelog/domain/wording';
-import { GroupTitle } from '../../components/primitives/GroupTitle';
-import { ListPage } from '../../components/primitives/ListPage';
-import { ListRow } from '../../components/primitives/ListRow';
-import type { AdminScreenProps } from '../../navigation/adminRoutes';
-import { useAdmins } from './admins/useAdmins';
-import { emailsText } from './emails/emailsText';
+import { GroupTitle } from '../../../components/primitives/GroupTitle';
+import { ListPage } from '../../../components/primitives/ListPage';
+import { ListRow } from '../../../components/primitives/ListRow';
+import type { AdminScreenProps } from '../../../navigation/adminRoutes';
+import { useAdmins } from '../admins/useAdmins';
+import { emailsText } from '../emails/emailsText';
 
 /** What concerns the whole chain or the signed-in admin, and is not needed every day. */
 export function ChainSetupScreen({ navigation, route }: AdminScreenProps<'ChainSetup'>): ReactElement {
