@@ -149,7 +149,7 @@ test('chosen stores get hours and closed dates, and are opened and closed', asyn
   await button(admin, 'Closed (1)').tap();
   await tick(admin, 'Select all 1');
   await button(admin, 'Closed (1)').tap();
-  await field(admin, 'Find stores').fill('alb');
+  await field(admin, 'Search stores').fill('alb');
   await expect(admin.getByRole('checkbox', { name: 'Select all 1' })).toBeVisible();
   await tick(admin, 'Albany');
   await button(admin, 'Continue with 2 stores').tap();

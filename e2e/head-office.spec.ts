@@ -127,7 +127,7 @@ test('an out-of-range reading is found from the store list, and exported', async
   await addFridge(admin, 'Dairy');
   await logReading(await openTablet(), 'Dairy', '8.5', '美玲', '=Moved the stock');
   await row(admin, 'Records').tap();
-  await button(admin, 'Needs attention (1)').tap();
+  await button(admin, 'Trouble (1)').tap();
   await expect(shown(admin, '=Moved the stock')).toBeVisible();
   await expectAccessible(admin);
   await button(admin, 'Back').tap();
@@ -294,7 +294,7 @@ test('Records narrows a long day to what needs attention, or to one log', async 
   const admin = await openAdmin();
   await openRecords(admin, 'Fremantle');
   const names = admin.getByText(/^(Fridge \d+|Benches)$/).filter({ visible: true });
-  await button(admin, 'Needs attention (2)').tap();
+  await button(admin, 'Trouble (2)').tap();
   await expect(names).toHaveText(['Fridge 33', 'Fridge 37']);
   await expect(shown(admin, 'Daily cleaning')).toBeHidden();
   await button(admin, 'Cleaning').tap();

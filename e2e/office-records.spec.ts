@@ -91,7 +91,7 @@ test('on a phone held sideways, the header of Records scrolls away', async ({ op
   await expect(button(admin, 'Previous day')).not.toBeInViewport();
 });
 
-test('Needs attention has every reading that was ever unsafe, and all that was missed or set aside', async ({
+test('Trouble has every reading that was ever unsafe, and all that was missed or set aside', async ({
   openAdmin,
   chain,
   fremantle,
@@ -100,7 +100,7 @@ test('Needs attention has every reading that was ever unsafe, and all that was m
   await logBadDay({ chain, fremantle, clock });
   const admin = await openAdmin(TALL);
   await openRecords(admin, 'Fremantle');
-  await button(admin, 'Needs attention (9)').tap();
+  await button(admin, 'Trouble (9)').tap();
   await expect
     .poll(() => timedRows(admin))
     .toEqual([

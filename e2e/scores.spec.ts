@@ -32,9 +32,9 @@ function storesFromTop(admin) {
 test('the worst store comes first under the chain’s totals, live, and opens', async ({ openAdmin, chain }) => {
   const admin = await openAdmin();
   await row(admin, TITLE).tap();
-  await expect(totals(admin)).toContainText('Checks on time50%1 missedUnsafe readings1');
+  await expect(totals(admin)).toContainText('Checks on time50%1 missedOut of range1');
   await expect.poll(() => storesFromTop(admin)).toEqual(['Albany', 'Fremantle']);
-  await button(admin, 'Sort by Unsafe readings').tap();
+  await button(admin, 'Sort by Out of range').tap();
   await expect.poll(() => storesFromTop(admin)).toEqual(['Fremantle', 'Albany']);
   await expectAccessible(admin);
 
@@ -57,7 +57,7 @@ test('the worst store comes first under the chain’s totals, live, and opens', 
 test('on a phone the stores are sorted from a list, and the whole chain is exported', async ({ openAdmin }) => {
   const admin = await openAdmin({ viewport: { width: 390, height: 1200 } });
   await row(admin, TITLE).tap();
-  await choose(admin, 'Sort by', 'Unsafe readings');
+  await choose(admin, 'Sort by', 'Out of range');
   await expect.poll(() => storesFromTop(admin)).toEqual(['Fremantle', 'Albany']);
 
   await button(admin, 'Export all stores').tap();

@@ -2,14 +2,14 @@ import { rangeOf, type DateRange } from '@storelog/domain/dateSpans';
 import { reportFileName } from '@storelog/domain/reportFileName';
 import { counted } from '@storelog/domain/wording';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { Empty } from '../../components/primitives/Empty';
 import { ListPage } from '../../components/primitives/ListPage';
+import { Loading } from '../../components/primitives/Loading';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { ApiFault } from '../../services/api';
 import { saveFile } from '../../services/saveFile';
-import { COLOURS } from '../../theme/colours';
 import { Banner } from '../home/Banner';
 import { ReportDatesDialog } from './ReportDatesDialog';
 import { ReportFrame } from './ReportFrame';
@@ -68,8 +68,7 @@ export function ReportPage({ store, today, chosen, onChoose, explain }: ReportPa
   );
 
   function inPlaceOfReport(): ReactElement {
-    if (!fault)
-      return <ActivityIndicator aria-label="Making the report" size="large" color={COLOURS.muted} className="p-8" />;
+    if (!fault) return <Loading label="Making the report" />;
     const action = <Button label="Try again" kind="plain" onPress={retry} />;
     return <Empty icon="error-outline" title="The report could not be made" detail={fault.message} action={action} />;
   }

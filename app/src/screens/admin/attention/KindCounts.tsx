@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../../components/primitives/Pill';
 import type { Choice } from '../../../state/office/attentionApi';
+import { KIND_TONES, URGENT } from './itemWords';
 
 interface KindCountsProps {
   choices: Choice[];
@@ -15,11 +16,11 @@ export function KindCounts({ choices }: KindCountsProps): ReactElement {
   const urgent = choices.filter((choice) => choice.urgent).length;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {urgent > 0 && <Pill tone="fault" icon="priority-high" label={`Urgent: ${countText(urgent)}`} />}
+      {urgent > 0 && <Pill {...URGENT} label={`Urgent: ${countText(urgent)}`} />}
       {ATTENTION_KINDS.map((kind) => {
         const count = choices.filter((choice) => choice.kind === kind).length;
         const label = `${ATTENTION_KIND_NAMES[kind]}: ${countText(count)}`;
-        return count > 0 && <Pill key={kind} tone={kind === 'unsafe' ? 'range' : 'muted'} label={label} />;
+        return count > 0 && <Pill key={kind} tone={KIND_TONES[kind]} label={label} />;
       })}
     </View>
   );

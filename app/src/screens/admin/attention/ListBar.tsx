@@ -2,9 +2,9 @@ import { counted, countText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
-import { Checkbox } from '../../../components/primitives/Checkbox';
 import { Chip } from '../../../components/primitives/Chip';
 import { Txt } from '../../../components/primitives/Txt';
+import { SelectAll } from '../SelectAll';
 import type { LiveRows } from './useLiveRows';
 import type { Selection } from './useSelection';
 
@@ -35,16 +35,7 @@ export function ListBar({ live, selection, onShowWaiting, onReview }: ListBarPro
     <View className="min-h-14 flex-row items-center gap-2">
       <View className="flex-1 items-start">
         {selection ? (
-          <Checkbox
-            label={words}
-            checked={chosen > 0 && (chosen >= total || 'mixed')}
-            onPress={() => chooseAllOrNone(selection)}
-            className="max-w-full"
-          >
-            <Txt variant="label" numberOfLines={2} className="shrink">
-              {words}
-            </Txt>
-          </Checkbox>
+          <SelectAll label={words} ticked={chosen} total={total} onPress={() => chooseAllOrNone(selection)} />
         ) : (
           <Txt variant="label" tone="muted" className="px-4">
             {counted(total, 'reviewed item')}

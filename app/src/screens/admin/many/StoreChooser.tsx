@@ -4,11 +4,10 @@ import { searchFor } from '@storelog/domain/typed';
 import { countText } from '@storelog/domain/wording';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Field } from '../../../components/forms/Field';
-import { Checkbox } from '../../../components/primitives/Checkbox';
 import { Chip } from '../../../components/primitives/Chip';
 import { Empty } from '../../../components/primitives/Empty';
-import { Txt } from '../../../components/primitives/Txt';
+import { SelectAll } from '../SelectAll';
+import { StoreSearch } from '../StoreSearch';
 import { ChooserRow } from './ChooserRow';
 
 interface StoreChooserProps {
@@ -30,7 +29,6 @@ export function StoreChooser({ stores, chosen, onChange }: StoreChooserProps): R
   const closed = found.filter(({ active }) => !active);
   const shown = onlyClosed ? closed : found;
   const ticked = shown.filter(({ id }) => chosen.has(id)).length;
-  const allWords = `Select all ${countText(shown.length)}`;
 
   function toggle(some: Store[]): void {
     const hasAll = some.every(({ id }) => chosen.has(id));
@@ -44,23 +42,15 @@ export function StoreChooser({ stores, chosen, onChange }: StoreChooserProps): R
 
   const header = (
     <View className="gap-2 pb-2">
-      <Field
-        hideLabel
-        label="Find stores"
-        placeholder="Name, ID or time zone"
-        value={search}
-        onChangeText={setSearch}
-        autoCapitalize="none"
-      />
+      <StoreSearch value={search} onChange={setSearch} placeholder="Search stores or time zones" />
       <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-2">
         {shown.length > 0 && (
-          <Checkbox
-            label={allWords}
-            checked={ticked > 0 && (ticked === shown.length || 'mixed')}
+          <SelectAll
+            label={`Select all ${countText(shown.length)}`}
+            ticked={ticked}
+            total={shown.length}
             onPress={() => toggle(shown)}
-          >
-            <Txt variant="label">{allWords}</Txt>
-          </Checkbox>
+          />
         )}
         {(closed.length > 0 || onlyClosed) && (
           <Chip

@@ -1,14 +1,13 @@
 import type { Reading } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Empty } from '../../../components/primitives/Empty';
+import { Loading } from '../../../components/primitives/Loading';
 import { Problem } from '../../../components/primitives/Problem';
 import { Segments } from '../../../components/primitives/Segments';
 import { ReadingSheet } from '../../../components/records/ReadingSheet';
 import { VisitRow } from '../../../components/records/VisitRow';
 import { LockedContext } from '../../../hooks/LockedContext';
-import { COLOURS } from '../../../theme/colours';
 import { ClosedNote } from '../../history/ClosedNote';
 import { DayList } from '../../history/DayList';
 import type { Review } from '../attention/useReview';
@@ -20,7 +19,7 @@ import { useRecordViews } from './useRecordViews';
 
 const NOTHING_IN: Record<RecordView, string> = {
   All: 'No records on this day',
-  'Needs attention': 'Nothing needs attention on this day',
+  Trouble: 'No trouble on this day',
   Checks: 'No checks on this day',
   Cleaning: 'No tasks on this day',
   Visits: 'No visitors on this day',
@@ -51,7 +50,7 @@ export function RecordList({
   const now = useServerNow();
   const { views, logged, problem } = useRecordViews(store, date);
   const troubles = views && troubleCount(views.All);
-  const loading = problem ? null : <ActivityIndicator aria-label="Loading" className="p-8" color={COLOURS.muted} />;
+  const loading = problem ? null : <Loading />;
 
   return (
     <>
@@ -74,7 +73,7 @@ export function RecordList({
         <Segments
           choices={RECORD_VIEWS}
           chosen={view}
-          labelOf={(name) => (name === 'Needs attention' && troubles ? `${name} (${troubles})` : name)}
+          labelOf={(name) => (name === 'Trouble' && troubles ? `${name} (${troubles})` : name)}
           onChoose={setView}
         />
       </DayList>

@@ -6,7 +6,7 @@ import type { Page } from '@storelog/domain/wire/log';
 import { checkItems, entryItems, inOrderOfTime, missedItems } from '../../history/checkItems';
 import { cleaningItems, visitItems, type DayItem } from '../../history/dayItems';
 
-export const RECORD_VIEWS = ['All', 'Needs attention', 'Checks', 'Cleaning', 'Visits', 'Timeline'] as const;
+export const RECORD_VIEWS = ['All', 'Trouble', 'Checks', 'Cleaning', 'Visits', 'Timeline'] as const;
 export type RecordView = (typeof RECORD_VIEWS)[number];
 
 /** The view that holds what each kind of item is about. */
@@ -15,7 +15,7 @@ export const VIEW_OF_KIND: Record<AttentionKind, RecordView> = {
   missed_checks: 'Checks',
   missed_cleaning: 'Cleaning',
   no_reading: 'Checks',
-  set_aside: 'Needs attention',
+  set_aside: 'Trouble',
   expired_card: 'Visits',
 };
 
@@ -69,7 +69,7 @@ export function recordItems(
   ]);
   return {
     All: all,
-    'Needs attention': troubleIn(all),
+    Trouble: troubleIn(all),
     Checks: checks,
     Cleaning: cleaning,
     Visits: visits,

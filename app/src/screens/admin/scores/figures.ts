@@ -9,7 +9,7 @@ export type Order = Measure | 'name';
 
 export const MEASURE_NAMES: Record<Measure, string> = {
   checks: 'Checks on time',
-  unsafe: 'Unsafe readings',
+  unsafe: 'Out of range',
   corrected: 'Corrected into range',
   noReading: 'No readings',
   cleaning: 'Cleaning done',

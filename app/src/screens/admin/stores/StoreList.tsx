@@ -4,11 +4,11 @@ import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { countText } from '@storelog/domain/wording';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Field } from '../../../components/forms/Field';
 import { Button } from '../../../components/primitives/Button';
 import { Chip } from '../../../components/primitives/Chip';
 import { Empty } from '../../../components/primitives/Empty';
 import { Txt } from '../../../components/primitives/Txt';
+import { StoreSearch } from '../StoreSearch';
 import { isSilent } from './contact';
 import { StoreRow } from './StoreRow';
 
@@ -42,14 +42,7 @@ export function StoreList({ stores, now, onOpen, onNew, children }: StoreListPro
       </View>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Field
-            hideLabel
-            label="Search stores"
-            placeholder="Search stores"
-            value={search}
-            onChangeText={setSearch}
-            autoCapitalize="none"
-          />
+          <StoreSearch value={search} onChange={setSearch} />
         </View>
         {(stores.some((store) => isSilent(store, now)) || onlySilent) && (
           <Chip
