@@ -4,7 +4,8 @@ import { hide } from 'expo-splash-screen';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useApp';
 import { SignInScreen } from '../screens/SignInScreen';
-import { selectSession } from '../state/session/session';
+import { forgetFiles } from '../services/saveFile';
+import { selectOfficeOpen, selectSession } from '../state/session/session';
 import { COLOURS } from '../theme/colours';
 import { FONTS } from '../theme/type';
 import { TabletStack } from './TabletStack';
@@ -33,9 +34,11 @@ const THEME: Theme = {
 export function RoleSwitch(): ReactElement {
   const role = useAppSelector((state) => selectSession(state)?.role);
   const login = useAppSelector((state) => selectSession(state)?.login);
+  const isOfficeOpen = useAppSelector(selectOfficeOpen);
   useEffect(() => {
     hide();
   }, []);
+  useEffect(forgetFiles, [login, isOfficeOpen]);
   if (!role) return <SignInScreen />;
   return (
     <NavigationContainer key={login} theme={THEME} documentTitle={{ formatter: () => 'Storelog' }}>

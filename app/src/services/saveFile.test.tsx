@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { saveFile } from './saveFile';
+import { forgetFiles, saveFile } from './saveFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 beforeEach(() => jest.clearAllMocks());
@@ -21,4 +21,12 @@ test('a file that is cut off is neither shared nor kept', async () => {
   await expect(saveFile('half.csv', ReadableStream.from(arriving(true)))).rejects.toThrow('Cut off');
   expect(new File(Paths.cache, 'half.csv').exists).toBe(false);
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('shared files are forgotten, and nothing else in the cache is', async () => {
+  new File(Paths.cache, 'chime.wav').write('sound');
+  await saveFile('store-passwords-1f2e.csv', 'albany,secret');
+  await saveFile('report.html', '<p>Priya Nair</p>');
+  forgetFiles();
+  expect(Paths.cache.list().map(({ name }) => name)).toEqual(['chime.wav']);
 });

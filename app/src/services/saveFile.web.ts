@@ -10,3 +10,6 @@ export async function saveFile(name: string, content: FileContent): Promise<void
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
 }
+
+/** The app keeps no copy of a download. */
+export function forgetFiles(): void {}

@@ -1,7 +1,7 @@
 import { rangeOf, type DateRange } from '@storelog/domain/dateSpans';
 import { reportFileName } from '@storelog/domain/reportFileName';
 import { counted } from '@storelog/domain/wording';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { Empty } from '../../components/primitives/Empty';
@@ -9,7 +9,7 @@ import { ListPage } from '../../components/primitives/ListPage';
 import { Loading } from '../../components/primitives/Loading';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { ApiFault } from '../../services/api';
-import { saveFile } from '../../services/saveFile';
+import { forgetFiles, saveFile } from '../../services/saveFile';
 import { Banner } from '../home/Banner';
 import { ReportDatesDialog } from './ReportDatesDialog';
 import { ReportFrame } from './ReportFrame';
@@ -40,6 +40,8 @@ export function ReportPage({ store, today, chosen, onChoose, explain }: ReportPa
   const [problem, setProblem] = useState<string>();
   const { report, fault, retry } = useReport(store.id, range);
   const frame = useRef<Printable>(null);
+  // A store's tablet never locks, and the report names visitors.
+  useEffect(() => forgetFiles, []);
 
   function attempt(work: Promise<void>): void {
     setProblem(undefined);
