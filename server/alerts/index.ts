@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { cancelEmail, type EmailKind } from '../mail/emails';
 import { DIGEST_EMAIL, digestEmails, digestReader, forgetEarlyMornings, queueDigests } from './digestEmails';
-import { MISSED_EMAIL, missedEmails, queueMissedEmails } from './missedEmails';
+import { forgetFalseMisses, missedEmails, queueMissedEmails } from './missedEmails';
 import { unsafeEmails } from './unsafeEmails';
 import { forgetFalseUrgency, urgentEmails, urgentReader } from './urgentEmails';
 
@@ -32,11 +32,8 @@ export async function cancelAdminEmails(transaction: Queries, admin: string): Pr
 
 /** After the clock ran ahead: what has not happened yet has not had its emails. */
 export async function forgetEarlyEmails(transaction: Queries, now: number): Promise<void> {
-  await transaction
-    .deleteFrom('emails')
-    .where('kind', 'in', [MISSED_EMAIL, DIGEST_EMAIL])
-    .where('queued_at', '>', now)
-    .execute();
+  await transaction.deleteFrom('emails').where('kind', '=', DIGEST_EMAIL).where('queued_at', '>', now).execute();
+  await forgetFalseMisses(transaction, now);
   await forgetEarlyMornings(transaction, now);
   await forgetFalseUrgency(transaction, now);
 }

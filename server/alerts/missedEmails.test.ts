@@ -79,6 +79,14 @@ test('a date that a wrong clock ran ahead to gets its real emails when it comes'
   assert.equal(await tuesday(), 2);
 });
 
+test('a true miss that a clock emailed while it ran ahead is not emailed again', async (t) => {
+  const { sweepAt, subjects } = await startAlertStore(t);
+  for (const time of ['12:00', '12:15']) await sweepAt(time);
+  assert.equal((await subjects('missed')).length, 1);
+  for (const time of ['10:20', '10:35', '10:50']) await sweepAt(time);
+  assert.equal((await subjects('missed')).length, 1);
+});
+
 test('an alert passes missed-check emails that are stuck at the mail server', async (t) => {
   const { read, chain, clock } = await startAlertStore(t);
   for (let count = 0; count < 6; count++) {

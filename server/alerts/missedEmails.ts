@@ -1,19 +1,22 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isNews, MISSES_SETTLE } from '@storelog/domain/attention/alerts';
+import { timesOf } from '@storelog/domain/attention/trouble';
 import { dayText, momentText } from '@storelog/domain/dateWording';
 import { CHECK_WINDOW } from '@storelog/domain/schedule';
 import { storeDateAt, storeInstant, type Store } from '@storelog/domain/setup';
 import type { ItemOf } from '@storelog/domain/wire/attention';
 import { counted } from '@storelog/domain/wording';
+import { keptIn, rowsWithIds } from '../attention/Ledger';
 import { itemsWithIds, standingMisses } from '../attention/read';
 import type { Context } from '../context';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import type { Queries } from '../database/tables';
 import { queueEmails, type EmailKind, type Message } from '../mail/emails';
 import { isInContact } from '../setup/contact';
 import { letter, storeFooter } from './letter';
 
 /** The kind of email that tells a store of a date's missed checks. It is about that item's id. */
-export const MISSED_EMAIL = 'missed';
+const MISSED_EMAIL = 'missed';
 
 type Misses = ItemOf<'missed_checks'>;
 
@@ -25,6 +28,24 @@ export async function queueMissedEmails(context: Context): Promise<void> {
     const emails = some.map(({ itemId, storeId }) => ({ kind: MISSED_EMAIL, about: itemId, storeId }));
     await queries.transaction().execute((transaction) => queueEmails(transaction, emails, now));
     await nextTurn();
+  }
+}
+
+/** After the clock ran ahead: an email that it queued stands only if one of that date's checks really has been missed. */
+export async function forgetFalseMisses(transaction: Queries, now: number): Promise<void> {
+  const early = await transaction
+    .selectFrom('emails')
+    .select('about')
+    .where('kind', '=', MISSED_EMAIL)
+    .where('queued_at', '>', now)
+    .execute();
+  const itemIds = new Set(early.map(({ about }) => about));
+  for (const row of await rowsWithIds(transaction, [...itemIds])) {
+    const { trouble } = keptIn(row);
+    if (trouble && timesOf(trouble).some((dueAt) => dueAt + CHECK_WINDOW <= now)) itemIds.delete(row.id);
+  }
+  for (const some of chunksOf([...itemIds], ROWS_AT_A_TIME)) {
+    await transaction.deleteFrom('emails').where('kind', '=', MISSED_EMAIL).where('about', 'in', some).execute();
   }
 }
 
