@@ -36,6 +36,13 @@ const sheetAt = (time, items) =>
     ...cells.map(({ round, kind, status, reading }) => `${round} ${kind} ${reading?.valueC ?? status}`),
   ]);
 
+test('the first extra reading after an unsafe night is a recheck, and last night is in no cell', () => {
+  const lastNight = extra(9, '07:00', { at: perth('2027-01-14 21:00'), ...ACTION });
+  const { units } = gridOf(setup, DATE, [extra(4, '07:00'), extra(3, '08:00')], at('08:30'), [lastNight]);
+  const kinds = units.flatMap(({ cells }) => cells).flatMap(({ kind, reading }) => (reading ? kind : []));
+  assert.deepEqual(kinds, ['recheck', 'extra']);
+});
+
 test('units keep the order of the round, and rounds the order of the day', () => {
   assert.deepEqual(sheetAt('09:30', []), [
     ['deli', '13:00 check later'],

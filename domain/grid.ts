@@ -63,8 +63,14 @@ function placeOf({ entry }: Reading, check: Placed | undefined, rounds: Round[])
   return { round: round?.checkTime, at: entry.at };
 }
 
-/** Each of the day's checks and each reading among `items` is in exactly one cell. */
-export function gridOf({ store, units }: StoreSetup, date: string, items: LogItem[], now: number): Grid {
+/** Each of the day's checks and each reading among `items` is in exactly one cell. `dayBefore` tells a recheck of an overnight run. */
+export function gridOf(
+  { store, units }: StoreSetup,
+  date: string,
+  items: LogItem[],
+  now: number,
+  dayBefore: LogItem[] = [],
+): Grid {
   const lines = checkLinesOn(date, slotsOn(store, units, date), checksIn(items), now);
   const rounds = [...groupedBy(lines, ({ slot }) => slot.checkTime)].map(([checkTime, lines]) => ({
     checkTime,
@@ -73,13 +79,15 @@ export function gridOf({ store, units }: StoreSetup, date: string, items: LogIte
   }));
 
   const readings = readingsIn(items);
+  const overnight = readings.some(({ entry }) => entry.kind === 'extra') ? readingsIn(dayBefore) : [];
+  const known = [...overnight, ...readings];
   const bySlot = groupedBy(readings, ({ entry }) => entry.recordId);
   const checks = new Map(lines.map((line) => [line.slot.id, checkCell(line, bySlot.get(line.slot.id))]));
   const others = readings.flatMap((reading): Placed[] => {
     const { unit, recordId } = reading.entry;
     const check = checks.get(recordId);
     if (check?.reading === reading) return [];
-    return [{ kind: kindOf(reading, readings), status: 'done', unit, ...placeOf(reading, check, rounds), reading }];
+    return [{ kind: kindOf(reading, known), status: 'done', unit, ...placeOf(reading, check, rounds), reading }];
   });
 
   const queued = items.filter(isEntry).filter(({ receivedAt }) => receivedAt === null);

@@ -1,3 +1,4 @@
+import { addDays } from '@storelog/domain/calendar';
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import { gridOf } from '@storelog/domain/grid';
 import { storeDateAt, type StoreSetup } from '@storelog/domain/setup';
@@ -30,6 +31,7 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
   const { offline } = useAppSelector(selectConnection);
   const canSync = useAppSelector(selectCanSync);
   const logged = useLogItems(periodKeysShownOn(date));
+  const dayBefore = useLogItems([addDays(date, -1)]);
   const visits = useAppSelector(selectVisits);
   const room = useGridRoom().rounds;
   const [attempt, setAttempt] = useState(0);
@@ -47,9 +49,9 @@ export function useHistoryDay(setup: StoreSetup, log: LogName, date: string, now
 
   const items = useMemo(() => {
     if (!known && date !== storeDateAt(setup.store, now)) return null;
-    if (log === 'temperatures') return checkItems(gridOf(setup, date, logged, now), logged, room);
+    if (log === 'temperatures') return checkItems(gridOf(setup, date, logged, now, dayBefore), logged, room);
     return log === 'cleaning' ? cleaningItems(setup, date, logged, now) : visitItems(setup, date, visits);
-  }, [known, log, setup, date, now, logged, visits, room]);
+  }, [known, log, setup, date, now, logged, dayBefore, visits, room]);
 
   return {
     items,

@@ -5,11 +5,12 @@ import {
   reactHooksModule,
   type TagDescription,
 } from '@reduxjs/toolkit/query/react';
+import { addDays } from '@storelog/domain/calendar';
 import { periodKeysShownOn } from '@storelog/domain/cleaning';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import type { StoreSummary, VisitDetail } from '@storelog/domain/wire/answers';
 import type { InputOf } from '@storelog/domain/wire/api';
-import type { Page } from '@storelog/domain/wire/log';
+import type { LogItem, Page } from '@storelog/domain/wire/log';
 import { createContext } from 'react';
 import { createDispatchHook, createSelectorHook, createStoreHook, type ReactReduxContextValue } from 'react-redux';
 import type { ApiFault } from '../../services/api';
@@ -64,6 +65,11 @@ export function calling<Arg, Answer>(work: (call: OfficeCall, arg: Arg) => Promi
 
 // A read is tagged with what one stamp stands for: the chain, a store, its set-up or a page. `Failed` gets it retried,
 // and `Attention` is for the part of the chain that a review changes.
+export interface OfficeDay extends Page {
+  /** Read only if the day has an extra reading, which may be the recheck of an overnight run. */
+  dayBefore: LogItem[];
+}
+
 const TAG_TYPES = ['Chain', 'Attention', 'Store', 'Setup', 'Page', 'Failed'] as const;
 export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
 
@@ -123,7 +129,7 @@ export const officeApi = createApi({
       providesTags: setupTags,
     }),
     /** The date's page and its weeks', as one, with the entries that other pages have set aside under that date. */
-    day: build.query<Page, StoreDay>({
+    day: build.query<OfficeDay, StoreDay>({
       queryFn: calling(async (call, { storeId, date }) => {
         const periods = periodKeysShownOn(date);
         const [listed, ...pages] = await Promise.all([
@@ -131,7 +137,11 @@ export const officeApi = createApi({
           ...periods.map((period) => call('GET /log', { query: { storeId, period } })),
         ]);
         const strays = listed.filter(({ period }) => !periods.includes(period));
+        const before = listed.some(({ kind }) => kind === 'extra')
+          ? await call('GET /log', { query: { storeId, period: addDays(date, -1) } })
+          : undefined;
         return {
+          dayBefore: before?.items ?? [],
           items: [...pages.flatMap(({ items }) => items), ...strays],
           visits: pages.flatMap(({ visits }) => visits),
         };

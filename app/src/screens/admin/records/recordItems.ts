@@ -2,7 +2,7 @@ import { wasEverUnsafe } from '@storelog/domain/entries/unsafeRuns';
 import { gridOf } from '@storelog/domain/grid';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { AttentionKind } from '@storelog/domain/wire/attention';
-import type { Page } from '@storelog/domain/wire/log';
+import type { OfficeDay } from '../../../state/office/officeApi';
 import { checkItems, entryItems, inOrderOfTime, missedItems } from '../../history/checkItems';
 import { cleaningItems, visitItems, type DayItem } from '../../history/dayItems';
 
@@ -49,11 +49,11 @@ function troubleIn(items: DayItem[]): DayItem[] {
 export function recordItems(
   setup: StoreSetup,
   date: string,
-  day: Page,
+  day: OfficeDay,
   now: number,
   room: number,
 ): Record<RecordView, DayItem[]> {
-  const grid = gridOf(setup, date, day.items, now);
+  const grid = gridOf(setup, date, day.items, now, day.dayBefore);
   const checks = checkItems(grid, day.items, room);
   const cleaning = cleaningItems(setup, date, day.items, now);
   const visits = visitItems(setup, date, day.visits);

@@ -1,3 +1,4 @@
+import { entriesNotIn } from '@storelog/domain/entries/story';
 import type { Store } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { useMemo } from 'react';
@@ -27,5 +28,7 @@ export function useRecordViews(store: Store, date: string): RecordedDay {
     if (!units.data || !tasks.data || !day) return undefined;
     return recordItems({ store, units: units.data, tasks: tasks.data }, date, day, now, room);
   }, [store, units.data, tasks.data, date, day, now, room]);
-  return { views, logged: day?.items ?? [], problem: (dayFault ?? units.error ?? tasks.error)?.message };
+  // An entry that is filed under the day before and set aside under this one is in both.
+  const logged = useMemo(() => (day ? [...entriesNotIn(day.dayBefore, day.items), ...day.items] : []), [day]);
+  return { views, logged, problem: (dayFault ?? units.error ?? tasks.error)?.message };
 }
