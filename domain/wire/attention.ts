@@ -15,7 +15,7 @@ export const ATTENTION_KINDS = [
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
-export const ATTENTION_STATES = ['open', 'reviewed', 'all'] as const;
+export const ATTENTION_STATES = ['open', 'reviewed', 'all', 'urgent'] as const;
 export type AttentionState = (typeof ATTENTION_STATES)[number];
 
 export const review = z.object({

@@ -8,7 +8,7 @@ import { Refusal } from '../http/Refusal';
 import type { ItemRow } from './Ledger';
 import { itemsWithIds, STANDING } from './read';
 
-// All of these queries are answered from the index `attention_in_order`, in which open items stand apart.
+// These queries are answered from the index `attention_in_order`, in which open items stand apart, or `attention_by_urgency`.
 
 type Matching = SelectQueryBuilder<Tables, 'attention', object>;
 type Place = Pick<ItemRow, 'date' | 'position' | 'id'> & { isUrgent: boolean };
@@ -36,10 +36,18 @@ function cursorIn(after: string): Cursor {
   return data;
 }
 
-function matching(queries: Queries, { state = 'open', storeId, kind, from, to }: AttentionQuery): Matching {
-  return queries
-    .selectFrom('attention')
-    .where('state', 'in', state === 'all' ? STANDING : [state])
+function matching(
+  queries: Queries,
+  { state = 'open', storeId, kind, from, to }: AttentionQuery,
+  now: number,
+): Matching {
+  const items = queries.selectFrom('attention');
+  // A partial index is used only by a query that repeats its condition.
+  const inState =
+    state === 'urgent'
+      ? items.where(sql<boolean>`urgent_until > 0`).where(urgentAt(now))
+      : items.where('state', 'in', state === 'all' ? STANDING : [state]);
+  return inState
     .$if(storeId !== undefined, (query) => query.where('store_id', '=', storeId!))
     .$if(kind !== undefined, (query) => query.where('kind', '=', kind!))
     .$if(from !== undefined, (query) => query.where('date', '>=', from!))
@@ -92,7 +100,7 @@ export async function attentionPage(context: Context, query: AttentionQuery): Pr
   const cursor = query.after ? cursorIn(query.after) : undefined;
   const now = context.now();
   const asOf = cursor?.asOf ?? now;
-  const items = matching(context.database.queries, query);
+  const items = matching(context.database.queries, query, asOf);
   const totals = await totalsOf(items, now);
   // One more than the page, to know whether another follows.
   const hasUrgent = cursor ? cursor.isUrgent : totals.urgent > 0;
@@ -106,7 +114,7 @@ export async function attentionPage(context: Context, query: AttentionQuery): Pr
 /** The urgent, then the unsafe, then the rest, and the newest first among each. */
 export async function worstOpenItems(context: Context, most: number): Promise<AttentionPage> {
   const now = context.now();
-  const open = matching(context.database.queries, {});
+  const open = matching(context.database.queries, {}, now);
   const places = await newestOf(open, true, now, most);
   places.push(...(await newestOf(open.where('kind', '=', 'unsafe'), false, now, most - places.length)));
   places.push(...(await newestOf(open.where('kind', '!=', 'unsafe'), false, now, most - places.length)));

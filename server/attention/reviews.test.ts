@@ -32,6 +32,20 @@ test('a review says who and when, changes the stamp, and is kept when more troub
   assert.deepEqual([again.id, again.review, again.earlierReviews], [id, null, [first]]);
 });
 
+test('an item that turns urgent after its review stays reviewed, and is listed as urgent until it is safe', async (t) => {
+  const { clock, extra, items, listed, review } = await start(t);
+  await extra(9);
+  await review([(await items())[0].id], 'Rang the store');
+  assert.deepEqual(await listed('state=urgent'), []);
+  clock.now += 121 * MINUTE;
+  assert.deepEqual(
+    [await items('kind=unsafe'), await listed('state=urgent')],
+    [[], [`unsafe ${MONDAY} ×1 not_rechecked`]],
+  );
+  await extra(4);
+  assert.deepEqual(await listed('state=urgent'), []);
+});
+
 test('a double click or a resend is one review, and a second admin’s note is kept too', async (t) => {
   const { chain, extra, items, review } = await start(t);
   await extra(9);

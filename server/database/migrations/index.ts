@@ -11,6 +11,7 @@ import { moveToOneLog } from './oneLog';
 import { addOpeningHours } from './openingHours';
 import { primary, required, type Circumstances } from './parts';
 import { nameSignIns } from './tablets';
+import { indexUrgentItems } from './urgentItems';
 import { createVisitorKeys } from './visitorKeys';
 
 async function createSetup({ schema }: Kysely<unknown>): Promise<void> {
@@ -171,6 +172,7 @@ const MIGRATIONS: Record<string, (database: Kysely<unknown>, circumstances: Circ
   '016_visitor_keys': createVisitorKeys,
   '017_changes': createChanges,
   '018_tablets': nameSignIns,
+  '019_urgent_items': indexUrgentItems,
 };
 
 /** Only reads, so a database that this release does not understand is left exactly as it was. */
