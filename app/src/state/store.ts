@@ -4,6 +4,7 @@ import { persistReducer, type PersistConfig, type PersistedState, type Storage }
 import type { Api } from '../services/api';
 import type { TextStore } from '../services/disk';
 import { pagesSlice, setupSlice } from './cache/cache';
+import { olderRunsSlice } from './cache/olderRuns';
 import { chimeSlice } from './chime';
 import type { TabletClock } from './clock';
 import { connectionSlice } from './connection';
@@ -21,6 +22,7 @@ const reducers = {
   session: sessionSlice.reducer,
   setup: setupSlice.reducer,
   pages: pagesSlice.reducer,
+  olderRuns: olderRunsSlice.reducer,
   notices: noticesSlice.reducer,
   names: namesSlice.reducer,
   noteDraft: noteDraftSlice.reducer,
@@ -87,6 +89,7 @@ export function createAppStore({ secureStore, pageRows, disk }: Places, context:
       }),
       setup: persisted('setup', reducers.setup, createPatientRow(storeRows)),
       pages: persisted('pages', reducers.pages, pageRows, UNSERIALISED),
+      olderRuns: persisted('olderRuns', reducers.olderRuns, createPatientRow(storeRows)),
       notices: persisted('notices', reducers.notices, createPatientRow(disk)),
       names: persisted('names', reducers.names, createPatientRow(storeRows)),
       noteDraft: persisted('noteDraft', reducers.noteDraft, createPatientRow(disk)),

@@ -1,5 +1,6 @@
 import { grant } from '@storelog/domain/wire/auth';
 import type { Rule } from '@storelog/domain/wire/fields';
+import { logItem } from '@storelog/domain/wire/log';
 import { storeSetup } from '@storelog/domain/wire/setupAnswers';
 import { flag, text } from '@storelog/domain/wire/values';
 import type { PersistMigrate } from 'redux-persist';
@@ -15,6 +16,7 @@ const STORED: { [Key in keyof RootState]?: Rule<Partial<RootState[Key]>> } = {
     storeNames: z.record(text).optional(),
   }),
   setup: z.object({ current: storeSetup.nullable() }),
+  olderRuns: z.object({ items: logItem.array() }),
   notices: z.object({ list: z.object({ key: text, storeId: text, text }).array() }),
   names: z.object({ recent: text.array(), lastUsedAt: z.number() }),
   noteDraft: z.object({ purposeId: text, correctiveAction: text.optional(), reason: text.optional() }),

@@ -17,6 +17,7 @@ function holding(received, queued = []) {
     session: { current: { storeId: 'hay' } },
     setup: { current: setup },
     pages: { byPeriod: Object.fromEntries(pages), keepFrom: '2027-01-01' },
+    olderRuns: { items: [] },
     queue: { writes: Object.fromEntries(writes) },
   } as RootState;
 }

@@ -18,6 +18,15 @@ const selectRecentDates = createSelector(
   },
 );
 
+const selectOlderRuns = createSelector(
+  [(state: RootState) => state.olderRuns.items, selectPages, (state: RootState) => state.pages.keepFrom],
+  (items, pages, keepFrom) => items.filter(({ period }) => period < keepFrom || !pages.has(period)),
+);
+
+function followedPages(state: RootState): LogItem[][] {
+  return [selectOlderRuns(state), ...selectRecentDates(state).map((date) => selectItemsOnPage(state, date))];
+}
+
 /** The ids of queued readings that are dated after one of their unit that followed them: the clock was put back. */
 const selectDatedAhead = createSelector([selectWrites], (writes) => {
   const queued = writes
@@ -36,10 +45,7 @@ const latestOnPages = lruMemoize((ahead: Set<string>, ...pages: LogItem[][]) =>
 
 /** An unsafe run can last for days, so every page counts. Only one that has changed is read again. */
 function selectLatestReadings(state: RootState): Reading[] {
-  return latestOnPages(
-    selectDatedAhead(state),
-    ...selectRecentDates(state).map((date) => selectItemsOnPage(state, date)),
-  );
+  return latestOnPages(selectDatedAhead(state), ...followedPages(state));
 }
 
 export const selectRechecks = createSelector([selectSetup, selectLatestReadings], (setup, readings) =>
@@ -52,4 +58,11 @@ export const selectOutOfOrder = createSelector([selectSetup, selectLatestReading
 
 export function selectUnsafeRun(state: RootState, unitId: string): Reading[] {
   return unsafeRunOf(selectLatestReadings(state).filter(({ entry }) => entry.unit?.unitId === unitId));
+}
+
+/** What the unsafe runs that go on have on the days before `date`. */
+export function selectRunsBefore(state: RootState, date: string): LogItem[] {
+  const runs = (selectSetup(state)?.units ?? []).flatMap(({ id }) => selectUnsafeRun(state, id));
+  const recordIds = new Set(runs.flatMap(({ entry }) => (entry.period < date ? entry.recordId : [])));
+  return followedPages(state).flatMap((items) => items.filter(({ recordId }) => recordIds.has(recordId)));
 }

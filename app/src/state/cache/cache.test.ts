@@ -2,9 +2,11 @@ import { addDays } from '@storelog/domain/calendar';
 import { DAY } from '@storelog/domain/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { logReading } from '../entries/readings';
 import { selectDayKnown, selectNotices, selectVisits } from '../selectors';
 import { selectChecks } from '../testing/steppedTablet';
 import { at, offline, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
+import { selectRechecks } from '../unsafeUnits';
 import { CACHE_CHARACTERS, PAGE_ROW } from './cacheRows';
 import { fetchOlderDay } from './refresh';
 
@@ -77,6 +79,32 @@ test('the cache keeps today and the 14 days before, and an older day only while 
   assert.deepEqual([datesOn(tablet.disk).length, datesOn(tablet.disk)[0]], [15, addDays(TODAY, 1)]);
 });
 
+test('a unit needs its recheck after its unsafe reading has left the cache, until a safe one', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 2 });
+  const tablet = await fremantle.newTablet();
+  const toRecheck = () => tablet.read(selectRechecks).map(({ unit }) => unit.name);
+  async function waitUntil(days) {
+    fremantle.clock.now = at('09:30', addDays(TODAY, days));
+    await tablet.run(2);
+    await tablet.restart();
+  }
+  for (const index of [0, 1]) {
+    await tablet.dispatch(logReading({ ...tablet.reading(index, 9), correctiveAction: 'Moved stock' }));
+  }
+  await waitUntil(1);
+  await tablet.log(1);
+  await tablet.run(2);
+  for (const days of [15, 31]) {
+    await waitUntil(days);
+    assert.deepEqual([toRecheck(), datesOn(tablet.disk).includes(TODAY)], [['Fridge 1'], false]);
+  }
+
+  await tablet.log(0);
+  assert.deepEqual(toRecheck(), []);
+  await waitUntil(47);
+  assert.deepEqual(toRecheck(), []);
+});
+
 test('neither the tablet’s clock nor the server’s empties the cache by running a year ahead', async (t) => {
   const fremantle = await startTestTablets(t, { fridges: 1 });
   const tablet = await fremantle.newTablet();
@@ -104,9 +132,10 @@ test('a cache that would outgrow its room keeps the newest days', async (t) => {
 
 test('a stored day of another shape is thrown away, and fetched again', async (t) => {
   const fremantle = await startTestTablets(t, { fridges: 1 });
+  const other = await fremantle.newTablet();
+  await other.log();
+  await other.run(2);
   const tablet = await fremantle.newTablet();
-  await tablet.log();
-  await tablet.run(2);
   const row = JSON.parse(tablet.disk.rows.get(PAGE_ROW + TODAY)!);
   tablet.disk.rows.set(PAGE_ROW + TODAY, JSON.stringify({ ...row, items: [null] }));
   await tablet.restart();

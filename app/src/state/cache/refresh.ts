@@ -9,8 +9,10 @@ import { selectPages, selectSetup } from '../selectors';
 import { selectStoreId } from '../session/session';
 import { signedCall } from '../session/signedCall';
 import type { AppThunk } from '../store';
+import { selectRunsBefore } from '../unsafeUnits';
 import { pageFetched, pagesAged, setupFetched, type CachedPage } from './cache';
 import { lostWrites } from './lost';
+import { olderRunsKept } from './olderRuns';
 
 type Served = Page & { stamp: string };
 
@@ -70,6 +72,7 @@ export function refreshPages(stamps: Stamps, signal: AbortSignal): AppThunk {
       const isLeaving = getState().pages.keepFrom <= lastDateOf(period) && lastDateOf(period) < keepFrom;
       if (isLeaving) await dispatch(fetchPage(period, wholePage(null), signal));
     }
+    if (keepFrom !== getState().pages.keepFrom) dispatch(olderRunsKept(selectRunsBefore(getState(), keepFrom)));
     dispatch(pagesAged({ followed, keepFrom }));
   };
 }
