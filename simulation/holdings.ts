@@ -34,11 +34,20 @@ export function cachedBy({ app, disk }: Holder): Set<Key> {
   return new Set(pages.flatMap(keysOfPage));
 }
 
+function keysInTombstones({ rows }: Disk): Key[] {
+  const stories = [...rows.values()].flatMap((row) => (row.startsWith('gone at ') ? row.split('\n').slice(1) : []));
+  return stories.flatMap((story) => keysOfPage({ items: JSON.parse(story), visits: [] }));
+}
+
 export function heldBy(holder: Holder): Key[] {
   const { writes, held } = holder.app.store.getState().queue;
   // A tombstone in the durable copy hides the spare's row.
   const onDisk = rowsOn<QueuedWrite>({ rows: new Map([...holder.disk.rows, ...holder.durable.rows]) }, QUEUE_ROW);
-  return [...cachedBy(holder), ...[...Object.values(writes), ...Object.values(held), ...onDisk].flatMap(keysOfWrite)];
+  return [
+    ...cachedBy(holder),
+    ...keysInTombstones(holder.durable),
+    ...[...Object.values(writes), ...Object.values(held), ...onDisk].flatMap(keysOfWrite),
+  ];
 }
 
 export function beingGivenBackBy({ app }: Holder): Set<Key> {

@@ -10,6 +10,7 @@ import { createSender } from './queue/sender';
 import { createClock } from './clock';
 import { report } from './connection';
 import { createFollower } from './cache/follower';
+import { recoverDelivered } from './cache/recover';
 import { sweepMissed } from './cache/sweep';
 import { writesQueued, writesWithdrawn } from './queue/queue';
 import { isHeld } from './queue/writes';
@@ -90,7 +91,10 @@ export function createTablet(deps: TabletDeps): Tablet {
   const persistor = persistStore(store);
   const ready = new Promise<void>((resolve) => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve(clock.ready));
-  }).then(watchState);
+  }).then(() => {
+    recoverDelivered(store, rows.takeDelivered());
+    watchState();
+  });
 
   function run(work: () => Promise<unknown>): void {
     if (stopped) return;
@@ -117,6 +121,7 @@ export function createTablet(deps: TabletDeps): Tablet {
     const { found, gone, unreadable } = await rows.scan();
     if (found.length > 0) store.dispatch(writesQueued(found));
     if (gone.length > 0) store.dispatch(writesWithdrawn(gone));
+    recoverDelivered(store, rows.takeDelivered());
     await store.dispatch(report({ unreadable }));
     const pages = await pageRows.loadLate();
     if (pages) store.dispatch(pagesFound({ ...pages, storeId: selectStoreId(store.getState()) }));

@@ -82,7 +82,8 @@ export function moveToCache(deliveries: Delivery[]): AppThunk {
   return async (dispatch, getState, { rows }) => {
     const keys = deliveries.map(({ write }) => write.key);
     const own = deliveries.filter(({ write }) => storeIdOf(write) === selectStoreId(getState()));
-    keys.forEach(rows.release);
+    for (const { write, receipt } of deliveries)
+      rows.release(write.key, 'story' in receipt ? receipt.story : undefined);
     dispatch(receiptsCame(own.map(({ receipt }) => receipt)));
     dispatch(writesDelivered(keys));
   };

@@ -1,3 +1,4 @@
+import type { Story } from '@storelog/domain/entries/story';
 import { DAY } from '@storelog/domain/time';
 import type { Storage } from 'redux-persist';
 import type { Copies, Disk } from '../../services/disk';
@@ -28,7 +29,9 @@ export interface QueueRows {
   /** Takes back a write that is still held. */
   withdraw(key: string): Promise<void>;
   /** Lets a row go, because head office has it. */
-  release(key: string): void;
+  release(key: string, story?: Story): void;
+  /** The stories that scans have found in tombstones, each once. */
+  takeDelivered(): Story[];
   scan(): Promise<Scan>;
 }
 
@@ -44,7 +47,8 @@ function byKey(writes: QueuedWrite[]): Record<string, QueuedWrite> {
 export function createQueueRows(copies: Copies, now: () => number, shrinkCache: () => Promise<boolean>): QueueRows {
   const { durable, spare } = copies;
   const closed = new Set<string>();
-  const released = new Set<string>();
+  const released = new Map<string, Story | undefined>();
+  const delivered: Story[] = [];
   const tombstones = new Map<string, number>();
 
   async function erase(key: string): Promise<void> {
@@ -77,13 +81,13 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
   async function removeDelivered(key: string): Promise<void> {
     const rowKey = QUEUE_ROW + key;
     // A full disk may refuse even a tombstone. At worst the write is then sent again, which changes nothing.
-    const burial = durable.setItem(rowKey, tombstone(now())).catch(() => durable.removeItem(rowKey));
+    const burial = durable.setItem(rowKey, tombstone(now(), released.get(key))).catch(() => durable.removeItem(rowKey));
     await Promise.all([burial, spare.removeItem(rowKey)]);
     tombstones.set(key, now());
   }
 
   async function removeReleased(): Promise<void> {
-    const removals = [...released].map((key) => removeDelivered(key).then(() => released.delete(key)));
+    const removals = [...released.keys()].map((key) => removeDelivered(key).then(() => released.delete(key)));
     // A removal that fails stays listed, for the next scan.
     await Promise.allSettled(removals);
   }
@@ -117,6 +121,7 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
         closed.add(key);
         tombstones.set(key, row.at);
         result.gone.push(key);
+        if (row.story) delivered.push(row.story);
         repairs.push(spare.removeItem(QUEUE_ROW + key));
       } else if (row.state !== 'present') {
         result.unreadable ||= row.state !== 'absent';
@@ -161,6 +166,7 @@ export function createQueueRows(copies: Copies, now: () => number, shrinkCache: 
       tombstones.set(key, now());
       await spare.removeItem(QUEUE_ROW + key).catch(() => undefined);
     },
-    release: (key) => void released.add(key),
+    release: (key, story) => void released.set(key, story),
+    takeDelivered: () => delivered.splice(0),
   };
 }

@@ -1,22 +1,37 @@
+import type { Story } from '@storelog/domain/entries/story';
 import type { Copies, Disk } from '../../services/disk';
 import { parseWrite } from './storedWrite';
 import type { QueuedWrite } from './writes';
 
 const TOMBSTONE = 'gone at ';
 
-/** Takes a row's place in the durable copy. After a kill the spare may still have the row, which must stay gone. */
-export function tombstone(now: number): string {
-  return TOMBSTONE + now;
+/**
+ * Takes a row's place in the durable copy. After a kill the spare may still have the row, which must stay gone.
+ * The cache may lag too, so a delivered entry's `story` is kept here. A visit is not, as its name can be erased.
+ */
+export function tombstone(now: number, story?: Story): string {
+  return TOMBSTONE + now + (story ? `\n${JSON.stringify(story)}` : '');
+}
+
+function parseTombstone(text: string): StoredRow {
+  const [at, story] = text.slice(TOMBSTONE.length).split('\n');
+  try {
+    return { state: 'gone', at: Number(at), story: story ? JSON.parse(story) : undefined };
+  } catch {
+    return { state: 'gone', at: Number(at) };
+  }
 }
 
 export type StoredRow =
-  { state: 'present'; write: QueuedWrite } | { state: 'gone'; at: number } | { state: 'absent' | 'damaged' | 'unread' };
+  | { state: 'present'; write: QueuedWrite }
+  | { state: 'gone'; at: number; story?: Story }
+  | { state: 'absent' | 'damaged' | 'unread' };
 
 async function readCopy(disk: Disk, rowKey: string): Promise<StoredRow> {
   const text = await disk.getItem(rowKey).catch(() => undefined);
   if (text === undefined) return { state: 'unread' };
   if (text === null) return { state: 'absent' };
-  if (text.startsWith(TOMBSTONE)) return { state: 'gone', at: Number(text.slice(TOMBSTONE.length)) };
+  if (text.startsWith(TOMBSTONE)) return parseTombstone(text);
   try {
     const write = parseWrite(text);
     return write ? { state: 'present', write } : { state: 'gone', at: 0 };
