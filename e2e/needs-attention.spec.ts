@@ -55,7 +55,8 @@ test('Monday’s review of a weekend takes six clicks, and shows in Records', as
     /Reviewed by admin@example.com · Mon 30 Nov, 08:0\dEngineer booked for 10:00/,
   );
   await button(admin, 'Back').tap();
-  await expect(row(admin, 'Needs attention')).toContainText('Nothing to review');
+  await expect(row(admin, 'Needs attention')).toContainText('1 urgent, reviewed: Fremantle');
+  await expect(row(admin, 'Urgent: Still unsafe')).toContainText(WARM_FRIDGE);
   await openRecords(admin, 'Fremantle');
   await expect(shown(admin, 'Engineer booked for 10:00')).toBeVisible();
 });

@@ -41,6 +41,12 @@ function attentionTags(_answer: unknown, fault: unknown): Tag[] {
 
 const MOST_URGENT_SHOWN = 3;
 
+/** The first few urgent items, reviewed or not. `total` counts the open ones, of any kind. */
+export interface ChainTroubles extends AttentionPage {
+  /** How many of the urgent have been reviewed. */
+  reviewed: number;
+}
+
 export const { useAttentionQuery, useUrgentQuery, useDayAttentionQuery, useChooseRestMutation, useReviewMutation } =
   officeApi.injectEndpoints({
     endpoints: (build) => ({
@@ -49,11 +55,13 @@ export const { useAttentionQuery, useUrgentQuery, useDayAttentionQuery, useChoos
         queryFn: calling((call, { filter, depth }) => readItems(call, filter, depth)),
         providesTags: attentionTags,
       }),
-      /** The chain's counts of open items, with the first few that are urgent. */
-      urgent: build.query<AttentionPage, void>({
+      urgent: build.query<ChainTroubles, void>({
         queryFn: calling(async (call) => {
-          const page = await readItems(call, {}, MOST_URGENT_SHOWN);
-          return { ...page, items: page.items.filter(({ urgent }) => urgent) };
+          const [open, urgent] = await Promise.all([
+            readItems(call, {}, 1),
+            readItems(call, { state: 'urgent' }, MOST_URGENT_SHOWN),
+          ]);
+          return { ...urgent, total: open.total, reviewed: Math.max(0, urgent.urgent - open.urgent) };
         }),
         providesTags: attentionTags,
       }),
