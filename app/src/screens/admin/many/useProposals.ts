@@ -2,17 +2,14 @@ import { counted } from '@storelog/domain/wording';
 import { useAddToManyMutation, useChangeManyMutation } from '../../../state/office/manyApi';
 import type { ManyAddition, ManyChange } from '../../../state/office/manyApi';
 import { useStoresQuery } from '../../../state/office/officeApi';
+import { useServerNow } from '../useServerNow';
 import { storeNames } from './manyWords';
 import { alreadySo, nothingToDo, sayIfUnknown, type Proposal } from './proposal';
+import { taskStartText } from './taskStart';
 
 const NOUNS = { stores: 'store', units: 'unit', tasks: 'task' };
 
 const VERBS = { Change: 'Changed', Open: 'Opened', Close: 'Closed' };
-
-const STARTS = {
-  units: 'It falls due from its next check time.',
-  tasks: 'It is owed from today, or this week if it is weekly.',
-};
 
 interface Proposals {
   /** `effect` says what the change does, in whole sentences. */
@@ -29,6 +26,14 @@ export function useProposals(): Proposals {
   const [changeMany] = useChangeManyMutation();
   const [addToMany] = useAddToManyMutation();
   const { data: allStores = [] } = useStoresQuery();
+  const now = useServerNow();
+
+  function startOf({ list, body }: ManyAddition, skipped: string[]): string {
+    if (list === 'units') return 'It falls due from its next check time.';
+    const ids = new Set(body.storeIds.filter((id) => !skipped.includes(id)));
+    const stores = allStores.filter(({ id }) => ids.has(id));
+    return taskStartText(body.frequency, stores, now);
+  }
 
   return {
     async toChange(change, effect, verb = 'Change') {
@@ -54,11 +59,12 @@ export function useProposals(): Proposals {
       const { changed, skipped } = await addToMany(asPreview(addition)).unwrap();
       const one = `a ${NOUNS[list]} named “${body.name}”`;
       if (changed === 0) return nothingToDo(`Every chosen store has ${one}.`);
+      const start = startOf(addition, skipped);
       const passedOver = `Left as they are, since they have ${one}: ${storeNames(skipped, allStores)}.`;
       return {
         confirmation: {
           title: `Add “${body.name}” to ${counted(changed, 'store')}?`,
-          consequence: skipped.length > 0 ? `${STARTS[list]}\n\n${passedOver}` : STARTS[list],
+          consequence: skipped.length > 0 ? `${start}\n\n${passedOver}` : start,
           action: `Add to ${counted(changed, 'store')}`,
         },
         async carryOut() {
