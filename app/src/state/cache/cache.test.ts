@@ -91,6 +91,7 @@ test('a unit needs its recheck after its unsafe reading has left the cache, unti
   for (const index of [0, 1]) {
     await tablet.dispatch(logReading({ ...tablet.reading(index, 9), correctiveAction: 'Moved stock' }));
   }
+  await tablet.run(2);
   await waitUntil(1);
   await tablet.log(1);
   await tablet.run(2);
