@@ -1,6 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { itemLine } from '@storelog/domain/attention/wording';
-import type { AttentionPage } from '@storelog/domain/wire/attention';
 import { countText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { Tappable } from '../../../components/primitives/Tappable';
 import { Txt } from '../../../components/primitives/Txt';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import type { AdminRoutes } from '../../../navigation/adminRoutes';
-import { useUrgentQuery } from '../../../state/office/attentionApi';
+import { useUrgentQuery, type ChainTroubles } from '../../../state/office/attentionApi';
 import type { Colour } from '../../../theme/colours';
 import { statusOf } from '../attention/itemWords';
 import { useOpenItem } from '../attention/useOpenItem';
@@ -18,14 +17,16 @@ import { useOpenItem } from '../attention/useOpenItem';
 const PART = 'border-t border-divider px-5 py-4 active:bg-selected';
 
 /** A count that could not be read again is not passed off as the present one. */
-function summaryOf(open: AttentionPage | undefined, failed: boolean): { tone: Colour; text: string } {
+function summaryOf(open: ChainTroubles | undefined, failed: boolean): { tone: Colour; text: string } {
   if (failed) return { tone: 'fault', text: 'The list could not be read' };
   if (!open) return { tone: 'muted', text: ' ' };
-  if (open.total === 0) return { tone: 'done', text: 'Nothing to review' };
+  if (open.urgent + open.total === 0) return { tone: 'done', text: 'Nothing to review' };
   if (open.urgent === 0) return { tone: 'muted', text: 'None urgent' };
+  const share = open.reviewed < open.urgent ? `${countText(open.reviewed)} ` : '';
+  const reviewed = open.reviewed > 0 ? `, ${share}reviewed` : '';
   const stores = [...new Set(open.items.map(({ storeName }) => storeName))].join(', ');
   const more = open.urgent > open.items.length ? '…' : '';
-  return { tone: 'fault', text: `${countText(open.urgent)} urgent: ${stores}${more}` };
+  return { tone: 'fault', text: `${countText(open.urgent)} urgent${reviewed}: ${stores}${more}` };
 }
 
 /** Above the stores it keeps one height, so that none moves under a finger. Beside them it lists what is urgent. */
