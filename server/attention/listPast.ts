@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startsOpenOnUpgrade, UPGRADE_REVIEW } from '@storelog/domain/attention/reviews';
 import { firstDateOf } from '@storelog/domain/entries/pages';
 import { storiesIn, type Story } from '@storelog/domain/entries/story';
@@ -7,6 +6,7 @@ import type { VisitPublic } from '@storelog/domain/visits';
 import type { LogItem } from '@storelog/domain/wire/log';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import { recordsOf, type Queries } from '../database/tables';
 import { randomId } from '../ids';
@@ -89,9 +89,8 @@ export async function listPastTrouble(context: Context, stopping: AbortSignal): 
   if (storeIds.length === 0) return;
   const pages = await database.queries.selectFrom('pages').select('period').distinct().execute();
   const periods = pages.map(({ period }) => period).sort((a, b) => firstDateOf(a).localeCompare(firstDateOf(b)));
-  for (const [step, some] of chunksOf(storeIds, STORES_AT_A_TIME).entries()) {
-    if (stopping.aborted) return;
-    const listed = step * STORES_AT_A_TIME;
+  let listed = 0;
+  for await (const some of inSteps(storeIds, STORES_AT_A_TIME, stopping)) {
     if (listed % REPORT_EVERY === 0) log.info({ listed, stores: storeIds.length }, 'Listing past trouble');
     await withStoresLocked(database, some, async (transaction, stores) => {
       for (const { store } of await setups.asStamped(transaction, stores)) {
@@ -102,6 +101,6 @@ export async function listPastTrouble(context: Context, stopping: AbortSignal): 
         if (numDeletedRows) await listStore(context, transaction, store, periods);
       }
     });
-    await nextTurn();
+    listed += some.length;
   }
 }

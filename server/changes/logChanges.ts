@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Insertable } from 'kysely';
 import { groupedBy } from '@storelog/domain/lists';
 import type { ChangeKind } from '@storelog/domain/wire/changes';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { inSteps } from '../database/steps';
 import type { Queries, Tables } from '../database/tables';
 import { differenceOf, sharedFields, type Difference } from './difference';
 
@@ -78,12 +78,11 @@ async function logMany(transaction: Queries, author: Author, alike: Changed[]): 
 /** A change to a whole chain has tens of thousands, so other requests get in between. */
 async function differencesIn(changes: Changed[]): Promise<Changed[]> {
   const real: Changed[] = [];
-  for (const some of chunksOf(changes, ROWS_AT_A_TIME)) {
+  for await (const some of inSteps(changes, ROWS_AT_A_TIME)) {
     for (const changed of some) {
       const difference = differenceOf(changed.kind, changed);
       if (difference) real.push({ ...changed, ...difference });
     }
-    await nextTurn();
   }
   return real;
 }

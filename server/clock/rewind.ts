@@ -1,9 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { rewoundHistory } from '@storelog/domain/rewind';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { forgetEarlyEmails } from '../alerts';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 import { sweepAgainFrom } from '../entries/sweep';
@@ -38,7 +37,7 @@ async function rewindEdits(
 
 /** Brings edits back from the future, and each store's sweep with them. */
 export async function rewindSetups({ database, setups }: Context, storeIds: string[], now: number): Promise<void> {
-  for (const chunk of chunksOf(storeIds, STORES_AT_A_TIME)) {
+  for await (const chunk of inSteps(storeIds, STORES_AT_A_TIME)) {
     await withStoresLocked(database, chunk, async (transaction, stores) => {
       for (const { store, units, tasks } of await setups.asStamped(transaction, stores)) {
         await rewindEdits(transaction, 'stores', store, now);
@@ -47,7 +46,6 @@ export async function rewindSetups({ database, setups }: Context, storeIds: stri
       }
       await sweepAgainFrom(transaction, chunk, now);
     });
-    await nextTurn();
   }
 }
 

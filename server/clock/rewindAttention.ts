@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startsOpenOnUpgrade, UPGRADE_REVIEW } from '@storelog/domain/attention/reviews';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import { Ledger } from '../attention/Ledger';
@@ -6,6 +5,7 @@ import { selectReviewed, setReviewedMarks } from '../attention/reviews';
 import { reworkRuns } from '../attention/unitItems';
 import type { Context } from '../context';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 import { randomId } from '../ids';
@@ -59,10 +59,9 @@ export async function rewindAttention(
   context: Context,
   storeIds: string[],
   now: number,
-  stopping?: AbortSignal,
+  stopping: AbortSignal,
 ): Promise<void> {
-  for (const some of chunksOf(storeIds, STORES_AT_A_TIME)) {
-    if (stopping?.aborted) return;
+  for await (const some of inSteps(storeIds, STORES_AT_A_TIME, stopping)) {
     await withStoresLocked(context.database, some, async (transaction, stores) => {
       const setups = await context.setups.asStamped(transaction, stores);
       for (const { store } of setups) await reopenRecent(transaction, store, now);
@@ -71,6 +70,5 @@ export async function rewindAttention(
       await reworkRuns(ledger, setups);
       await ledger.save();
     });
-    await nextTurn();
   }
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { SelectQueryBuilder } from 'kysely';
 import { firstDateOf } from '@storelog/domain/entries/pages';
 import { isEntry } from '@storelog/domain/entries/story';
@@ -11,13 +10,13 @@ import type { Context } from '../context';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import type { SetupCache } from '../database/SetupCache';
 import { stampPages } from '../database/stamps';
+import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries, Tables } from '../database/tables';
 import { changesBetween, keyOf, rowOf } from '../entries/OpenStories';
 import { sweepAgainFrom } from '../entries/sweep';
 import { receivedAfter } from './marks';
 
-/** A step holds up requests while it is worked out, so it is short. */
 const PAGES_AT_A_TIME = 25;
 
 interface RewoundRow {
@@ -97,10 +96,8 @@ export async function rewindLog(
   const distance = (period: string): number => Math.abs(Date.parse(firstDateOf(period)) - now);
   const periods = pages.map(({ period }) => period).sort((a, b) => distance(a) - distance(b));
   for (const somePeriods of chunksOf(periods, Math.ceil(PAGES_AT_A_TIME / storeIds.length))) {
-    for (const someStores of chunksOf(storeIds, PAGES_AT_A_TIME)) {
-      if (stopping?.aborted) return;
+    for await (const someStores of inSteps(storeIds, PAGES_AT_A_TIME, stopping)) {
       await rewindPages(context, someStores, somePeriods, now, rewound);
-      await nextTurn();
     }
   }
 }

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { endingBetween, missedMarkFor, SERVER_DEVICE } from '@storelog/domain/entries/missed';
 import { nextEnding } from '@storelog/domain/entries/nextEnding';
 import { HOUR } from '@storelog/domain/time';
 import type { Context } from '../context';
+import { letRequestsIn } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 import { OpenStories } from './OpenStories';
@@ -57,9 +57,7 @@ export async function sweepGroups(
       const step = await sweepStep(context, storeIds, now);
       missed += step.missed;
       reached = step.reached;
-      // A request that came during the step takes one turn to be read, and another to be answered.
-      await nextTurn();
-      await nextTurn();
+      await letRequestsIn();
     }
   }
   return missed;

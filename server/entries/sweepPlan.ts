@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { nextEnding } from '@storelog/domain/entries/nextEnding';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 
 /** Set-ups that are not in memory yet are read and parsed, which holds up other requests. */
 export const SETUPS_AT_A_TIME = 100;
@@ -44,12 +44,11 @@ export async function planSweep({ database, setups }: Context, now: number, stor
     .execute();
   const due: StoreSetup[] = [];
   const idle: string[] = [];
-  for (const some of chunksOf(stores, SETUPS_AT_A_TIME)) {
+  for await (const some of inSteps(stores, SETUPS_AT_A_TIME)) {
     for (const [index, setup] of (await setups.asStamped(database.queries, some)).entries()) {
       if (nextEnding(setup, some[index].swept_until) <= now) due.push(setup);
       else idle.push(setup.store.id);
     }
-    await nextTurn();
   }
   return { due: grouped(due), idle: chunksOf(idle, STEP.stores) };
 }

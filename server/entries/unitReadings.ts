@@ -1,15 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { datesFrom } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import { unitReadingsIn } from '@storelog/domain/entries/unitReadings';
 import type { Unit } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
-import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { recordsOf, type Queries } from '../database/tables';
 import { pagesListing } from './log';
 
-/** Other requests get a turn between these. */
 const PAGES_AT_A_TIME = 64;
 
 /**
@@ -40,9 +38,8 @@ export async function unitReadingsBetween(
 ): Promise<UnitReading[]> {
   const pages = new Set(await pagesListing(queries, unit.storeId, datesFrom(from, to)));
   const readings: UnitReading[][] = [];
-  for (const periods of chunksOf([...pages], PAGES_AT_A_TIME)) {
+  for await (const periods of inSteps([...pages], PAGES_AT_A_TIME)) {
     readings.push(unitReadingsIn(await unitItemsOn(queries, unit, periods), unit.id));
-    await nextTurn();
   }
   return readings
     .flat()

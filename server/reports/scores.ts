@@ -1,11 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { datesFrom } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
 import { COUNTS, NO_COUNTS, type Counts } from '@storelog/domain/entries/counts';
 import { isClosedThroughout } from '@storelog/domain/hours';
 import type { StoreScore } from '@storelog/domain/wire/scoreAnswers';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
 import { setupsByName } from './setupsByName';
@@ -16,7 +15,7 @@ const PAGES_AT_A_TIME = 4000;
 async function countsByStore(queries: Queries, dates: string[]): Promise<Map<string, Counts>> {
   const stores = await queries.selectFrom('stores').select('id').orderBy('id').execute();
   const counts = new Map<string, Counts>();
-  for (const some of chunksOf(stores, Math.ceil(PAGES_AT_A_TIME / dates.length))) {
+  for await (const some of inSteps(stores, Math.ceil(PAGES_AT_A_TIME / dates.length))) {
     const rows = await queries
       .selectFrom('pages')
       .select('store_id')
@@ -26,7 +25,6 @@ async function countsByStore(queries: Queries, dates: string[]): Promise<Map<str
       .groupBy('store_id')
       .execute();
     for (const { store_id, ...sums } of rows) counts.set(store_id, sums);
-    await nextTurn();
   }
   return counts;
 }

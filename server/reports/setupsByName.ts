@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { SETUPS_AT_A_TIME } from '../entries/sweepPlan';
 import { byName } from '../setup/summaries';
 
@@ -9,9 +8,8 @@ import { byName } from '../setup/summaries';
 export async function setupsByName({ database: { queries }, setups }: Context): Promise<StoreSetup[]> {
   const stores = await queries.selectFrom('stores').select(['id', 'setup_stamp']).orderBy('id').execute();
   const chain: StoreSetup[] = [];
-  for (const some of chunksOf(stores, SETUPS_AT_A_TIME)) {
+  for await (const some of inSteps(stores, SETUPS_AT_A_TIME)) {
     chain.push(...(await setups.asStamped(queries, some)));
-    await nextTurn();
   }
   return chain.sort((a, b) => byName.compare(a.store.name, b.store.name));
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { memoise } from '@storelog/domain/memoise';
 import type { CleaningTask, Unit } from '@storelog/domain/setup';
 import { nameKey } from '@storelog/domain/typed';
@@ -12,7 +11,8 @@ import type {
   UnitForManyBody,
 } from '@storelog/domain/wire/many';
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { ROWS_AT_A_TIME } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { Refusal } from '../http/Refusal';
 import { ITEM_NAMES, type Draft } from './Draft';
 import { editEach, naming, readSetups } from './manyStores';
@@ -36,10 +36,9 @@ export async function changeStores(context: Context, by: string, body: ManyStore
 /** The stores that have these units or tasks. */
 async function storesWith({ database: { queries } }: Context, list: ItemList, ids: string[]): Promise<string[]> {
   const storeIds = new Map<string, string>();
-  for (const some of chunksOf(ids, ROWS_AT_A_TIME)) {
+  for await (const some of inSteps(ids, ROWS_AT_A_TIME)) {
     const rows = await queries.selectFrom(list).select(['id', 'store_id']).where('id', 'in', some).execute();
     for (const { id, store_id } of rows) storeIds.set(id, store_id);
-    await nextTurn();
   }
   const unknown = ids.find((id) => !storeIds.has(id));
   if (!unknown) return [...storeIds.values()];

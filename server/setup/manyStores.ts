@@ -1,12 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CleaningTask, StoreSetup, Unit } from '@storelog/domain/setup';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
+import { inSteps } from '../database/steps';
 import { Refusal } from '../http/Refusal';
 import { Draft } from './Draft';
 import { editSetups } from './editSetups';
 
-/** Working on these holds up other requests, so they are few. */
 const STORES_AT_A_TIME = 50;
 
 /**
@@ -22,9 +20,8 @@ export async function readSetups(context: Context, field: string, storeIds?: str
   if (unknown) throw new Refusal('not_found', `There is no store with the ID ${unknown}.`, { field });
 
   const setups: StoreSetup[] = [];
-  for (const some of chunksOf(stores, STORES_AT_A_TIME)) {
+  for await (const some of inSteps(stores, STORES_AT_A_TIME)) {
     setups.push(...(await context.setups.asStamped(queries, some)));
-    await nextTurn();
   }
   return setups;
 }
@@ -51,9 +48,8 @@ export async function editEach(
   edit: (draft: Draft) => void,
 ): Promise<Draft[]> {
   async function editAll(drafts: Draft[]): Promise<Draft[]> {
-    for (const some of chunksOf(drafts, STORES_AT_A_TIME)) {
+    for await (const some of inSteps(drafts, STORES_AT_A_TIME)) {
       for (const draft of some) edit(draft);
-      await nextTurn();
     }
     return drafts;
   }

@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Insertable } from 'kysely';
 import { visitorKey } from '@storelog/domain/visitorSearch';
 import type { VisitDetail } from '@storelog/domain/wire/answers';
+import { letRequestsIn } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Database, Queries, Tables } from '../database/tables';
 import { visitDetails } from './read';
@@ -24,12 +24,6 @@ export async function addKeys(transaction: Queries, visits: VisitDetail[]): Prom
     .values(visits.map(keyRow))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-/** A request that came during a step takes one turn to be read, and another to be answered. */
-export async function letRequestsIn(): Promise<void> {
-  await nextTurn();
-  await nextTurn();
 }
 
 /** The first and last position of each stretch of the keys, with a break for other requests after each. */

@@ -2,10 +2,11 @@ import { agesFrom, retentionClockAt, trustedTime, type RetentionClock } from '@s
 import { DAY } from '@storelog/domain/time';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
+import { letRequestsIn } from '../database/steps';
 import type { Queries } from '../database/tables';
 import type { Outbox } from '../mail/Outbox';
 import { eraseVisitors } from './erase';
-import { keyStretches, letRequestsIn } from './keys';
+import { keyStretches } from './keys';
 import { visitsWithIds } from './read';
 
 /** A step holds up requests while it is worked out, so it is short. */
