@@ -5,7 +5,7 @@ import { blanked, starredOut } from '../database/blanked';
 import { withStoresLocked } from '../database/storeLock';
 import type { Database, Queries, Tables } from '../database/tables';
 import type { ItemRow } from './Ledger';
-import { stampItems } from './turnUrgent';
+import { stampItems } from './stampItems';
 
 type NotedReview = Tables['reviews'] & Pick<ItemRow, 'store_id' | 'date'>;
 

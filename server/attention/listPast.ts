@@ -6,10 +6,10 @@ import type { VisitPublic } from '@storelog/domain/visits';
 import type { LogItem } from '@storelog/domain/wire/log';
 import type { Context } from '../context';
 import { chunksOf } from '../database/batched';
+import { stampStores } from '../database/stamps';
 import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import { recordsOf, type Queries } from '../database/tables';
-import { randomId } from '../ids';
 import { mayBeTrouble, noteStories } from './noteStories';
 import { noteVisits } from './noteVisits';
 import { addReviews, selectReviewed } from './reviews';
@@ -79,7 +79,7 @@ async function listStore(context: Context, transaction: Queries, store: Store, p
     .where('store_id', '=', store.id)
     .where('listed_at', 'is not', null)
     .execute();
-  await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', store.id).execute();
+  await stampStores(transaction, [store.id]);
 }
 
 /** Lists the trouble from before an upgrade. It follows a sweep, can be cut short, and may run on several servers. */

@@ -12,7 +12,7 @@ import type { Queries, Tables } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { keptIn, rowsWithIds, type ItemRow } from './Ledger';
 import { reviewsOf, visitsOf } from './read';
-import { stampItems } from './turnUrgent';
+import { stampItems } from './stampItems';
 
 const REVIEWED_COLUMNS = ['id', 'store_id', 'kind', 'date', 'mark', 'reviewed_mark'] as const;
 

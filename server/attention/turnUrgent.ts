@@ -1,18 +1,11 @@
 import type { Context } from '../context';
-import { stampPages } from '../database/stamps';
 import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
-import type { Queries } from '../database/tables';
-import { Ledger, type ItemRow } from './Ledger';
+import { Ledger } from './Ledger';
+import { stampItems } from './stampItems';
 import { reworkRuns } from './unitItems';
 
 const STORES_AT_A_TIME = 10;
-
-/** For a change to items that came with no entry, so that open screens read them again. */
-export function stampItems(transaction: Queries, rows: Pick<ItemRow, 'store_id' | 'date'>[]): Promise<void> {
-  const changes = rows.map(({ store_id, date }) => ({ storeId: store_id, period: date }));
-  return stampPages(transaction, changes);
-}
 
 /** Tells screens and admins of the units left unread too long, and gives their number. The list itself goes by the clock. */
 export async function turnUrgent({ database, setups, now }: Context, stopping: AbortSignal): Promise<number> {

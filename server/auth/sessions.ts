@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
+import { stampStores } from '../database/stamps';
 import type { Queries } from '../database/tables';
 import type { Caller } from '../http/Caller';
 import { randomId } from '../ids';
@@ -50,7 +51,7 @@ export function startSession({ database, now }: Context, account: Account, devic
 /** Gives whether it was still there. */
 export async function deleteSession(transaction: Queries, tokenHash: string, storeId?: string): Promise<boolean> {
   // A request may be waiting on the stamp with this token. The store comes first, as when its password is changed.
-  if (storeId) await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', '=', storeId).execute();
+  if (storeId) await stampStores(transaction, [storeId]);
   const deleted = await transaction
     .deleteFrom('sessions')
     .where('token_hash', '=', tokenHash)

@@ -2,11 +2,11 @@ import { rewoundHistory } from '@storelog/domain/rewind';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { forgetEarlyEmails } from '../alerts';
 import type { Context } from '../context';
+import { stampSetups } from '../database/stamps';
 import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
+import { sweepAgainFrom } from '../database/sweepAgain';
 import type { Queries } from '../database/tables';
-import { sweepAgainFrom } from '../entries/sweep';
-import { randomId } from '../ids';
 import { rewindEmails } from '../mail/retries';
 import { rewindAttention } from './rewindAttention';
 import { rewindLog } from './rewindLog';
@@ -28,11 +28,7 @@ async function rewindEdits(
   if (history === item.history) return;
   const record = JSON.stringify({ ...item, history, ...('createdAt' in item && { createdAt: history[0].from }) });
   await transaction.updateTable(table).set({ record }).where('id', '=', item.id).execute();
-  await transaction
-    .updateTable('stores')
-    .set({ setup_stamp: randomId(), stamp: randomId() })
-    .where('id', '=', 'storeId' in item ? item.storeId : item.id)
-    .execute();
+  await stampSetups(transaction, ['storeId' in item ? item.storeId : item.id]);
 }
 
 /** Brings edits back from the future, and each store's sweep with them. */

@@ -5,10 +5,10 @@ import { selectReviewed, setReviewedMarks } from '../attention/reviews';
 import { reworkRuns } from '../attention/unitItems';
 import type { Context } from '../context';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { stampStores } from '../database/stamps';
 import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
-import { randomId } from '../ids';
 
 const STORES_AT_A_TIME = 10;
 
@@ -51,7 +51,7 @@ async function rewindTimes(transaction: Queries, storeIds: string[], now: number
   await update.set({ listed_at: now }).where('listed_at', '>', now).execute();
   // Any run that goes on is then given a new spell.
   await update.set({ urgent_from: 0, urgent_until: 0 }).where('urgent_until', '>', now).execute();
-  await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', 'in', storeIds).execute();
+  await stampStores(transaction, storeIds);
 }
 
 /** Brings back the times on items and reviews. It follows the rewind of the log, which has taken their false causes. */

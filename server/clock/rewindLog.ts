@@ -12,9 +12,9 @@ import type { SetupCache } from '../database/SetupCache';
 import { stampPages } from '../database/stamps';
 import { inSteps } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
+import { sweepAgainFrom } from '../database/sweepAgain';
 import type { Queries, Tables } from '../database/tables';
 import { changesBetween, keyOf, rowOf } from '../entries/OpenStories';
-import { sweepAgainFrom } from '../entries/sweep';
 import { receivedAfter } from './marks';
 
 const PAGES_AT_A_TIME = 25;

@@ -46,3 +46,17 @@ export async function stampPages(transaction: Queries, changes: PageChange[], ar
     .where('id', 'in', [...new Set(changes.map(({ storeId }) => storeId))])
     .execute();
 }
+
+/** For a change that is on no page. */
+export async function stampStores(transaction: Queries, storeIds: string[]): Promise<void> {
+  await transaction.updateTable('stores').set({ stamp: randomId() }).where('id', 'in', storeIds).execute();
+}
+
+/** For a change to a store, its units or its tasks. Every server and tablet then reads the set-up again. */
+export async function stampSetups(transaction: Queries, storeIds: string[]): Promise<void> {
+  await transaction
+    .updateTable('stores')
+    .set({ setup_stamp: randomId(), stamp: randomId() })
+    .where('id', 'in', storeIds)
+    .execute();
+}

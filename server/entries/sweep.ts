@@ -4,22 +4,11 @@ import { HOUR } from '@storelog/domain/time';
 import type { Context } from '../context';
 import { letRequestsIn } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
-import type { Queries } from '../database/tables';
 import { OpenStories } from './OpenStories';
 import { planSweep } from './sweepPlan';
 
 /** How far past its first ending a step goes, so that it is short even after an outage. */
 const LONGEST_STEP = 3 * HOUR;
-
-/** Has the next sweep look again at whatever ends from this instant on. */
-export async function sweepAgainFrom(transaction: Queries, storeIds: string[], instant: number): Promise<void> {
-  await transaction
-    .updateTable('stores')
-    .set({ swept_until: instant - 1 })
-    .where('id', 'in', storeIds)
-    .where('swept_until', '>=', instant)
-    .execute();
-}
 
 /** One short transaction, which takes these stores closer to `now`. */
 function sweepStep(context: Context, storeIds: string[], now: number): Promise<{ missed: number; reached: number }> {

@@ -1,26 +1,12 @@
-import { sql } from 'kysely';
 import { noteSetups } from '../attention/noteSetups';
 import type { Context } from '../context';
+import { stampSetups } from '../database/stamps';
 import { withStoresLocked } from '../database/storeLock';
+import { sweepAgainFrom } from '../database/sweepAgain';
 import type { Queries } from '../database/tables';
 import { found } from '../http/Refusal';
-import { randomId } from '../ids';
 import { Draft } from './Draft';
 import { saveChanges } from './saveChanges';
-
-/** New stamps tell every server and tablet. */
-async function stampSetups(transaction: Queries, storeIds: string[], now: number): Promise<void> {
-  await transaction
-    .updateTable('stores')
-    .set({
-      setup_stamp: randomId(),
-      stamp: randomId(),
-      // The edit can change what is owed from this instant on, even if a sweep by a faster clock has been past it.
-      swept_until: sql`case when swept_until < ${now} then swept_until else ${now - 1} end`,
-    })
-    .where('id', 'in', storeIds)
-    .execute();
-}
 
 /**
  * Locks the stores, lets `edit` change a draft of each, and saves all of that or none. The locks are taken in one
@@ -43,7 +29,9 @@ export function editSetups<Result>(
     const edited = changed.map(({ setup }) => setup);
     const editedIds = edited.map(({ store }) => store.id);
     await saveChanges(transaction, { by, at: now, changes: changed.flatMap(({ changes }) => changes) });
-    await stampSetups(transaction, editedIds, now);
+    await stampSetups(transaction, editedIds);
+    // The edit can change what is owed from this instant on, even if a sweep by a faster clock has been past it.
+    await sweepAgainFrom(transaction, editedIds, now);
     await noteSetups(transaction, edited, now);
     return result;
   });
