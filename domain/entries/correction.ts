@@ -4,7 +4,7 @@ import type { TempCheck } from '../records';
 import type { StoreSetup } from '../setup';
 import { DAY } from '../time';
 import type { EntryOf } from '../wire/entries';
-import type { LoggedEntry, LogItem, Verdict } from '../wire/log';
+import type { ListedEntry, LoggedEntry, LogItem, Verdict } from '../wire/log';
 import { filingBeside } from './filing';
 import { noteRefusal } from './reading';
 
@@ -13,6 +13,13 @@ export type LoggedReading = Extract<LoggedEntry, { kind: 'reading' | 'extra' }>;
 
 export function isReading(item: LogItem): item is LoggedReading {
   return item.kind === 'reading' || item.kind === 'extra';
+}
+
+export type ValuedEntry = Extract<ListedEntry, { kind: 'reading' | 'extra' | 'correction' }>;
+
+/** The `submissionId` of the reading that an entry is, or corrects. */
+export function readingIdOf(entry: ValuedEntry): string {
+  return entry.kind === 'correction' ? entry.of : entry.submissionId;
 }
 
 export function correctableUntil(reading: Pick<LoggedEntry, 'at'>): number {

@@ -20,10 +20,13 @@ export function taskFiling({ id, storeId, periodKey, taskId, taskName, frequency
 
 type Place = Omit<Verdict, 'refusal'>;
 
+/** Starts the `recordId` of an entry that begins a story of its own. */
+export const OWN_STORY = 'entry.';
+
 /** For an entry that is about no slot or period, and so begins a story of its own. */
 export function ownFiling({ submissionId, at }: Entry, store: StoreTimeline): Place {
   const localDate = storeDateAt(store, at);
-  return { storeId: store.id, period: localDate, recordId: `entry.${submissionId}`, localDate };
+  return { storeId: store.id, period: localDate, recordId: OWN_STORY + submissionId, localDate };
 }
 
 /** For an entry that joins another's story. */

@@ -1,13 +1,13 @@
 import { isOnTime } from '../clocks';
-import type { ListedEntry, LogItem } from '../wire/log';
-import { correctableUntil, type LoggedReading } from './correction';
+import type { LogItem } from '../wire/log';
+import { correctableUntil, readingIdOf, type LoggedReading, type ValuedEntry } from './correction';
 import { checkOf, entriesIn, readingsIn, type Reading } from './story';
 import { isRecheck } from './unitStates';
 import { bearsOnRun, correctionsFromUnsafe, endsRun, isUnsafe } from './unsafeRuns';
 
 /** One entry, as a reading's sheet tells it. */
 export interface Step {
-  entry: Extract<ListedEntry, { kind: 'reading' | 'extra' | 'correction' }>;
+  entry: ValuedEntry;
   /** It belongs to a later reading of the unit, which followed this one while the unit was unsafe. */
   follows: boolean;
   /** The value that a correction changed. */
@@ -43,7 +43,7 @@ function rechecksAfter(reading: Reading, ofUnit: Reading[]): Reading[] {
   return last < 0 ? later : later.slice(0, last + 1);
 }
 
-function stepOf(entry: Step['entry'], reading: Reading | undefined, recordId: string): Step {
+function stepOf(entry: ValuedEntry, reading: Reading | undefined, recordId: string): Step {
   const isCorrection = entry.kind === 'correction';
   const change = isCorrection && reading?.corrections.find(({ at, toC }) => at === entry.at && toC === entry.valueC);
   return {
@@ -64,7 +64,7 @@ export function accountOf(recordId: string, items: LogItem[]): ReadingAccount | 
   const told = [...own, ...own.flatMap((each) => rechecksAfter(each, ofUnit))];
   const steps = entriesIn(unitItems).flatMap((entry) => {
     if (!('valueC' in entry)) return [];
-    const about = entry.kind === 'correction' ? entry.of : entry.submissionId;
+    const about = readingIdOf(entry);
     const reading = told.find((each) => each.entry.submissionId === about && each.entry.recordId === entry.recordId);
     return reading || entry.recordId === recordId ? stepOf(entry, reading, recordId) : [];
   });

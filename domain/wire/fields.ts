@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { isDate } from '../calendar';
 import { COLDEST_C, HOTTEST_C } from '../readings';
 import { hasLetter, isBlank, readAddress, readLine, readText, UNFINISHED_DATE } from '../typed';
-import { withMinusSign } from '../wording';
+import { countText, withMinusSign } from '../wording';
 
 export const LIMITS = {
   requestBytes: 256 * 1024,
@@ -39,7 +39,7 @@ export function typedText(label: string, longest: number, read: (text: string) =
     .transform(read)
     .refine(
       (text) => [...text].length <= longest,
-      () => ({ message: `${label} can be at most ${longest.toLocaleString('en')} characters` }),
+      () => ({ message: `${label} can be at most ${countText(longest)} characters` }),
     );
 }
 

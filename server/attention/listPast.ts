@@ -1,4 +1,5 @@
 import { startsOpenOnUpgrade, UPGRADE_REVIEW } from '@storelog/domain/attention/reviews';
+import { OWN_STORY } from '@storelog/domain/entries/filing';
 import { firstDateOf } from '@storelog/domain/entries/pages';
 import { storiesIn, type Story } from '@storelog/domain/entries/story';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
@@ -42,7 +43,7 @@ async function troubledStories(queries: Queries, storeId: string, periods: strin
       row.or([
         row('submission_id', 'is', null),
         row('other_date', 'is not', null),
-        row('record_id', 'like', 'entry.%'),
+        row('record_id', 'like', `${OWN_STORY}%`),
       ]),
     );
   const rows = await onPages

@@ -1,10 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { NEWS_FOR } from '@storelog/domain/attention/alerts';
 import { shownTrouble, type Surroundings } from '@storelog/domain/attention/shown';
 import type { Trouble } from '@storelog/domain/attention/trouble';
 import { addDays } from '@storelog/domain/calendar';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Store } from '@storelog/domain/setup';
-import { DAY, localDateAt } from '@storelog/domain/time';
+import { localDateAt } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
 import type { AttentionItem, Review } from '@storelog/domain/wire/attention';
 import type { Context } from '../context';
@@ -110,10 +111,10 @@ export function standingMisses(
     .selectFrom('attention')
     .select(['id as itemId', 'store_id as storeId', 'until as at'])
     .where('state', 'in', STANDING)
-    .where('date', '>=', addDays(localDateAt('UTC', now - DAY), -1))
+    .where('date', '>=', addDays(localDateAt('UTC', now - NEWS_FOR), -1))
     .where('kind', '=', 'missed_checks')
     .where('listed_at', '<=', listedBy)
-    .where('until', '>=', now - DAY)
+    .where('until', '>=', now - NEWS_FOR)
     .orderBy('id')
     .execute();
 }

@@ -2,6 +2,7 @@ import { UnitLog } from '@storelog/domain/attention/UnitLog';
 import { runsOn } from '@storelog/domain/attention/unsafe';
 import { addDays, datesFrom } from '@storelog/domain/calendar';
 import { earliestTime } from '@storelog/domain/clocks';
+import { OWN_STORY } from '@storelog/domain/entries/filing';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
 import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
@@ -33,7 +34,7 @@ class UnitPages {
         .selectFrom('entries')
         .where('store_id', '=', this.storeId)
         // A slot's id starts with its unit's, and an extra reading may be of any unit.
-        .where((row) => row.or([...this.unitIds, 'entry.'].map((start) => row('record_id', 'like', `${start}%`))));
+        .where((row) => row.or([...this.unitIds, OWN_STORY].map((start) => row('record_id', 'like', `${start}%`))));
       const elsewhere = await ofUnits.select('period').distinct().where('other_date', 'in', dates).execute();
       const periods = [...dates, ...elsewhere.map(({ period }) => period)].filter((each) => !this.periods.has(each));
       for (const date of dates) this.dates.add(date);

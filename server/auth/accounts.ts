@@ -33,6 +33,10 @@ export function adminAccount(login: string, passwordHash: string): Account {
   return { login, role: 'admin', store_id: null, password_hash: passwordHash };
 }
 
+export function storeAccount(storeId: string, passwordHash: string): Account {
+  return { login: storeId, role: 'store', store_id: storeId, password_hash: passwordHash };
+}
+
 export function adminAdded(login: string): Changed {
   return { kind: 'admin', storeId: null, name: login, before: null, after: {} };
 }

@@ -1,5 +1,6 @@
 import { datesFrom } from '@storelog/domain/calendar';
 import type { DateRange } from '@storelog/domain/dateSpans';
+import { OWN_STORY } from '@storelog/domain/entries/filing';
 import { unitReadingsIn } from '@storelog/domain/entries/unitReadings';
 import type { Unit } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
@@ -25,7 +26,7 @@ async function unitItemsOn(queries: Queries, { id, storeId }: Unit, periods: str
   const extras = onPages
     .where('record_id', '>', 'entry')
     .where('record_id', '<', 'ents')
-    .where('record_id', 'like', 'entry.%')
+    .where('record_id', 'like', `${OWN_STORY}%`)
     .where('record', 'like', `%${id}%`);
   return recordsOf((await checks.unionAll(extras).execute()).sort((a, b) => a.arrival - b.arrival));
 }

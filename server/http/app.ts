@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { constants } from 'node:zlib';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
+import { countText } from '@storelog/domain/wording';
 import {
   fastify,
   LogController,
@@ -56,10 +57,7 @@ async function readBody(_request: FastifyRequest, bytes: Buffer): Promise<unknow
 function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413)
-    return new Refusal(
-      'too_large',
-      `A request can be at most ${(request.routeOptions.bodyLimit / 1024).toLocaleString('en')} KB.`,
-    );
+    return new Refusal('too_large', `A request can be at most ${countText(request.routeOptions.bodyLimit / 1024)} KB.`);
   if (error.code === 'FST_ERR_MAX_PARAM_LENGTH') return new Refusal('invalid', 'The id is too long.', { field: 'id' });
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : null;
 }

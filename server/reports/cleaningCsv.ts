@@ -1,5 +1,6 @@
-import { mondayOfWeek, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
+import { weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
+import { firstDateOf } from '@storelog/domain/entries/pages';
 import { cleaningIn } from '@storelog/domain/entries/story';
 import type { CleaningRecord } from '@storelog/domain/records';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
@@ -22,7 +23,7 @@ export const CLEANING_CSV: CsvLayout<CleaningRecord> = {
   timeOf: (record, store) => record.doneAt ?? periodByKey(store, record.periodKey).endsAt,
   columns: {
     Period: (record) => record.periodKey,
-    'First day': (record) => mondayOfWeek(record.periodKey) ?? record.periodKey,
+    'First day': (record) => firstDateOf(record.periodKey),
     Task: (record) => record.taskName,
     Frequency: (record) => FREQUENCY_NAMES[record.frequency],
     Status: statusCell,

@@ -16,9 +16,7 @@ import {
 } from '@storelog/domain/wire/setup';
 import { parsed, Refusal } from '../http/Refusal';
 import { randomId } from '../ids';
-import type { ItemList, SavedChange } from './saveChanges';
-
-export const ITEM_NAMES: Record<ItemList, string> = { units: 'unit', tasks: 'task' };
+import { ITEM_NAMES, type ItemList, type SavedChange } from './saveChanges';
 
 /** What a store from before opening hours has in effect. */
 const NO_HOURS = { openingHours: null, closedDates: [] };

@@ -14,9 +14,9 @@ import type { Context } from '../context';
 import { ROWS_AT_A_TIME } from '../database/batched';
 import { inSteps } from '../database/steps';
 import { Refusal } from '../http/Refusal';
-import { ITEM_NAMES, type Draft } from './Draft';
+import type { Draft } from './Draft';
 import { editEach, naming, readSetups } from './manyStores';
-import type { ItemList } from './saveChanges';
+import { ITEM_NAMES, type ItemList } from './saveChanges';
 
 function countsOf(drafts: Draft[], chosen: number, isPreview?: boolean): ManyChanged {
   const changed = drafts.reduce((sum, { changes }) => sum + changes.length, 0);

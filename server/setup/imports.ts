@@ -2,7 +2,7 @@ import type { StoreSetup } from '@storelog/domain/setup';
 import { isReplaceable } from '@storelog/domain/storeList/passwords';
 import type { AnswerOf } from '@storelog/domain/wire/api';
 import type { ImportBody, ImportOutcome, ImportRow } from '@storelog/domain/wire/imports';
-import { hashPassword, saveAccount } from '../auth/accounts';
+import { hashPassword, saveAccount, storeAccount } from '../auth/accounts';
 import { digestOf } from '../auth/sessions';
 import { logChanges, newPassword } from '../changes/logChanges';
 import type { Context } from '../context';
@@ -10,7 +10,7 @@ import type { Queries, Tables } from '../database/tables';
 import { Refusal } from '../http/Refusal';
 import { randomCode } from '../ids';
 import { importedStores } from './knownStores';
-import { addStore, storeAccount, storeToCopy } from './stores';
+import { addStore, storeToCopy } from './stores';
 
 /** One row on its way in. */
 interface Arrival extends Pick<ImportBody, 'runId' | 'evenHandedOver'> {

@@ -6,6 +6,8 @@ import type { Queries } from '../database/tables';
 
 export type ItemList = 'units' | 'tasks';
 
+export const ITEM_NAMES = { stores: 'store', units: 'unit', tasks: 'task' } as const;
+
 /** One store, unit or task that is made or changed. */
 export interface SavedChange {
   list: 'stores' | ItemList;
@@ -46,10 +48,8 @@ async function updateRecords(transaction: Queries, list: SavedChange['list'], ch
   }
 }
 
-const KINDS = { stores: 'store', units: 'unit', tasks: 'task' } as const;
-
 function asLogged({ list, storeId, before, after, hasNewPassword }: SavedChange): Changed[] {
-  const changed: Changed = { kind: KINDS[list], storeId, name: after.name, before, after };
+  const changed: Changed = { kind: ITEM_NAMES[list], storeId, name: after.name, before, after };
   return hasNewPassword ? [changed, newPassword(after.name, storeId)] : [changed];
 }
 

@@ -1,7 +1,7 @@
 import type { CleaningTask, Store, StoreSetup, Unit } from '@storelog/domain/setup';
 import { newStore } from '@storelog/domain/storeEdits';
 import type { StoreCreateBody, StoreEditBody } from '@storelog/domain/wire/setup';
-import { hashPassword, saveAccount, type Account } from '../auth/accounts';
+import { hashPassword, saveAccount, storeAccount } from '../auth/accounts';
 import type { Context } from '../context';
 import type { Queries } from '../database/tables';
 import { found, Refusal } from '../http/Refusal';
@@ -12,10 +12,6 @@ import { editSetup } from './editSetups';
 import { saveChanges, type ItemList, type SavedChange } from './saveChanges';
 
 const STORE_ID_LENGTH = 6;
-
-export function storeAccount(storeId: string, passwordHash: string): Account {
-  return { login: storeId, role: 'store', store_id: storeId, password_hash: passwordHash };
-}
 
 async function insertStore(transaction: Queries, body: StoreCreateBody, now: number): Promise<Store> {
   const { id = randomCode(STORE_ID_LENGTH), name, timeZone, notifyEmail, active, openingHours, closedDates } = body;

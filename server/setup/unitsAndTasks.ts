@@ -3,9 +3,9 @@ import type { TaskCreateBody, TaskEditBody, UnitCreateBody, UnitEditBody } from 
 import type { Context } from '../context';
 import { found } from '../http/Refusal';
 import { createOnce } from './createOnce';
-import { ITEM_NAMES, type Draft } from './Draft';
+import type { Draft } from './Draft';
 import { editSetup } from './editSetups';
-import type { ItemList } from './saveChanges';
+import { ITEM_NAMES, type ItemList } from './saveChanges';
 
 function createItem<Item>(
   context: Context,

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { countText } from '../../wording';
 import { ATTENTION_KINDS, ATTENTION_STATES, attentionPage } from '../attention';
 import { checkDateRange } from '../dateRange';
 import { asText, calendarDate, choice, explanation, optional } from '../fields';
@@ -38,7 +39,7 @@ const reviewBody = z.object({
   ids: z
     .array(itemIdRule, { message: 'ids must be a list' })
     .min(1, 'Choose at least one item')
-    .max(MOST_REVIEWED_AT_ONCE, `Review at most ${MOST_REVIEWED_AT_ONCE.toLocaleString('en')} items at once`),
+    .max(MOST_REVIEWED_AT_ONCE, `Review at most ${countText(MOST_REVIEWED_AT_ONCE)} items at once`),
   note: reviewNoteRule,
   seen: z
     .record(z.number().int().min(1))

@@ -1,3 +1,4 @@
+import type { ValuedEntry } from '@storelog/domain/entries/correction';
 import { html } from 'hono/html';
 import { allReviewsOf, UPGRADE_REVIEW } from '@storelog/domain/attention/reviews';
 import { itemLine } from '@storelog/domain/attention/wording';
@@ -11,7 +12,7 @@ import { counted, rangeText } from '@storelog/domain/wording';
 import { fullDate, moment } from './dates';
 import type { Day } from './day';
 import { around, joined, table, tableHead, typed, type Html } from './markup';
-import { entryLine, entryNotes, unitStory, type ValuedEntry } from './unitStory';
+import { entryLine, entryNotes, unitStory } from './unitStory';
 
 interface Exception {
   /** `reading` and `cleaning` are those that head office is not asked to review. */

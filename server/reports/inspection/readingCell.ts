@@ -4,7 +4,7 @@ import { memoise } from '@storelog/domain/memoise';
 import { excursionOf, type Measured } from '@storelog/domain/readings';
 import { storeTimeAt, type SafeRange, type Store } from '@storelog/domain/setup';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
-import { withMinusSign } from '@storelog/domain/wording';
+import { degreesText } from '@storelog/domain/wording';
 import { isLate, LATE_SIGN } from './arrivals';
 import { signed, type Initials } from './initials';
 import type { Html } from './markup';
@@ -54,10 +54,6 @@ export function readingCellOf(reading: UnitReading, store: Store): ReadingCell {
   };
 }
 
-export function figure(valueC: number): string {
-  return withMinusSign(valueC.toFixed(1));
-}
-
 function dataMarkup(value: string | number, text: string): Html {
   return html`<data value="${value}">${text}</data>`;
 }
@@ -66,7 +62,7 @@ function dataMarkup(value: string | number, text: string): Html {
 export function valueMarkup({ valueC, noReading }: Measured, range: SafeRange, degrees = ''): Html {
   const excursion = valueC === null ? null : excursionOf(valueC, range);
   const sign = excursion ? EXCURSION_SIGNS[excursion] : '';
-  const text = noReading ? NO_READING_NAMES[noReading] : `${sign}${figure(valueC!)}${degrees}`;
+  const text = noReading ? NO_READING_NAMES[noReading] : `${sign}${degreesText(valueC!)}${degrees}`;
   const data = dataMarkup(noReading ?? valueC!, text);
   return excursion || noReading === 'out_of_order' ? html`<mark>${data}</mark>` : data;
 }
@@ -74,7 +70,7 @@ export function valueMarkup({ valueC, noReading }: Measured, range: SafeRange, d
 export const MISSED = html`<b>✕ Missed</b>`;
 
 // A grid has up to a third of a million cells, but few distinct values and times.
-const safeMarkup = memoise((valueC: number) => dataMarkup(valueC, figure(valueC)));
+const safeMarkup = memoise((valueC: number) => dataMarkup(valueC, degreesText(valueC)));
 const timeMarkup = memoise((time: string) => html`<time>${time}</time>`);
 
 export function readingMarkup(cell: ReadingCell, initials: Initials): Html {
@@ -82,7 +78,7 @@ export function readingMarkup(cell: ReadingCell, initials: Initials): Html {
   const { valueC, outOfRange, firstC, setAside, isLate: late } = cell;
   const place = setAside ? 'setAside' : cell.kind === 'extra' ? 'extra' : 'check';
   const classes = place + (outOfRange ? ' unsafe' : '') + (firstC === null ? '' : ' corrected') + (late ? ' late' : '');
-  const first = firstC !== null && html`<s>${figure(firstC)}</s> `;
+  const first = firstC !== null && html`<s>${degreesText(firstC)}</s> `;
   const value = valueC === null || outOfRange ? valueMarkup(cell, cell) : safeMarkup(valueC);
   const [time, who] = [timeMarkup(cell.time), signed(cell.staffName!, initials)];
   const aside = setAside && html` <i>set aside</i>`;

@@ -1,3 +1,4 @@
+import { countText } from '@storelog/domain/wording';
 import { html } from 'hono/html';
 import { UPGRADE_REVIEW } from '@storelog/domain/attention/reviews';
 import type { Count, Counts } from '@storelog/domain/entries/counts';
@@ -23,7 +24,7 @@ const UNIT_COLUMNS = {
 const NOTHING_OWED = '–';
 
 function headlines({ counts, visits }: Findings, attention: AttentionItem[]): Html {
-  const count = (name: Count): Html => html`<span data-count="${name}">${counts[name].toLocaleString('en')}</span>`;
+  const count = (name: Count): Html => html`<span data-count="${name}">${countText(counts[name])}</span>`;
   // No person looked at what an upgrade listed as past.
   const toReview = attention.filter(({ review }) => review?.by !== UPGRADE_REVIEW.by);
   const reviewed = toReview.filter(({ review }) => review).length;
@@ -64,7 +65,7 @@ function headlines({ counts, visits }: Findings, attention: AttentionItem[]): Ht
 
 function unitCounts(counts: Counts): Html[] {
   return (Object.keys(UNIT_COLUMNS) as Count[]).map(
-    (name) => html`<td data-count="${name}">${counts[name].toLocaleString('en')}</td>`,
+    (name) => html`<td data-count="${name}">${countText(counts[name])}</td>`,
   );
 }
 

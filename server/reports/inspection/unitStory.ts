@@ -1,3 +1,4 @@
+import { readingIdOf, type ValuedEntry } from '@storelog/domain/entries/correction';
 import { html } from 'hono/html';
 import { readingsIn } from '@storelog/domain/entries/story';
 import { isRecheck } from '@storelog/domain/entries/unitStates';
@@ -11,13 +12,6 @@ import { moment } from './dates';
 import type { UnitDay } from './day';
 import { joined, typed, type Html } from './markup';
 import { valueMarkup } from './readingCell';
-
-export type ValuedEntry = Extract<ListedEntry, { kind: 'reading' | 'extra' | 'correction' }>;
-
-/** The `submissionId` of the reading that an entry is, or corrects. */
-function readingIdOf(entry: ValuedEntry): string {
-  return entry.kind === 'correction' ? entry.of : entry.submissionId;
-}
 
 function rechecksIn({ items, readings }: UnitDay): string[] {
   const all = readings.some(({ kind }) => kind === 'extra') ? readingsIn(items) : [];
