@@ -10,7 +10,7 @@ export interface MissedCheck {
   at: number;
 }
 
-export type MissedTask = ItemOf<'missed_cleaning'>['tasks'][number] & { at: number };
+type MissedTask = ItemOf<'missed_cleaning'>['tasks'][number] & { at: number };
 
 interface Place {
   storeId: string;
@@ -43,7 +43,7 @@ export type ListedTrouble = Place &
     | { kind: 'set_aside'; causes: ItemOf<'set_aside'>['entries'] }
   );
 
-export interface CardTrouble extends Place {
+interface CardTrouble extends Place {
   kind: 'expired_card';
   visitId: string;
   at: number;

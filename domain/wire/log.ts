@@ -33,7 +33,7 @@ const verdict = filing.extend({
 });
 export type Verdict = z.output<typeof verdict>;
 
-export const loggedEntry = entryBody.and(
+const loggedEntry = entryBody.and(
   verdict.extend({ receivedAt, clockCorrectionMs: z.number().int().describe("What was added to the tablet's time") }),
 );
 export type LoggedEntry = z.output<typeof loggedEntry>;
@@ -47,7 +47,7 @@ export const listedEntry = loggedEntry.and(
 );
 export type ListedEntry = z.output<typeof listedEntry>;
 
-export const missedMark = filing.extend({ kind: z.literal('missed'), deviceId: text, receivedAt });
+const missedMark = filing.extend({ kind: z.literal('missed'), deviceId: text, receivedAt });
 export type MissedMark = z.output<typeof missedMark>;
 
 export const logItem = z.union([loggedEntry, missedMark]);

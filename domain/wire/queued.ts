@@ -6,7 +6,7 @@ import { emailAddress, isDeliverable, optional, requiredText, type Rule } from '
 // mend the input. The server judges a tablet's entry by these, which also take all that any released form let through.
 
 /** Stands for text that was typed but has nothing visible in it. */
-export const LEFT_BLANK = '(left blank)';
+const LEFT_BLANK = '(left blank)';
 
 function isUntyped(text: string): boolean {
   return text.trim() === '';

@@ -71,7 +71,7 @@ async function noteCauses(ledger: Ledger, setups: StoreSetup[], changes: StoryCh
   }
 }
 
-export async function setupsOf(queries: Queries, setups: SetupCache, storeIds: string[]): Promise<StoreSetup[]> {
+async function setupsOf(queries: Queries, setups: SetupCache, storeIds: string[]): Promise<StoreSetup[]> {
   const stores = await queries
     .selectFrom('stores')
     .select(['id', 'setup_stamp'])

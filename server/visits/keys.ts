@@ -13,7 +13,7 @@ import { visitDetails } from './read';
 const KEYS_AT_A_TIME = 10_000;
 const PAST_VISITS_AT_A_TIME = 100;
 
-export function keyRow({ public: visit, private: details }: VisitDetail): Insertable<Tables['visitor_keys']> {
+function keyRow({ public: visit, private: details }: VisitDetail): Insertable<Tables['visitor_keys']> {
   const key = visitorKey({ phone: '', email: '', ...visit, ...details });
   return { visit_id: visit.id, in_at: visit.inAt, erased: Number(visit.erased && !visit.name), ...key };
 }

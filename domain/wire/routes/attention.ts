@@ -31,7 +31,7 @@ const attentionQuery = z
   .superRefine(checkDateRange);
 export type AttentionQuery = z.output<typeof attentionQuery>;
 
-export const itemIdRule = asText('An id').regex(/^[\w.-]{1,200}$/, 'That is not the id of an item');
+const itemIdRule = asText('An id').regex(/^[\w.-]{1,200}$/, 'That is not the id of an item');
 
 export const reviewNoteRule = optional(explanation('Note'));
 

@@ -16,7 +16,7 @@ export interface TargetMark {
 }
 
 /** Beside the database and not in it, so that the release that wrote it can still open it. */
-export function markFileOf(file: string): string {
+function markFileOf(file: string): string {
   return `${file}.copied`;
 }
 
