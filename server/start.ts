@@ -57,9 +57,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+/** A chain's tablets connect together after a restart. Past Node's own 511, each is put off for a second or more. */
+const WAITING_CONNECTIONS = 4096;
+
 async function listen(app: FastifyInstance, { host, port }: ServerOptions): Promise<string> {
   await explained(
-    () => app.listen({ host, port }),
+    () => app.listen({ host, port, backlog: WAITING_CONNECTIONS }),
     (cause) =>
       cause.includes('EADDRINUSE')
         ? `Port ${port} is in use. Stop the program that has it, or set PORT to another.`
