@@ -16,10 +16,12 @@ interface DayReviewsProps {
   date: string;
   view: RecordView;
   review: Review;
+  /** The page already says that a read failed. */
+  hasProblem: boolean;
 }
 
 /** The day's items in Needs attention: each with its reviews, and a way to review one that is open. */
-export function DayReviews({ storeId, date, view, review }: DayReviewsProps): ReactElement {
+export function DayReviews({ storeId, date, view, review, hasProblem }: DayReviewsProps): ReactElement {
   const { isTablet } = useWindowSize();
   const { currentData, error } = useDayAttentionQuery({ storeId, date });
   const items = (currentData?.items ?? []).filter(({ kind }) => ['All', 'Trouble', VIEW_OF_KIND[kind]].includes(view));
@@ -45,7 +47,7 @@ export function DayReviews({ storeId, date, view, review }: DayReviewsProps): Re
           )}
         </View>
       ))}
-      <Problem message={error?.message} />
+      {!hasProblem && <Problem message={error?.message} />}
       <ReviewDialog review={review} items={items} />
     </View>
   );

@@ -61,7 +61,11 @@ export function RecordList({
         items={views?.[view] ?? []}
         onOpen={setOpened}
         empty={views ? <Empty icon="event-note" title={NOTHING_IN[view]} /> : loading}
-        footer={views && !locked ? <DayReviews storeId={store.id} date={date} view={view} review={review} /> : null}
+        footer={
+          views && !locked ? (
+            <DayReviews storeId={store.id} date={date} view={view} review={review} hasProblem={problem !== undefined} />
+          ) : null
+        }
         visitRow={(visit) => (
           <VisitRow visit={visit} store={store} date={date} onPress={() => onOpenVisit(visit.id)}>
             <EmailPill visit={visit} />
