@@ -50,13 +50,7 @@ export function ChainTrouble(): ReactElement {
             <Txt variant="row" className="shrink">
               Needs attention
             </Txt>
-            {total !== '' && (
-              <View className="rounded-full bg-action px-3 py-1">
-                <Txt variant="small" tone="onaction">
-                  {total}
-                </Txt>
-              </View>
-            )}
+            {total !== '' && <Pill solid tone="action" label={total} />}
           </View>
           <Txt variant="label" tone={tone} numberOfLines={1}>
             {text}
