@@ -1,9 +1,9 @@
+import { momentText } from '@storelog/domain/dateWording';
 import { valueText } from '@storelog/domain/entries/wording';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import type { UnitReading } from '@storelog/domain/wire/unitReadings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { momentText } from '../../theme/format';
 import { IconButton } from '../primitives/IconButton';
 import { Txt } from '../primitives/Txt';
 import { excursionText, valueTone } from '../records/readingLook';

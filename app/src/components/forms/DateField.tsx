@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { deviceDate, deviceNoon } from '@storelog/domain/calendar';
+import { dayText } from '@storelog/domain/dateWording';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { dayText } from '../../theme/format';
 import { Button } from '../primitives/Button';
 import type { DateFieldProps } from './DateFieldProps';
 import { Dialog } from '../primitives/Dialog';

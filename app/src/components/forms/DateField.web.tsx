@@ -1,9 +1,9 @@
 import { isDate } from '@storelog/domain/calendar';
+import { longDayText } from '@storelog/domain/dateWording';
 import { readDate, UNFINISHED_DATE } from '@storelog/domain/typed';
 import { useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { COLOURS } from '../../theme/colours';
-import { longDayText } from '../../theme/format';
 import { RADII } from '../../theme/sizes';
 import { FONTS } from '../../theme/type';
 import { IconButton } from '../primitives/IconButton';

@@ -1,8 +1,8 @@
 import type { DateRange } from '@storelog/domain/dateSpans';
+import { dayText } from '@storelog/domain/dateWording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateChoice, DateOption } from '../../hooks/useDateChoice';
-import { dayText } from '../../theme/format';
 import { Segments } from '../primitives/Segments';
 import { DateRangeFields } from './DateRangeFields';
 

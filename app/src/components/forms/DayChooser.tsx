@@ -1,8 +1,8 @@
 import { addDays, datesFrom, isDate, mondayOf, WEEKDAYS } from '@storelog/domain/calendar';
+import { longDayText } from '@storelog/domain/dateWording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { longDayText } from '../../theme/format';
 import { DateField } from './DateField';
 import { IconButton } from '../primitives/IconButton';
 import { Tappable } from '../primitives/Tappable';

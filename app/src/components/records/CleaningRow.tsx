@@ -1,3 +1,4 @@
+import { whenText } from '@storelog/domain/dateWording';
 import { isLate, type CleaningLine } from '@storelog/domain/statuses';
 import { WEEKDAYS } from '@storelog/domain/calendar';
 import { owesCleaning } from '@storelog/domain/cleaning';
@@ -7,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useIsUnsent } from '../../hooks/useIsUnsent';
 import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { whenText } from '../../theme/format';
 import { ListRow } from '../primitives/ListRow';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';

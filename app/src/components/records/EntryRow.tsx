@@ -1,9 +1,9 @@
+import { dayText, whenText } from '@storelog/domain/dateWording';
 import { checkTimeOf, KIND_NAMES, SET_ASIDE_REASONS, subjectOf, valueText } from '@storelog/domain/entries/wording';
 import type { Cell } from '@storelog/domain/grid';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
 import type { ListedEntry } from '@storelog/domain/wire/log';
 import type { ReactElement } from 'react';
-import { dayText, whenText } from '../../theme/format';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';
 import { excursionText, valueTone } from './readingLook';

@@ -1,8 +1,8 @@
+import { whenText } from '@storelog/domain/dateWording';
 import type { Corrected } from '@storelog/domain/entries/correction';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import { celsiusText } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
-import { whenText } from '../../theme/format';
 import { Txt } from '../primitives/Txt';
 
 interface ReadingNotesProps {

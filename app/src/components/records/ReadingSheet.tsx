@@ -1,3 +1,4 @@
+import { dayText } from '@storelog/domain/dateWording';
 import { isReading, type LoggedReading } from '@storelog/domain/entries/correction';
 import { accountOf, canCorrect } from '@storelog/domain/entries/readingAccount';
 import { checkTimeOf, KIND_NAMES, subjectOf } from '@storelog/domain/entries/wording';
@@ -6,7 +7,6 @@ import type { LoggedEntry, LogItem } from '@storelog/domain/wire/log';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOpenUnitHistory } from '../../hooks/useOpenUnitHistory';
-import { dayText } from '../../theme/format';
 import { Button } from '../primitives/Button';
 import { Pill } from '../primitives/Pill';
 import { SheetHeading } from '../primitives/SheetHeading';

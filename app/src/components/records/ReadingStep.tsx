@@ -1,3 +1,4 @@
+import { dayText, momentText, whenText } from '@storelog/domain/dateWording';
 import type { Step } from '@storelog/domain/entries/readingAccount';
 import { checkTimeOf, REFUSALS, valueText } from '@storelog/domain/entries/wording';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
@@ -5,7 +6,6 @@ import { celsiusText } from '@storelog/domain/wording';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsUnsent } from '../../hooks/useIsUnsent';
-import { dayText, momentText, whenText } from '../../theme/format';
 import { Icon } from '../primitives/Icon';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';

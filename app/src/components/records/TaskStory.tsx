@@ -1,9 +1,9 @@
+import { momentText } from '@storelog/domain/dateWording';
 import { taskStepText } from '@storelog/domain/entries/taskSteps';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import type { CleaningLine } from '@storelog/domain/statuses';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { momentText } from '../../theme/format';
 import { Txt } from '../primitives/Txt';
 
 interface TaskStoryProps {

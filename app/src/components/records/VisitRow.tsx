@@ -1,3 +1,4 @@
+import { momentText } from '@storelog/domain/dateWording';
 import { storeDateAt, type StoreTimeline } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
@@ -6,7 +7,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { momentText } from '../../theme/format';
 import { ListRow } from '../primitives/ListRow';
 import { Pill } from '../primitives/Pill';
 import { Txt } from '../primitives/Txt';

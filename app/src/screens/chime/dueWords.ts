@@ -1,9 +1,9 @@
 import { lastCallOf } from '@storelog/domain/chime';
+import { momentText } from '@storelog/domain/dateWording';
 import { storeTimeAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import { counted } from '@storelog/domain/wording';
 import type { UnloggedNow } from '../../hooks/useUnlogged';
-import { momentText } from '../../theme/format';
 import { openingText, STORE_CLOSED } from '../temperatures/closedWords';
 
 export interface DueWords {

@@ -1,3 +1,4 @@
+import { dayText } from '@storelog/domain/dateWording';
 import type { CleaningLine } from '@storelog/domain/statuses';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
@@ -9,7 +10,6 @@ import { SheetHeading } from '../../components/primitives/SheetHeading';
 import { SlidingSheet } from '../../components/primitives/SlidingSheet';
 import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { dayText } from '../../theme/format';
 import { TaskForm } from './TaskForm';
 import { TaskMethod } from './TaskMethod';
 import type { Saved } from './useTaskForm';

@@ -1,4 +1,5 @@
 import { periodByKey, periodKeysShownOn, type Period } from '@storelog/domain/cleaning';
+import { dayText } from '@storelog/domain/dateWording';
 import { entriesIn, storiesIn } from '@storelog/domain/entries/story';
 import { identityOf } from '@storelog/domain/entries/verdict';
 import type { Cell, Round, UnitDay } from '@storelog/domain/grid';
@@ -8,7 +9,6 @@ import { cleaningLines, progressOf, type CleaningLine } from '@storelog/domain/s
 import { wasOnSiteOn, type VisitPublic } from '@storelog/domain/visits';
 import type { ListedEntry, LogItem } from '@storelog/domain/wire/log';
 import { counted } from '@storelog/domain/wording';
-import { dayText } from '../../theme/format';
 
 /** One row of a day's list. */
 export type DayItem = { key: string } & (

@@ -1,3 +1,4 @@
+import { dayText } from '@storelog/domain/dateWording';
 import { storeDateAt, storeTimeAt, type Store } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { Button } from '../../components/primitives/Button';
 import { useAppDispatch } from '../../hooks/useApp';
 import { useNow } from '../../hooks/useNow';
 import { takeServerTime } from '../../state/connection';
-import { dayText } from '../../theme/format';
 import { Banner } from './Banner';
 
 interface ClockBannerProps {

@@ -1,5 +1,6 @@
 import { PortalHost } from '@gorhom/portal';
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { dayText } from '@storelog/domain/dateWording';
 import { storeDateAt, storeTimeAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { useNow } from '../../hooks/useNow';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { TabletRoutes } from '../../navigation/routes';
 import { selectSetup } from '../../state/selectors';
-import { dayText } from '../../theme/format';
 import { titleVariantFor } from '../../theme/type';
 import { ChimeButton } from '../chime/ChimeButton';
 import { DueNotice } from '../chime/DueNotice';

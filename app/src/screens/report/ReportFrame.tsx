@@ -1,8 +1,8 @@
+import { longDayText } from '@storelog/domain/dateWording';
 import { printAsync } from 'expo-print';
 import { useImperativeHandle, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Empty } from '../../components/primitives/Empty';
-import { longDayText } from '../../theme/format';
 import type { ReportFrameProps } from './ReportFrameProps';
 
 /** In points. iOS lays the pages out by these, and Android by the report's own style. */

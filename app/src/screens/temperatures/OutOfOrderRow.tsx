@@ -1,3 +1,4 @@
+import { momentText } from '@storelog/domain/dateWording';
 import type { OutOfOrder } from '@storelog/domain/entries/unitStates';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
 import { Tappable } from '../../components/primitives/Tappable';
 import { Txt } from '../../components/primitives/Txt';
-import { momentText } from '../../theme/format';
 
 interface OutOfOrderRowProps extends OutOfOrder {
   today: string;

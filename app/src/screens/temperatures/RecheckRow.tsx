@@ -1,3 +1,4 @@
+import { whenText } from '@storelog/domain/dateWording';
 import { isUnsafe, type Recheck } from '@storelog/domain/entries/unsafeRuns';
 import { valueText } from '@storelog/domain/entries/wording';
 import type { Slot } from '@storelog/domain/schedule';
@@ -7,7 +8,6 @@ import type { ReactElement } from 'react';
 import { Txt } from '../../components/primitives/Txt';
 import { valueTone } from '../../components/records/readingLook';
 import { useNow } from '../../hooks/useNow';
-import { whenText } from '../../theme/format';
 import { excursionMarks, ReadingRow } from './ReadingRow';
 
 export interface RecheckToDo {

@@ -1,6 +1,6 @@
 import { addDays } from '@storelog/domain/calendar';
+import { dayText } from '@storelog/domain/dateWording';
 import type { Closure } from '@storelog/domain/hours';
-import { dayText } from '../../theme/format';
 
 export const STORE_CLOSED = 'Store closed';
 

@@ -1,4 +1,5 @@
 import type { Exception } from '@storelog/domain/chart/exceptions';
+import { dayText, momentText } from '@storelog/domain/dateWording';
 import { KIND_NAMES } from '@storelog/domain/entries/wording';
 import { storeDateAt, storeTimeAt, type StoreTimeline } from '@storelog/domain/setup';
 import { counted } from '@storelog/domain/wording';
@@ -6,7 +7,6 @@ import type { ReactElement } from 'react';
 import { Txt } from '../../components/primitives/Txt';
 import { ReadingNotes } from '../../components/records/ReadingNotes';
 import { TimedRow } from '../../components/records/TimedRow';
-import { dayText, momentText } from '../../theme/format';
 import { ReadingValue } from './ReadingValue';
 
 interface ExceptionRowProps {

@@ -1,4 +1,5 @@
 import type { Focus } from '@storelog/domain/chart/picking';
+import { dayText } from '@storelog/domain/dateWording';
 import { storeDateAt, type Store, type Unit } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { useChartDates } from '../../hooks/useChartDates';
 import { useNow } from '../../hooks/useNow';
 import { selectConnection } from '../../state/selectors';
 import { selectCanSync } from '../../state/session/session';
-import { dayText } from '../../theme/format';
 import { Banner } from '../home/Banner';
 import { OwnKnowledgeBanner } from '../home/OwnKnowledgeBanner';
 import { UnitHistory } from './UnitHistory';

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { exceptionsIn } from '@storelog/domain/chart/exceptions';
 import { keyOf, type Focus } from '@storelog/domain/chart/picking';
 import type { DateRange } from '@storelog/domain/dateSpans';
+import { dayText } from '@storelog/domain/dateWording';
 import { closedDaysText } from '@storelog/domain/hoursWording';
 import { storeDateAt, type StoreTimeline, type Unit } from '@storelog/domain/setup';
 import { unitChanges } from '@storelog/domain/setupChanges';
@@ -15,7 +16,6 @@ import { ListPage } from '../../components/primitives/ListPage';
 import { Txt } from '../../components/primitives/Txt';
 import type { ChartDates } from '../../hooks/useChartDates';
 import { COLOURS } from '../../theme/colours';
-import { dayText } from '../../theme/format';
 import { ExceptionRow } from './ExceptionRow';
 import { SpanChooser } from './SpanChooser';
 

@@ -1,3 +1,4 @@
+import { whenText } from '@storelog/domain/dateWording';
 import { storeDateAt } from '@storelog/domain/setup';
 import { MINUTE } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
@@ -8,7 +9,6 @@ import { Txt } from '../../components/primitives/Txt';
 import { useAppSelector } from '../../hooks/useApp';
 import { useNow } from '../../hooks/useNow';
 import { selectSetup } from '../../state/selectors';
-import { whenText } from '../../theme/format';
 
 interface AlreadySignedInProps {
   visit: VisitPublic;

@@ -1,11 +1,11 @@
 import { itemLine } from '@storelog/domain/attention/wording';
+import { dayText } from '@storelog/domain/dateWording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
 import { Pill } from '../../../components/primitives/Pill';
 import { Txt } from '../../../components/primitives/Txt';
 import { useWindowSize } from '../../../hooks/useWindowSize';
-import { dayText } from '../../../theme/format';
 import { TickRow } from '../TickRow';
 import { placeOf, statusOf } from './itemWords';
 import type { Row } from './steadyRows';

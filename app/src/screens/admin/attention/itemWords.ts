@@ -1,10 +1,10 @@
 import { ATTENTION_KIND_NAMES, URGENCY_NAMES } from '@storelog/domain/attention/wording';
+import { dayText } from '@storelog/domain/dateWording';
 import { NO_READING_NAMES } from '@storelog/domain/entries/wording';
 import { localDateAt, localTimeAt } from '@storelog/domain/time';
 import type { AttentionItem, AttentionKind, ItemOf } from '@storelog/domain/wire/attention';
 import type { Glyph } from '../../../components/primitives/Icon';
 import type { Colour } from '../../../theme/colours';
-import { dayText } from '../../../theme/format';
 
 export interface Status {
   tone: Colour;

@@ -1,6 +1,5 @@
 import { rangesOf, type DateRange } from '@storelog/domain/dateSpans';
-import { dateRangeText } from '@storelog/domain/dateWording';
-import { dayText } from '../../../theme/format';
+import { dateRangeText, dayText } from '@storelog/domain/dateWording';
 
 const MOST_RANGES = 2;
 

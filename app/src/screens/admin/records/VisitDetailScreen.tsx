@@ -1,3 +1,4 @@
+import { longDayText } from '@storelog/domain/dateWording';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { storeDateAt, storeTimeAt, type Store } from '@storelog/domain/setup';
@@ -16,7 +17,6 @@ import { useEraseVisitorMutation, useStoreQuery, useVisitQuery } from '../../../
 import { ConfirmDialog } from '../ConfirmDialog';
 import { ERASURE } from '../visitors/erasure';
 import { EmailPill } from './EmailPill';
-import { longDayText } from '../../../theme/format';
 
 /** Labels and values, without those that the visit does not have. */
 function factsOf({ public: visit, private: details }: VisitDetail, store: Store): [string, string][] {

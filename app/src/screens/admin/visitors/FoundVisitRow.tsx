@@ -1,4 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { dayText } from '@storelog/domain/dateWording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { storeTimeAt } from '@storelog/domain/setup';
@@ -7,7 +8,6 @@ import { visitorName } from '@storelog/domain/wording';
 import { Txt } from '../../../components/primitives/Txt';
 import type { AdminRoutes } from '../../../navigation/adminRoutes';
 import { useStoreQuery, useVisitQuery } from '../../../state/office/officeApi';
-import { dayText } from '../../../theme/format';
 import { TickRow } from '../TickRow';
 
 interface FoundVisitRowProps {

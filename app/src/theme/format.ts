@@ -1,1 +1,0 @@
-export { dayText, longDayText, momentText, whenText } from '@storelog/domain/dateWording';
