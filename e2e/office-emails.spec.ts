@@ -1,4 +1,4 @@
-import { button, expect, field, row, shown, test } from './fixtures';
+import { button, expect, row, shown, test } from './fixtures';
 import { choose, visitAt } from './officeActions';
 import { expectInReachAtEverySize } from './reach';
 

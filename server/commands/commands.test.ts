@@ -7,7 +7,7 @@ import { storeDateAt } from '@storelog/domain/setup';
 import { version } from '../../package.json';
 import { storelog } from '../testing/built';
 import { succeeded, tokenFor } from '../testing/client';
-import { freePort } from '../testing/cluster';
+import { freePort } from '../testing/freePort';
 import { eventually, scratchFolder, visitAt } from '../testing/testStore';
 
 test('--version and --help work, and make no files', async (t) => {

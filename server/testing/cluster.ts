@@ -1,11 +1,10 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { randomId } from '../ids';
+import { freePort } from './freePort';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -16,14 +15,6 @@ export const POSTGRES_PROGRAMS = [
     join(DEBIAN_VERSIONS, version, 'bin'),
   ),
 ].find((folder) => existsSync(join(folder, 'initdb')));
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** PostgreSQL refuses to run as root. */
 function unprivilegedUser() {

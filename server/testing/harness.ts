@@ -5,6 +5,7 @@ import { openDatabase, type DatabasePlace } from '../database/open';
 import { IN_MEMORY } from '../database/sqlite';
 import { startServer, type ServerOptions } from '../start';
 import { callerAt, headOffice, tokenFor, unlocking, wireAnswer, wireRequest, type Caller } from './client';
+import { freePort } from './freePort';
 import { startMailbox } from './mailbox';
 import { freshDatabase, POSTGRES_URL } from './postgres';
 import { snapshotOf } from './snapshot';
@@ -32,7 +33,7 @@ const ADMIN = { login: 'admin@example.com', password: 'head office password' };
  * As in production, it sweeps when it starts and sends a visit's email at once. But no job runs by the real clock:
  * move `now`, then call `sweep` or `sendMail`.
  */
-export async function startChain({ now, file, databaseUrl, port = 0, ...options }: ChainOptions) {
+export async function startChain({ now, file, databaseUrl, port, ...options }: ChainOptions) {
   const fresh = POSTGRES_URL && !file && !databaseUrl ? await freshDatabase() : undefined;
   const postgresUrl = databaseUrl ?? fresh?.url;
   const place: DatabasePlace = postgresUrl ? { url: postgresUrl } : { file: file ?? IN_MEMORY };
@@ -61,7 +62,7 @@ export async function startChain({ now, file, databaseUrl, port = 0, ...options 
     return started;
   }
 
-  let server = await start(port);
+  let server = await start(port ?? (await freePort()));
   const { url } = server;
 
   const injectOnce: Caller = async (method, path, options = {}) => {
