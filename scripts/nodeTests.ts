@@ -12,7 +12,9 @@ function testsIn(folder: string): string[] {
 
 /** Resolves to the exit status. An interruption ends the tests first, so that the caller can still tidy up. */
 export async function runNodeTests(folders: string[], env: NodeJS.ProcessEnv = {}): Promise<number> {
-  const command = [require.resolve('tsx/cli'), '--test', '--test-reporter=spec', ...folders.flatMap(testsIn)];
+  // Node 20 calls its mock timers experimental, and says so among the results.
+  const flags = ['--disable-warning=ExperimentalWarning', '--test', '--test-reporter=spec'];
+  const command = [require.resolve('tsx/cli'), ...flags, ...folders.flatMap(testsIn)];
   const tests = spawn(process.execPath, command, { env: { ...process.env, ...env }, stdio: 'inherit' });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill());
   const [status] = await once(tests, 'exit');
