@@ -32,6 +32,11 @@ function checkOrder(world: World, key: Key, story: { submissionId?: Key }[], bei
   }
 }
 
+/** By a server clock that is behind, or that was ahead, a visit can seem later than the restore that took it. */
+function isMistimedVisit(world: World, request: Request) {
+  return request.url === '/visits/restored' && (world.clock.serverLead < 0 || world.mistimed.has(cargoOf(request).key));
+}
+
 /** Watches the wire, and notes what the server says that it has taken. */
 export function noteAnswer(world: World, request: Request, { status, body }: Answer, beingGivenBack: () => Set<Key>) {
   const { stored } = world;
@@ -39,6 +44,8 @@ export function noteAnswer(world: World, request: Request, { status, body }: Ans
   if (isBehindItsRecords(world)) {
     world.count('request refused for the server’s clock');
     if (status !== 503) world.broken.push(`Served by a clock behind the records: ${request.url} got ${status}`);
+  } else if (status === 403 && isMistimedVisit(world, request)) {
+    world.count('restored visit refused by a wrong server clock');
   } else if (status >= 500 || status === 400 || status === 403) {
     world.broken.push(`Unexpected answer: ${request.url} got ${status}: ${JSON.stringify(body)}`);
   }

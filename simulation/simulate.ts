@@ -82,7 +82,7 @@ export async function simulate(seed: number, size: Size, tally: Tally) {
   const [timeZone, day] = SEASONS[seed % SEASONS.length];
   const startsAt = Date.parse(day) - (days / 2) * DAY + createDice(`${seed}/start`).between(0, DAY);
   const clock = { now: startsAt, serverLead: 0 };
-  const chain = await startChain({ now: () => serverTime({ clock }) });
+  const chain = await startChain({ now: () => serverTime({ clock }), trueNow: () => clock.now });
   const count = (event: string, times = 1) => void (tally[event] = (tally[event] ?? 0) + times);
   try {
     const { store, password } = await chain.createStore({ timeZone });

@@ -11,10 +11,12 @@ import { freshDatabase, POSTGRES_URL } from './postgres';
 import { snapshotOf } from './snapshot';
 
 export interface ChainOptions extends Partial<
-  Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable' | 'startedAt' | 'visitorRetentionDays'>
+  Pick<ServerOptions, 'webRoot' | 'port' | 'trustProxy' | 'mail' | 'timetable' | 'visitorRetentionDays'>
 > {
   /** The server's clock. */
   now: () => number;
+  /** The true time, if `now` can be wrong. As in production, the server dates its start by how long it has run. */
+  trueNow?: () => number;
   /** A SQLite file. Otherwise the database is in memory, or a fresh one on PostgreSQL if TEST_DATABASE_URL is set. */
   file?: string;
   /** A PostgreSQL database that is shared with other servers. */
@@ -33,7 +35,7 @@ const ADMIN = { login: 'admin@example.com', password: 'head office password' };
  * As in production, it sweeps when it starts and sends a visit's email at once. But no job runs by the real clock:
  * move `now`, then call `sweep` or `sendMail`.
  */
-export async function startChain({ now, file, databaseUrl, port, ...options }: ChainOptions) {
+export async function startChain({ now, trueNow = now, file, databaseUrl, port, ...options }: ChainOptions) {
   const fresh = POSTGRES_URL && !file && !databaseUrl ? await freshDatabase() : undefined;
   const postgresUrl = databaseUrl ?? fresh?.url;
   const place: DatabasePlace = postgresUrl ? { url: postgresUrl } : { file: file ?? IN_MEMORY };
@@ -43,12 +45,14 @@ export async function startChain({ now, file, databaseUrl, port, ...options }: C
   const mail = await startMailbox();
 
   async function start(port: number, flags: Flags = {}) {
+    const trueStart = trueNow();
     const started = await startServer({
       database,
       host: '127.0.0.1',
       port,
       mail: { url: mail.url },
       now: () => Math.floor(now()),
+      startedAt: () => Math.floor(now() - (trueNow() - trueStart)),
       logTo,
       timetable: null,
       graceMs: 500,
