@@ -33,7 +33,8 @@ export function ChartPlot(props: ChartPlotProps): ReactElement {
       const point = chart && pointAt(chart.points, touch);
       if (point) onPick(point.reading);
     };
-    const drag = Gesture.Pan().withTestId('chart-drag')
+    const drag = Gesture.Pan()
+      .withTestId('chart-drag')
       .runOnJS(true)
       .activeOffsetX([-SLIP, SLIP])
       .failOffsetY([-2 * SLIP, 2 * SLIP]);
