@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 export interface BackGuard {
   asking: boolean;
@@ -18,7 +18,7 @@ export function useBackGuard(dirty: boolean, busy = false): BackGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const allowed = useRef(false);
-  useEffect(
+  useLayoutEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
         if (!(dirty || busy) || allowed.current) return;

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect } from 'react';
 import { takeDeviceBack } from '../services/deviceBack';
 import { LockedContext } from './LockedContext';
 
@@ -10,5 +10,6 @@ export function useBackStep(onBack: (() => void) | null): void {
   const locked = useContext(LockedContext);
   const active = onBack !== null;
   const goBack = useEffectEvent(() => locked || onBack?.());
-  useEffect(() => (active ? takeDeviceBack(() => goBack()) : undefined), [active]);
+  // With the drawing, or a press just after a step appears would go to the one before it.
+  useLayoutEffect(() => (active ? takeDeviceBack(() => goBack()) : undefined), [active]);
 }
