@@ -13,6 +13,7 @@ import {
   test,
   TODAY,
 } from './fixtures';
+import { expectInReach } from './reach';
 
 const LEAST_KEYS = [
   { width: 1280, height: 800, keySize: 88 },
@@ -171,4 +172,29 @@ test('turning the tablet while a sheet slides away does not leave it in the way'
     await resize(phone, { width: height, height: width });
     await expect(phone.getByRole('dialog')).toHaveCount(0);
   }
+});
+
+test('a sheet that is taller than the turned phone never has its top above the screen', async ({
+  chain,
+  fremantle,
+  openTablet,
+}) => {
+  await chain.createTask(fremantle.store.id, { name: 'Mop floors', frequency: 'daily', method: 'Rinse.\n'.repeat(12) });
+  const phone = await openTablet({ viewport: { width: 390, height: 844 } });
+  await openTab(phone, 'Cleaning');
+  await row(phone, 'Mop floors').tap();
+  await button(phone, 'Could not do').tap();
+  await button(phone, 'Save').tap();
+  const tops = await phone.getByRole('dialog').evaluateHandle((sheet) => {
+    const seen: number[] = [];
+    const look = () => {
+      seen.push(sheet.getBoundingClientRect().top);
+      requestAnimationFrame(look);
+    };
+    look();
+    return seen;
+  });
+  await resize(phone, { width: 844, height: 390 });
+  await expectInReach(phone, 'A turned sheet');
+  expect(Math.min(...(await tops.jsonValue()))).toBeGreaterThanOrEqual(0);
 });

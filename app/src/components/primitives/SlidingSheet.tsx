@@ -1,37 +1,41 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { View } from 'react-native';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LockedContext } from '../../hooks/LockedContext';
 import { useBackStep } from '../../hooks/useBackStep';
 import { useWindowSize } from '../../hooks/useWindowSize';
-import { refuseSecondTap } from '../../services/secondTaps';
-import { COLOURS } from '../../theme/colours';
 import { DURATIONS } from '../../theme/motion';
-import { MAX_WIDTHS, RADII } from '../../theme/sizes';
+import { MAX_WIDTHS } from '../../theme/sizes';
+import { Tappable } from './Tappable';
 
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null } as const;
 
-/** The library takes a position of 0 for none, so turning the device would leave a sheet that fills it off the screen. */
-const GAP_ABOVE = 4;
+/**
+ * The library slides a clear pane that fills the window, and layout puts the card at its foot. Were it to follow the
+ * card's height, its measures would lag behind a turn of the device, and could leave the card's top above the screen.
+ */
+const WHOLE_WINDOW = ['100%'];
+const SLIDE = { duration: DURATIONS.sheet, easing: Easing.out(Easing.cubic) };
+
+function Scrim(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...UNANNOUNCED}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+    />
+  );
+}
 
 interface SlidingSheetProps {
   label: string;
-  /** While it is given, Back and a tap outside call this and leave the sheet open. It must keep its identity. */
+  /** While it is given, Back and a tap outside call this and leave the sheet open. */
   askFirst?: () => void;
   /** Called once it has slid away. */
   onClosed: () => void;
@@ -46,8 +50,6 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
   const sheet = useRef<BottomSheet>(null);
   const { width } = useWindowSize();
   const insets = useSafeAreaInsets();
-  // Measured, so that it changes after the library's own measure does. The other order can strand the sheet too high.
-  const [room, setRoom] = useState<number>();
   const [closing, setClosing] = useState(false);
   const close = (): void => setClosing(true);
   const finish = useEffectEvent(onClosed);
@@ -60,63 +62,40 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
     return () => clearTimeout(sliding);
   }, [closing]);
 
-  const drawScrim = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        {...UNANNOUNCED}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        pressBehavior={askFirst ? 0 : 'close'}
-        onPress={() => {
-          refuseSecondTap();
-          if (askFirst) askFirst();
-          else setClosing(true);
-        }}
-      />
-    ),
-    [askFirst],
-  );
-
   // The portal is outside what head office's lock hides.
   if (useContext(LockedContext)) return null;
   return (
     <Portal>
-      <View
-        style={{ position: 'absolute', top: insets.top + GAP_ABOVE, bottom: 0 }}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-      />
       <BottomSheet
         {...UNANNOUNCED}
         ref={sheet}
-        backdropComponent={drawScrim}
+        snapPoints={WHOLE_WINDOW}
+        enableDynamicSizing={false}
+        backdropComponent={Scrim}
         backgroundComponent={null}
         handleComponent={null}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
-        topInset={insets.top}
-        maxDynamicContentSize={room}
-        animationConfigs={{ duration: DURATIONS.sheet }}
-        style={{
-          marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2),
-          overflow: 'hidden',
-          borderTopLeftRadius: RADII.sheet,
-          borderTopRightRadius: RADII.sheet,
-          backgroundColor: COLOURS.card,
-        }}
+        animationConfigs={SLIDE}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            className="gap-4 p-6"
-            style={{ paddingBottom: insets.bottom + 24 }}
+        <View className="flex-1 justify-end" style={{ paddingTop: insets.top }}>
+          <Tappable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={askFirst ?? close} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0 rounded-t-sheet bg-card"
+            style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2) }}
           >
-            {children(close)}
-          </View>
-        </BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              className="gap-4 p-6"
+              style={{ paddingBottom: insets.bottom + 24 }}
+            >
+              {children(close)}
+            </View>
+          </ScrollView>
+        </View>
       </BottomSheet>
     </Portal>
   );

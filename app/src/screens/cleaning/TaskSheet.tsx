@@ -3,7 +3,7 @@ import type { CleaningLine } from '@storelog/domain/statuses';
 import type { StoreTimeline } from '@storelog/domain/setup';
 import { SECOND } from '@storelog/domain/time';
 import { FREQUENCY_NAMES } from '@storelog/domain/wording';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { cleaningDetail } from '../../components/records/CleaningRow';
 import { SheetHeading } from '../../components/primitives/SheetHeading';
@@ -29,7 +29,7 @@ export function TaskSheet({ line, method, store, onSaved, onClosed }: TaskSheetP
   const sideBySide = window.isTablet && window.isShort;
   const [hasReason, setHasReason] = useState(false);
   const [asking, setAsking] = useState(false);
-  const ask = useCallback(() => setAsking(true), []);
+  const ask = (): void => setAsking(true);
   const { taskPeriod, status } = line;
   const detail = cleaningDetail(line, store);
   const standing = status === 'done' ? `Done by ${detail}` : (detail ?? FREQUENCY_NAMES[taskPeriod.frequency]);
