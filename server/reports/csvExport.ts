@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { datesFrom } from '@storelog/domain/calendar';
@@ -12,6 +11,7 @@ import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
 import { route, setupFor, type Route } from '../http/route';
 import { setupsByName } from './setupsByName';
+import { streamedFile } from './streamedFile';
 
 /** A number stays a number, so that −18.5 is not mistaken for a formula. */
 type CsvCell = string | number | null;
@@ -77,17 +77,12 @@ async function* csvText<Kept>(
 
 /** One store's file, or without `storeId` the chain's, store by store. */
 export function csvRoute<Kept>(context: Context, layout: CsvLayout<Kept>): Route {
-  return route(`GET /admin/export/${layout.name}.csv`, async ({ caller, query, request, reply }) => {
+  return route(`GET /admin/export/${layout.name}.csv`, async ({ caller, query, reply }) => {
     const { storeId, from, to } = query;
     await sweptToNow(context, storeId);
     const setups = storeId === undefined ? await setupsByName(context) : [await setupFor(context, caller, storeId)];
     const name = `${layout.name}-${storeId ?? 'all-stores'}-${from}-to-${to}.csv`;
     reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="${name}"`);
-    return Readable.from(csvText(context.database.queries, layout, setups, query)).once('error', (err) => {
-      if (request.socket.destroyed) return;
-      context.log.error({ err, route: request.routeOptions.url }, 'An export failed half way');
-      // A proxy that speaks HTTP/1.0 would take an orderly close for the end of the file.
-      request.socket.resetAndDestroy();
-    });
+    return streamedFile(context, reply, csvText(context.database.queries, layout, setups, query));
   });
 }

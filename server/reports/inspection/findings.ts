@@ -4,6 +4,7 @@ import { groupedBy } from '@storelog/domain/lists';
 import type { VisitPublic } from '@storelog/domain/visits';
 import type { AttentionItem } from '@storelog/domain/wire/attention';
 import type { Queries } from '../../database/tables';
+import { Refusal } from '../../http/Refusal';
 import { arrivalRows } from './arrivals';
 import { taskCellOf, type TaskCell } from './cleaning';
 import { daysOf } from './day';
@@ -30,7 +31,12 @@ export interface Findings {
 }
 
 /** A day at a time, keeping only what is printed, so that a year neither fills the memory nor holds up other requests. */
-export async function findingsOf(queries: Queries, scope: Scope, attention: AttentionItem[]): Promise<Findings> {
+export async function findingsOf(
+  queries: Queries,
+  scope: Scope,
+  attention: AttentionItem[],
+  readerGone: AbortSignal,
+): Promise<Findings> {
   const attentionByDate = groupedBy(attention, ({ date }) => date);
   const findings: Findings = {
     counts: NO_COUNTS,
@@ -42,6 +48,7 @@ export async function findingsOf(queries: Queries, scope: Scope, attention: Atte
     staffNames: new Set(),
   };
   for await (const day of daysOf(queries, scope)) {
+    if (readerGone.aborted) throw new Refusal('unavailable', 'Nobody is waiting for this report.');
     for (const { unitId, readings, counts } of day.units) {
       const unit = findings.units.get(unitId) ?? { counts: NO_COUNTS, cells: [] };
       unit.counts = totalOf([unit.counts, counts]);
