@@ -142,6 +142,22 @@ test('a pasted cell that only starts with a quotation mark is read as it stands'
   assert.deepEqual(storesIn(list), ['2|"Big" Albany', '3|Broome', '4|Cairns']);
 });
 
+test('ditto marks in pasted cells do not swallow the rows between them', () => {
+  const list = 'Name\tState\nAlbany\tWA\nBroome\t"\nCarnarvon\t"\nDerby\tWA';
+  assert.deepEqual(storesIn(list), ['2|Albany', '3|Broome', '4|Carnarvon', '5|Derby']);
+  assert.deepEqual(storesIn('ID\tName\n"0042\t"\tAlbany'), ['2|Albany|0042']);
+});
+
+test('spaces around a cell in quotation marks make no difference, in the last row either', () => {
+  for (const delimiter of ',;|') {
+    const list = `ID, Name, Password\n1, "Perth, "" Hay"" St" , "cold chain" \n2,Albany,"cold store" `;
+    assert.deepEqual(storesIn(list.replaceAll(',', delimiter)), [
+      `2|Perth${delimiter} " Hay" St|1|cold chain`,
+      '3|Albany|2|cold store',
+    ]);
+  }
+});
+
 test('5,000 stores are read, and one more is refused by the limit', () => {
   const listOf = (count: number) => `Name\n${Array.from({ length: count }, (_, n) => `Store ${n}\n`).join('')}Total`;
   assert.equal(read(listOf(5000)).stores.length, 5000);

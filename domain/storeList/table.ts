@@ -35,8 +35,19 @@ function readCell(cell: string): string {
     .replace(/\s/g, ' ');
 }
 
-/** A cell in quotation marks, or else one that only starts with one, which a spreadsheet's clipboard leaves as it is. */
-const STARTS_WITH_QUOTE = /(^|[\t\n])(?:"[^"]*(?:""[^"]*)*"(?=[\t\n]|$)|("[^\t\n]*))/g;
+/** The pattern of a cell in quotation marks that holds none of these characters. */
+function quotedCell(without = ''): string {
+  return `"[^"${without}]*(?:""[^"${without}]*)*"`;
+}
+
+/**
+ * A cell in quotation marks, or else one that only starts with one, which a spreadsheet's clipboard leaves as it is.
+ * Marks with both a tab and a line break between them are in two rows, as ditto marks are.
+ */
+const STARTS_WITH_QUOTE = new RegExp(
+  `(^|[\t\n])(?:(?:${quotedCell('\t')}|${quotedCell('\n')})(?=[\t\n]|$)|("[^\t\n]*))`,
+  'g',
+);
 
 function withBareQuotesKept(text: string): string {
   return text.replace(STARTS_WITH_QUOTE, (whole, before: string, bare?: string) =>
@@ -44,8 +55,13 @@ function withBareQuotesKept(text: string): string {
   );
 }
 
+/** Papa Parse takes a quotation mark after a space for text, and refuses a space after the list's last one. */
+function withQuotesUnpadded(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}\n]) *(${quotedCell()}) *(?=[${delimiter}\n]|$)`, 'g'), '$1$2');
+}
+
 function split(text: string, delimiter: string, preview = 0): Table {
-  const quoted = delimiter === '\t' ? withBareQuotesKept(text) : text;
+  const quoted = delimiter === '\t' ? withBareQuotesKept(text) : withQuotesUnpadded(text, delimiter);
   const { data, errors } = Papa.parse<string[]>(quoted, { delimiter, newline: '\n', preview });
   const rows = data
     .map((cells, index) => ({ number: index + 1, cells: cells.map(readCell) }))
