@@ -27,10 +27,11 @@ function* weeksOf(scope: Scope, cells: ReadingCell[], initials: Initials): Gener
   const { from, to } = loggedDates(scope);
   const weekStartOf = (date: string): string => addDays(from, 7 * Math.floor(daysBetween(from, date) / 7));
   for (const [first, week] of groupedBy(cells, ({ localDate }) => weekStartOf(localDate))) {
+    const dates = daysOfWeek(first);
     const byCheck = groupedBy(week, ({ checkTime }) => checkTime ?? OTHER);
     const rows = [...byCheck.keys()].sort().map((check) => {
       const byDate = groupedBy(byCheck.get(check)!, ({ localDate }) => localDate);
-      const days = daysOfWeek(first).map((date) => {
+      const days = dates.map((date) => {
         const readings = byDate.get(date)?.map((cell) => readingMarkup(cell, initials));
         const isClosed = !readings && check !== OTHER && date <= to && isClosedAt(scope.store, date, check);
         return html`<td data-date="${date}">${isClosed ? CLOSED : readings}</td>`;
