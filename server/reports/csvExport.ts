@@ -10,7 +10,7 @@ import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
 import { route, setupFor, type Route } from '../http/route';
-import { setupsByName } from './setupsByName';
+import { setupsByName } from '../setup/readSetups';
 import { streamedFile } from './streamedFile';
 
 /** A number stays a number, so that −18.5 is not mistaken for a formula. */

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { inSteps } from '../database/steps';
 import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
-import { setupsByName } from './setupsByName';
+import { setupsByName } from '../setup/readSetups';
 
 /** A step holds up other requests, so the longer the range, the fewer stores it takes. */
 const PAGES_AT_A_TIME = 4000;

@@ -15,7 +15,8 @@ import { ROWS_AT_A_TIME } from '../database/batched';
 import { inSteps } from '../database/steps';
 import { Refusal } from '../http/Refusal';
 import type { Draft } from './Draft';
-import { editEach, naming, readSetups } from './manyStores';
+import { editEach, naming } from './manyStores';
+import { readSetups } from './readSetups';
 import { ITEM_NAMES, type ItemList } from './saveChanges';
 
 function countsOf(drafts: Draft[], chosen: number, isPreview?: boolean): ManyChanged {
@@ -26,7 +27,7 @@ function countsOf(drafts: Draft[], chosen: number, isPreview?: boolean): ManyCha
 
 export async function changeStores(context: Context, by: string, body: ManyStoresBody): Promise<ManyChanged> {
   const { ids, set, preview } = body;
-  const setups = await readSetups(context, 'ids', ids);
+  const setups = await readSetups(context, ids, 'ids');
   const drafts = await editEach(context, by, setups, preview, (draft) =>
     naming(draft, null, () => draft.editStore(set)),
   );
@@ -62,7 +63,7 @@ async function changeItems<Item extends Unit | CleaningTask>(
   const listed = new Set(ids);
   const isChosen = (item: Unit | CleaningTask): boolean => listed.has(item.id) || Boolean(where && isLike(item, where));
   const storeIds = await storesWith(context, list, [...listed]);
-  const setups = await readSetups(context, 'ids', where ? undefined : storeIds);
+  const setups = await readSetups(context, where ? undefined : storeIds, 'ids');
   const concerned = setups.filter((setup) => setup[list].some(isChosen));
 
   let chosen = 0;
@@ -91,7 +92,7 @@ async function addToMany(
   { storeIds, name, preview }: UnitForManyBody | TaskForManyBody,
   add: (draft: Draft) => unknown,
 ): Promise<ManyAdded> {
-  const setups = await readSetups(context, 'storeIds', storeIds);
+  const setups = await readSetups(context, storeIds, 'storeIds');
   const drafts = await editEach(context, by, setups, preview, (draft) => {
     if (!draft.has(list, name)) add(draft);
   });

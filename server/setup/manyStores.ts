@@ -7,25 +7,6 @@ import { editSetups } from './editSetups';
 
 const STORES_AT_A_TIME = 50;
 
-/**
- * The set-ups of these stores, or of all, in order of ID. Reading them before anything is locked leaves the
- * transaction only those to read that have changed since.
- */
-export async function readSetups(context: Context, field: string, storeIds?: string[]): Promise<StoreSetup[]> {
-  const { queries } = context.database;
-  const all = await queries.selectFrom('stores').select(['id', 'setup_stamp']).orderBy('id').execute();
-  const unfound = new Set(storeIds);
-  const stores = storeIds ? all.filter(({ id }) => unfound.delete(id)) : all;
-  const [unknown] = unfound;
-  if (unknown) throw new Refusal('not_found', `There is no store with the ID ${unknown}.`, { field });
-
-  const setups: StoreSetup[] = [];
-  for await (const some of inSteps(stores, STORES_AT_A_TIME)) {
-    setups.push(...(await context.setups.asStamped(queries, some)));
-  }
-  return setups;
-}
-
 /** Runs one step of a change to many, so that its refusal says which store, and which unit or task, is at fault. */
 export function naming(draft: Draft, item: Unit | CleaningTask | null, step: () => unknown): void {
   const { store } = draft.setup;
@@ -39,7 +20,10 @@ export function naming(draft: Draft, item: Unit | CleaningTask | null, step: () 
   }
 }
 
-/** Has `edit` change a draft of each store, and gives the drafts. Unless it is a preview, all are saved or none. */
+/**
+ * Has `edit` change a draft of each store, and gives the drafts. Unless it is a preview, all are saved or none. As the
+ * set-ups were read before anything is locked, the transaction has only those to read that have changed since.
+ */
 export async function editEach(
   context: Context,
   by: string,
