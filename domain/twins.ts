@@ -1,5 +1,5 @@
 import type { CleaningTask, Unit } from './setup';
-import { nameKey } from './typed';
+import { nameKey } from './spellings';
 
 type Named = Pick<Unit | CleaningTask, 'id' | 'name' | 'archived'>;
 

@@ -7,7 +7,7 @@ const STOWAWAYS = /[\p{Bidi_Control}\u00ad\u200b\u2060\ufeff\ufff9-\ufffc]/gu;
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 /** Other control characters, and letters that are drawn as a gap. NUL stays, so that a field can refuse it. */
 const GAP = /(?:(?![\0\n])[\p{Cc}\u2800\u3164\uffa0])+/gu;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+export const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const JOINED_TO_NOTHING = /(^|\s)\p{Default_Ignorable_Code_Point}+/gu;
 
 /** What every field starts with. The result is never longer, and is empty if nothing in the text can be seen. */
@@ -91,42 +91,4 @@ export const UNFINISHED_DATE = 'unfinished';
 export function readDate(text: string): string | null {
   const date = text.replace(/^00/, '20');
   return isDate(date) ? date : null;
-}
-
-/** Equal for two spellings of one name: case, spacing and invisible characters make no difference. */
-export function nameKey(name: string): string {
-  const seen = readLine(name).replace(INVISIBLE, '').normalize('NFKC');
-  return seen.replace(/\s+/g, ' ').trim().toLowerCase();
-}
-
-/** Letters that Unicode does not split into a plain letter and an accent. */
-// prettier-ignore
-const PLAIN_LETTERS: Record<string, string | undefined> = {
-  æ: 'ae', ð: 'd', đ: 'd', ə: 'e', ħ: 'h', ı: 'i', ł: 'l', ŋ: 'n', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th', ŧ: 't', ς: 'σ',
-};
-
-/** In lower case, with no accents or apostrophes. Visitors' keys are stored in this form, so a change must remake them. */
-export function plainText(text: string): string {
-  return nameKey(text)
-    .normalize('NFD')
-    .replace(/[\p{Mn}'‘’ʻʼ]/gu, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
-}
-
-function plainWords(text: string): string[] {
-  return plainText(text).split(/[\s\p{P}]+/u);
-}
-
-/** Finds a name that has every typed word in it, whatever the case, accents and punctuation. */
-export function searchFor(typed: string): (name: string) => boolean {
-  const words = plainWords(typed);
-  return (name) => {
-    const known = plainWords(name).join(' ');
-    return words.every((word) => known.includes(word));
-  };
-}
-
-/** Whether one person could have typed both, meaning the same: `Zoë O’Neil` and `zoe oneil`. */
-export function readsAlike(one: string, other: string): boolean {
-  return plainWords(one).join('') === plainWords(other).join('');
 }

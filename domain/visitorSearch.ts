@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { digitCount, plainText } from './typed';
+import { plainText } from './spellings';
+import { digitCount } from './typed';
 
 // How a visitor is found. What they gave and what an admin types are brought to one plain form, so that a database
 // has only to compare characters. Only the server imports this, as the phone library's tables are large.

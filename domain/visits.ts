@@ -1,7 +1,7 @@
 import type { z } from 'zod/v3';
 import type { Arrival } from './records';
 import { storeDateAt, type StoreTimeline } from './setup';
-import { readsAlike } from './typed';
+import { readsAlike } from './spellings';
 import type * as wire from './wire/visitAnswers';
 
 export const VISITOR_TYPES = ['contractor', 'supplier', 'auditor', 'other'] as const;

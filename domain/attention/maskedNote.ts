@@ -1,4 +1,4 @@
-import { plainText } from '../typed';
+import { plainText } from '../spellings';
 import type { VisitPublic } from '../visits';
 
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;

@@ -1,4 +1,4 @@
-import { nameKey } from '../typed';
+import { nameKey } from '../spellings';
 
 /** What an import reads from a row. */
 export const COLUMNS = ['name', 'id', 'timeZone', 'notifyEmail', 'password'] as const;

@@ -1,5 +1,5 @@
 import { groupedBy } from '../lists';
-import { nameKey } from '../typed';
+import { nameKey } from '../spellings';
 import type { KnownStore } from '../wire/imports';
 import type { ListedStore } from './rows';
 

@@ -1,5 +1,5 @@
 import { groupedBy } from '../lists';
-import { nameKey } from '../typed';
+import { nameKey } from '../spellings';
 import type { KnownStore } from '../wire/imports';
 import { isUnfinished, keyMaker, matchStores } from './matching';
 import { isReplaceable } from './passwords';

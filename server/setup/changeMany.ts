@@ -1,6 +1,6 @@
 import { memoise } from '@storelog/domain/memoise';
 import type { CleaningTask, Unit } from '@storelog/domain/setup';
-import { nameKey } from '@storelog/domain/typed';
+import { nameKey } from '@storelog/domain/spellings';
 import type {
   ManyAdded,
   ManyChanged,

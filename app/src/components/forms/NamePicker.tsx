@@ -1,4 +1,4 @@
-import { nameKey } from '@storelog/domain/typed';
+import { nameKey } from '@storelog/domain/spellings';
 import { memo, useState, type ElementType, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';

@@ -1,4 +1,4 @@
-import { searchFor } from '@storelog/domain/typed';
+import { searchFor } from '@storelog/domain/spellings';
 import { useContext, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { nameKey } from '@storelog/domain/typed';
+import { nameKey } from '@storelog/domain/spellings';
 import { signedOut } from './session';
 
 const MOST_NAMES = 8;

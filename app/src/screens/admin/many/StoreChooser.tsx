@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Store } from '@storelog/domain/setup';
-import { searchFor } from '@storelog/domain/typed';
+import { searchFor } from '@storelog/domain/spellings';
 import { countText } from '@storelog/domain/wording';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';

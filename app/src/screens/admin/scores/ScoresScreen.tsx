@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { totalOf } from '@storelog/domain/entries/counts';
 import { MEASURES, worstFirst } from '@storelog/domain/ranking';
-import { searchFor } from '@storelog/domain/typed';
+import { searchFor } from '@storelog/domain/spellings';
 import type { StoreScore } from '@storelog/domain/wire/scoreAnswers';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';

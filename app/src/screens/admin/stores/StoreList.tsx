@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { searchFor } from '@storelog/domain/typed';
+import { searchFor } from '@storelog/domain/spellings';
 import type { StoreSummary } from '@storelog/domain/wire/answers';
 import { countText } from '@storelog/domain/wording';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { Store } from '@storelog/domain/setup';
-import { nameKey } from '@storelog/domain/typed';
+import { nameKey } from '@storelog/domain/spellings';
 import type { Confirmation } from '../ConfirmDialog';
 
 const NEW_PASSWORD: Confirmation = {
