@@ -3,16 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { pastedText } from './testing/pastedText';
 import { SEEDED } from './testing/samples';
-import {
-  amOrPm,
-  readAddress,
-  readCheckTime,
-  readDate,
-  readLine,
-  readNumber,
-  readText,
-  splitCheckTimes,
-} from './typed';
+import { amOrPm, readAddress, readCheckTime, readDate, readLine, readNumber, readText, splitCheckTimes } from './typed';
 import { credentials } from './wire/auth';
 import { emailAddress } from './wire/fields';
 import { noteRule, staffNameRule } from './wire/entries';
