@@ -7,7 +7,7 @@ const LAST_CALL = 10 * MINUTE;
 const MOST_REMEMBERED = 100;
 
 /** What nobody has logged yet. */
-export interface Unlogged {
+interface Unlogged {
   /** Their windows are open. */
   checks: Pick<Slot, 'dueAt' | 'windowEndsAt'>[];
   /** They are due. */
@@ -21,7 +21,7 @@ export interface ChimeMemory {
   mutedOn: string | null;
 }
 
-export interface ChimeTurn {
+interface ChimeTurn {
   /** The moments to sound, with one chime for them all. */
   sounds: number[];
   memory: ChimeMemory;

@@ -22,7 +22,7 @@ export interface Measured {
   noReading?: NoReading | null;
 }
 
-export type Excursion = 'too_cold' | 'too_warm';
+type Excursion = 'too_cold' | 'too_warm';
 
 export function excursionOf(valueC: number, range: SafeRange): Excursion | null {
   if (valueC < range.minC) return 'too_cold';

@@ -17,7 +17,7 @@ export type Revision<Settings> = Settings & { from: number };
 /** Oldest first, and never empty. */
 export type SetupHistory<Settings> = Revision<Settings>[];
 
-export type StoreSettings = z.output<typeof wire.storeSettings>;
+type StoreSettings = z.output<typeof wire.storeSettings>;
 export type StoreRevision = z.output<typeof wire.storeRevision>;
 export type DayHours = z.output<typeof wire.dayHours>;
 export type OpeningHours = z.output<typeof wire.openingHours>;

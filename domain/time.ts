@@ -13,7 +13,7 @@ const WEEK = 7 * DAY;
 const WEEKS_BEFORE = 5;
 const WEEKS_AFTER = 13;
 
-export type ZoneOffsets = z.output<typeof wire.zoneOffsets>;
+type ZoneOffsets = z.output<typeof wire.zoneOffsets>;
 type OffsetSpan = ZoneOffsets['spans'][number];
 
 /** An IANA name alone is read with this runtime's zone data, which another device's may contradict. */

@@ -6,7 +6,7 @@ import { digitCount } from './typed';
 // has only to compare characters. Only the server imports this, as the phone library's tables are large.
 
 /** A visitor as a search reads them. Each of the `words` has a space before it. */
-export interface VisitorKey {
+interface VisitorKey {
   words: string;
   phone: string;
 }

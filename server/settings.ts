@@ -5,7 +5,7 @@ import { databaseFileIn, type DatabasePlace } from './database/open';
 import type { MailSettings } from './mail/smtp';
 import { OperatorError } from './OperatorError';
 
-export interface Listening {
+interface Listening {
   host: string;
   port: number;
   trustProxy?: string;

@@ -5,9 +5,9 @@ import { HOUR, MINUTE } from '@storelog/domain/time';
 const STEP = 30 * MINUTE;
 
 /** Settings as the simulated head office saved them, oldest first and timed by the server's clock. */
-export type Edits<Settings> = (Settings & { at: number })[];
+type Edits<Settings> = (Settings & { at: number })[];
 
-export interface StorePlan {
+interface StorePlan {
   active: boolean;
   openingHours: (string[] | null)[] | null;
   closedDates: string[];

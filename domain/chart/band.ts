@@ -3,7 +3,7 @@ import type { DateAxis } from './dateAxis';
 import { pathThrough } from './paths';
 import { limitsOf, type ValueAxis } from './valueAxis';
 
-export type RangeSpan = SafeRange & { start: number; end: number };
+type RangeSpan = SafeRange & { start: number; end: number };
 
 /** The safe ranges that were in force between two instants, in order. A new name or check time starts no new one. */
 export function rangesBetween({ history }: Pick<Unit, 'history'>, start: number, end: number): RangeSpan[] {

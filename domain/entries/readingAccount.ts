@@ -17,7 +17,7 @@ export interface Step {
 }
 
 /** A check's or an extra reading's story, with the rechecks that followed. */
-export interface ReadingAccount {
+interface ReadingAccount {
   /** The record's reading, or the extra one. A check that is not done has none. */
   reading: Reading | undefined;
   isRecheck: boolean;

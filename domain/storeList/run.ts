@@ -7,7 +7,7 @@ export interface Run extends Omit<ImportBody, 'stores'> {
   rows: ImportRow[];
 }
 
-export interface RunSettings extends Omit<ImportBody, 'stores'> {
+interface RunSettings extends Omit<ImportBody, 'stores'> {
   /** For the rows that have none. */
   timeZone: string;
   notifyEmail: string;

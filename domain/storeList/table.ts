@@ -10,7 +10,7 @@ export interface TableRow {
 }
 
 /** The rows that have something in them, or why the text cannot be read. */
-export interface Table {
+interface Table {
   rows: TableRow[];
   problem?: string;
 }

@@ -16,7 +16,6 @@ export const ATTENTION_KINDS = [
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 export const ATTENTION_STATES = ['open', 'reviewed', 'all', 'urgent'] as const;
-export type AttentionState = (typeof ATTENTION_STATES)[number];
 
 export const review = z.object({
   by: text.describe("The admin's email, or `Storelog` for trouble that an upgrade listed as past"),
@@ -61,7 +60,7 @@ const item = z.object({
   mark: whole.describe('That of its latest trouble. A review may send it back in `seen`'),
 });
 
-export const attentionItem = z.discriminatedUnion('kind', [
+const attentionItem = z.discriminatedUnion('kind', [
   item.extend({
     kind: z.literal('unsafe'),
     unit,

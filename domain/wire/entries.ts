@@ -72,7 +72,7 @@ export const cleaningBody = z.discriminatedUnion('status', [
   missedBody,
 ]);
 
-export interface EntryRequest {
+interface EntryRequest {
   method: 'PUT' | 'POST';
   url: string;
   data: Entry | z.output<typeof checkBody | typeof cleaningBody>;

@@ -10,7 +10,7 @@ export interface MailSettings {
   from?: string;
 }
 
-export interface SendFailure {
+interface SendFailure {
   reason: string;
   /** Set if the mail server works, but will not take mail for this address. */
   refusedAddress: string | null;

@@ -22,7 +22,7 @@ export interface SavedChange {
 }
 
 /** All that one request does to existing stores, or one new store with what it copies. */
-export interface SetupEdit extends Author {
+interface SetupEdit extends Author {
   changes: SavedChange[];
 }
 

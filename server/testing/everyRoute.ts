@@ -4,7 +4,7 @@ import { completionAt, MONDAY, readingAt, visitAt, type TestStore } from './test
 /** The statuses that nobody, the store, another store and an admin get. */
 type Statuses = [nobody: number, store: number, otherStore: number, admin: number];
 
-export interface Example {
+interface Example {
   /** As the router has it, such as `PUT /checks/:id`. */
   route: string;
   method: string;

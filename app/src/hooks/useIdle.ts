@@ -2,7 +2,7 @@ import { SECOND } from '@storelog/domain/time';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-export interface Idle {
+interface Idle {
   /** Time since the last touch. It advances about once a second and stops at the limit. */
   idleMs: number;
   touch: () => void;

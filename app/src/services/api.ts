@@ -38,7 +38,7 @@ export interface Contact {
   serverTime?: number;
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   baseUrl: string;
   /** Stands in for the network. */
   adapter?: AxiosAdapter;

@@ -1,5 +1,5 @@
 /** A finger on the screen. `at` is the event's own time, so a busy app does not stretch the gap between two taps. */
-export interface Touch {
+interface Touch {
   x: number;
   y: number;
   at: number;

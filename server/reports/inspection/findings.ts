@@ -13,7 +13,7 @@ import type { Html } from './markup';
 import { readingCellOf, type ReadingCell } from './readingCell';
 import type { Scope } from './scope';
 
-export interface UnitFindings {
+interface UnitFindings {
   counts: Counts;
   cells: ReadingCell[];
 }

@@ -5,7 +5,7 @@ import type { Unit } from './diary';
 import type { Facts, Reading } from './facts';
 
 /** What should be on head office's list. */
-export interface Item {
+interface Item {
   /** Kind, store, date, and the unit or visit. */
   key: string;
   kind: string;

@@ -10,7 +10,7 @@ import {
   type SetupItem,
 } from '../../state/office/officeApi';
 
-export interface Saver<Body> {
+interface Saver<Body> {
   /** `touched` names the fields that differ from those the form opened with. */
   save(body: Body, touched: string[]): Promise<SetupItem>;
   /** What earlier Saves sent that the server may be holding, although they did not end in success. */

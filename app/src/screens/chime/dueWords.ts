@@ -6,7 +6,7 @@ import { counted } from '@storelog/domain/wording';
 import type { UnloggedNow } from '../../hooks/useUnlogged';
 import { openingText, STORE_CLOSED } from '../temperatures/closedWords';
 
-export interface DueWords {
+interface DueWords {
   level: 'none' | 'due' | 'pressing';
   title: string;
   detail: string;

@@ -6,7 +6,7 @@ import { useStaffName } from '../../hooks/useStaffName';
 import { tapFeedback } from '../../services/haptics';
 import { markDone, sayCouldNotDo, undoDone } from '../../state/entries/cleaning';
 
-export type TaskAction = 'done' | 'undo' | 'couldNotDo';
+type TaskAction = 'done' | 'undo' | 'couldNotDo';
 
 /** Null where someone else's entry changed what this one came to. A notice then says so. */
 export type Saved = { action: 'done'; entryId: string; staffName: string } | { action: 'undo' | 'couldNotDo' } | null;

@@ -9,7 +9,7 @@ import { selectSession } from '../../state/session/session';
 import { signedCall } from '../../state/session/signedCall';
 import type { AppThunk } from '../../state/store';
 
-export interface Report {
+interface Report {
   html: string;
   /** How many of this tablet's records were still waiting to send when it was asked for. */
   lacks: number;

@@ -19,7 +19,7 @@ import { COLOURS } from '../../theme/colours';
 import { ExceptionRow } from './ExceptionRow';
 import { SpanChooser } from './SpanChooser';
 
-export interface UnitHistoryProps {
+interface UnitHistoryProps {
   store: StoreTimeline;
   /** For head office, which has more than one. */
   storeName?: string;

@@ -16,7 +16,7 @@ interface Fetched {
   readings: UnitReading[] | null;
 }
 
-export interface TabletReadings {
+interface TabletReadings {
   readings: UnitReading[] | undefined;
   /** The first day that is shown, where those before it could not be fetched. */
   onlyFrom: string | undefined;

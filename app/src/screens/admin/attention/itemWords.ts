@@ -6,7 +6,7 @@ import type { AttentionItem, AttentionKind, ItemOf } from '@storelog/domain/wire
 import type { Glyph } from '../../../components/primitives/Icon';
 import type { Colour } from '../../../theme/colours';
 
-export interface Status {
+interface Status {
   tone: Colour;
   icon?: Glyph;
   label: string;

@@ -37,7 +37,7 @@ export const typedOpeningHours = z
     const week = days.map((hours = usual) => hours);
     return week.every((hours) => String(hours) === String(ALL_DAY)) ? null : week;
   });
-export type TypedOpeningHours = z.input<typeof typedOpeningHours>;
+type TypedOpeningHours = z.input<typeof typedOpeningHours>;
 
 /** What the fields start with. The usual hours are those of most of the days that it opens. */
 export function openingHoursAsTyped(week?: OpeningHours | null): TypedOpeningHours {

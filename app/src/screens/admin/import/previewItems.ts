@@ -11,7 +11,7 @@ const GROUPS = {
   make: 'New',
 };
 
-export interface PreviewRow {
+interface PreviewRow {
   group: keyof typeof GROUPS;
   number: number;
   name: string;
