@@ -12,6 +12,7 @@ import { contextFor, type Context } from './context';
 import type { Database } from './database/tables';
 import { buildApp, type HttpOptions } from './http/app';
 import type { Route } from './http/route';
+import { stopFor } from './http/stop';
 import { Outbox } from './mail/Outbox';
 import type { MailSettings } from './mail/smtp';
 import { explained } from './OperatorError';
@@ -71,15 +72,6 @@ async function listen(app: FastifyInstance, { host, port }: ServerOptions): Prom
   return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
 }
 
-/** Lets requests finish. Node would wait for the connections that they leave open, too. */
-async function stopListening(app: FastifyInstance, graceMs: number): Promise<void> {
-  const reaper = setInterval(() => app.server.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), graceMs);
-  await app.close();
-  clearInterval(reaper);
-  clearTimeout(deadline);
-}
-
 /** Serves the API and the web build, and runs the jobs. It answers while the first sweep is still catching up. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { database, mail, timetable, startedAt, graceMs = 5 * SECOND } = options;
@@ -96,6 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   if (options.clockIsRight) await takeClockAsRight(context);
   // An upgrade is not over until the past is listed.
   if ((await unlistedStores(database.queries)).length > 0) await jobs.sweep();
+  const stopListening = stopFor(app);
   const url = await listen(app, options);
   if (!mail) context.log.warn('SMTP_URL is not set, so emails are kept and not sent');
 
@@ -104,7 +97,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function close(): Promise<void> {
     watch.close();
-    await Promise.all([jobs.close(), stopListening(app, graceMs), outbox.close(graceMs)]);
+    await Promise.all([jobs.close(), stopListening(graceMs), outbox.close(graceMs)]);
   }
 
   return {

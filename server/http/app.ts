@@ -43,12 +43,15 @@ const COMPRESSION: FastifyCompressOptions = {
   globalDecompression: false,
 };
 
+/** It drops the byte order mark that PowerShell writes. */
+const UTF8 = new TextDecoder();
+
 /** Every body is JSON, whatever its label. The parser's own message is dropped, as it quotes the body. */
 async function readBody(_request: FastifyRequest, bytes: Buffer): Promise<unknown> {
   if (bytes.length === 0) return undefined;
   if (!isUtf8(bytes)) throw new Refusal('invalid', 'The body must be UTF-8 text.');
   try {
-    return JSON.parse(bytes.toString());
+    return JSON.parse(UTF8.decode(bytes));
   } catch {
     throw new Refusal('invalid', 'The body must be JSON.');
   }

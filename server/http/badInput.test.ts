@@ -77,6 +77,8 @@ test('malformed and oversized input to any route gets a 4xx that names the cause
       );
     }
     if (body) {
+      const markedAsUtf8 = await send(path, '\ufeff[]');
+      assert.match(markedAsUtf8.body.error.message, /^Body: /, 'JSON after a byte order mark is read');
       const notObjects = fc.constantFrom('', 'null', '7', '"text"', '[]', '['.repeat(50_000) + ']'.repeat(50_000));
       await holds(notObjects, 15, async (junk) => assert.match((await send(path, junk)).body.error.message, /^Body: /));
       for (const [field, good] of fieldsOf(body)) {

@@ -73,6 +73,11 @@ test('an export that fails half way is logged, and is an error even where a clos
   assert.ok(chain.logs.some((line) => line.includes('A file failed half way')));
 });
 
+test('an export that a stop cuts short is an error', async (t) => {
+  const { chain, socket } = await pausedExport(t);
+  await Promise.all([assert.rejects(once(socket, 'end'), { code: 'ECONNRESET' }), chain.restart()]);
+});
+
 test('an export that fails before any of it has gone out is refused with a reason', async (t) => {
   const { office } = await startTestStore(t);
   t.mock.method(CHECKS_CSV, 'recordsOn', () => Promise.reject(new Error('The database is down')));
