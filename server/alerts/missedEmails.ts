@@ -9,7 +9,7 @@ import { counted } from '@storelog/domain/wording';
 import { keptIn, rowsWithIds } from '../attention/Ledger';
 import { itemsWithIds, standingMisses } from '../attention/read';
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 import { queueEmails, type EmailKind, type Message } from '../mail/emails';
 import { isInContact } from '../setup/contact';

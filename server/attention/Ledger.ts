@@ -3,7 +3,7 @@ import { marksAfter, NO_MARKS, standingMark, stateOf, type Marks } from '@storel
 import type { RunTurn } from '@storelog/domain/attention/runTurn';
 import { GOES_ON, timesOf, type Trouble } from '@storelog/domain/attention/trouble';
 import { CHECK_WINDOW } from '@storelog/domain/schedule';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries, Tables } from '../database/tables';
 import { queueRunAlerts } from './queueAlerts';
 

@@ -9,7 +9,7 @@ import { localDateAt } from '@storelog/domain/time';
 import type { VisitPublic } from '@storelog/domain/visits';
 import type { AttentionItem, Review } from '@storelog/domain/wire/attention';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
+import { chunksOf } from '../database/steps';
 import type { Queries, Tables } from '../database/tables';
 import { keptIn, rowsWithIds, type ItemRow } from './Ledger';
 

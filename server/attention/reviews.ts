@@ -6,7 +6,7 @@ import { groupedBy } from '@storelog/domain/lists';
 import type { Review } from '@storelog/domain/wire/attention';
 import type { ReviewBody } from '@storelog/domain/wire/routes/attention';
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries, Tables } from '../database/tables';
 import { Refusal } from '../http/Refusal';

@@ -3,7 +3,7 @@ import { GOES_ON, idOf, itemId, type UnitTrouble, type UnsafeTrouble } from '@st
 import { unsafeOn } from '@storelog/domain/attention/unsafe';
 import { groupedBy } from '@storelog/domain/lists';
 import type { StoreSetup } from '@storelog/domain/setup';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 import { keptIn, type ItemRow, type Ledger } from './Ledger';
 import { readUnitLogs } from './unitLogs';

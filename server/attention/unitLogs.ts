@@ -5,7 +5,7 @@ import { earliestTime } from '@storelog/domain/clocks';
 import { OWN_STORY } from '@storelog/domain/entries/filing';
 import { storeDateAt, type Store } from '@storelog/domain/setup';
 import type { LogItem } from '@storelog/domain/wire/log';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import { recordsOf, type Queries } from '../database/tables';
 
 /** How far along a run each look goes. Most end within the first. */

@@ -1,8 +1,7 @@
 import type { Insertable } from 'kysely';
 import { groupedBy } from '@storelog/domain/lists';
 import type { ChangeKind } from '@storelog/domain/wire/changes';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
-import { inSteps } from '../database/steps';
+import { chunksOf, inSteps, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries, Tables } from '../database/tables';
 import { differenceOf, sharedFields, type Difference } from './difference';
 

@@ -4,9 +4,8 @@ import { Ledger } from '../attention/Ledger';
 import { selectReviewed, setReviewedMarks } from '../attention/reviews';
 import { reworkRuns } from '../attention/unitItems';
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
 import { stampStores } from '../database/stamps';
-import { inSteps } from '../database/steps';
+import { chunksOf, inSteps, ROWS_AT_A_TIME } from '../database/steps';
 import { withStoresLocked } from '../database/storeLock';
 import type { Queries } from '../database/tables';
 

@@ -63,12 +63,3 @@ export function batched<Item, Result>(
       if (!draining) void drain();
     });
 }
-
-/** Statements stay short, as both engines limit their parameters and SQLite holds up the event loop. */
-export const ROWS_AT_A_TIME = 500;
-
-export function chunksOf<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { COUNTS, NO_COUNTS, type Count } from '@storelog/domain/entries/counts';
 import { randomId } from '../ids';
-import { chunksOf, ROWS_AT_A_TIME } from './batched';
+import { chunksOf, ROWS_AT_A_TIME } from './steps';
 import type { Queries, Tables } from './tables';
 
 // Whoever changes what tablets and head office read gives it a new stamp, in the same transaction and under the

@@ -1,5 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunksOf } from './batched';
+
+/** Statements stay short, as both engines limit their parameters and SQLite holds up the event loop. */
+export const ROWS_AT_A_TIME = 500;
+
+export function chunksOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
 
 /** Long work in steps of `size` items. A step holds up requests, so they get a turn after each. */
 export async function* inSteps<Item>(items: Item[], size: number, stopping?: AbortSignal): AsyncGenerator<Item[]> {

@@ -4,7 +4,7 @@ import { hasRecord, isEntry, type Story } from '@storelog/domain/entries/story';
 import { groupedBy } from '@storelog/domain/lists';
 import type { Filing, LogItem } from '@storelog/domain/wire/log';
 import { noteStories } from '../attention/noteStories';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { SetupCache } from '../database/SetupCache';
 import { stampPages, type PageChange } from '../database/stamps';
 import { recordsOf, type Queries, type Tables } from '../database/tables';

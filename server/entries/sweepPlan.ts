@@ -1,8 +1,7 @@
 import { nextEnding } from '@storelog/domain/entries/nextEnding';
 import type { StoreSetup } from '@storelog/domain/setup';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
-import { inSteps } from '../database/steps';
+import { chunksOf, inSteps } from '../database/steps';
 
 /** Set-ups that are not in memory yet are read and parsed, which holds up other requests. */
 export const SETUPS_AT_A_TIME = 100;

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 
 /** Names one email for good. `about` says which one of its kind, such as a record's id, and shows in the Message-ID. */

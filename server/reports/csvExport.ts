@@ -6,7 +6,7 @@ import { asAt, type Store, type StoreSetup } from '@storelog/domain/setup';
 import { localDateAt, localTimeAt, MINUTE } from '@storelog/domain/time';
 import type { ExportName } from '@storelog/domain/wire/api';
 import type { Context } from '../context';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 import { sweptToNow } from '../entries/sweptToNow';
 import { route, setupFor, type Route } from '../http/route';

@@ -11,8 +11,7 @@ import type {
   UnitForManyBody,
 } from '@storelog/domain/wire/many';
 import type { Context } from '../context';
-import { ROWS_AT_A_TIME } from '../database/batched';
-import { inSteps } from '../database/steps';
+import { inSteps, ROWS_AT_A_TIME } from '../database/steps';
 import { Refusal } from '../http/Refusal';
 import type { Draft } from './Draft';
 import { editEach, naming } from './manyStores';

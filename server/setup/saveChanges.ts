@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 import { logChanges, newPassword, type Author, type Changed } from '../changes/logChanges';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 
 export type ItemList = 'units' | 'tasks';

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@storelog/domain/time';
 import { STAMP_HOLD_SECONDS } from '@storelog/domain/wire/log';
 import { standingSignIns } from '../auth/sessions';
-import { chunksOf } from '../database/batched';
+import { chunksOf } from '../database/steps';
 import type { Queries } from '../database/tables';
 import type { Caller } from '../http/Caller';
 import { Refusal } from '../http/Refusal';

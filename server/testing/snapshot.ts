@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { chunksOf, ROWS_AT_A_TIME } from '../database/batched';
+import { chunksOf, ROWS_AT_A_TIME } from '../database/steps';
 import type { Queries } from '../database/tables';
 
 /** Other tables refer to these, in this order. */

@@ -1,8 +1,7 @@
 import { agesFrom, retentionClockAt, trustedTime, type RetentionClock } from '@storelog/domain/retention';
 import { DAY } from '@storelog/domain/time';
 import type { Context } from '../context';
-import { chunksOf } from '../database/batched';
-import { letRequestsIn } from '../database/steps';
+import { chunksOf, letRequestsIn } from '../database/steps';
 import type { Queries } from '../database/tables';
 import type { Outbox } from '../mail/Outbox';
 import { eraseVisitors } from './erase';
