@@ -28,10 +28,27 @@ test('costly items go in smaller batches, in order, and one that outweighs a bat
   const runs: number[][] = [];
   const echo = batched(
     async (weights: number[]) => (runs.push(weights), weights),
-    (weight) => weight,
+    { weightOf: (weight) => weight },
   );
   await Promise.all([500, 100, 100, 1, 2].map(echo));
   assert.deepEqual(runs, [[500], [100, 100], [1, 2]]);
+});
+
+test('with two lanes, a second batch starts while the first is under way, and a third waits', async () => {
+  const runs: number[][] = [];
+  let finish;
+  const held = new Promise((resolve) => (finish = resolve));
+  const echo = batched(async (items: number[]) => (runs.push(items), await held, items), { lanes: 2 });
+  const answers: Promise<number>[] = [];
+  for (const item of [1, 2, 3]) {
+    answers.push(echo(item));
+    await nextTurn();
+    await nextTurn();
+  }
+  assert.deepEqual(runs, [[1], [2]]);
+  finish();
+  assert.deepEqual(await Promise.all(answers), [1, 2, 3]);
+  assert.deepEqual(runs, [[1], [2], [3]]);
 });
 
 test('after a small batch, items that come turns apart share the next', async (t) => {

@@ -15,17 +15,23 @@ interface Waiter<Item, Result> {
   reject(error: unknown): void;
 }
 
+interface Batching<Item> {
+  /** For an item that costs as much as several, so that a batch of such items is no longer than any other. */
+  weightOf?: (item: Item) => number;
+  /** How many batches may be under way at once. */
+  lanes?: number;
+}
+
 /**
  * Lets requests that arrive together share one query or one commit. `run` gives a result for each item, in order, and
- * must be safe to repeat. A batch starts only after its items were asked for, so no answer is ever stale. An item that
- * costs as much as several has that `weightOf`, so that a batch of such items is no longer than any other.
+ * must be safe to repeat. A batch starts only after its items were asked for, so no answer is ever stale.
  */
 export function batched<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
-  weightOf: (item: Item) => number = () => 1,
+  { weightOf = () => 1, lanes = 1 }: Batching<Item> = {},
 ): (item: Item) => Promise<Result> {
   const waiting: Waiter<Item, Result>[] = [];
-  let draining = false;
+  let draining = 0;
 
   async function serve(batch: Waiter<Item, Result>[]): Promise<void> {
     try {
@@ -46,20 +52,20 @@ export function batched<Item, Result>(
   }
 
   async function drain(): Promise<void> {
-    draining = true;
+    draining++;
     while (waiting.length > 0) {
       await nextTurn();
       const batch = nextBatch();
-      await serve(batch);
+      if (batch.length > 0) await serve(batch);
       // A caller who is alone is never kept waiting.
       if (batch.length > 1 && batch.length + waiting.length < SMALL_BATCH) await pause(FILL_MS);
     }
-    draining = false;
+    draining--;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) void drain();
+      if (draining < lanes) void drain();
     });
 }

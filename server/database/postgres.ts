@@ -35,5 +35,5 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   const disk = new DiskWatch();
   const queries = connectToPostgres(url, limits, disk.hear);
   // PostgreSQL clears old row versions in its own time.
-  return { engine: 'postgres', queries, scrub: async () => {}, checkHealth: () => disk.check(queries) };
+  return { engine: 'postgres', queries, lanes: 3, scrub: async () => {}, checkHealth: () => disk.check(queries) };
 }

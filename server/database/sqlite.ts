@@ -116,5 +116,5 @@ export async function openSqlite(file: string, log: Logger): Promise<Database> {
     if (!isBusy(error)) throw error;
     throw new OperatorError(`Another program, such as storelog copy, has locked ${file}. Wait for it to finish.`);
   }
-  return { engine: 'sqlite', queries, scrub: scrubber(handle, queries), checkHealth: () => disk.check(queries) };
+  return { engine: 'sqlite', queries, lanes: 1, scrub: scrubber(handle, queries), checkHealth: () => disk.check(queries) };
 }

@@ -175,6 +175,8 @@ export type Queries = Kysely<Tables>;
 export interface Database {
   engine: 'sqlite' | 'postgres';
   queries: Queries;
+  /** How many long queries or transactions are worth having under way at once. SQLite works on this thread. */
+  lanes: number;
   /** Clears old versions of rows out of the database's files, where the engine can. If it cannot yet, it does so later. */
   scrub(): Promise<void>;
   /** Rejects with the cause while the database cannot be read, or its disk takes no writes. */

@@ -41,6 +41,6 @@ export function appendAll(database: Database, items: LogItem[], setups = new Set
 export function appender({ database, setups }: Context): (item: LogItem) => Promise<Story> {
   return batched(
     (items: LogItem[]) => appendAll(database, items, setups),
-    (item) => (mayBeTrouble([item]) ? TROUBLE_WEIGHT : 1),
+    { weightOf: (item) => (mayBeTrouble([item]) ? TROUBLE_WEIGHT : 1) },
   );
 }

@@ -18,29 +18,26 @@ export async function itemsOn(queries: Queries, storeId: string, periods: string
   return recordsOf(rows);
 }
 
+export interface PageParts {
+  storeId: string;
+  period: string;
+  visitsJson: string;
+}
+
 /**
- * Each page's items as JSON, with the page's stamp at that instant. Tablets ask for this more than for anything else,
- * and fetching the rows one by one, to parse them and write them again, takes nearly twice as long.
+ * Each page as the JSON that is sent, with its stamp at that instant. Tablets ask for this more than for anything else.
+ * Parsing the rows to write them again, or even decoding their text to encode it again, takes longer than the query.
  */
-export async function pagesAsJson(
-  { engine, queries }: Database,
-  pages: { store: { id: string }; period: string }[],
-): Promise<{ items: Buffer; stamp: string }[]> {
+export async function pagesAsJson({ engine, queries }: Database, pages: PageParts[]): Promise<Buffer[]> {
   const onPage = sql`store_id = wanted.column2 and period = wanted.column3`;
-  const text = sql`'[' || coalesce(string_agg(record, ',' order by arrival), '') || ']'`;
-  // Decoding the text to encode it again is half of the work. PostgreSQL would send bytes as hexadecimal.
-  const items = engine === 'sqlite' ? sql`cast(${text} as blob)` : text;
-  const { rows } = await sql<{ place: number; items: Buffer | string; stamp: string | null }>`select
-    wanted.column1 as place,
-    (select ${items} from entries where ${onPage}) as items,
-    (select stamp from pages where ${onPage}) as stamp
-    from ${numbered(pages.map(({ store, period }) => [store.id, period]))} as wanted`.execute(queries);
-  return rows
-    .sort((a, b) => a.place - b.place)
-    .map((row) => ({
-      items: typeof row.items === 'string' ? Buffer.from(row.items) : row.items,
-      stamp: row.stamp ?? '',
-    }));
+  const items = sql`coalesce((select string_agg(record, ',' order by arrival) from entries where ${onPage}), '')`;
+  const stamp = sql`coalesce((select stamp from pages where ${onPage}), '')`;
+  const text = sql`'{"items":[' || ${items} || ('],"visits":' || wanted.column4 || ',"stamp":"' || ${stamp} || '"}')`;
+  const bytes = engine === 'sqlite' ? sql`cast(${text} as blob)` : sql`convert_to(${text}, 'UTF8')`;
+  const wanted = numbered(pages.map(({ storeId, period, visitsJson }) => [storeId, period, visitsJson]));
+  const { rows } = await sql<{ place: number; page: Buffer }>`
+    select wanted.column1 as place, ${bytes} as page from ${wanted} as wanted`.execute(queries);
+  return rows.sort((a, b) => a.place - b.place).map(({ page }) => page);
 }
 
 /** The pages that hold what is listed under these dates. Some entries are on another page, such as their week's. */

@@ -40,15 +40,22 @@ export async function sweepGroups(
   stopping?: AbortSignal,
 ): Promise<number> {
   let missed = 0;
-  for (const storeIds of groups) {
-    // If the clock is put back meanwhile, the sweep stops there.
-    for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted;) {
-      const step = await sweepStep(context, storeIds, now);
-      missed += step.missed;
-      reached = step.reached;
-      await letRequestsIn();
+  const unswept = groups.values();
+  async function lane(): Promise<void> {
+    for (const storeIds of unswept) {
+      // If the clock is put back meanwhile, the sweep stops there.
+      for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted; ) {
+        const step = await sweepStep(context, storeIds, now);
+        missed += step.missed;
+        reached = step.reached;
+        await letRequestsIn();
+      }
     }
   }
+  const lanes = Array.from({ length: context.database.lanes }, lane);
+  // A failure is told only once no step is under way, as a rewind or a stop may follow it.
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
   return missed;
 }
 

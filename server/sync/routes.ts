@@ -26,11 +26,11 @@ function chainStamp(stamps: StoreStamps, unstamped: unknown): string {
 
 /** How tablets and head office's screens keep up. */
 export function syncRoutes(context: Context, watch: StampWatch, outbox: Outbox): Route[] {
-  const { queries } = context.database;
+  const { queries, lanes } = context.database;
   const stampsOf = batched((wanted: WantedStamps[]) => readStamps(queries, wanted));
   const pageOf = batched(
     (wanted: WantedPage[]) => readPages(context.database, wanted),
-    () => PAGE_WEIGHT,
+    { weightOf: () => PAGE_WEIGHT, lanes },
   );
   return [
     route('GET /stamps', async ({ caller, query }) => {

@@ -63,11 +63,11 @@ export async function readStamps(queries: Queries, wanted: WantedStamps[]): Prom
 export async function readPages(database: Database, wanted: WantedPage[]): Promise<Buffer[]> {
   const days = wanted.filter(({ period }) => isDate(period));
   const visits = await visitsDuring(database.queries, days);
+  const pages = wanted.map((page) => ({
+    storeId: page.store.id,
+    period: page.period,
+    visitsJson: JSON.stringify(visits.get(page) ?? []),
+  }));
   // Read last, so a stamp that is still the one that `/stamps` gave shows that nothing came in between.
-  const pages = await pagesAsJson(database, wanted);
-  return pages.map(({ items, stamp }, index) => {
-    const onSite = visits.get(wanted[index]) ?? [];
-    const rest = `,"visits":${JSON.stringify(onSite)},"stamp":${JSON.stringify(stamp)}}`;
-    return Buffer.concat([Buffer.from('{"items":'), items, Buffer.from(rest)]);
-  });
+  return pagesAsJson(database, pages);
 }
