@@ -7,12 +7,11 @@ const KEY = 'storelog.device';
 /** A browser has no id of its own. If storage refuses, the id lasts for this launch and the app still starts. */
 export async function readDeviceId(): Promise<string> {
   const storage = keptTwice(copies);
-  let id = newId();
-  try {
-    id = (await storage.getItem(KEY)) ?? id;
-    await storage.setItem(KEY, id);
-    return id;
-  } catch {
-    return id;
-  }
+  const stored = await storage.getItem(KEY).catch(() => undefined);
+  if (stored === undefined) return newId();
+  const id = stored ?? newId();
+  // An id that was found is written again in case one copy has gone, and the start does not wait for that.
+  const writing = storage.setItem(KEY, id).catch(() => undefined);
+  if (stored === null) await writing;
+  return id;
 }

@@ -26,8 +26,11 @@ export function createIndexedDisk(name: string): Disk {
     const changes = [...batch!.changes];
     batch = undefined;
     return withDatabase(async (database) => {
-      const { store, done } = database.transaction(ROWS, 'readwrite', { durability: 'strict' });
+      const transaction = database.transaction(ROWS, 'readwrite', { durability: 'strict' });
+      const { store, done } = transaction;
       const requests = changes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)));
+      // Otherwise the flush would start only once the page had heard back from each request.
+      transaction.commit();
       await Promise.all([...requests, done]);
     });
   }

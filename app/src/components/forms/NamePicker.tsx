@@ -1,6 +1,7 @@
 import { nameKey } from '@storelog/domain/spellings';
 import { memo, useState, type ElementType, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
 import { nameRemoved, selectNames } from '../../state/session/names';
 import { Chip } from '../primitives/Chip';
@@ -24,7 +25,7 @@ export const NamePicker = memo(function NamePicker({
   Input,
   compact,
 }: NamePickerProps): ReactElement {
-  const { recent } = useAppSelector(selectNames);
+  const recent = useAppSelector((state) => selectNames(state).recent, shallowEqual);
   const dispatch = useAppDispatch();
   const [removing, setRemoving] = useState(false);
   const [typed, setTyped] = useState('');

@@ -41,6 +41,7 @@ export interface ReadingEntry extends ReadingStart {
 
 const FINISHED_TOO_LATE = 'Too late to count. Head office still gets what you entered.';
 const UNCHANGED = 'That is the same as before';
+const NO_PROBLEMS: ReadingEntry['problems'] = {};
 
 export function useReadingEntry(purpose: ReadingPurpose, onSaved: () => void): ReadingEntry {
   const dispatch = useAppDispatch();
@@ -54,7 +55,7 @@ export function useReadingEntry(purpose: ReadingPurpose, onSaved: () => void): R
   const [step, goTo] = useState<ReadingEntry['step']>(unfinished ? 'notes' : 'pad');
   const [text, setText] = useState(String(unfinished?.valueC ?? ''));
   const [name, setName] = useStaffName(unfinished?.staffName);
-  const [problems, setProblems] = useState<ReadingEntry['problems']>({});
+  const [problems, setProblems] = useState(NO_PROBLEMS);
   const [verdict, setVerdict] = useState<string | null>(null);
   const busy = useRef(false);
 
@@ -76,7 +77,7 @@ export function useReadingEntry(purpose: ReadingPurpose, onSaved: () => void): R
   const write = (work: () => Promise<'finished' | 'more'>): void => {
     if (busy.current) return;
     busy.current = true;
-    setProblems({});
+    setProblems(NO_PROBLEMS);
     work().then(
       (outcome) => (busy.current = outcome === 'finished'),
       (error: Error) => {
