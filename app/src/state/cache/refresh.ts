@@ -77,6 +77,16 @@ export function refreshPages(stamps: Stamps, signal: AbortSignal): AppThunk {
   };
 }
 
+/** For a cache that is about to be emptied: whatever it has and the server has lost goes into the queue. */
+export function comparePages(): AppThunk {
+  return async (dispatch, getState) => {
+    const stamps = await dispatch(signedCall<Stamps>({ url: '/stamps' }));
+    for (const [period, { stamp }] of selectPages(getState())) {
+      if (stamp !== stamps.pages[period]) await dispatch(fetchPage(period, wholePage(null)));
+    }
+  };
+}
+
 /** Fetches those of a day's pages that the tablet does not follow. It never rejects. */
 export function fetchOlderDay(date: string): AppThunk {
   return async (dispatch, getState) => {

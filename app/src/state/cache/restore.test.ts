@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { enter } from '../entries/enter';
 import { checkOutVisitor } from '../entries/visits';
 import { selectNotices, selectWaitingCount } from '../selectors';
+import { signIn, signOut } from '../session/signIn';
 import { fail } from '../testing/memoryDisk';
 import { selectAllItems, selectChecks } from '../testing/steppedTablet';
 import { at, offline, online, startTestTablets, TODAY, VISITOR } from '../testing/testTablets';
@@ -74,6 +75,25 @@ test('what is to be given back stays in sight, and outlives a restart before it 
   assert.deepEqual([tablet.read(selectChecks).size, tablet.read(selectWaitingCount)], [1, 1]);
   await tablet.reconnect();
   assert.equal((await fremantle.checks())[0].loggedAt, at('09:30'));
+});
+
+test('a tablet whose sign-in a restore has taken loses nothing by being signed out', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const restore = await fremantle.chain.backUp();
+  const tablet = await fremantle.newTablet();
+  await tablet.log();
+  await tablet.run(2);
+  await restore();
+  await tablet.run(2);
+  await tablet.dispatch(signOut(fremantle.password));
+  await tablet.run();
+  await tablet.restart();
+  await tablet.dispatch(signIn({ login: fremantle.storeId, password: fremantle.password }));
+  await tablet.run(2);
+  assert.deepEqual(
+    (await fremantle.checks()).map(({ loggedAt }) => loggedAt),
+    [at('09:30')],
+  );
 });
 
 test('an entry that is given back goes ahead of a later one for the same check', async (t) => {

@@ -1,6 +1,7 @@
 import { loginKey, type Credentials, type Grant } from '@storelog/domain/wire/auth';
 import { ApiFault, unreachable } from '../../services/api';
 import { setupFetched } from '../cache/cache';
+import { comparePages } from '../cache/refresh';
 import { selectSetup } from '../selectors';
 import { adminSignedOut, lockChanged, selectSession, signedIn, signedOut } from './session';
 import { signedCall } from './signedCall';
@@ -47,6 +48,7 @@ export function signOut(password: string): AppThunk {
   return async (dispatch, getState, { api, flush }) => {
     await dispatch(confirmPassword(password));
     const session = selectSession(getState());
+    if (session?.role === 'store') await dispatch(comparePages());
     dispatch(session?.role === 'store' ? signedOut(selectSetup(getState())?.store) : adminSignedOut());
     // The password was right, so a lost reply must not keep the tablet signed in.
     await Promise.allSettled([api(LOG_OUT, session?.token), flush()]);
