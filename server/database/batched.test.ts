@@ -26,10 +26,7 @@ test('one item that always fails does not fail the others in its batch', async (
 
 test('costly items go in smaller batches, in order, and one that outweighs a batch goes alone', async () => {
   const runs: number[][] = [];
-  const echo = batched(
-    async (weights: number[]) => (runs.push(weights), weights),
-    { weightOf: (weight) => weight },
-  );
+  const echo = batched(async (weights: number[]) => (runs.push(weights), weights), { weightOf: (weight) => weight });
   await Promise.all([500, 100, 100, 1, 2].map(echo));
   assert.deepEqual(runs, [[500], [100, 100], [1, 2]]);
 });

@@ -55,8 +55,11 @@ test('a write that has waited too long for the lock gets 503 with the cause, and
   const { tablet, other, slotPath, clock } = await storeOnDisk(t);
   const reading = readingAt(clock.now);
   other.exec('begin immediate');
-  assert.equal(reasonOf(await tablet('PUT', slotPath, reading)), '503 Another program has locked the database.');
+  for (const answer of [await tablet('PUT', slotPath, reading), await tablet('GET', '/health')]) {
+    assert.equal(reasonOf(answer), '503 Another program has locked the database.');
+  }
   other.exec('commit');
+  assert.equal(verdictOf(await tablet('GET', '/health')), '200');
   assert.equal(verdictOf(await tablet('PUT', slotPath, reading)), '200');
 });
 

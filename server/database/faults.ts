@@ -27,15 +27,17 @@ export function causeOf(error: unknown): string | undefined {
   return isBusy(error) ? 'Another program has locked the database.' : diskFaultOf(error);
 }
 
-/** Remembers that the disk has refused a write, since reads go on working and would make it look healthy. */
-export class DiskWatch {
+/** Remembers that a write was refused, since reads go on working and would make the database look healthy. */
+export class WriteWatch {
   private hasRefused = false;
 
+  readonly noteRefusal = (): void => void (this.hasRefused = true);
+
   readonly hear = (event: LogEvent): void => {
-    if (event.level === 'error' && diskFaultOf(event.error)) this.hasRefused = true;
+    if (event.level === 'error' && diskFaultOf(event.error)) this.noteRefusal();
   };
 
-  /** Rejects unless the database answers and, if its disk has refused a write, has room for the largest request again. */
+  /** Rejects unless the database answers and, if it has refused a write, takes the largest request again. */
   async check(queries: Queries): Promise<void> {
     await queries.selectFrom('stores').select('id').limit(1).execute();
     if (!this.hasRefused) return;

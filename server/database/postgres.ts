@@ -3,7 +3,7 @@ import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '@storelog/domain/time';
 import { refuseUnfinishedTarget } from './copy/marks';
-import { DiskWatch } from './faults';
+import { WriteWatch } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
@@ -32,8 +32,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     // A server that freezes or loses its network must not hold a store's lock against the others.
     idle_in_transaction_session_timeout: 10 * SECOND,
   };
-  const disk = new DiskWatch();
-  const queries = connectToPostgres(url, limits, disk.hear);
+  const writes = new WriteWatch();
+  const queries = connectToPostgres(url, limits, writes.hear);
   // PostgreSQL clears old row versions in its own time.
-  return { engine: 'postgres', queries, lanes: 3, scrub: async () => {}, checkHealth: () => disk.check(queries) };
+  return { engine: 'postgres', queries, lanes: 3, scrub: async () => {}, checkHealth: () => writes.check(queries) };
 }

@@ -18,7 +18,7 @@ import { memoise } from '@storelog/domain/memoise';
 import { SECOND } from '@storelog/domain/time';
 import { OperatorError } from '../OperatorError';
 import { refuseCopiedSource } from './copy/marks';
-import { DiskWatch, isBusy } from './faults';
+import { WriteWatch, isBusy } from './faults';
 import { migrate, refuseNewerDatabase } from './migrations';
 import type { Database, Queries, Tables } from './tables';
 
@@ -35,13 +35,24 @@ const LOCK_POLL = 20;
  * connection to other queries. A write outside a transaction does not wait, which suits notes that can be made later.
  */
 class PatientDriver extends SqliteDriver {
+  constructor(
+    database: SqliteDatabase,
+    private readonly onGivingUp: () => void,
+  ) {
+    super({ database });
+  }
+
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     for (const giveUpAt = performance.now() + LOCK_WAIT; ;) {
       try {
         await connection.executeQuery(CompiledQuery.raw('begin immediate'));
         return;
       } catch (error) {
-        if (!isBusy(error) || performance.now() > giveUpAt) throw error;
+        if (!isBusy(error)) throw error;
+        if (performance.now() > giveUpAt) {
+          this.onGivingUp();
+          throw error;
+        }
       }
       await this.releaseConnection();
       await pause(LOCK_POLL);
@@ -57,7 +68,7 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function dialectOf(handle: Sqlite.Database): Dialect {
+function dialectOf(handle: Sqlite.Database, writes: WriteWatch): Dialect {
   const kept = memoise((text: string) => handle.prepare(text));
   const database: SqliteDatabase = {
     prepare: (text) => (text.length <= LONGEST_KEPT_SQL ? kept(text) : handle.prepare(text)),
@@ -68,7 +79,7 @@ function dialectOf(handle: Sqlite.Database): Dialect {
     },
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new PatientDriver({ database }),
+    createDriver: () => new PatientDriver(database, writes.noteRefusal),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
@@ -96,8 +107,8 @@ function scrubber(handle: Sqlite.Database, queries: Queries): Database['scrub'] 
 export async function openSqlite(file: string, log: Logger): Promise<Database> {
   if (file !== IN_MEMORY) createPrivately(file);
   const handle = new Sqlite(file);
-  const disk = new DiskWatch();
-  const queries = new Kysely<Tables>({ dialect: dialectOf(handle), log: disk.hear });
+  const writes = new WriteWatch();
+  const queries = new Kysely<Tables>({ dialect: dialectOf(handle, writes), log: writes.hear });
   try {
     await refuseNewerDatabase(queries);
     // Not before the first read, which may have waited for the copy to end.
@@ -116,5 +127,11 @@ export async function openSqlite(file: string, log: Logger): Promise<Database> {
     if (!isBusy(error)) throw error;
     throw new OperatorError(`Another program, such as storelog copy, has locked ${file}. Wait for it to finish.`);
   }
-  return { engine: 'sqlite', queries, lanes: 1, scrub: scrubber(handle, queries), checkHealth: () => disk.check(queries) };
+  return {
+    engine: 'sqlite',
+    queries,
+    lanes: 1,
+    scrub: scrubber(handle, queries),
+    checkHealth: () => writes.check(queries),
+  };
 }

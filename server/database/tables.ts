@@ -179,7 +179,7 @@ export interface Database {
   lanes: number;
   /** Clears old versions of rows out of the database's files, where the engine can. If it cannot yet, it does so later. */
   scrub(): Promise<void>;
-  /** Rejects with the cause while the database cannot be read, or its disk takes no writes. */
+  /** Rejects with the cause while the database cannot be read, or takes no writes. */
   checkHealth(): Promise<void>;
 }
 

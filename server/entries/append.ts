@@ -39,8 +39,7 @@ export function appendAll(database: Database, items: LogItem[], setups = new Set
 
 /** Items that arrive together share a commit, and none is answered before it. */
 export function appender({ database, setups }: Context): (item: LogItem) => Promise<Story> {
-  return batched(
-    (items: LogItem[]) => appendAll(database, items, setups),
-    { weightOf: (item) => (mayBeTrouble([item]) ? TROUBLE_WEIGHT : 1) },
-  );
+  return batched((items: LogItem[]) => appendAll(database, items, setups), {
+    weightOf: (item) => (mayBeTrouble([item]) ? TROUBLE_WEIGHT : 1),
+  });
 }

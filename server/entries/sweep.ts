@@ -44,7 +44,7 @@ export async function sweepGroups(
   async function lane(): Promise<void> {
     for (const storeIds of unswept) {
       // If the clock is put back meanwhile, the sweep stops there.
-      for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted; ) {
+      for (let reached = 0; reached < Math.min(now, context.now()) && !stopping?.aborted;) {
         const step = await sweepStep(context, storeIds, now);
         missed += step.missed;
         reached = step.reached;

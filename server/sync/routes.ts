@@ -28,10 +28,10 @@ function chainStamp(stamps: StoreStamps, unstamped: unknown): string {
 export function syncRoutes(context: Context, watch: StampWatch, outbox: Outbox): Route[] {
   const { queries, lanes } = context.database;
   const stampsOf = batched((wanted: WantedStamps[]) => readStamps(queries, wanted));
-  const pageOf = batched(
-    (wanted: WantedPage[]) => readPages(context.database, wanted),
-    { weightOf: () => PAGE_WEIGHT, lanes },
-  );
+  const pageOf = batched((wanted: WantedPage[]) => readPages(context.database, wanted), {
+    weightOf: () => PAGE_WEIGHT,
+    lanes,
+  });
   return [
     route('GET /stamps', async ({ caller, query }) => {
       const { store } = await setupFor(context, caller, query.storeId);
