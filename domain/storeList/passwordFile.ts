@@ -27,3 +27,8 @@ export function passwordFile(results: RowResult[]): string {
   // Without the byte order mark, Excel reads the file in the computer's own code page.
   return `\ufeff${csv}\r\n`;
 }
+
+/** Each run's file has its own name, so that it replaces no other. Ids that are made close together start alike. */
+export function passwordFileName(runId: string): string {
+  return `store-passwords-${runId.slice(-4)}.csv`;
+}

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { timeOrderedId } from '../ids';
 import { importBody, type KnownStore } from '../wire/imports';
-import { passwordFile } from './passwordFile';
+import { passwordFile, passwordFileName } from './passwordFile';
 import { passwordFrom } from './passwords';
 import { planImport } from './plan';
 import { resultsOf, startRun } from './run';
@@ -135,6 +136,11 @@ test('the file has a password only where it is the store’s now, and nothing th
     ['3', 'Albany', 'c', '', 'office@example.com', 'It keeps the password that it had.'],
     ['4', 'Albany', '', '', '', 'Not imported.'],
   ]);
+});
+
+test('two runs on one day save their passwords under different names', () => {
+  const [first, second] = [1, 2].map((n) => timeOrderedId(Date.UTC(2026, 9, 26, n), new Uint8Array(10).fill(n)));
+  assert.notEqual(passwordFileName(first), passwordFileName(second));
 });
 
 test('each byte of chance picks one of 64 syllables of small letters, all equally often', () => {

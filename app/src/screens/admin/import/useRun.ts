@@ -1,5 +1,5 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { passwordFile } from '@storelog/domain/storeList/passwordFile';
+import { passwordFile, passwordFileName } from '@storelog/domain/storeList/passwordFile';
 import { needsFile, resultsOf, type RowResult, type Run } from '@storelog/domain/storeList/run';
 import { StayUnlockedContext } from '../../../hooks/StayUnlockedContext';
 import { saveFile } from '../../../services/saveFile';
@@ -62,7 +62,7 @@ export function useRun(run: Run): Running {
   async function save(): Promise<void> {
     const results = await readResults();
     note({ results });
-    await saveFile(`store-passwords-${runId.slice(0, 4)}.csv`, passwordFile(results));
+    await saveFile(passwordFileName(runId), passwordFile(results));
     await handover({ runId }).unwrap();
     note({ isHandedOver: true });
   }
