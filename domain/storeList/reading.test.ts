@@ -148,6 +148,24 @@ test('ditto marks in pasted cells do not swallow the rows between them', () => {
   assert.deepEqual(storesIn('ID\tName\n"0042\t"\tAlbany'), ['2|Albany|0042']);
 });
 
+test('ditto marks side by side, or after a comma and a space, stay in their own cells', () => {
+  const rows = [
+    ['State', 'Town', 'Area', 'Name'],
+    ['WA', 'Perth', 'West', 'Hay St'],
+    ['"', '"', 'East', 'Forrest Pl'],
+    ['"', 'Albany', '"', 'York St'],
+  ].map((cells, index) => [String(index), ...cells]);
+  for (const between of ['\t', ', ', ' | ']) {
+    const read = readTable(rows.map((cells) => cells.join(between)).join('\n'));
+    assert.deepEqual(
+      read.rows.map(({ cells }) => cells),
+      rows,
+    );
+  }
+  assert.deepEqual(storesIn('Name, State\nBroome, "\nCarnarvon, "\nDerby, WA'), ['2|Broome', '3|Carnarvon', '4|Derby']);
+  assert.deepEqual(storesIn('ID\tName\n"\t0042"\tAlbany'), ['2|Albany|0042']);
+});
+
 test('spaces around a cell in quotation marks make no difference, in the last row either', () => {
   for (const delimiter of ',;|') {
     const list = `ID, Name, Password\n1, "Perth, "" Hay"" St" , "cold chain" \n2,Albany,"cold store" `;

@@ -40,12 +40,15 @@ function quotedCell(without = ''): string {
   return `"[^"${without}]*(?:""[^"${without}]*)*"`;
 }
 
+/** Two marks in a row of pasted cells, each alone in its cell. */
+const DITTO_MARKS = '"\t(?:[^"\n]*\t)?"';
+
 /**
  * A cell in quotation marks, or else one that only starts with one, which a spreadsheet's clipboard leaves as it is.
  * Marks with both a tab and a line break between them are in two rows, as ditto marks are.
  */
 const STARTS_WITH_QUOTE = new RegExp(
-  `(^|[\t\n])(?:(?:${quotedCell('\t')}|${quotedCell('\n')})(?=[\t\n]|$)|("[^\t\n]*))`,
+  `(^|[\t\n])(?:(?!${DITTO_MARKS})(?:${quotedCell('\t')}|${quotedCell('\n')})(?=[\t\n]|$)|("[^\t\n]*))`,
   'g',
 );
 
@@ -55,9 +58,13 @@ function withBareQuotesKept(text: string): string {
   );
 }
 
-/** Papa Parse takes a quotation mark after a space for text, and refuses a space after the list's last one. */
+/**
+ * Papa Parse takes a quotation mark after a space for text, which is right only for a ditto mark, alone in its cell.
+ * It also refuses a space after the list's last one.
+ */
 function withQuotesUnpadded(text: string, delimiter: string): string {
-  return text.replace(new RegExp(`(^|[${delimiter}\n]) *(${quotedCell()}) *(?=[${delimiter}\n]|$)`, 'g'), '$1$2');
+  const edge = `[${delimiter}\n]`;
+  return text.replace(new RegExp(`(^|${edge})(?! +" *${edge}) *(${quotedCell()}) *(?=${edge}|$)`, 'g'), '$1$2');
 }
 
 function split(text: string, delimiter: string, preview = 0): Table {
