@@ -33,19 +33,23 @@ function whatPeopleEntered(period: string, stamp: string): Keep {
   };
 }
 
-/** Whatever the held page has and the server has lost is in the queue, on disk, before the page is replaced. */
-function fetchPage(period: string, keep: Keep, signal?: AbortSignal): AppThunk {
+/**
+ * Whatever the held page has and the server has lost is in the queue, on disk, before the page is replaced. Resolves
+ * false if the disk refused that, and the page then stays as it is.
+ */
+function fetchPage(period: string, keep: Keep, signal?: AbortSignal): AppThunk<boolean> {
   return async (dispatch, getState) => {
     const storeId = selectStoreId(getState());
     const held = selectPages(getState()).get(period);
     const isOvertaken = (): boolean => selectPages(getState()).get(period) !== held;
     const served = await dispatch(signedCall<Served>({ url: '/log', params: { period }, signal }));
-    if (storeId === null || storeId !== selectStoreId(getState())) return;
-    if (held && !isOvertaken() && !(await dispatch(giveBack(lostWrites(held, served))))) return;
+    if (storeId === null || storeId !== selectStoreId(getState())) return true;
+    if (held && !isOvertaken() && !(await dispatch(giveBack(lostWrites(held, served))))) return false;
     // A receipt that came meanwhile may be newer than this answer.
     if (isOvertaken()) return dispatch(fetchPage(period, keep, signal));
     const page = keep(served);
     dispatch(pageFetched({ period, page: page && { storeId, ...page } }));
+    return true;
   };
 }
 
@@ -82,7 +86,8 @@ export function comparePages(): AppThunk {
   return async (dispatch, getState) => {
     const stamps = await dispatch(signedCall<Stamps>({ url: '/stamps' }));
     for (const [period, { stamp }] of selectPages(getState())) {
-      if (stamp !== stamps.pages[period]) await dispatch(fetchPage(period, wholePage(null)));
+      if (stamp === stamps.pages[period] || (await dispatch(fetchPage(period, wholePage(null))))) continue;
+      throw new Error('This tablet’s storage is full or not working, and it has records to send first. Try again.');
     }
   };
 }

@@ -96,6 +96,21 @@ test('a tablet whose sign-in a restore has taken loses nothing by being signed o
   );
 });
 
+test('a sign-out keeps the cache while it is the only stored copy of what the server has lost', async (t) => {
+  const fremantle = await startTestTablets(t, { fridges: 1 });
+  const tablet = await fremantle.newTablet();
+  const restore = await fremantle.chain.backUp();
+  await tablet.log();
+  await tablet.run(2);
+  await restore();
+  tablet.durable.before = (operation) => operation === 'write' && fail();
+  tablet.network = (request, pass) => (request.method === 'put' ? offline : online)(request, pass);
+  await assert.rejects(tablet.dispatch(signOut(fremantle.password)), /storage is full or not working/);
+  await tablet.reconnect();
+  await tablet.dispatch(signOut(fremantle.password));
+  assert.equal((await fremantle.checks()).length, 1);
+});
+
 test('an entry that is given back goes ahead of a later one for the same check', async (t) => {
   const fremantle = await startTestTablets(t, { fridges: 1 });
   const tablet = await fremantle.newTablet();
