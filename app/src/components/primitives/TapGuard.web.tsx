@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { allowSecondTap, touchBegan, touchEnded } from '../../services/secondTaps';
 import { TapCover } from './TapCover';
@@ -38,7 +38,7 @@ function giveWayToWheel(holder: HTMLElement | null): void {
 
 /** A browser's dialogs and lists lie outside the app's element, so this listens to the window and covers the body. */
 export function TapGuard({ children }: PropsWithChildren): ReactElement {
-  useEffect(keepSecondTaps, []);
+  useLayoutEffect(keepSecondTaps, []);
   return (
     <>
       {children}

@@ -3,7 +3,7 @@ import { FEWEST_STROKES, signaturePath, type Stroke } from '@storelog/domain/sig
 import { readLine } from '@storelog/domain/typed';
 import { missingHalfOf, openVisitOf, type CardDetails, type VisitPublic } from '@storelog/domain/visits';
 import { visitorForm, type VisitorForm } from '@storelog/domain/wire/visitorForm';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useApp';
@@ -59,7 +59,7 @@ export function useSignInSteps(onActivity: () => void, onSaved: (visit: VisitPub
   const asked = useRef(new Set<string>());
 
   // A field is first checked at Continue, and from then on as it is corrected.
-  useEffect(() => {
+  useLayoutEffect(() => {
     const typing = form.watch((_, { name, type }) => {
       // Clearing the form is no sign that someone is there.
       if (type !== 'change') return;
