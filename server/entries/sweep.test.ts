@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { datesFrom } from '@storelog/domain/calendar';
 import { DAY } from '@storelog/domain/time';
 import { TIMETABLE } from '../clock/Jobs';
-import { eventually, MONDAY, startTestStore, perth, readingAt, visitAt } from '../testing/testStore';
+import { eventually, MONDAY, startTestStore, perth, readingAt, verdictOf, visitAt } from '../testing/testStore';
 
 test('the sweep marks a slot missed when its window ends, and leaves a done one alone', async (t) => {
   const { chain, store, tablet, slotPath, clock, day } = await startTestStore(t);
@@ -35,7 +35,7 @@ test('a server that was down for two months catches up when it starts', async (t
   }
 });
 
-test('every store is swept, however many there are', async (t) => {
+test('every store is swept once, however many there are and however many ask at once', async (t) => {
   const { chain, office, store, clock } = await startTestStore(t);
   const copy = {
     name: 'Copy',
@@ -46,7 +46,9 @@ test('every store is swept, however many there are', async (t) => {
   };
   await Promise.all(Array.from({ length: 105 }, () => office('POST', '/admin/stores', copy)));
   clock.now = perth('10:00');
+  const reads = Array.from({ length: 5 }, () => office('GET', `/admin/summary?from=${MONDAY}&to=${MONDAY}`));
   await chain.sweep();
+  assert.deepEqual((await Promise.all(reads)).map(verdictOf), Array(5).fill('200'));
   const { body: stores } = await office('GET', '/admin/stores');
   assert.deepEqual(
     stores.map(({ today }) => today.missed),

@@ -4,7 +4,16 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { datesFrom } from '@storelog/domain/calendar';
 import { HOUR } from '@storelog/domain/time';
-import { MONDAY, startTestStore, perth, PRIVATE_PART, scratchFolder, verdictOf, visitAt } from '../testing/testStore';
+import {
+  MONDAY,
+  startTestStore,
+  perth,
+  PRIVATE_PART,
+  readingAt,
+  scratchFolder,
+  verdictOf,
+  visitAt,
+} from '../testing/testStore';
 
 test('only head office can read the private part of a visit', async (t) => {
   const { tablet, office, clock } = await startTestStore(t);
@@ -88,6 +97,15 @@ test("a day's page has everyone who was on site that day, and the list of visits
     'Staying',
   ]);
   assert.deepEqual((await tablet('GET', '/visits?date=2026-10-27')).body, []);
+});
+
+test('a page gives text in any script back as it was typed', async (t) => {
+  const { tablet, clock, slotPath } = await startTestStore(t);
+  const name = 'Zoë "李" O’Neil \\ 🧊';
+  await tablet('POST', '/visits', visitAt(clock.now, { name }));
+  await tablet('PUT', slotPath, { ...readingAt(clock.now), staffName: name });
+  const { items, visits } = (await tablet('GET', `/log?period=${MONDAY}`)).body;
+  assert.deepEqual([items[0].staffName, visits[0].name], [name, name]);
 });
 
 test("another store's visit is answered as one that does not exist", async (t) => {
