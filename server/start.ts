@@ -46,7 +46,7 @@ export interface Installation extends Pick<ServerOptions, 'database' | 'mail' | 
   notes: string[];
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   app: FastifyInstance;
   context: Context;

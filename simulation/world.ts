@@ -40,7 +40,7 @@ export function describe(key: Key, { entered, at }: Work) {
   return `${key}, entered at ${new Date(at).toISOString()} as ${JSON.stringify(entered)}`;
 }
 
-export interface Arrival {
+interface Arrival {
   /** The time that the rules give it. */
   at: number;
   receivedAt: number;

@@ -17,7 +17,7 @@ export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 export const ATTENTION_STATES = ['open', 'reviewed', 'all', 'urgent'] as const;
 
-export const review = z.object({
+const review = z.object({
   by: text.describe("The admin's email, or `Storelog` for trouble that an upgrade listed as past"),
   at: instant,
   note: text.nullable(),

@@ -35,7 +35,7 @@ const changedFields = z
   .describe('The fields that changed. A change to many has those whose value they all share');
 export type ChangedFields = z.output<typeof changedFields>;
 
-export const change = z.object({
+const change = z.object({
   id: text,
   by: text.describe(`The admin's email, or "${COMMAND_LINE}"`),
   at: instant,

@@ -10,7 +10,7 @@ import { Ledger, type Occasion } from './Ledger';
 import { withNeighbours } from './unitLogs';
 import { datesOfRow, reworkUnits, rowsReaching, type UnitDates } from './unitItems';
 
-export interface StoryChange {
+interface StoryChange {
   before: Story;
   after: Story;
 }

@@ -1,6 +1,6 @@
 import type { Database, Queries, Tables } from './tables';
 
-export type LockedStore = Pick<Tables['stores'], 'id' | 'setup_stamp' | 'swept_until'>;
+type LockedStore = Pick<Tables['stores'], 'id' | 'setup_stamp' | 'swept_until'>;
 
 /**
  * A transaction in which nobody else, on any server, writes to these stores' set-up or records. So the work can read,

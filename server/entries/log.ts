@@ -18,7 +18,7 @@ export async function itemsOn(queries: Queries, storeId: string, periods: string
   return recordsOf(rows);
 }
 
-export interface PageParts {
+interface PageParts {
   storeId: string;
   period: string;
   visitsJson: string;

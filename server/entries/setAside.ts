@@ -4,7 +4,7 @@ import type { ListedEntry, SetAsideReason } from '@storelog/domain/wire/log';
 import type { Queries } from '../database/tables';
 import { entriesOn } from './log';
 
-export type AsideEntry = ListedEntry & { setAside: SetAsideReason };
+type AsideEntry = ListedEntry & { setAside: SetAsideReason };
 
 export async function setAsideOn(queries: Queries, storeId: string, date: string): Promise<AsideEntry[]> {
   return (await entriesOn(queries, storeId, date)).filter((entry): entry is AsideEntry => entry.setAside !== null);

@@ -4,13 +4,13 @@ import type { Context } from '../context';
 import { chunksOf, inSteps } from '../database/steps';
 
 /** Set-ups that are not in memory yet are read and parsed, which holds up other requests. */
-export const SETUPS_AT_A_TIME = 100;
+const SETUPS_AT_A_TIME = 100;
 
 /** A step holds up requests while it is worked out, so it is short. Each has a commit to wait for, so it is not tiny. */
 const STEP = { stores: 100, unitsAndTasks: 500 };
 
 /** The stores that have not been swept up to an instant, as groups of ids that are each swept together. */
-export interface SweepPlan {
+interface SweepPlan {
   /** Something may have ended in these. */
   due: string[][];
   /** These have only to be noted as swept. */

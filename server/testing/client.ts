@@ -1,6 +1,6 @@
 import type { CleaningTask, Store, Unit } from '@storelog/domain/setup';
 
-export interface CallOptions {
+interface CallOptions {
   token?: string;
   /** Sent as JSON. A string or a Buffer is sent as it is. */
   body?: unknown;

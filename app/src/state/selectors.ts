@@ -14,7 +14,7 @@ import type { RootState } from './store';
 
 // Everything here is of the signed-in store only. What head office has comes first, then what is still queued.
 
-export interface Notice {
+interface Notice {
   key: string;
   text: string;
   dismissable: boolean;

@@ -7,7 +7,7 @@ import { hasReplacement, storable } from './storable';
 /** By size, since one row can be a thousand times as long as another. */
 const CHARACTERS_AT_A_TIME = 500_000;
 
-export interface CopiedTable {
+interface CopiedTable {
   checksum: Checksum;
   /** How many values had a character that PostgreSQL refuses. */
   mended: number;

@@ -10,7 +10,7 @@ import type { Queries } from '../tables';
 
 export const MARK_TABLE = 'storelog_copy';
 
-export interface TargetMark {
+interface TargetMark {
   id: string;
   finished: boolean;
 }

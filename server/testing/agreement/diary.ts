@@ -23,7 +23,7 @@ export interface Task {
   frequency: 'daily' | 'weekly';
 }
 
-export interface Slot {
+interface Slot {
   id: string;
   unit: Unit;
   date: string;
@@ -61,7 +61,7 @@ export type Deed = { id: string; at: number } & (
 export type Told = Deed & { date: string; refusal: string | null; range?: Range };
 export type ToldOf<Kind extends Told['kind']> = Told & { kind: Kind };
 
-export interface Visit {
+interface Visit {
   id: string;
   name: string;
   date: string;

@@ -11,7 +11,7 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import { COLOURS, type Colour } from '../../theme/colours';
 
 /** A word or two on a row's second line. */
-export interface Mark {
+interface Mark {
   tone: Colour;
   icon: Glyph;
   label: string;

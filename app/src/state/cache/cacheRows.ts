@@ -13,7 +13,7 @@ function latestPeriodFirst(periods: string[]): string[] {
   return periods.sort((a, b) => (lastDateOf(a) < lastDateOf(b) ? 1 : -1));
 }
 
-export interface PageRows extends Storage {
+interface PageRows extends Storage {
   /** Takes the oldest page off the disk, to make room. Resolves false if there is none, or it will not go. */
   dropOldest(): Promise<boolean>;
   /** If the disk could not be listed at start-up, tries again, and gives its pages once. */

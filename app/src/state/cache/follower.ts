@@ -9,7 +9,7 @@ import { refreshPages, refreshSetup } from './refresh';
 const RETRY_AFTER = 5;
 const OVERDUE_AFTER = 4;
 
-export interface Follower {
+interface Follower {
   tick(): void;
   /** Drops the call that is under way, which may be hanging on a dead connection, and asks afresh. */
   restart(): void;

@@ -5,7 +5,7 @@ import { alreadyLogged } from '@storelog/domain/records';
 import type { LoggedEntry } from '@storelog/domain/wire/log';
 
 /** Word of an entry that head office set aside. Its key is the entry's id. */
-export interface StoredNotice {
+interface StoredNotice {
   key: string;
   storeId: string;
   text: string;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { QueuedWrite } from './writes';
 
-export interface QueueState {
+interface QueueState {
   /** Each of these is already on disk. Sign-out leaves them be. */
   writes: Record<string, QueuedWrite>;
   /** On disk, but not to be sent yet. Another tab may change these, so they are read again when their hold ends. */

@@ -10,7 +10,7 @@ export const QUEUE_ROW = 'storelog.queue.';
 /** Far longer than the spare copy ever lags. */
 const TOMBSTONE_LASTS = DAY;
 
-export interface Scan {
+interface Scan {
   /** Ready to send, and new to this launch: another tab's, one that could not be read before, or a hold that has run out. */
   found: QueuedWrite[];
   held: QueuedWrite[];

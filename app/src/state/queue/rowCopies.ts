@@ -22,7 +22,7 @@ function parseTombstone(text: string): StoredRow {
   }
 }
 
-export type StoredRow =
+type StoredRow =
   | { state: 'present'; write: QueuedWrite }
   | { state: 'gone'; at: number; story?: Story }
   | { state: 'absent' | 'damaged' | 'unread' };

@@ -12,7 +12,7 @@ const CLEARED_TOGETHER = 50;
 const LONGEST_WAIT = 8;
 const PROBE_WAIT = 5;
 
-export interface Sender {
+interface Sender {
   /** Sends whatever is due. */
   send(): void;
   tick(): void;

@@ -4,7 +4,7 @@ import { signedOut } from './session';
 
 const MOST_NAMES = 8;
 
-export interface StaffNames {
+interface StaffNames {
   /** Most recent first. */
   recent: string[];
   /** When the first of them was used; 0 if there is none to suggest. */

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Store } from '@storelog/domain/setup';
 import type { Grant } from '@storelog/domain/wire/auth';
 
-export interface Session extends Pick<Grant, 'role' | 'storeId' | 'token'> {
+interface Session extends Pick<Grant, 'role' | 'storeId' | 'token'> {
   login: string;
   /** The server no longer takes the token. Staff go on logging until someone gives the password. */
   ended: boolean;

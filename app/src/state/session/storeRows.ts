@@ -1,6 +1,6 @@
 import type { TextStore } from '../../services/disk';
 
-export interface StoreRows extends TextStore {
+interface StoreRows extends TextStore {
   /** To be told who is signed in, from the moment that is known. Reads wait for it. */
   follow(storeId: string | null): void;
 }

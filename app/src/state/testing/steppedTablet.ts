@@ -1,4 +1,4 @@
-import { checksIn, cleaningIn } from '@storelog/domain/entries/story';
+import { checksIn } from '@storelog/domain/entries/story';
 import axios from 'axios';
 import { selectItemsOn, selectPages, selectWrites } from '../selectors';
 import type { RootState } from '../store';
@@ -25,4 +25,3 @@ export function selectAllItems(state: RootState) {
 }
 
 export const selectChecks = (state: RootState) => checksIn(selectAllItems(state));
-export const selectCleaning = (state: RootState) => cleaningIn(selectAllItems(state));
