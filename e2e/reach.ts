@@ -26,7 +26,9 @@ function findObstacles(safe: SafeAreas): string[] {
       const left = /auto|scroll/.test(overflowX) ? (box.left + box.right - view.left - view.right) / 2 : 0;
       const top = /auto|scroll/.test(overflowY) ? (box.top + box.bottom - view.top - view.bottom) / 2 : 0;
       if (left === 0 && top === 0) continue;
-      undo.push(pane.scrollTo.bind(pane, pane.scrollLeft, pane.scrollTop));
+      // React Native Web gives a pane a `scrollTo` of its own, which would glide back over several frames.
+      const { scrollLeft, scrollTop } = pane;
+      undo.push(() => Object.assign(pane, { scrollLeft, scrollTop }));
       pane.scrollBy(left, top);
     }
     return () => undo.forEach((scrollBack) => scrollBack());
