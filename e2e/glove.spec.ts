@@ -198,3 +198,20 @@ test('a sheet that is taller than the turned phone never has its top above the s
   await expectInReach(phone, 'A turned sheet');
   expect(Math.min(...(await tops.jsonValue()))).toBeGreaterThanOrEqual(0);
 });
+
+test('a browser that scrolls to a control of a sliding sheet leaves the sheet at the foot', async ({
+  chain,
+  fremantle,
+  openTablet,
+}) => {
+  await chain.createTask(fremantle.store.id, { name: 'Mop floors', frequency: 'daily' });
+  const phone = await openTablet({ viewport: { width: 390, height: 844 } });
+  await openTab(phone, 'Cleaning');
+  await row(phone, 'Mop floors').tap();
+  await expectInReach(phone, 'An open sheet');
+  const scrolledFoot = (sheet: Element) => {
+    for (let pane = sheet.parentElement; pane; pane = pane.parentElement) pane.scrollBy(0, innerHeight);
+    return Math.round(sheet.getBoundingClientRect().bottom);
+  };
+  await expect.poll(() => phone.getByRole('dialog').evaluate(scrolledFoot)).toBe(844);
+});

@@ -75,6 +75,8 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
         backgroundComponent={null}
         handleComponent={null}
         enableContentPanningGesture={false}
+        // Otherwise the pane has a hem below the window, and a browser can scroll to it and lift the card.
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
       >
