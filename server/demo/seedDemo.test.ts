@@ -121,8 +121,14 @@ test('while it runs, the other stores go on working, and the home store is left 
     await carryOn(demo.context);
     await demo.chain.sweep();
   }
+  await carryOn(demo.context);
   const { demo: home, pickle } = await scoresOf(demo, 0, 0);
   assert.deepEqual([pickle.done, pickle.missed, home.missed], [6, 0, 5]);
+  const tablets = await demo.office('GET', '/admin/tablets?storeId=pickle');
+  assert.deepEqual(
+    tablets.map(({ signedInAt, inContact }) => [signedInAt, inContact]),
+    [[START, true]],
+  );
 });
 
 test('a first start that is cut short, again and again, ends with the same records', async (t) => {
