@@ -35,6 +35,11 @@ export function celsiusText(valueC: number): string {
   return `${degreesText(valueC)} °C`;
 }
 
+/** For text that is drawn, where "°C" must not start a line. Files, emails and the API keep the plain space. */
+export function withDegreesUnbroken(text: string): string {
+  return text.replaceAll(' °C', '\u00a0°C');
+}
+
 export function rangeText({ minC, maxC }: SafeRange): string {
   if (maxC === HOTTEST_C) return `${withMinusSign(minC)} °C or above`;
   return `${withMinusSign(minC)} to ${withMinusSign(maxC)} °C`;

@@ -54,7 +54,7 @@ test('one range for every fridge in the chain takes under 10 actions', async ({ 
     () => button(admin, 'All fridges').tap(),
     () => button(admin, 'Save').tap(),
     async () => {
-      await expect(admin.getByRole('dialog')).toContainText(/Change 3 units in 2 stores\?.*1\.0 °C.*4\.0 °C/s);
+      await expect(admin.getByRole('dialog')).toContainText(/Change 3 units in 2 stores\?.*1\.0\s°C.*4\.0\s°C/s);
       expect((await read('/units')).map(({ maxC }) => maxC)).toEqual([5, 5, 8, -15]);
       await button(admin, 'Change 3 units').tap();
     },

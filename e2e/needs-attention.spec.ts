@@ -31,7 +31,7 @@ test('Monday’s review of a weekend takes six clicks, and shows in Records', as
   const admin = await openAdmin();
   await admin.evaluate('clicks = 0; addEventListener("click", () => clicks++, true)');
   await expect(row(admin, 'Urgent: Still unsafe')).toContainText(WARM_FRIDGE);
-  await expect(row(admin, 'How stores are doing')).toContainText('0%on time');
+  await expect(row(admin, 'Store ranking')).toContainText('0%on time');
   await expect(row(admin, 'Needs attention')).toContainText(/81 open.*1 urgent: Fremantle/);
   await expectAccessible(admin);
 
@@ -122,7 +122,7 @@ test('changes show at once, move no row while some are ticked, and are not revie
   await button(admin, 'Mark reviewed').tap();
 
   await expect(box(admin, 'Select all 2')).toBeVisible();
-  await expect(row(admin, 'Fremantle · Mon 30 Nov: Dairy fridge')).toContainText(/Open again.*then 13.0 °C/);
+  await expect(row(admin, 'Fremantle · Mon 30 Nov: Dairy fridge')).toContainText(/Open again.*then 13.0\s°C/);
   await expect(row(admin, 'Fremantle · Mon 30 Nov: Cake fridge')).toBeVisible();
 });
 

@@ -46,7 +46,7 @@ test('an unsafe unit leads Today, offline and overnight, until a safe reading fo
   await logReading(tablet, 'Dairy fridge', '9', 'Priya', 'Closed the door');
 
   const recheck = row(tablet, 'Recheck Dairy fridge');
-  await expect(recheck).toContainText(/9\.0 °C.*Due in (30|2\d) min/);
+  await expect(recheck).toContainText(/9\.0\s°C.*Due in (30|2\d) min/);
   await expect(tab(tablet)).toHaveAccessibleName('Temperatures');
   await expectAccessible(tablet);
 
@@ -55,7 +55,7 @@ test('an unsafe unit leads Today, offline and overnight, until a safe reading fo
   await expect(tab(tablet)).toHaveAccessibleName('Temperatures, 1 due');
 
   await logReading(tablet, 'Recheck Dairy fridge', '4');
-  await expect(row(tablet, 'Done: Dairy fridge')).toContainText(/4\.0 °C.*Rechecked by Priya.*Not sent yet/);
+  await expect(row(tablet, 'Done: Dairy fridge')).toContainText(/4\.0\s°C.*Rechecked by Priya.*Not sent yet/);
   await expect(recheck).toHaveCount(0);
 });
 
@@ -91,10 +91,10 @@ test('a sheet tells a reading’s story in order as it grows, and offers Correct
   await enter('09:35', 'Lee', { kind: 'correction', of, valueC: 8.5, reason: 'Typing mistake', ...ACTION });
   await enter('09:33', 'Tom', check(unit, { valueC: 8, ...ACTION }));
   await expect(sheet(tablet).getByRole('listitem')).toHaveText([
-    /09:31.*Logged by Priya.*85\.0 °C.*Action: Moved the stock/,
-    /09:33.*Logged by Tom.*8\.0 °C.*Set aside\. It was already logged\./,
-    /09:35.*Corrected by Lee.*8\.5 °C.*Typing mistake/,
-    /10:05.*Rechecked by Tom.*4\.0 °C/,
+    /09:31.*Logged by Priya.*85\.0\s°C.*Action: Moved the stock/,
+    /09:33.*Logged by Tom.*8\.0\s°C.*Set aside\. It was already logged\./,
+    /09:35.*Corrected by Lee.*8\.5\s°C.*Typing mistake/,
+    /10:05.*Rechecked by Tom.*4\.0\s°C/,
   ]);
   await expect(sheet(tablet).getByText('85.0 °C', { exact: true })).toHaveCSS('text-decoration-line', 'line-through');
   await expect(button(tablet, 'Correct')).toBeVisible();

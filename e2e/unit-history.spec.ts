@@ -64,7 +64,7 @@ test('a unit’s name opens its chart, which tells each reading by touch and by 
   await expect(chart(tablet)).toHaveAccessibleName(
     'Chart. 3 readings. 2 out of range. 1 missed. 1 out of order. Lowest 3.0 °C, highest 11.0 °C.',
   );
-  await expect(picked(tablet)).toContainText(/11.0 °C.*Too warm · Set aside.*13:20 · Lee · Threw out the ham/);
+  await expect(picked(tablet)).toContainText(/11.0\s°C.*Too warm · Set aside.*13:20 · Lee · Threw out the ham/);
   await expect(tablet.getByTestId('unsafe-marks')).toHaveCSS('fill', ORANGE);
   await expect(shown(tablet, 'Action: Called for repair')).toBeVisible();
   await expectAccessible(tablet);
@@ -73,7 +73,7 @@ test('a unit’s name opens its chart, which tells each reading by touch and by 
   await expect(picked(tablet)).toContainText('Missed');
   const dot = (await tablet.getByTestId('safe-marks').boundingBox())!;
   await tapSpots(tablet, [{ x: dot.x - 15, y: dot.y + 10 }]);
-  await expect(picked(tablet)).toContainText(/3.0 °C.*09:34 · Priya/);
+  await expect(picked(tablet)).toContainText(/3.0\s°C.*09:34 · Priya/);
 
   const { body: units } = await chain.call('GET', '/units', { token: fremantle.token });
   await extraAt({ chain, fremantle }, units[2], perth('15:20'), { valueC: 45, correctiveAction: 'Unplugged it' });

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { datesFrom, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
+import { addDays, datesFrom, weekdayOf, weekKeyOf } from '@storelog/domain/calendar';
 import { periodByKey } from '@storelog/domain/cleaning';
 import { countsBetween, type Counts } from '@storelog/domain/entries/counts';
 import { entriesIn, storiesIn } from '@storelog/domain/entries/story';
@@ -17,6 +17,8 @@ import type { Scope } from './scope';
 export interface UnitDay {
   unitId: string;
   items: LogItem[];
+  /** Those of the day before, whose unsafe run may go on past midnight. */
+  itemsBefore: LogItem[];
   /** Missed checks too. */
   readings: UnitReading[];
   counts: Counts;
@@ -39,16 +41,18 @@ export interface Day {
 interface Stored extends Pick<Day, 'date' | 'visits'> {
   periodKeys: string[];
   items: LogItem[];
+  byUnit: Map<string | undefined, LogItem[]>;
 }
 
 async function storedOn(queries: Queries, { store, to }: Scope, date: string): Promise<Stored> {
   const periodKeys = weekdayOf(date) === 7 || date === to ? [date, weekKeyOf(date)] : [date];
   const items = await itemsOn(queries, store.id, [...periodKeys, ...(await pagesListing(queries, store.id, [date]))]);
-  return { date, periodKeys, items, visits: await visitsOn(queries, store.id, date) };
+  const byUnit = groupedBy(items, ({ unit }) => unit?.unitId);
+  return { date, periodKeys, items, byUnit, visits: await visitsOn(queries, store.id, date) };
 }
 
-function dayOf({ store, units, tasks, now }: Scope, { date, periodKeys, items, visits }: Stored): Day {
-  const byUnit = groupedBy(items, ({ unit }) => unit?.unitId);
+function dayOf({ store, units, tasks, now }: Scope, stored: Stored, before: Stored): Day {
+  const { date, periodKeys, items, byUnit, visits } = stored;
   const others = storiesIn(byUnit.get(undefined) ?? []);
   return {
     date,
@@ -57,7 +61,8 @@ function dayOf({ store, units, tasks, now }: Scope, { date, periodKeys, items, v
       const own = byUnit.get(unitId) ?? [];
       const readings = unitReadingsIn(own, unitId).filter(({ localDate }) => localDate === date);
       if (readings.length === 0) return [];
-      return { unitId, items: own, readings, counts: countsBetween(storiesIn(own).values(), date, date) };
+      const counts = countsBetween(storiesIn(own).values(), date, date);
+      return { unitId, items: own, itemsBefore: before.byUnit.get(unitId) ?? [], readings, counts };
     }),
     otherCounts: countsBetween(others.values(), date, date),
     cleaning: periodKeys
@@ -70,7 +75,9 @@ function dayOf({ store, units, tasks, now }: Scope, { date, periodKeys, items, v
 /** In order. PostgreSQL reads the next days while one is worked out. */
 export async function* daysOf(queries: Queries, scope: Scope): AsyncGenerator<Day> {
   const dates = Readable.from(datesFrom(scope.from, scope.to));
+  let before = await storedOn(queries, scope, addDays(scope.from, -1));
   for await (const stored of dates.map((date) => storedOn(queries, scope, date), { concurrency: 2 })) {
-    yield dayOf(scope, stored);
+    yield dayOf(scope, stored, before);
+    before = stored;
   }
 }

@@ -66,6 +66,30 @@ test('an unsafe reading is told with its action, its rechecks and every review',
   assert.ok(report.querySelector('#temperatures svg path.unsafe'));
 });
 
+test('a recheck after midnight is called one, also on the first date of a report', async (t) => {
+  const fremantle = await startTestStore(t);
+  const send = senderFor(fremantle);
+  const extra = { kind: 'extra', unitId: fremantle.unit.id };
+  await send(perth('23:40'), 'Mai', { ...extra, valueC: 9.1, correctiveAction: 'Closed the door' });
+  await send(perth('00:10', TUESDAY), 'Tom', { ...extra, valueC: 7, correctiveAction: 'Moved stock' });
+  await send(perth('00:40', TUESDAY), 'Tom', { ...extra, valueC: 4 });
+  await send(perth('01:10', TUESDAY), 'Tom', { ...extra, valueC: 3 });
+  for (const from of [MONDAY, TUESDAY]) {
+    assert.deepEqual(texts(await reportOf(fremantle, from, TUESDAY), `[data-date="${TUESDAY}"] [data-entry]`), [
+      '00:10 ▲7.0 °C · recheck · Tom Action: Moved stock',
+      '00:40 4.0 °C · recheck · Tom',
+    ]);
+  }
+});
+
+test('no line can break between a figure and its °C', async (t) => {
+  const fremantle = await startTestStore(t);
+  await senderFor(fremantle)(perth('09:31'), 'Mai', check(fremantle.unit, 9.1, 'Closed the door'));
+  const { text } = await reportOf(fremantle);
+  assert.match(text, /0 to 5\u00a0°C/);
+  assert.doesNotMatch(text, / °C/);
+});
+
 test('a correction keeps the first value in sight, and a set-aside reading is shown and counted', async (t) => {
   const fremantle = await startTestStore(t);
   const send = senderFor(fremantle);

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { reportFileName } from '@storelog/domain/reportFileName';
+import { withDegreesUnbroken } from '@storelog/domain/wording';
 import { itemsOfStore } from '../../attention/read';
 import type { Context } from '../../context';
 import { sweptToNow } from '../../entries/sweptToNow';
@@ -17,11 +18,11 @@ async function* inChunks(pieces: Iterable<Html>): AsyncGenerator<string> {
   for (const piece of pieces) {
     chunk += piece;
     if (chunk.length < CHUNK_LENGTH) continue;
-    yield chunk;
+    yield withDegreesUnbroken(chunk);
     chunk = '';
     await nextTurn();
   }
-  yield chunk;
+  yield withDegreesUnbroken(chunk);
 }
 
 export function inspectionRoute(context: Context): Route {

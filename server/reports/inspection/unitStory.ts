@@ -13,8 +13,9 @@ import type { UnitDay } from './day';
 import { joined, typed, type Html } from './markup';
 import { valueMarkup } from './readingCell';
 
-function rechecksIn({ items, readings }: UnitDay): string[] {
-  const all = readings.some(({ kind }) => kind === 'extra') ? readingsIn(items) : [];
+function rechecksIn({ items, itemsBefore, readings }: UnitDay): string[] {
+  if (!readings.some(({ kind }) => kind === 'extra')) return [];
+  const all = [itemsBefore, items].flatMap((ofDay) => readingsIn(ofDay));
   return all.filter((reading) => isRecheck(reading, all)).map(({ entry }) => entry.submissionId);
 }
 

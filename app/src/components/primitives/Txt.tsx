@@ -1,3 +1,4 @@
+import { withDegreesUnbroken } from '@storelog/domain/wording';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { COLOURS, type Colour } from '../../theme/colours';
@@ -15,6 +16,10 @@ interface TxtProps extends Omit<TextProps, 'onPress'> {
   className?: string;
 }
 
-export function Txt({ variant = 'body', tone = 'ink', style, ...rest }: TxtProps): ReactElement {
-  return <Text {...rest} style={[VARIANTS[variant], TONES[tone], style]} />;
+export function Txt({ variant = 'body', tone = 'ink', style, children, ...rest }: TxtProps): ReactElement {
+  return (
+    <Text {...rest} style={[VARIANTS[variant], TONES[tone], style]}>
+      {typeof children === 'string' ? withDegreesUnbroken(children) : children}
+    </Text>
+  );
 }
