@@ -220,7 +220,7 @@ test.describe('at every size, each control is in reach and nothing covers it', (
     await admin.goBack();
     await back();
 
-    await visit(row(admin, 'How stores are doing'), 'Choose dates');
+    await visit(row(admin, 'Store ranking'), 'Checks on time');
     await back();
 
     await visit(row(admin, 'Fremantle'), 'Set-up');

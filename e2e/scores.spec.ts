@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { button, expect, expectAccessible, field, perth, row, shown, test, TODAY } from './fixtures';
 import { choose, holdRequests, unlock } from './officeActions';
 
-const TITLE = 'How stores are doing';
+const TITLE = 'Store ranking';
 
 /** Albany misses its 09:00 check, and Fremantle finds its fridge warm. It is then 10:30. */
 test.beforeEach(async ({ chain, fremantle, clock }) => {
@@ -54,9 +54,14 @@ test('the worst store comes first under the chain’s totals, live, and opens', 
   await expect(admin.getByTestId('store-id')).toHaveText('albany');
 });
 
-test('on a phone the stores are sorted from a list, and the whole chain is exported', async ({ openAdmin }) => {
+test('on a phone the dates and the order are chosen from lists, and the whole chain is exported', async ({
+  openAdmin,
+}) => {
   const admin = await openAdmin({ viewport: { width: 390, height: 1200 } });
   await row(admin, TITLE).tap();
+  await choose(admin, 'Dates', 'Yesterday');
+  await expect(totals(admin)).toContainText('Checks on time–');
+  await choose(admin, 'Dates', '7 days');
   await choose(admin, 'Sort by', 'Out of range');
   await expect.poll(() => storesFromTop(admin)).toEqual(['Fremantle', 'Albany']);
 

@@ -3,8 +3,10 @@ import { dayText } from '@storelog/domain/dateWording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateChoice, DateOption } from '../../hooks/useDateChoice';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Segments } from '../primitives/Segments';
 import { DateRangeFields } from './DateRangeFields';
+import { SelectField } from './SelectField';
 
 interface DatesChooserProps {
   dates: DateChoice;
@@ -28,16 +30,22 @@ export function datesText({ from, to }: DateRange): string {
   return from === to ? dayText(from) : `${dayText(from)} to ${dayText(to)}`;
 }
 
-/** A span of days in one tap, or any dates. `useDateChoice` holds its state. */
+/** A span of days in one tap, or any dates. A phone has no room for the row, so it gets a list. `useDateChoice` holds its state. */
 export function DatesChooser({ dates, options = USUAL_OPTIONS }: DatesChooserProps): ReactElement {
+  const { isTablet } = useWindowSize();
+  const labelOf = (option: DateOption): string => DATE_OPTION_NAMES[option];
   return (
     <View className="gap-4">
-      <Segments
-        choices={options}
-        chosen={dates.option}
-        labelOf={(option) => DATE_OPTION_NAMES[option]}
-        onChoose={dates.choose}
-      />
+      {isTablet ? (
+        <Segments choices={options} chosen={dates.option} labelOf={labelOf} onChoose={dates.choose} />
+      ) : (
+        <SelectField
+          label="Dates"
+          value={dates.option}
+          options={options.map((value) => ({ value, label: labelOf(value) }))}
+          onChange={dates.choose}
+        />
+      )}
       {dates.option === 'chosen' && <DateRangeFields dates={dates} />}
     </View>
   );

@@ -85,13 +85,7 @@ export function ScoresScreen({ navigation }: AdminScreenProps<'Scores'>): ReactE
   );
 
   return (
-    <ListPage
-      wide
-      title="How stores are doing"
-      subtitle={datesText(dates.range)}
-      action={action}
-      problem={error?.message}
-    >
+    <ListPage wide title="Store ranking" subtitle={datesText(dates.range)} action={action} problem={error?.message}>
       <FlashList
         ListHeaderComponent={header}
         ListEmptyComponent={nothing}

@@ -13,7 +13,7 @@ import { useScoresQuery } from '../../../state/office/scoresApi';
 import { figureSentence, figuresOf, MEASURE_NAMES } from '../scores/figures';
 import { useChainToday } from '../useChainToday';
 
-const TITLE = 'How stores are doing';
+const TITLE = 'Store ranking';
 const BESIDE_THE_RING = ['unsafe', 'noReading', 'cleaning'] as const;
 
 /** A week, since on a Monday morning today's figures say nothing. */
