@@ -18,6 +18,32 @@ test.describe('with tasks', () => {
     await chain.createTask(fremantle.store.id, { name: 'Degrease hood', frequency: 'weekly', weekday: 5 });
   });
 
+  test('a keyboard stays in a sheet, and Escape leaves it as Back does', async ({ openTablet }) => {
+    const tablet = await openTablet();
+    const sheet = tablet.getByRole('dialog', { name: 'Mop floors' });
+    await openTab(tablet, 'Cleaning');
+    await row(tablet, 'Mop floors').press('Enter');
+    await expect(tablet.locator(':focus').getByRole('dialog')).toHaveAccessibleName('Mop floors');
+    for (const [key, name] of [
+      ['Tab', 'Close'],
+      ['Shift+Tab', 'Mark done'],
+      ['Tab', 'Close'],
+    ]) {
+      await tablet.keyboard.press(key);
+      await expect(button(tablet, name)).toBeFocused();
+    }
+    await tablet.keyboard.press('Escape');
+    await expect(sheet).toBeHidden();
+    await expect(row(tablet, 'Mop floors')).toBeFocused();
+
+    await row(tablet, 'Mop floors').tap();
+    await button(tablet, 'Could not do').tap();
+    await field(tablet, 'Reason').fill('No hot water');
+    await field(tablet, 'Reason').press('Escape');
+    await button(tablet, 'Keep editing').tap();
+    await expect(field(tablet, 'Reason')).toHaveValue('No hot water');
+  });
+
   test('a task shows its method, needs a name, and then says who did it and when', async ({
     chain,
     fremantle,

@@ -9,6 +9,7 @@ import { useBackStep } from '../../hooks/useBackStep';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { DURATIONS } from '../../theme/motion';
 import { MAX_WIDTHS } from '../../theme/sizes';
+import { FocusKeeper } from './FocusKeeper';
 import { Tappable } from './Tappable';
 
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null } as const;
@@ -35,7 +36,7 @@ function Scrim(props: BottomSheetBackdropProps): ReactElement {
 
 interface SlidingSheetProps {
   label: string;
-  /** While it is given, Back and a tap outside call this and leave the sheet open. */
+  /** While it is given, Back, Escape and a tap outside call this and leave the sheet open. */
   askFirst?: () => void;
   /** Called once it has slid away. */
   onClosed: () => void;
@@ -87,15 +88,17 @@ export function SlidingSheet({ label, askFirst, onClosed, children }: SlidingShe
             className="grow-0 rounded-t-sheet bg-card"
             style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTHS.form) / 2) }}
           >
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={label}
-              className="gap-4 p-6"
-              style={{ paddingBottom: insets.bottom + 24 }}
-            >
-              {children(close)}
-            </View>
+            <FocusKeeper onEscape={askFirst ?? close}>
+              <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                className="gap-4 p-6"
+                style={{ paddingBottom: insets.bottom + 24 }}
+              >
+                {children(close)}
+              </View>
+            </FocusKeeper>
           </ScrollView>
         </View>
       </BottomSheet>
