@@ -60,7 +60,7 @@ test('on a phone the dates and the order are chosen from lists, and the whole ch
   const admin = await openAdmin({ viewport: { width: 390, height: 1200 } });
   await row(admin, TITLE).tap();
   await choose(admin, 'Dates', 'Yesterday');
-  await expect(totals(admin)).toContainText('Checks on time–');
+  await expect(totals(admin)).toContainText('None to count');
   await choose(admin, 'Dates', '7 days');
   await choose(admin, 'Sort by', 'Out of range');
   await expect.poll(() => storesFromTop(admin)).toEqual(['Fremantle', 'Albany']);

@@ -9,7 +9,7 @@ function isOwn({ currentTarget, target }: KeyboardEvent): boolean {
 
 function wrapTab(event: KeyboardEvent): void {
   if (event.key !== 'Tab' || !isOwn(event)) return;
-  const stops = [...event.currentTarget.querySelectorAll<HTMLElement>(TAB_STOPS)];
+  const stops = Array.from(event.currentTarget.querySelectorAll<HTMLElement>(TAB_STOPS));
   if (event.shiftKey) stops.reverse();
   const isLeaving = event.target === stops.at(-1) || event.target === event.currentTarget;
   if (!isLeaving) return;
