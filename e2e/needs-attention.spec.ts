@@ -155,8 +155,11 @@ test('a note outlasts Back, a lost reply and the lock, and nothing that was read
   await button(admin, 'Mark reviewed').tap();
   await expect(admin.getByRole('dialog').getByRole('alert')).toContainText('No answer');
   await expect(field(admin, 'Note')).toHaveValue('Engineer booked');
-  await doubleTapOn(button(admin, 'Mark reviewed'));
+  // The dialog changes height as the item leaves the list behind it, and its button moves.
   await expect(box(admin, 'Select all 2')).toBeVisible();
+  await pauseAfterTap(admin);
+  await doubleTapOn(button(admin, 'Mark reviewed'));
+  await expect(admin.getByRole('dialog')).toBeHidden();
   expect((await listed('state=reviewed')).items).toMatchObject([
     { review: { note: 'Engineer booked' }, earlierReviews: [] },
   ]);
