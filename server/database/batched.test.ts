@@ -66,3 +66,12 @@ test('after a small batch, items that come turns apart share the next', async (t
     [3, 4, 5],
   ]);
 });
+
+test('the gap after a small batch ends as soon as the next is large', async (t) => {
+  const echo = batched(async (items: number[]) => items);
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  await Promise.all([1, 2].map(echo));
+  await nextTurn();
+  const crowd = [...Array(20).keys()];
+  assert.deepEqual(await Promise.all(crowd.map(echo)), crowd);
+});

@@ -32,6 +32,7 @@ export function batched<Item, Result>(
 ): (item: Item) => Promise<Result> {
   const waiting: Waiter<Item, Result>[] = [];
   let draining = 0;
+  let onFilled: (() => void) | undefined;
 
   async function serve(batch: Waiter<Item, Result>[]): Promise<void> {
     try {
@@ -58,7 +59,8 @@ export function batched<Item, Result>(
       const batch = nextBatch();
       if (batch.length > 0) await serve(batch);
       // A caller who is alone is never kept waiting.
-      if (batch.length > 1 && batch.length + waiting.length < SMALL_BATCH) await pause(FILL_MS);
+      if (batch.length > 1 && batch.length + waiting.length < SMALL_BATCH)
+        await Promise.race([pause(FILL_MS), new Promise<void>((resolve) => (onFilled = resolve))]);
     }
     draining--;
   }
@@ -66,6 +68,7 @@ export function batched<Item, Result>(
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
+      if (waiting.length === SMALL_BATCH) onFilled?.();
       if (draining < lanes) void drain();
     });
 }
