@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { after, type TestContext } from 'node:test';
+import type { TestContext } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { succeeded, type Answer } from './client';
 import { startChain, type ChainOptions } from './harness';
@@ -15,7 +15,7 @@ export function perth(time: string, date = MONDAY) {
 }
 
 const scratch = mkdtempSync(join(tmpdir(), 'storelog-test-'));
-after(() => rmSync(scratch, { recursive: true, force: true }));
+process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
 
 export function scratchFolder() {
   return mkdtempSync(join(scratch, 'case-'));
