@@ -48,3 +48,15 @@ export async function doubleTapAt(page: Page, { x, y }: Spot, gapMs = 400): Prom
 export async function doubleTapOn(target: Locator, gapMs?: number): Promise<void> {
   await doubleTapAt(target.page(), await centreOf(target), gapMs);
 }
+
+/** A quick drag that lifts while it is still moving. */
+export async function flick(page: Page, from: Spot, by: Spot): Promise<void> {
+  await pauseAfterTap(page);
+  const devTools = await devToolsOf(page);
+  const start = Date.now() - 100;
+  for (let step = 0; step <= 9; step++) {
+    const type = step === 0 ? 'touchStart' : step < 9 ? 'touchMove' : 'touchEnd';
+    const touchPoints = step < 9 ? [{ x: from.x + (by.x * step) / 8, y: from.y + (by.y * step) / 8 }] : [];
+    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (start + 10 * step) / 1000 });
+  }
+}

@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   field,
+  flick,
   logReading,
   openRecords,
   pauseAfterTap,
@@ -112,6 +113,18 @@ test('a drag along the chart picks readings, and a drag up it scrolls the page',
   await drag({ x: x + width / 2, y: y + 150 }, { x: 0, y: -200 });
   await expect.poll(async () => (await chart(tablet).boundingBox())!.y).toBeLessThan(y - 50);
   await expect(picked(tablet)).toContainText('Thu 22 Oct');
+});
+
+test('the first tap counts after a flick along the chart', async ({ chain, clock, openDevice }) => {
+  const { store, password } = await oldFridge({ chain, clock });
+  const tablet = await openDevice();
+  await signIn(tablet, store.id, password);
+  await openChart(tablet, 'Dairy fridge');
+  await expect(picked(tablet)).toContainText('Tue 27 Oct');
+  const { x, y, width } = (await chart(tablet).boundingBox())!;
+  await flick(tablet, { x: x + width / 2, y: y + 150 }, { x: 80 - width / 2, y: 20 });
+  await button(tablet, 'Back').tap();
+  await expect(shown(tablet, 'Temperature history')).toBeVisible();
 });
 
 test('after a restart offline it shows the days that the tablet holds and its queue, then the rest on reconnecting', async ({

@@ -1,5 +1,5 @@
 import { SIGNATURE_BOX, strokeCount } from '@storelog/domain/signature';
-import { devToolsOf, doubleTapOn, pauseAfterTap } from './fingers';
+import { devToolsOf, doubleTapOn, flick, pauseAfterTap } from './fingers';
 import {
   button,
   drawSignature,
@@ -131,6 +131,16 @@ test('with a palm resting on the pad, the moving finger signs', async ({ openTab
   const { signatureSvg } = (await office.onlyVisit()).private;
   expect(strokeCount(signatureSvg)).toBe(2);
   expect(signatureSvg).toMatch(/^M100 80q.+M100 160q/);
+});
+
+test('the first tap on Submit counts after a signature that ends in a flourish', async ({ openTablet }) => {
+  const tablet = await openTablet();
+  await reachSignature(tablet);
+  await pauseAfterTap(tablet);
+  const { x, y, width } = (await tablet.getByTestId('signature-pad').boundingBox())!;
+  for (const down of [60, 120]) await flick(tablet, { x: x + 40, y: y + down }, { x: width / 2, y: 30 });
+  await button(tablet, 'Submit').tap();
+  await expect(button(tablet, 'Done')).toBeVisible();
 });
 
 test('whoever answers the idle warning finds no phone, email, card or signature', async ({ openTablet }) => {

@@ -5,6 +5,7 @@ import type { UnitReading } from '@storelog/domain/wire/unitReadings';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { stopSidewaysFlings } from '../../services/flings';
 import { ChartDrawing } from './ChartDrawing';
 
 /** A glove rolls as it lands, so a touch may wander this far before it is a drag or a scroll. */
@@ -49,6 +50,7 @@ export function ChartPlot(props: ChartPlotProps): ReactElement {
   return (
     <GestureDetector gesture={touches} touchAction="pan-y">
       <View
+        ref={stopSidewaysFlings}
         accessible
         role="img"
         aria-label={label}

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-g
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { Line, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
+import { stopFlings } from '../../services/flings';
 import { COLOURS } from '../../theme/colours';
 import { SignatureImage } from './SignatureImage';
 
@@ -75,6 +76,7 @@ export function SignaturePad({ strokes, onStroke }: SignaturePadProps): ReactEle
   return (
     <GestureDetector gesture={pen}>
       <View
+        ref={stopFlings}
         testID="signature-pad"
         collapsable={false}
         onLayout={(event) => padWidth.set(event.nativeEvent.layout.width)}
